@@ -1,0 +1,27 @@
+const expo = require("jest-expo/android/jest-preset");
+
+const COMPILED_PACKAGES = "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom";
+
+/** Plain TypeScript, with no React Native in sight. */
+const plain = { testEnvironment: "node" };
+
+/** The app as an Android phone loads it, with its native modules replaced. */
+const native = {
+  preset: "jest-expo/android",
+  resolver: "react-native-worklets/jest/resolver.js",
+  transform: { ...expo.transform, "\\.md$": "<rootDir>/scripts/markdown-as-text.js" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${COMPILED_PACKAGES}))`,
+    ...expo.transformIgnorePatterns.slice(1),
+  ],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/nativeSetup.ts"],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...plain, displayName: "engine", testMatch: ["<rootDir>/tests/engine/*.test.ts"] },
+    { ...native, displayName: "native", testMatch: ["<rootDir>/tests/{bluetooth,screens}/*.test.{ts,tsx}"] },
+  ],
+};
