@@ -1,0 +1,65 @@
+import { z } from "zod";
+
+import { MAX_GROUP_NAME, MAX_LAMP_NAME } from "./Limits";
+import { Problem } from "./Problem";
+import type { Site } from "./Site";
+
+function nameSchema(max: number): z.ZodString {
+  const error = `must have 1 to ${max} characters`;
+  // Counted in code points, so that a character outside the basic plane is one and not two.
+  const fits = (name: string): boolean => name !== "" && name.length <= 2 * max && [...name].length <= max;
+  return z.string({ error }).trim().refine(fits, { error });
+}
+
+export const groupNameSchema = nameSchema(MAX_GROUP_NAME);
+export const lampNameSchema = nameSchema(MAX_LAMP_NAME);
+
+function checked(schema: z.ZodString, typed: string, field: string): string {
+  const { data, error } = schema.safeParse(typed);
+  if (error) throw new Problem(`${field} ${error.issues[0]?.message}.`);
+  return data;
+}
+
+export function checkedLampName(typed: string): string {
+  return checked(lampNameSchema, typed, "The name");
+}
+
+export function checkedGroupName(site: Site, typed: string, ownId?: string): string {
+  const name = checked(groupNameSchema, typed, "The group name");
+  const twin = [...site.groups.values()].find(
+    (group) => group.id !== ownId && group.name.toLowerCase() === name.toLowerCase(),
+  );
+  if (twin) throw new Problem(`There is already a group named “${twin.name}”.`);
+  return name;
+}
+
+export function fallbackLampName(hwId: string): string {
+  return `Lamp ${hwId.slice(-5)}`;
+}
+
+/** What the installer most likely wants next: after Pole 7, Pole 8 in the same group. */
+export function suggestBinding(site: Site): { name: string; groupId: string | null } {
+  const devices = [...site.devices.values()];
+  const last = devices.at(-1);
+  const [, stem = "Pole ", digits = "0", tail = ""] = /^(.*?)(\d{1,9})(\D*)$/.exec(last?.name ?? "") ?? [];
+  const taken = new Set(devices.map((device) => device.name));
+  for (let number = Number(digits) + 1; ; number++) {
+    const name = stem + String(number).padStart(digits.length, "0") + tail;
+    if (!taken.has(name)) return { name, groupId: last?.groupId ?? null };
+  }
+}
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+let ranks = new Map<string, number>();
+
+/**
+ * As people count: Pole 2 before Pole 10. Lists are sorted at every result and Hermes collates through
+ * a native call, so names are ranked once and again only when a new one appears.
+ */
+export function sortByName<T extends { name: string }>(items: T[]): T[] {
+  if (items.some(({ name }) => !ranks.has(name))) {
+    const names = new Set([...ranks.keys(), ...items.map(({ name }) => name)]);
+    ranks = new Map([...names].sort(collator.compare).map((name, rank) => [name, rank]));
+  }
+  return [...items].sort((a, b) => (ranks.get(a.name) ?? 0) - (ranks.get(b.name) ?? 0));
+}
