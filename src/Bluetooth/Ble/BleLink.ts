@@ -1,0 +1,81 @@
+import type { BleManager, Subscription } from "react-native-ble-plx";
+
+import { DIAL_MS, RadioError, type LinkListener } from "../LampTransport";
+import { fromHex } from "../Protocol/Bytes";
+import { joinPackets } from "../Protocol/Frames";
+import { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "../Protocol/Identity";
+import { fromBase64, toBase64 } from "./Base64";
+import { toRadioError } from "./Faults";
+
+/** One connection, from its dial to its close. Nothing that the OS says after the close reaches the listener. */
+export class BleLink {
+  private readonly subscriptions: Subscription[] = [];
+  private closed = false;
+
+  constructor(
+    private readonly manager: BleManager,
+    private readonly osId: string,
+    private readonly listener: LinkListener,
+  ) {}
+
+  /** `isSuperseded` tells whether a newer link to the same lamp exists, which a late cancel would break. */
+  async open(isSuperseded: () => boolean): Promise<void> {
+    try {
+      await this.manager.connectToDevice(this.osId, { timeout: DIAL_MS });
+      this.checkOpen();
+      this.listener.onDialled();
+      await this.manager.discoverAllServicesAndCharacteristicsForDevice(this.osId);
+      this.checkOpen();
+    } catch (error) {
+      // Also after an earlier close: the lamp may have answered the dial just as it was given up.
+      if (!isSuperseded()) await this.close();
+      throw await toRadioError(this.manager, error, "unreachable");
+    }
+    const onPacket = joinPackets((frame) => this.listener.onFrame(frame));
+    this.subscriptions.push(
+      this.manager.onDeviceDisconnected(this.osId, () => void this.checkLost()),
+      this.manager.monitorCharacteristicForDevice(this.osId, SERVICE_UUID, REPLY_UUID, (error, reply) => {
+        if (this.closed) return;
+        if (reply) onPacket(fromBase64(reply.value));
+        else void this.reportLost(error);
+      }),
+    );
+  }
+
+  async write(frame: string): Promise<void> {
+    const value = toBase64(fromHex(frame));
+    try {
+      await this.manager.writeCharacteristicWithResponseForDevice(
+        this.osId,
+        SERVICE_UUID,
+        REQUEST_UUID,
+        value,
+      );
+    } catch (error) {
+      throw await toRadioError(this.manager, error, "linkLost");
+    }
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    for (const subscription of this.subscriptions.splice(0)) subscription.remove();
+    // It rejects when the link is already down.
+    await this.manager.cancelDeviceConnection(this.osId).catch(() => undefined);
+  }
+
+  private checkOpen(): void {
+    if (this.closed) throw new RadioError("unreachable");
+  }
+
+  /** A disconnect event can be a late one about an earlier link to this lamp. */
+  private async checkLost(): Promise<void> {
+    if (!(await this.manager.isDeviceConnected(this.osId).catch(() => false))) await this.reportLost(null);
+  }
+
+  private async reportLost(cause: unknown): Promise<void> {
+    const error = await toRadioError(this.manager, cause, "linkLost");
+    if (this.closed) return;
+    this.closed = true;
+    this.listener.onLost(error);
+  }
+}

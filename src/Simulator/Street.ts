@@ -1,0 +1,126 @@
+import { createStore } from "zustand/vanilla";
+
+import type { Obstacle } from "../Bluetooth/LampTransport";
+import { parseFrame } from "../Bluetooth/Protocol/Frames";
+import { MINUTE, SECOND, type Clock } from "../Lamps/Clock";
+import type { Command } from "../Lamps/Records";
+import { commandOf, runFirmware } from "./Firmware";
+import { factoryLamp, type LampMemory, type LampSetup, type SimulatedLamp } from "./SimulatedLamp";
+
+export const POLE_GAP_M = 30;
+const RANGE_M = 75;
+const FADE_DB_PER_M = 0.5;
+const SAVED_FRAMES = 2000;
+
+export interface Phone {
+  bluetooth: "on" | "off";
+  permission: "granted" | "denied";
+  positionM: number;
+}
+
+export interface ReceivedFrame {
+  hwId: string;
+  command: Command;
+  at: number;
+}
+
+export interface SavedStreet {
+  lamps: SimulatedLamp[];
+  phone: Phone;
+  frames: ReceivedFrame[];
+}
+
+/** The simulated world: the lamps along a road, and where the phone stands. */
+export class Street {
+  /** Counts every change, for whoever shows or stores the street. */
+  readonly revision = createStore(() => 0);
+  lamps = new Map<string, SimulatedLamp>();
+  phone: Phone = { bluetooth: "on", permission: "granted", positionM: 2 * POLE_GAP_M };
+  private received: ReceivedFrame[] = [];
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Replaces the street with new lamps. */
+  load(setups: LampSetup[]): void {
+    const lamps = setups.map((setup, place) =>
+      this.apply(factoryLamp(setup.hwId, place, this.zoneMs), setup),
+    );
+    this.restore({ lamps, phone: this.phone, frames: [] });
+  }
+
+  set(hwId: string, change: Partial<LampSetup>): void {
+    this.apply(this.find(hwId), change);
+    this.changed();
+  }
+
+  setPhone(change: Partial<Phone>): void {
+    this.phone = { ...this.phone, ...change };
+    this.changed();
+  }
+
+  /** What the controller really holds. */
+  lamp(hwId: string): LampMemory & { clockOffsetS: number; lit: boolean } {
+    const { memory, aheadOfUtcMs, litUntil } = this.find(hwId);
+    const clockOffsetS = Math.round((aheadOfUtcMs - this.zoneMs) / SECOND) || 0;
+    return { ...memory, clockOffsetS, lit: this.clock.now() < litUntil };
+  }
+
+  /** Every request that reached a lamp, oldest first. */
+  frames(): ReceivedFrame[] {
+    return [...this.received];
+  }
+
+  get obstacle(): Obstacle | undefined {
+    if (this.phone.permission === "denied") return "permissionDenied";
+    return this.phone.bluetooth === "off" ? "bluetoothOff" : undefined;
+  }
+
+  /** The lamp's signal at the phone, or `undefined` if it has none there. */
+  rssiOf(lamp: SimulatedLamp): number | undefined {
+    const distance = Math.abs((lamp.positionM ?? this.phone.positionM) - this.phone.positionM);
+    const audible = lamp.reachable && distance <= RANGE_M && this.lamps.get(lamp.hwId) === lamp;
+    return audible ? Math.round(lamp.rssi - distance * FADE_DB_PER_M) : undefined;
+  }
+
+  /** Hands the lamp a packet, and returns its reply. It ignores anything but a good frame. */
+  deliver(lamp: SimulatedLamp, packet: string): Uint8Array | undefined {
+    const frame = parseFrame(packet);
+    if (!frame) return undefined;
+    const command = commandOf(frame);
+    if (command) this.received.push({ hwId: lamp.hwId, command, at: this.clock.now() });
+    const reply = runFirmware(lamp, frame, this.clock.now());
+    this.changed();
+    return reply;
+  }
+
+  save(): SavedStreet {
+    return { lamps: [...this.lamps.values()], phone: this.phone, frames: this.received.slice(-SAVED_FRAMES) };
+  }
+
+  restore({ lamps, phone, frames }: SavedStreet): void {
+    this.lamps = new Map(lamps.map((lamp) => [lamp.hwId, lamp]));
+    this.phone = phone;
+    this.received = frames;
+    this.changed();
+  }
+
+  private get zoneMs(): number {
+    return this.clock.utcOffsetMin() * MINUTE;
+  }
+
+  private find(hwId: string): SimulatedLamp {
+    const lamp = this.lamps.get(hwId);
+    if (!lamp) throw new Error(`The street has no lamp ${hwId}`);
+    return lamp;
+  }
+
+  private apply(lamp: SimulatedLamp, { clockOffsetS, ...change }: Partial<LampSetup>): SimulatedLamp {
+    if (clockOffsetS !== undefined) lamp.aheadOfUtcMs = this.zoneMs + clockOffsetS * SECOND;
+    const given = Object.entries(change).filter(([, value]) => value !== undefined);
+    return Object.assign(lamp, Object.fromEntries(given));
+  }
+
+  private changed(): void {
+    this.revision.setState((count) => count + 1, true);
+  }
+}
