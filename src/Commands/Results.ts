@@ -1,0 +1,28 @@
+import { addLogEntry } from "../Lamps/History";
+import { owedTo } from "../Lamps/MemberStatus";
+import { notesOf, type Draft } from "../Lamps/Site";
+import { NOT_HEARD, type Miss, type Outcome } from "./Outcome";
+import type { Job } from "./Run";
+
+/** For a lamp that got no frame, so that nothing else has logged it. */
+export function noteUnreached(draft: Draft, { run: { errand }, lamp }: Job, miss: Miss): void {
+  const device = draft.site.devices.get(lamp.id ?? "");
+  if (!device) return;
+  const command = typeof errand.command === "function" ? errand.command(draft.site, device) : errand.command;
+  addLogEntry(draft, { deviceId: device.id, command, status: miss.status, error: miss.error });
+  draft.editNotes(device.id, { lastError: miss.error });
+  if (miss.error !== NOT_HEARD) draft.editDevice(device.id, { lastSeenAt: draft.now });
+  errand.onUnreached?.(draft, device);
+}
+
+export function noteVisited(draft: Draft, { lamp }: Job, outcome: Outcome): void {
+  const device = draft.site.devices.get(lamp.id ?? "");
+  if (!device) return;
+  draft.editDevice(device.id, { lastSeenAt: draft.now });
+  if ("error" in outcome) return draft.editNotes(device.id, { lastError: outcome.error });
+  // A good reading does not explain why a lamp is still owed something, so its error stays until then.
+  const settled =
+    outcome.status === "ok" && owedTo(draft.site, device, draft.clock.utcOffsetMin()).length === 0;
+  if (settled && notesOf(draft.site, device.id).lastError !== null)
+    draft.editNotes(device.id, { lastError: null });
+}

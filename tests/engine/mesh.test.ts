@@ -1,0 +1,133 @@
+import { meshIdOf } from "../../src/Bluetooth/Protocol/Requests";
+import { MAX_GROUPS, MAX_MESH_ADDRESS } from "../../src/Lamps/Limits";
+import { orderedGroups } from "../../src/Lamps/Site";
+import { DEFAULTS, DUSK, EVENING, mac, range } from "../support/samples";
+import { World } from "../support/World";
+
+const bind = (world: World, n: number, id: string) =>
+  world.edits.bind({ hwId: mac(n), name: `Pole ${n}`, defaults: DEFAULTS, group: { id } });
+
+describe("the mesh", () => {
+  test("never gives out an address whose acknowledgement was lost", async () => {
+    const world = await World.open(2);
+    const id = await world.edits.createGroup("Harbour");
+    world.set(1, { fault: "lostAck" });
+    await bind(world, 1, id);
+    await world.clock.until(() => world.isIdle);
+    await world.restart();
+    await bind(world, 2, id);
+    await world.clock.until(() => world.isIdle);
+    expect([world.lamp(1).meshAddress, world.lamp(2).meshAddress]).toEqual([1, 2]);
+    expect([world.device(1).meshAddress, world.device(2).meshAddress]).toEqual([null, 2]);
+    world.set(1, { fault: null });
+    await world.ended(world.lamps.sendToTheRest(id));
+    expect(world.device(1).meshAddress).toBe(1);
+  });
+
+  test("reuses a free address once the numbers run out", async () => {
+    const world = await World.open(2);
+    const id = await world.edits.createGroup("Harbour");
+    await world.engine.store.change((draft) =>
+      draft.editGroup(id, { lastMeshAddress: MAX_MESH_ADDRESS - 1 }),
+    );
+    for (const n of [1, 2]) await bind(world, n, id).then(() => world.clock.until(() => world.isIdle));
+    expect([world.lamp(1).meshAddress, world.lamp(2).meshAddress]).toEqual([MAX_MESH_ADDRESS, 1]);
+  });
+
+  test("keeps a lamp on the list until it acknowledges the leave", async () => {
+    const world = await World.withGroup(1);
+    world.set(1, { reachable: false });
+    const runId = world.edits.leave(world.device(1), world.group);
+    expect(await world.ended(runId)).toEqual(["timeout"]);
+    expect(world.device(1).groupId).toBe(world.group.id);
+    world.set(1, { reachable: true });
+    expect(await world.retry(runId)).toEqual(["ok"]);
+    expect([world.device(1).groupId, world.device(1).meshAddress, world.lamp(1).meshAddress]).toEqual([
+      null,
+      null,
+      null,
+    ]);
+  });
+
+  test.each([
+    ["removed anyway", (world: World) => world.edits.removeAnyway(world.device(1).id)],
+    ["ungrouped by a deletion", (world: World) => world.edits.deleteGroup(world.group.id)],
+  ])("sends the leave once, at the next contact, to a lamp that was %s", async (_, remove) => {
+    const world = await World.withGroup(1);
+    await remove(world);
+    await world.restart();
+    await world.ended(world.lamps.readClock(world.alone(1)));
+    await world.ended(world.lamps.readClock(world.alone(1)));
+    expect([world.got(1), world.lamp(1).meshAddress]).toEqual([
+      ["readClock", "meshLeave", "readClock"],
+      null,
+    ]);
+  });
+
+  test("moves a lamp with one join, which cancels an owed leave and replaces a custom setting", async () => {
+    const world = await World.withGroup(1);
+    await world.save(DUSK, world.alone(1));
+    await world.edits.removeAnyway(world.device(1).id);
+    const id = await world.edits.createGroup("Harbour");
+    await world.save(EVENING, { type: "group", id });
+    await world.ended(world.edits.join(id, [world.device(1).id], world.alone(1)));
+    expect(world.got(1)).not.toContain("meshLeave");
+    expect([world.lamp(1).meshId, world.holds(1), world.status(1).word]).toEqual([
+      meshIdOf(id),
+      EVENING,
+      "Confirmed",
+    ]);
+  });
+
+  test("unbinds a member by its leave, and deletes its segments, readings and tests", async () => {
+    const world = await World.withGroup(1);
+    await world.save(DUSK, world.alone(1));
+    await world.ended(world.lamps.readData(world.alone(1)));
+    await world.ended(world.lamps.test(world.alone(1)));
+    await world.edits.unbind(world.device(1));
+    await world.clock.until(() => world.isIdle);
+    expect(world.lamp(1).meshAddress).toBeNull();
+    const kept = Object.entries(world.site).flatMap(([name, records]) => (records.size > 0 ? name : []));
+    expect(kept).toEqual(["groups"]);
+  });
+
+  test("sends nothing more to the members of a deleted group", async () => {
+    const world = await World.withGroup(4);
+    await world.lamps.saveSchedule(world.group, EVENING);
+    await world.clock.advance(700);
+    await world.edits.deleteGroup(world.group.id);
+    await world.clock.advance(20_000);
+    expect([world.street.frames(), world.isIdle, world.site.timeSegments.size]).toEqual([[], true, 0]);
+  });
+});
+
+describe("the lists", () => {
+  test("take a controller only once", async () => {
+    const world = await World.withGroup(1);
+    await expect(bind(world, 1, world.group.id)).rejects.toThrow("already added, as “Pole 1”");
+  });
+
+  test.each([
+    ["   ", "1 to 30 characters"],
+    ["x".repeat(31), "1 to 30 characters"],
+    [" main STREET ", "already a group named “Main Street”"],
+  ])("refuse the group name %j, and with it the binding", async (newName, message) => {
+    const world = await World.withGroup(0);
+    const binding = { hwId: mac(1), name: "", defaults: DEFAULTS, group: { newName } };
+    await expect(world.edits.bind(binding)).rejects.toThrow(message);
+    expect(world.site.devices.size).toBe(0);
+  });
+
+  test("keep the groups' order, and refuse one past the limit", async () => {
+    const world = await World.open(0);
+    const ids = await Promise.all(range(MAX_GROUPS).map((n) => world.edits.createGroup(`Street ${n}`)));
+    await world.edits.placeGroup(ids[2]!, 0);
+    await world.restart();
+    expect(
+      orderedGroups(world.site)
+        .slice(0, 4)
+        .map(({ name }) => name),
+    ).toEqual([3, 1, 2, 4].map((n) => `Street ${n}`));
+    await expect(world.edits.createGroup("One more")).rejects.toThrow("200 groups, which is the limit");
+  });
+});
