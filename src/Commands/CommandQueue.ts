@@ -19,7 +19,7 @@ function topicOf({ kind, owner }: Errand): string {
 
 /** The app's one queue. It listens for the lamps of every run and hands them to the switchboard as heard. */
 export class CommandQueue {
-  /** Newest first. An ended run stays for its page to show. */
+  /** The last to start or end comes first. An ended run stays for its page to show. */
   readonly views = createStore<RunView[]>(() => []);
   private runs: Run[] = [];
   private readonly switchboard: Switchboard;
@@ -149,7 +149,7 @@ export class CommandQueue {
   private tick(): void {
     this.cancelTick = undefined;
     const { site } = this.setup.store;
-    for (const run of this.runs) {
+    for (const run of [...this.runs]) {
       // A lamp is silent while this phone is linked to it, which is no sign of its absence.
       for (const [hwId, { stage }] of this.switchboard.calls) if (stage !== "dialling") run.hear(hwId);
       if (site !== this.followedSite) run.follow(site);
@@ -169,8 +169,12 @@ export class CommandQueue {
 
   private publish(): void {
     const shown = this.views.getState();
+    const wasRunning = new Set(shown.flatMap(({ id, running }) => (running ? id : [])));
+    const justEnded = (run: Run): number => Number(run.jobs.size === 0 && wasRunning.has(run.id));
+    this.runs.sort((a, b) => justEnded(b) - justEnded(a));
     const views = this.runs.map((run) => run.view).filter((view) => view.results.size > 0);
-    if (views.length !== shown.length || views.some((view, index) => view !== shown[index]))
+    if (views.length !== shown.length || views.some((view, index) => view !== shown[index])) {
       this.views.setState(views, true);
+    }
   }
 }

@@ -14,23 +14,35 @@ function nameSchema(max: number): z.ZodString {
 export const groupNameSchema = nameSchema(MAX_GROUP_NAME);
 export const lampNameSchema = nameSchema(MAX_LAMP_NAME);
 
-function checked(schema: z.ZodString, typed: string, field: string): string {
-  const { data, error } = schema.safeParse(typed);
-  if (error) throw new Problem(`${field} ${error.issues[0]?.message}.`);
-  return data;
+function schemaProblem(schema: z.ZodString, typed: string, field: string): string | undefined {
+  const issue = schema.safeParse(typed).error?.issues[0];
+  return issue && `${field} ${issue.message}.`;
+}
+
+export function lampNameProblem(typed: string): string | undefined {
+  return schemaProblem(lampNameSchema, typed, "The name");
+}
+
+export function groupNameProblem(site: Site, typed: string, ownId?: string): string | undefined {
+  const wanted = typed.trim().toLowerCase();
+  const twin = [...site.groups.values()].find(
+    ({ id, name }) => id !== ownId && name.toLowerCase() === wanted,
+  );
+  if (twin) return `There is already a group named “${twin.name}”.`;
+  return schemaProblem(groupNameSchema, typed, "The group name");
+}
+
+function accepted(typed: string, problem: string | undefined): string {
+  if (problem) throw new Problem(problem);
+  return typed.trim();
 }
 
 export function checkedLampName(typed: string): string {
-  return checked(lampNameSchema, typed, "The name");
+  return accepted(typed, lampNameProblem(typed));
 }
 
 export function checkedGroupName(site: Site, typed: string, ownId?: string): string {
-  const name = checked(groupNameSchema, typed, "The group name");
-  const twin = [...site.groups.values()].find(
-    (group) => group.id !== ownId && group.name.toLowerCase() === name.toLowerCase(),
-  );
-  if (twin) throw new Problem(`There is already a group named “${twin.name}”.`);
-  return name;
+  return accepted(typed, groupNameProblem(site, typed, ownId));
 }
 
 export function fallbackLampName(hwId: string): string {

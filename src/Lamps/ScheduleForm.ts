@@ -1,6 +1,7 @@
 import { MAX_BRIGHTNESS, MAX_NIGHT_MIN, PHOTO_RUN_TIMES } from "./Limits";
 import type { Mode } from "./Records";
-import { totalProblem, type Schedule, type Segment } from "./Schedule";
+import { storedSchedule, totalProblem, type Schedule, type Segment } from "./Schedule";
+import { groupOf, type Owner, type Site } from "./Site";
 import { timeOfDay } from "./Wording";
 
 export interface SegmentFields {
@@ -42,7 +43,7 @@ const SUGGESTIONS: Record<Mode, Schedule> = {
 
 export const NEW_ROW: SegmentFields = { hours: "1", minutes: "0", brightness: "50" };
 
-export function formFor(mode: Mode, schedule: Schedule = SUGGESTIONS[mode]): ScheduleForm {
+function formFor(mode: Mode, schedule: Schedule = SUGGESTIONS[mode]): ScheduleForm {
   return {
     mode,
     start: schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "",
@@ -109,4 +110,26 @@ export function readForm(form: ScheduleForm): FormReading {
   const totalError = totalProblem(schedule);
   const problem = startError ?? rowErrors.flatMap((errors) => Object.values(errors))[0] ?? totalError;
   return { schedule, startError, rowErrors, totalError, problem };
+}
+
+export type ScheduleForms = Record<Mode, ScheduleForm>;
+
+/** What Lamp Control opens with. A lamp that holds no schedule starts from its group's. */
+export function openingForms(site: Site, owner: Owner): { mode: Mode; forms: ScheduleForms } {
+  const device = owner.type === "device" ? site.devices.get(owner.id) : undefined;
+  const group = device ? groupOf(site, device) : site.groups.get(owner.id);
+  const formOf = (mode: Mode): ScheduleForm =>
+    formFor(
+      mode,
+      storedSchedule(site, owner, mode) ??
+        (group && storedSchedule(site, { type: "group", id: group.id }, mode)),
+    );
+  return {
+    mode: device?.mode ?? group?.mode ?? "time",
+    forms: { time: formOf("time"), photo: formOf("photo") },
+  };
+}
+
+export function sameForm(a: ScheduleForm, b: ScheduleForm): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
 }

@@ -58,7 +58,7 @@ export function devicesByHwId(site: Site): Map<string, Device> {
   return new Map([...site.devices.values()].map((device) => [device.hwId, device]));
 }
 
-export function orderedGroups(site: Site): Group[] {
+export function orderedGroups(site: Pick<Site, "groups">): Group[] {
   return [...site.groups.values()].sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1));
 }
 

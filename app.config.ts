@@ -1,0 +1,43 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const NIGHT = "#141414";
+const APP_ID = "app.streetlampcontrol";
+
+const config: ExpoConfig = {
+  name: "Street Lamp Control",
+  slug: "street-lamp-control",
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/lamp.png", backgroundColor: NIGHT },
+    blockedPermissions: [
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+      "VIBRATE",
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: "./assets/icon.png", output: "single" },
+  plugins: [
+    // Before ble-plx, so that its changes to the manifest come after that plugin's.
+    "./Plugins/WithOfflineAndroid",
+    [
+      "react-native-ble-plx",
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          "Bluetooth is used to find your street lamp controllers and to set how they light.",
+      },
+    ],
+    ["expo-splash-screen", { image: "./assets/lamp.png", imageWidth: 220, backgroundColor: NIGHT }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,40 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { defineConfig } from "@playwright/test";
+
+const PORT = Number(process.env.DEMO_PORT ?? 8137);
+
+function findChromium(): string {
+  const onPath = (process.env.PATH ?? "")
+    .split(path.delimiter)
+    .flatMap((folder) =>
+      ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)),
+    );
+  const found = process.env.CHROMIUM_PATH ?? onPath.find((file) => existsSync(file));
+  if (!found) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  return found;
+}
+
+export default defineConfig({
+  testDir: "tests/browser",
+  fullyParallel: true,
+  workers: 2,
+  reporter: "list",
+  timeout: 240_000,
+  // The demo's radio takes real time: a lamp that is not heard is waited for 9 s.
+  expect: { timeout: 25_000 },
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    actionTimeout: 25_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "journeys", testMatch: "*.spec.ts" },
+    { name: "gallery", testMatch: "gallery.ts" },
+  ],
+  webServer: { command: `node scripts/expo.js serve --port ${PORT}`, port: PORT },
+});

@@ -1,0 +1,60 @@
+import { IBMPlexSans_400Regular } from "@expo-google-fonts/ibm-plex-sans/400Regular";
+import { IBMPlexSans_500Medium } from "@expo-google-fonts/ibm-plex-sans/500Medium";
+import { IBMPlexSans_700Bold } from "@expo-google-fonts/ibm-plex-sans/700Bold";
+import MaterialDesignIcons from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
+
+import { useStartup } from "./Assembly/useStartup";
+import { ConfirmHost } from "./Components/ConfirmHost";
+import { Toasts } from "./Components/Toasts";
+import { Navigation } from "./Navigation";
+import { UnreadableData } from "./Pages/Home/UnreadableData";
+import { EngineProvider } from "./Providers/EngineProvider";
+import { usePalette } from "./Providers/Theme";
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONTS = { IBMPlexSans_400Regular, IBMPlexSans_500Medium, IBMPlexSans_700Bold, MaterialDesignIcons };
+
+export function App(): ReactElement | null {
+  const palette = usePalette();
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const startup = useStartup();
+  const ready = startup !== undefined && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: palette.page }]}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SafeAreaView style={styles.fill}>
+            {startup.banner}
+            {"engine" in startup ? (
+              <EngineProvider engine={startup.engine}>
+                <ConfirmHost>
+                  <Navigation />
+                </ConfirmHost>
+              </EngineProvider>
+            ) : (
+              <UnreadableData {...startup.failure} />
+            )}
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+        <Toasts />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,1 @@
+export { openRig } from "./Rig.simulated";

@@ -1,0 +1,53 @@
+import { BlurView } from "expo-blur";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SIZE, usePalette } from "../Providers/Theme";
+import { Words } from "./Ink";
+import { Card, layout } from "./Layout";
+
+interface DialogProps {
+  title: string;
+  text?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. Android dims the page instead of blurring it. */
+export function Dialog({ title, text, onClose, children }: DialogProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: usePalette().scrim }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.centre,
+            { paddingTop: top + SIZE.margin, paddingBottom: bottom + SIZE.margin },
+          ]}
+        >
+          <Card style={styles.dialog}>
+            <Words kind="heading" centred>
+              {title}
+            </Words>
+            {text !== undefined && <Words centred>{text}</Words>}
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SIZE.margin },
+  dialog: { width: "100%", maxWidth: 340, padding: 20, paddingVertical: 18, gap: SIZE.gap, borderRadius: 10 },
+});

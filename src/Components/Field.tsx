@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+
+import { SIZE, TYPE, usePalette } from "../Providers/Theme";
+import { Words } from "./Ink";
+
+interface FieldProps extends Omit<TextInputProps, "style"> {
+  label: string;
+  error?: string;
+  /** For a field too narrow for its error, which its row shows instead. */
+  invalid?: boolean;
+}
+
+export function FieldError({ children }: { children: string }): ReactElement {
+  return (
+    <Words kind="label" tone="bad" role="alert">
+      {children}
+    </Words>
+  );
+}
+
+export function Field({ label, error, invalid = error !== undefined, ...props }: FieldProps): ReactElement {
+  const palette = usePalette();
+  const colours = {
+    color: palette.ink,
+    backgroundColor: palette.inset,
+    borderColor: invalid ? palette.bad : palette.outline,
+  };
+  return (
+    <View style={styles.field}>
+      <Words kind="detail" tone="faint">
+        {label}
+      </Words>
+      <TextInput
+        aria-label={label}
+        selectTextOnFocus
+        autoCorrect={false}
+        placeholderTextColor={palette.faint}
+        {...props}
+        style={[styles.input, colours]}
+      />
+      {error !== undefined && <FieldError>{error}</FieldError>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  input: {
+    ...TYPE.row,
+    minHeight: SIZE.touch,
+    paddingHorizontal: 12,
+    borderRadius: SIZE.radius,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from "react";
+
+import { Button } from "./Buttons";
+import { Dialog } from "./Dialog";
+import { Field } from "./Field";
+import { useAction } from "./useAction";
+
+interface NameDialogProps {
+  title: string;
+  name?: string;
+  /** A rejection is shown at the field, and the dialog stays. */
+  onSave: (name: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function NameDialog({ title, name = "", onSave, onClose }: NameDialogProps): ReactElement {
+  const [typed, setTyped] = useState(name);
+  const [error, setError] = useState<string>();
+  const save = useAction(() => onSave(typed).then(onClose), setError);
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Field
+        label="Name"
+        autoFocus
+        value={typed}
+        error={error}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
+      <Button look="main" label="Save" onPress={save} />
+      <Button look="link" label="Cancel" onPress={onClose} />
+    </Dialog>
+  );
+}

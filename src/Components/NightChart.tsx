@@ -1,0 +1,115 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { G, Rect, Text } from "react-native-svg";
+
+import { MAX_BRIGHTNESS } from "../Lamps/Limits";
+import { eveningSegments, minutesOf, startOfSegment, type Schedule, type Segment } from "../Lamps/Schedule";
+import { rowTitle } from "../Lamps/ScheduleForm";
+import { duration, timeOfDay } from "../Lamps/Wording";
+import { FONT, usePalette } from "../Providers/Theme";
+
+const TOP = 17;
+const FLOOR = 72;
+const HEIGHT = 92;
+/** Nobody knows how long the night is, so a Photo schedule gets a token gap before the morning. */
+const UNLIT_SHARE = 0.18;
+const LABEL_WIDTH_PERCENT = 14;
+
+interface Bar extends Segment {
+  left: number;
+  width: number;
+}
+
+type Tick = [left: number, label: string];
+
+/** Positions are percentages of the chart's width. */
+function barsOf(schedule: Schedule): Bar[] {
+  const litShare = schedule.mode === "photo" ? 1 - UNLIT_SHARE : 1;
+  const perMinute = (100 * litShare) / Math.max(1, minutesOf(schedule.segments));
+  const evening = eveningSegments(schedule).length;
+  return schedule.segments.map((segment, index) => {
+    const width = segment.durationMin * perMinute;
+    const left = index < evening ? minutesOf(schedule.segments.slice(0, index)) * perMinute : 100 - width;
+    return { ...segment, left, width };
+  });
+}
+
+/** The two ends, and as many of the changes between them as there is room to name. */
+function ticksOf(schedule: Schedule, bars: Bar[]): Tick[] {
+  const evening = eveningSegments(schedule);
+  const labelAfter = (count: number): string =>
+    schedule.mode === "time"
+      ? timeOfDay(startOfSegment(schedule, count))
+      : `+${timeOfDay(minutesOf(evening.slice(0, count))).replace(/^0/, "")}`;
+  const ticks: Tick[] = [[0, schedule.mode === "time" ? labelAfter(0) : "Dusk"]];
+  let freeFrom = 1.5 * LABEL_WIDTH_PERCENT;
+  bars.slice(0, evening.length).forEach(({ left, width }, index) => {
+    const end = left + width;
+    if (end < freeFrom || end > 100 - 1.5 * LABEL_WIDTH_PERCENT) return;
+    ticks.push([end, labelAfter(index + 1)]);
+    freeFrom = end + LABEL_WIDTH_PERCENT;
+  });
+  return [...ticks, [100, schedule.mode === "time" ? labelAfter(evening.length) : "Dawn"]];
+}
+
+function describe(schedule: Schedule): string {
+  const parts = schedule.segments.map(
+    ({ durationMin, brightness }, index) =>
+      `${rowTitle(schedule.mode, index)}: ${duration(durationMin)} at ${brightness}%`,
+  );
+  return `From ${schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "dusk"}. ${parts.join(". ")}`;
+}
+
+/** The night's brightness over time. */
+export function NightChart({ schedule }: { schedule: Schedule }): ReactElement {
+  const palette = usePalette();
+  const bars = barsOf(schedule);
+  return (
+    <View accessible role="img" aria-label={describe(schedule)}>
+      <Svg width="100%" height={HEIGHT}>
+        {bars.map(({ left, width, brightness }, index) => {
+          const height = ((FLOOR - TOP) * brightness) / MAX_BRIGHTNESS;
+          return (
+            <G key={index}>
+              <Rect
+                x={`${left}%`}
+                y={FLOOR - height}
+                width={`${Math.max(0, width - 0.5)}%`}
+                height={height}
+                rx={3}
+                fill={palette.lamplight}
+                opacity={0.5 + brightness / 200}
+              />
+              {width >= LABEL_WIDTH_PERCENT / 2 && (
+                <Text
+                  x={`${Math.min(95, Math.max(6, left + width / 2))}%`}
+                  y={FLOOR - height - 4}
+                  textAnchor="middle"
+                  fill={palette.ink}
+                  fontFamily={FONT.medium}
+                  fontSize={12}
+                >
+                  {brightness === 0 ? "off" : `${brightness}%`}
+                </Text>
+              )}
+            </G>
+          );
+        })}
+        <Rect x={0} y={FLOOR} width="100%" height={1} fill={palette.outline} />
+        {ticksOf(schedule, bars).map(([left, label]) => (
+          <Text
+            key={left}
+            x={`${left}%`}
+            y={HEIGHT - 4}
+            textAnchor={left === 0 ? "start" : left === 100 ? "end" : "middle"}
+            fill={palette.faint}
+            fontFamily={FONT.regular}
+            fontSize={12}
+          >
+            {label}
+          </Text>
+        ))}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "react-native";
+
+import { SIZE, usePalette } from "../Providers/Theme";
+import { layout } from "./Layout";
+import { ActivityBars } from "./Runs/ActivityBars";
+
+interface PageProps {
+  header: ReactNode;
+  /** A `PageScroll` or a `PageList`. */
+  children: ReactNode;
+  /** The bar at the foot, for the page's main action. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  /** The run whose results the page shows itself, so that its end needs no toast. */
+  shownRunId?: number;
+}
+
+export function Page({ header, children, footer, floating, shownRunId }: PageProps): ReactElement {
+  const palette = usePalette();
+  const focused = useIsFocused();
+  return (
+    <View style={styles.page}>
+      {header}
+      <View style={layout.fill}>
+        {children}
+        {/* Floats, so that a run's start or end moves no button under a finger. */}
+        <View style={styles.overlay}>
+          {focused && <ActivityBars shownRunId={shownRunId} />}
+          {floating}
+        </View>
+      </View>
+      {footer !== undefined && (
+        <View style={[styles.footer, { backgroundColor: palette.card }]}>{footer}</View>
+      )}
+    </View>
+  );
+}
+
+export const PAGE_BODY = {
+  keyboardShouldPersistTaps: "handled",
+  // The room at the foot lets the last row scroll clear of what floats there.
+  contentContainerStyle: { paddingHorizontal: SIZE.margin, paddingTop: 4, paddingBottom: 160, gap: SIZE.gap },
+} as const;
+
+export function PageScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView {...PAGE_BODY} tabIndex={0}>
+      {children}
+    </ScrollView>
+  );
+}
+
+type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtractor"> & {
+  /** What stands above the rows. */
+  children?: ReactNode;
+};
+
+export function PageList<T>({ children, ...props }: PageListProps<T>): ReactElement {
+  return (
+    <FlatList
+      {...PAGE_BODY}
+      tabIndex={0}
+      ListHeaderComponent={<View style={layout.stack}>{children}</View>}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
+  overlay: {
+    position: "absolute",
+    left: SIZE.margin,
+    right: SIZE.margin,
+    bottom: 10,
+    gap: 8,
+    pointerEvents: "box-none",
+  },
+  footer: { paddingHorizontal: SIZE.margin, paddingVertical: 8, gap: 6 },
+});

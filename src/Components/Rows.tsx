@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { usePalette } from "../Providers/Theme";
+import { Icon, Words, type IconName } from "./Ink";
+import { layout, Lines } from "./Layout";
+import { Tap, type TapProps } from "./Tap";
+
+/** A full-width row that can be pressed. */
+export function Row({ style, ...props }: TapProps): ReactElement {
+  return <Tap {...props} style={[layout.row, { backgroundColor: usePalette().card }, style]} />;
+}
+
+interface LabelledRowProps extends TapProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  endIcon?: IconName;
+}
+
+export function ActionRow({
+  label,
+  detail,
+  icon,
+  endIcon = "chevron-right",
+  ...props
+}: LabelledRowProps): ReactElement {
+  return (
+    <Row aria-label={label} accessibilityHint={detail} {...props}>
+      {icon && <Icon name={icon} />}
+      <Lines>
+        <Words kind="row">{label}</Words>
+        {detail !== undefined && (
+          <Words kind="detail" tone="faint">
+            {detail}
+          </Words>
+        )}
+      </Lines>
+      <Icon name={endIcon} />
+    </Row>
+  );
+}
+
+const CHOICE_ICONS = {
+  radio: ["circle-outline", "check-circle"],
+  checkbox: ["checkbox-blank-outline", "checkbox-marked"],
+} as const;
+
+interface ChoiceRowProps extends LabelledRowProps {
+  chosen: boolean;
+  role?: keyof typeof CHOICE_ICONS;
+}
+
+export function ChoiceRow({ chosen, role = "radio", ...props }: ChoiceRowProps): ReactElement {
+  return (
+    <ActionRow
+      role={role}
+      aria-checked={chosen}
+      lit={chosen}
+      endIcon={CHOICE_ICONS[role][chosen ? 1 : 0]}
+      {...props}
+    />
+  );
+}
+
+/** The dashed row of an editable list. */
+export function AddRow(props: LabelledRowProps): ReactElement {
+  return (
+    <ActionRow endIcon="plus" {...props} style={[styles.dashed, { borderColor: usePalette().outline }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  dashed: { backgroundColor: "transparent", borderWidth: 1.5, borderStyle: "dashed" },
+});

@@ -1,0 +1,77 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SIZE, usePalette } from "../Providers/Theme";
+import { Words } from "./Ink";
+import { layout } from "./Layout";
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close" />
+  );
+}
+
+function Handle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: usePalette().outline }]} />;
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. The modal gives it Android's Back key and keeps focus inside. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={layout.fill}>
+        <BottomSheet
+          enablePanDownToClose
+          // As one accessible element, it would hide its choices from a screen reader.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={top}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          style={[styles.sheet, { backgroundColor: palette.page }]}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={[
+              layout.stack,
+              { paddingHorizontal: SIZE.margin, paddingBottom: bottom + 24 },
+            ]}
+          >
+            <Words kind="heading" centred>
+              {title}
+            </Words>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: 18, borderTopRightRadius: 18 },
+  handle: { alignSelf: "center", width: 44, height: 4, borderRadius: 2, marginVertical: 12 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+
+import { SIZE } from "../Providers/Theme";
+import { Notice, type NoticeProps } from "./Cards";
+
+const SHOWN_MS = 5000;
+/** Below the page's header, so that Back and the title stay in view. */
+const TOP_GAP = 110;
+
+export function showToast(notice: NoticeProps): void {
+  Toast.show({ type: "notice", props: notice, visibilityTime: SHOWN_MS, swipeable: false });
+}
+
+const CONFIG: ToastConfig = {
+  notice: ({ isVisible, props }: ToastConfigParams<NoticeProps>) =>
+    isVisible && (
+      <View style={styles.toast}>
+        <Notice {...props} />
+      </View>
+    ),
+};
+
+export function Toasts(): ReactElement {
+  return <Toast config={CONFIG} type="notice" topOffset={useSafeAreaInsets().top + TOP_GAP} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: "92%",
+    maxWidth: SIZE.column,
+    borderRadius: SIZE.radius,
+    boxShadow: "0 4px 16px #00000066",
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,25 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
+
+import { useConfirm } from "./ConfirmHost";
+
+/** Asks before a page with unsaved changes is left. Returns a function that leaves without asking. */
+export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const saved = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    const question = {
+      title: "Discard changes?",
+      text: "What you typed here is not saved.",
+      yes: "Discard",
+      no: "Keep editing",
+    };
+    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  return useCallback((leave) => {
+    if (saved.current) return;
+    saved.current = true;
+    leave();
+  }, []);
+}

@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { LampControl } from "./Pages/Control/LampControl";
+import { DeviceDetail } from "./Pages/Device/DeviceDetail";
+import { MoveToGroup } from "./Pages/Device/MoveToGroup";
+import { ClockSync } from "./Pages/Diagnostics/ClockSync";
+import { LampTest } from "./Pages/Diagnostics/LampTest";
+import { ReadData } from "./Pages/Diagnostics/ReadData";
+import { AddMembers } from "./Pages/Group/AddMembers";
+import { CommandLog } from "./Pages/Group/CommandLog";
+import { GroupDetail } from "./Pages/Group/GroupDetail";
+import { MeshSetting } from "./Pages/Group/MeshSetting";
+import { Home } from "./Pages/Home/Home";
+import type { Routes } from "./Pages/Routes";
+import { AddLamp } from "./Pages/Scan/AddLamp";
+import { Scan } from "./Pages/Scan/Scan";
+import { Document } from "./Pages/Settings/Document";
+import { GroupSettings } from "./Pages/Settings/GroupSettings";
+import { Settings } from "./Pages/Settings/Settings";
+import { usePalette } from "./Providers/Theme";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigation(): ReactElement {
+  const palette = usePalette();
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
+        <Stack.Screen name="Home" component={Home} />
+        <Stack.Screen name="Scan" component={Scan} />
+        <Stack.Screen name="AddLamp" component={AddLamp} />
+        <Stack.Screen name="GroupDetail" component={GroupDetail} />
+        <Stack.Screen name="MeshSetting" component={MeshSetting} />
+        <Stack.Screen name="AddMembers" component={AddMembers} />
+        <Stack.Screen name="CommandLog" component={CommandLog} />
+        <Stack.Screen name="DeviceDetail" component={DeviceDetail} />
+        <Stack.Screen name="MoveToGroup" component={MoveToGroup} />
+        <Stack.Screen name="LampControl" component={LampControl} />
+        <Stack.Screen name="ClockSync" component={ClockSync} />
+        <Stack.Screen name="LampTest" component={LampTest} />
+        <Stack.Screen name="ReadData" component={ReadData} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="GroupSettings" component={GroupSettings} />
+        <Stack.Screen name="Document" component={Document} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,109 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
+
+import type { RunKind } from "../../Commands/Errand";
+import { isMissed } from "../../Commands/Run";
+import { Button } from "../../Components/Buttons";
+import { Hint } from "../../Components/Cards";
+import { useConfirm } from "../../Components/ConfirmHost";
+import { Words } from "../../Components/Ink";
+import { LogCard } from "../../Components/LogCard";
+import { NameDialog } from "../../Components/NameDialog";
+import { Page, PageScroll } from "../../Components/Page";
+import { PageHeader } from "../../Components/PageHeader";
+import { ActionRow } from "../../Components/Rows";
+import { RunCard } from "../../Components/Runs/RunCard";
+import { useAction } from "../../Components/useAction";
+import { logOf } from "../../Lamps/History";
+import type { Device } from "../../Lamps/Records";
+import type { Owner } from "../../Lamps/Site";
+import { useEngine } from "../../Providers/EngineProvider";
+import { useRunOf, useSite } from "../../Providers/EngineState";
+import { ControlRows } from "../Control/ControlRows";
+import type { PageProps } from "../Routes";
+import { LampFacts, LampStanding } from "./LampFacts";
+
+const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "join", "leave"];
+const RECENT_COMMANDS = 8;
+
+/** At the foot of the page, with its result beside it. */
+function Unbind({ device }: { device: Device }): ReactElement {
+  const { siteActions } = useEngine();
+  const confirm = useConfirm();
+  const run = useRunOf({ type: "device", id: device.id }, ["unbind"]);
+  const unbindAnyway = useAction(() => siteActions.unbindAnyway(device));
+  const unbind = useAction(async () => {
+    const text = `This deletes the schedules, readings and test results of ${device.name} from this phone. The lamp goes on lighting as it does now.`;
+    if (await confirm({ title: "Unbind this lamp?", text, yes: "Unbind" })) await siteActions.unbind(device);
+  });
+  if (!run) return <Button look="link" tone="bad" icon="link-variant-off" label="Unbind" onPress={unbind} />;
+  return (
+    <RunCard run={run}>
+      {[...run.results.values()].some(isMissed) && (
+        <Button look="link" tone="bad" label="Unbind anyway" onPress={unbindAnyway} />
+      )}
+    </RunCard>
+  );
+}
+
+export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): ReactElement | null {
+  const { deviceId, back } = route.params;
+  const owner: Owner = { type: "device", id: deviceId };
+  const { siteActions } = useEngine();
+  const site = useSite();
+  const device = site.devices.get(deviceId);
+  const run = useRunOf(owner, SHOWN_RUNS);
+  const [renaming, setRenaming] = useState(false);
+  const removeAnyway = useAction(() => siteActions.removeAnyway(deviceId));
+
+  const gone = useIsFocused() && !device;
+  useEffect(() => {
+    if (gone) navigation.goBack();
+  }, [gone, navigation]);
+  if (!device) return null;
+
+  const { groupId, name } = device;
+  const move = (): void => navigation.navigate("MoveToGroup", { deviceId });
+  const log = logOf(site, new Set([deviceId])).slice(0, RECENT_COMMANDS);
+  return (
+    <Page header={<PageHeader back={back} title={name} />} shownRunId={run?.id}>
+      <PageScroll>
+        <LampStanding site={site} device={device} />
+        {run && (
+          <RunCard run={run}>
+            {run.kind === "leave" && [...run.results.values()].some(isMissed) && (
+              <Button look="link" tone="bad" label="Remove anyway" onPress={removeAnyway} />
+            )}
+          </RunCard>
+        )}
+        <ControlRows
+          owner={owner}
+          navigation={navigation}
+          onMesh={groupId === null ? move : () => navigation.navigate("MeshSetting", { groupId, back: name })}
+        />
+        <ActionRow
+          icon="pencil-outline"
+          label="Rename"
+          endIcon="dots-horizontal"
+          onPress={() => setRenaming(true)}
+        />
+        <ActionRow icon="folder-move-outline" label="Move to group" onPress={move} />
+        <LampFacts site={site} device={device} />
+        <Words kind="section">Recent commands</Words>
+        {log.length === 0 && <Hint>Nothing has been sent to this lamp lately.</Hint>}
+        {log.map((entry) => (
+          <LogCard key={entry.id} entry={entry} />
+        ))}
+        <Unbind device={device} />
+      </PageScroll>
+      {renaming && (
+        <NameDialog
+          title="Rename lamp"
+          name={name}
+          onSave={(typed) => siteActions.renameLamp(deviceId, typed)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Page>
+  );
+}

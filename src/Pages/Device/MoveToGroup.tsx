@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from "react";
+
+import { Hint } from "../../Components/Cards";
+import { NameDialog } from "../../Components/NameDialog";
+import { Page, PageScroll } from "../../Components/Page";
+import { PageHeader } from "../../Components/PageHeader";
+import { AddRow } from "../../Components/Rows";
+import { useAction } from "../../Components/useAction";
+import type { Owner } from "../../Lamps/Site";
+import { useEngine } from "../../Providers/EngineProvider";
+import { useSite } from "../../Providers/EngineState";
+import { GroupChoices } from "../Group/GroupChoices";
+import { useJoin } from "../Group/useJoin";
+import type { PageProps } from "../Routes";
+
+export function MoveToGroup({ navigation, route }: PageProps<"MoveToGroup">): ReactElement {
+  const owner: Owner = { type: "device", id: route.params.deviceId };
+  const { siteActions } = useEngine();
+  const device = useSite().devices.get(owner.id);
+  const join = useJoin(owner);
+  const [naming, setNaming] = useState(false);
+
+  const move = useAction(async (groupId: string | null) => {
+    if (device && groupId !== device.groupId) {
+      if (groupId === null) siteActions.leave(device, owner);
+      else if (!(await join(groupId, [device]))) return;
+    }
+    navigation.goBack();
+  });
+
+  return (
+    <Page header={<PageHeader back={device?.name ?? ""} title="Move to group" />}>
+      <PageScroll>
+        <Hint>{"The lamp joins the group's mesh and gets the group's settings."}</Hint>
+        <AddRow label="New group" onPress={() => setNaming(true)} />
+        <GroupChoices chosenId={device?.groupId} onChoose={move} />
+      </PageScroll>
+      {naming && (
+        <NameDialog
+          title="New group"
+          onSave={(name) => siteActions.createGroup(name).then(move)}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,111 @@
+import { useCallback, useMemo, type ReactElement } from "react";
+
+import type { RunKind } from "../../Commands/Errand";
+import { Button } from "../../Components/Buttons";
+import { Hint, StatusCard } from "../../Components/Cards";
+import { Words } from "../../Components/Ink";
+import { Card, Line } from "../../Components/Layout";
+import { NightChart } from "../../Components/NightChart";
+import { Page, PageList } from "../../Components/Page";
+import { PageHeader } from "../../Components/PageHeader";
+import { ActionRow } from "../../Components/Rows";
+import { RunCard } from "../../Components/Runs/RunCard";
+import { addToTally, EMPTY_TALLY, rosterOf, type Member } from "../../Lamps/MemberStatus";
+import { wantedSchedule } from "../../Lamps/Schedule";
+import type { Owner } from "../../Lamps/Site";
+import { useEngine } from "../../Providers/EngineProvider";
+import { useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
+import { ControlRows } from "../Control/ControlRows";
+import type { PageProps } from "../Routes";
+import { GroupBadges, tallyMark } from "./GroupMarks";
+import { MemberRow } from "./MemberRow";
+import { explainMember } from "./MemberWords";
+
+const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "catchUp", "walk"];
+
+export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): ReactElement | null {
+  const { groupId } = route.params;
+  const owner: Owner = { type: "group", id: groupId };
+  const { lampActions } = useEngine();
+  const site = useSite();
+  const utcOffsetMin = useUtcOffset();
+  const group = site.groups.get(groupId);
+  const run = useRunOf(owner, SHOWN_RUNS);
+  const walking = useRunOf(owner, ["walk"])?.running ?? false;
+  const members = useMemo(
+    () => (group ? rosterOf(site, group, utcOffsetMin) : []),
+    [site, group, utcOffsetMin],
+  );
+  const back = group?.name ?? "";
+  const openLamp = useCallback(
+    (deviceId: string) => navigation.navigate("DeviceDetail", { deviceId, back }),
+    [navigation, back],
+  );
+  if (!group) return null;
+
+  const tally = members.reduce(addToTally, EMPTY_TALLY);
+  const schedule = wantedSchedule(site, group);
+  const renderMember = ({ item }: { item: Member }): ReactElement => {
+    const result = run?.results.get(item.device.hwId);
+    const explanation = explainMember(item, result && "error" in result ? result.error : undefined);
+    return (
+      <MemberRow
+        device={item.device}
+        word={item.status.word}
+        {...{ explanation, result }}
+        runId={run?.id}
+        onOpen={openLamp}
+      />
+    );
+  };
+
+  return (
+    <Page header={<PageHeader back="Home" title={group.name} />} shownRunId={run?.id}>
+      <PageList data={members} keyExtractor={({ device }) => device.id} renderItem={renderMember}>
+        <StatusCard testID="group-status" {...tallyMark(tally)} />
+        <Line wrap centred>
+          <GroupBadges site={site} group={group} />
+        </Line>
+        {schedule && (
+          <Card>
+            <NightChart schedule={schedule} />
+          </Card>
+        )}
+        {run && <RunCard run={run} />}
+        {tally.owed > 0 && !walking && (
+          <Line wrap>
+            <Button
+              look="main"
+              icon="walk"
+              label="Update as I walk"
+              style={GROW}
+              onPress={() => lampActions.updateAsIWalk(groupId)}
+            />
+            <Button
+              icon="send-outline"
+              label="Send to the rest"
+              style={GROW}
+              onPress={() => lampActions.sendToTheRest(groupId)}
+            />
+          </Line>
+        )}
+        <ControlRows
+          owner={owner}
+          navigation={navigation}
+          onMesh={() => navigation.navigate("MeshSetting", { groupId, back })}
+        />
+        <ActionRow
+          icon="history"
+          label="Command log"
+          onPress={() => navigation.navigate("CommandLog", { groupId })}
+        />
+        <Words kind="section">Lamps</Words>
+        {members.length === 0 && (
+          <Hint>No lamps in this group yet. Add bound ones under Mesh Setting, or scan for new ones.</Hint>
+        )}
+      </PageList>
+    </Page>
+  );
+}
+
+const GROW = { flexGrow: 1, marginVertical: 2 };

@@ -1,0 +1,106 @@
+import { useEffect, useState, type ReactElement } from "react";
+
+import { Button } from "../../Components/Buttons";
+import { FactCard } from "../../Components/Cards";
+import { Field, FieldError } from "../../Components/Field";
+import { Words } from "../../Components/Ink";
+import { Line } from "../../Components/Layout";
+import { Page, PageScroll } from "../../Components/Page";
+import { PageHeader } from "../../Components/PageHeader";
+import { AddRow } from "../../Components/Rows";
+import { RunCard } from "../../Components/Runs/RunCard";
+import { useAction } from "../../Components/useAction";
+import { useLeaveGuard } from "../../Components/useLeaveGuard";
+import type { LampDefaults } from "../../Lamps/History";
+import { fallbackLampName, groupNameProblem, lampNameProblem, suggestBinding } from "../../Lamps/Names";
+import { useEngine } from "../../Providers/EngineProvider";
+import { useObstacle, useRunOf } from "../../Providers/EngineState";
+import { GroupChoices } from "../Group/GroupChoices";
+import type { PageProps } from "../Routes";
+
+export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactElement {
+  const { hwId } = route.params;
+  const { store, queue, lampActions, siteActions } = useEngine();
+  const [suggested] = useState(() => suggestBinding(store.site));
+  const [name, setName] = useState(suggested.name);
+  const [groupId, setGroupId] = useState(suggested.groupId);
+  const [newName, setNewName] = useState<string>();
+  const [defaults, setDefaults] = useState<LampDefaults>();
+  const [errors, setErrors] = useState<{ name?: string; group?: string; save?: string }>({});
+  const inspection = useRunOf({ type: "device", id: hwId }, ["inspect"]);
+  const obstacle = useObstacle();
+  const leave = useLeaveGuard(name !== suggested.name || Boolean(newName));
+
+  useEffect(() => {
+    const runId = lampActions.inspect(hwId, setDefaults);
+    return () => queue.stop(runId);
+  }, [lampActions, queue, hwId]);
+
+  const save = useAction(
+    async () => {
+      const problems = {
+        name: name.trim() ? lampNameProblem(name) : undefined,
+        group: newName === undefined ? undefined : groupNameProblem(store.site, newName),
+      };
+      setErrors(problems);
+      if (!defaults || problems.name || problems.group) return;
+      const group = newName !== undefined ? { newName } : groupId === null ? null : { id: groupId };
+      await siteActions.bind({ hwId, name, defaults, group });
+      leave(() => navigation.popToTop());
+    },
+    (message) => setErrors({ save: message }),
+  );
+
+  const stuck = !defaults && inspection && (!inspection.running || obstacle);
+  return (
+    <Page
+      header={<PageHeader back="Scan" title="Add lamp" />}
+      shownRunId={inspection?.id}
+      footer={
+        <>
+          {errors.save !== undefined && <FieldError>{errors.save}</FieldError>}
+          <Line wrap spread>
+            <Button icon="lightbulb-on-outline" label="Identify" onPress={() => lampActions.identify(hwId)} />
+            <Button look="main" icon="check" label="Save" disabled={!defaults} onPress={save} />
+          </Line>
+        </>
+      }
+    >
+      <PageScroll>
+        <FactCard
+          facts={[
+            ["Controller", hwId],
+            ["Firmware", defaults?.firmware ?? (stuck ? "Not read" : "Connecting…")],
+          ]}
+        />
+        {stuck && <RunCard run={inspection} />}
+        <Field
+          label="Name"
+          value={name}
+          placeholder={fallbackLampName(hwId)}
+          error={errors.name}
+          onChangeText={setName}
+        />
+        <Words kind="section">Group</Words>
+        {newName === undefined ? (
+          <AddRow label="New group" onPress={() => setNewName("")} />
+        ) : (
+          <Field
+            label="Group name"
+            autoFocus
+            value={newName}
+            error={errors.group}
+            onChangeText={setNewName}
+          />
+        )}
+        <GroupChoices
+          chosenId={newName === undefined ? groupId : undefined}
+          onChoose={(id) => {
+            setGroupId(id);
+            setNewName(undefined);
+          }}
+        />
+      </PageScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Rect } from "react-native-svg";
+
+import { useInk } from "../../Components/Ink";
+
+/** The signal, in dBm, from which each bar is filled. */
+const STEPS = [-95, -85, -75, -63];
+
+export function SignalBars({ rssi }: { rssi: number }): ReactElement {
+  const ink = useInk("ink");
+  return (
+    <View role="img" aria-label={`Signal ${STEPS.filter((step) => rssi >= step).length} of ${STEPS.length}`}>
+      <Svg width={26} height={22}>
+        {STEPS.map((step, place) => (
+          <Rect
+            key={step}
+            x={place * 7}
+            y={16 - place * 5}
+            width={5}
+            height={6 + place * 5}
+            rx={1}
+            fill={ink}
+            opacity={rssi >= step ? 1 : 0.2}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}

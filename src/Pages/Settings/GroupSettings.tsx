@@ -1,0 +1,110 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import DragList, { type DragListRenderItemInfo } from "react-native-draglist";
+
+import { IconButton } from "../../Components/Buttons";
+import { useConfirm } from "../../Components/ConfirmHost";
+import { Words } from "../../Components/Ink";
+import { Card, layout, Line } from "../../Components/Layout";
+import { NameDialog } from "../../Components/NameDialog";
+import { Page, PAGE_BODY } from "../../Components/Page";
+import { PageHeader } from "../../Components/PageHeader";
+import { AddRow } from "../../Components/Rows";
+import { useAction } from "../../Components/useAction";
+import type { Group } from "../../Lamps/Records";
+import { membersOf, orderedGroups } from "../../Lamps/Site";
+import { counted } from "../../Lamps/Wording";
+import { useEngine } from "../../Providers/EngineProvider";
+import { useSite } from "../../Providers/EngineState";
+import { SIZE, usePalette } from "../../Providers/Theme";
+
+export function GroupSettings(): ReactElement {
+  const { store, siteActions } = useEngine();
+  const palette = usePalette();
+  const confirm = useConfirm();
+  const { groups: records } = useSite();
+  // The drag list ends a drag when its data changes, so a run's results must not renew it.
+  const groups = useMemo(() => orderedGroups({ groups: records }), [records]);
+  const [naming, setNaming] = useState<Group | "new">();
+
+  const place = useAction((from: number, to: number) => siteActions.placeGroup(groups[from]?.id ?? "", to));
+  const remove = useAction(async ({ id, name }: Group) => {
+    const lamps = counted(membersOf(store.site, id).length, "lamp");
+    const text = `“${name}” and its schedules are deleted. Its ${lamps} will be ungrouped, and go on lighting as before.`;
+    if (await confirm({ title: "Delete this group?", text, yes: "Delete" }))
+      await siteActions.deleteGroup(id);
+  });
+
+  const renderGroup = ({
+    item,
+    index,
+    isActive,
+    onDragStart,
+    onDragEnd,
+  }: DragListRenderItemInfo<Group>): ReactElement => (
+    <Card
+      testID={`order-${item.id}`}
+      style={[
+        styles.row,
+        { backgroundColor: palette.page, borderColor: isActive ? palette.glow : palette.outline },
+      ]}
+    >
+      <Line>
+        {/* On the web the press ends before the list has taken over the gesture, hence the tick's delay. */}
+        <IconButton
+          icon="drag"
+          label={`Drag ${item.name}`}
+          onPressIn={onDragStart}
+          onPressOut={() => setTimeout(onDragEnd)}
+        />
+        <Words kind="row">{item.name}</Words>
+      </Line>
+      <Line spread>
+        <IconButton
+          icon="arrow-up"
+          label={`Move ${item.name} up`}
+          disabled={index === 0}
+          onPress={() => place(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          label={`Move ${item.name} down`}
+          disabled={index === groups.length - 1}
+          onPress={() => place(index, index + 1)}
+        />
+        <IconButton icon="pencil-outline" label={`Rename ${item.name}`} onPress={() => setNaming(item)} />
+        <IconButton icon="trash-can-outline" label={`Delete ${item.name}`} onPress={() => remove(item)} />
+      </Line>
+    </Card>
+  );
+
+  return (
+    <Page header={<PageHeader back="Settings" title="Group settings" />}>
+      <DragList
+        data={groups}
+        keyExtractor={({ id }) => id}
+        renderItem={renderGroup}
+        onReordered={place}
+        containerStyle={layout.fill}
+        contentContainerStyle={[PAGE_BODY.contentContainerStyle, styles.list]}
+        ListFooterComponent={<AddRow label="New group" onPress={() => setNaming("new")} />}
+      />
+      {naming && (
+        <NameDialog
+          title={naming === "new" ? "New group" : "Rename group"}
+          name={naming === "new" ? "" : naming.name}
+          onSave={(name) =>
+            naming === "new" ? siteActions.createGroup(name) : siteActions.renameGroup(naming.id, name)
+          }
+          onClose={() => setNaming(undefined)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The drag list measures rows, so the space between them is part of each.
+  list: { gap: 0 },
+  row: { borderWidth: 1.5, padding: 4, paddingVertical: 0, gap: 0, marginBottom: SIZE.gap },
+});

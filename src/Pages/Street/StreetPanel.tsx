@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Button, IconButton } from "../../Components/Buttons";
+import { Hint } from "../../Components/Cards";
+import { Icon, Words } from "../../Components/Ink";
+import { layout, Line } from "../../Components/Layout";
+import { LevelSlider } from "../../Components/LevelSlider";
+import { Tap } from "../../Components/Tap";
+import { SIZE, usePalette } from "../../Providers/Theme";
+import { POLE_GAP_M, type Street } from "../../Simulator/Street";
+import { FaultsDialog } from "./FaultsDialog";
+
+function Road({ street }: { street: Street }): ReactElement {
+  useStore(street.revision);
+  const [showFaults, setShowFaults] = useState(false);
+  const lamps = [...street.lamps.values()];
+  const roadM = Math.max(POLE_GAP_M, ...lamps.map((lamp) => lamp.positionM ?? 0));
+  const { positionM } = street.phone;
+  const moveTo = (metres: number): void =>
+    street.setPhone({ positionM: Math.max(0, Math.min(roadM, metres)) });
+  const heard = lamps.filter((lamp) => street.rssiOf(lamp) !== undefined).length;
+  return (
+    <View style={styles.road}>
+      <Line>
+        <IconButton
+          icon="chevron-double-left"
+          label="Walk to the previous pole"
+          onPress={() => moveTo(positionM - POLE_GAP_M)}
+        />
+        <View style={layout.fill}>
+          <LevelSlider
+            label="Position on the road"
+            value={positionM}
+            max={roadM}
+            step={POLE_GAP_M / 2}
+            onChange={moveTo}
+          />
+        </View>
+        <IconButton
+          icon="chevron-double-right"
+          label="Walk to the next pole"
+          onPress={() => moveTo(positionM + POLE_GAP_M)}
+        />
+      </Line>
+      <Line spread>
+        <Hint>{`At pole ${Math.round(positionM / POLE_GAP_M) + 1}, ${heard} of ${lamps.length} in range`}</Hint>
+        <Button look="link" label="Faults" onPress={() => setShowFaults(true)} />
+      </Line>
+      {showFaults && <FaultsDialog street={street} onClose={() => setShowFaults(false)} />}
+    </View>
+  );
+}
+
+/** Says on every screen that no real lamp is involved, and opens the controls of the street. */
+export function StreetPanel({ street }: { street: Street }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <View style={{ backgroundColor: usePalette().inset }}>
+      <Tap
+        aria-label="Simulated street"
+        aria-expanded={open}
+        style={styles.toggle}
+        onPress={() => setOpen(!open)}
+      >
+        <Icon name="road-variant" tone="glow" size={18} />
+        <Words kind="label" tone="glow">
+          Simulated street
+        </Words>
+        <Icon name={open ? "chevron-up" : "chevron-down"} tone="glow" size={18} />
+      </Tap>
+      {open && <Road street={street} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, borderRadius: 0 },
+  road: { width: "100%", maxWidth: SIZE.column, alignSelf: "center", paddingHorizontal: SIZE.margin },
+});

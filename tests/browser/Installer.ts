@@ -1,0 +1,126 @@
+import { readFile } from "node:fs/promises";
+
+import { expect, type Page } from "@playwright/test";
+
+import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
+import type { Street } from "../../src/Simulator/Street";
+
+declare const street: Street;
+
+/** The MAC of the demo's lamp at pole `n`. */
+export const pole = (n: number) => `C4:7F:51:00:00:${String(n).padStart(2, "0")}`;
+
+/** Someone using the demo. Earlier pages stay in the DOM, so only what is visible counts. */
+export class Installer {
+  readonly complaints: string[] = [];
+
+  private constructor(readonly page: Page) {}
+
+  static async arrive(page: Page) {
+    const installer = new Installer(page);
+    page.on("pageerror", (error) => installer.complaints.push(error.message));
+    page.on("console", (message) => message.type() === "error" && installer.complaints.push(message.text()));
+    page.on("request", (request) => {
+      if (!/^(http:\/\/localhost:|data:|blob:)/.test(request.url()))
+        installer.complaints.push(`Request to ${request.url()}`);
+    });
+    await page.goto("/");
+    await expect(installer.control("Scan")).toBeVisible();
+    return installer;
+  }
+
+  control(name: string) {
+    return this.page.getByLabel(name, { exact: true }).filter({ visible: true }).last();
+  }
+
+  byId(testId: string | RegExp) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async tap(...names: string[]) {
+    for (const name of names) await this.control(name).click();
+  }
+
+  openGroup(name: string) {
+    return this.byId(/^group-/)
+      .filter({ hasText: name })
+      .click();
+  }
+
+  async bind(n: number, newGroup?: string) {
+    await this.tap("Scan");
+    await this.byId(`found-${pole(n)}`).click();
+    await this.control("Name").fill(`Pole ${n}`);
+    if (newGroup) {
+      await this.tap("New group");
+      await this.control("Group name").fill(newGroup);
+    }
+    await this.tap("Save");
+    await expect(this.control("Scan")).toBeVisible();
+    await expect(this.control("Stop")).toBeHidden();
+  }
+
+  async importFile(text: string) {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap("Import config");
+    await (
+      await chooser
+    ).setFiles({ name: "site.bin", mimeType: "application/octet-stream", buffer: Buffer.from(text) });
+  }
+
+  async exportFile() {
+    const download = this.page.waitForEvent("download");
+    await this.tap("Export config");
+    return readFile(await (await download).path(), "utf8");
+  }
+
+  loadStreet(lamps: LampSetup[]) {
+    return this.page.evaluate((setups) => street.load(setups), lamps);
+  }
+
+  setLamp(n: number, change: Partial<LampSetup>) {
+    return this.page.evaluate((given) => street.set(given.hwId, given.change), { hwId: pole(n), change });
+  }
+
+  setPhone(change: Parameters<Street["setPhone"]>[0]) {
+    return this.page.evaluate((given) => street.setPhone(given), change);
+  }
+
+  lamp(n: number) {
+    return this.page.evaluate((hwId) => street.lamp(hwId), pole(n));
+  }
+}
+
+/** An export file with only the fields of the format's core: one group of `lamps`, and empty ones after it. */
+export function streetFile(lamps: number, groupNames = ["Harbour Road"]) {
+  const createdAt = "2027-01-06T20:15:00.000Z";
+  return JSON.stringify({
+    format: "street-lamp-control",
+    version: 1,
+    exportedAt: createdAt,
+    groups: groupNames.map((name, sortOrder) => ({
+      id: `g${sortOrder}`,
+      name,
+      sortOrder,
+      mode: "time",
+      powerMode: "medium",
+      createdAt,
+    })),
+    devices: Array.from({ length: lamps }, (_, place) => ({
+      id: `d${place}`,
+      hwId: pole(place + 1),
+      name: `Pole ${place + 1}`,
+      groupId: "g0",
+      firmware: "2.4.1",
+      meshAddress: null,
+      lastSeenAt: null,
+      lastSyncAt: null,
+    })),
+    timeSegments: [],
+    photoSegments: [],
+  });
+}
