@@ -14,6 +14,8 @@ const native = {
     `/node_modules/(?!(${COMPILED_PACKAGES}))`,
     ...expo.transformIgnorePatterns.slice(1),
   ],
+  // The sources that Metro takes. The precompiled worklets capture all of react-native, which Jest cannot load.
+  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/nativeSetup.ts"],
 };

@@ -11,9 +11,12 @@ function findChromium(): string {
     .flatMap((folder) =>
       ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)),
     );
-  const found = process.env.CHROMIUM_PATH ?? onPath.find((file) => existsSync(file));
-  if (!found) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
-  return found;
+  // The last is for the error that names it, which only a test that needs a browser meets.
+  return (
+    process.env.CHROMIUM_PATH ??
+    onPath.find((file) => existsSync(file)) ??
+    "chromium (install it, or set CHROMIUM_PATH)"
+  );
 }
 
 export default defineConfig({
@@ -35,6 +38,7 @@ export default defineConfig({
   projects: [
     { name: "journeys", testMatch: "*.spec.ts" },
     { name: "gallery", testMatch: "gallery.ts" },
+    { name: "bench", testDir: "tests/bench", testMatch: "*.bench.ts" },
   ],
   webServer: { command: `node scripts/expo.js serve --port ${PORT}`, port: PORT },
 });

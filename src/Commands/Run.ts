@@ -42,6 +42,15 @@ export function isMissed({ status }: LampResult): boolean {
   return status === "failed" || status === "timeout" || status === "stopped";
 }
 
+export function hasMisses(run: RunView): boolean {
+  return [...run.results.values()].some(isMissed);
+}
+
+/** Whether the run has ended with every lamp ok. */
+export function succeeded(run: RunView | undefined): boolean {
+  return run !== undefined && !run.running && !hasMisses(run);
+}
+
 /** Which lamps of one run are left, which of them are in range, and how the others ended. */
 export class Run {
   readonly jobs = new Map<string, Job>();

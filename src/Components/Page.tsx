@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
-import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { FlatList, ScrollView, StyleSheet, View, type FlatListProps, type ViewProps } from "react-native";
 
 import { SIZE, usePalette } from "../Providers/Theme";
 import { layout } from "./Layout";
@@ -44,25 +44,31 @@ export const PAGE_BODY = {
   contentContainerStyle: { paddingHorizontal: SIZE.margin, paddingTop: 4, paddingBottom: 160, gap: SIZE.gap },
 } as const;
 
-export function PageScroll({ children }: { children: ReactNode }): ReactElement {
+export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   return (
-    <ScrollView {...PAGE_BODY} tabIndex={0}>
+    <ScrollView ref={ref} {...PAGE_BODY} tabIndex={0}>
       {children}
     </ScrollView>
   );
 }
 
 type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtractor"> & {
+  ref?: Ref<FlatList<T>>;
+  onTopLayout?: ViewProps["onLayout"];
   /** What stands above the rows. */
   children?: ReactNode;
 };
 
-export function PageList<T>({ children, ...props }: PageListProps<T>): ReactElement {
+export function PageList<T>({ children, onTopLayout, ...props }: PageListProps<T>): ReactElement {
   return (
     <FlatList
       {...PAGE_BODY}
       tabIndex={0}
-      ListHeaderComponent={<View style={layout.stack}>{children}</View>}
+      ListHeaderComponent={
+        <View style={layout.stack} onLayout={onTopLayout}>
+          {children}
+        </View>
+      }
       {...props}
     />
   );

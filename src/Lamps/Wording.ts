@@ -54,8 +54,8 @@ export function timeOfDay(minute: number): string {
   return [Math.floor(inDay / 60), inDay % 60].map((part) => String(part).padStart(2, "0")).join(":");
 }
 
-export function timeWithDay(minute: number): string {
-  return timeOfDay(minute) + (minute >= MINUTES_PER_DAY ? " next day" : "");
+export function timeSpan(start: number, end: number): string {
+  return `${timeOfDay(start)} to ${timeOfDay(end)}${end >= MINUTES_PER_DAY ? " next day" : ""}`;
 }
 
 export function duration(minutes: number): string {

@@ -52,12 +52,12 @@ export function useUtcOffset(): number {
   return useSyncExternalStore(watchTimeZone, () => clock.utcOffsetMin());
 }
 
-/** The time, renewed every second. */
+/** The time, renewed several times a second so that no second is shown late. */
 export function useNow(): number {
   const { clock } = useEngine();
   const [now, setNow] = useState(() => clock.now());
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), SECOND);
+    const timer = setInterval(() => setNow(clock.now()), SECOND / 4);
     return () => clearInterval(timer);
   }, [clock]);
   return now;

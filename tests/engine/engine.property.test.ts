@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { meshIdOf } from "../../src/Bluetooth/Protocol/Requests";
 import { POWER_MODES } from "../../src/Lamps/Records";

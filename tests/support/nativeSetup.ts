@@ -1,0 +1,23 @@
+import { NativeModules } from "react-native";
+
+// ble-plx keeps this object from its import on, and each test fills it with a FakeBlePlx.
+NativeModules.BlePlx = { addListener() {}, removeListeners() {} };
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+// The sheet looks for its list's native view, which Jest's renderer does not have.
+const { warn } = console;
+console.warn = (...args) => !String(args[0]).includes("scrollable node handle") && warn(...args);
+
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+jest.mock("expo-file-system", () => jest.requireActual("./fakeFiles").fileSystem);
+jest.mock("expo-sharing", () => jest.requireActual("./fakeFiles").sharing);
+jest.mock("expo-document-picker", () => jest.requireActual("./fakeFiles").picker);
+jest.mock("../../src/Assembly/Rig", () => jest.requireActual("../../src/Assembly/Rig.simulated"));

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { isMissed, type RunView } from "../../Commands/Run";
+import { succeeded, type RunView } from "../../Commands/Run";
 import { nameOf, type Site } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useObstacle, useRuns } from "../../Providers/EngineState";
@@ -49,7 +49,7 @@ function announceEnd(run: RunView, site: Site): void {
   showToast({
     title: `${nameOf(site, run.owner) ?? run.owner.id}: ${summaryOf(run)}`,
     text: RUN_TITLES[run.kind],
-    ...(!results.some(isMissed) && { icon: "check", tone: "good" }),
+    ...(succeeded(run) && { icon: "check", tone: "good" }),
   });
 }
 

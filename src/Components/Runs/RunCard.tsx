@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { isMissed, type RunView } from "../../Commands/Run";
+import { hasMisses, type RunView } from "../../Commands/Run";
 import { sortByName } from "../../Lamps/Names";
 import { someNames } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
-import { Button } from "../Buttons";
+import { Button, IconButton } from "../Buttons";
 import { Hint } from "../Cards";
 import { Words } from "../Ink";
 import { Card, Line, Lines } from "../Layout";
@@ -15,40 +15,55 @@ import { RUN_TITLES, summaryOf } from "./RunWords";
 
 interface RunCardProps {
   run: RunView;
-  canRetry?: boolean;
+  /** For a page whose list of results starts out of sight. */
+  onShowLamps?: () => void;
   children?: ReactNode;
 }
 
-/** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too. */
-export function RunCard({ run, canRetry = true, children }: RunCardProps): ReactElement {
-  const { queue } = useEngine();
+function LampsLeft({ run }: { run: RunView }): ReactElement | null {
   const { devices } = useSite();
+  const left = [...run.results.values()].flatMap(({ status, lamp }) =>
+    status === "ok" ? [] : (devices.get(lamp.id ?? "") ?? []),
+  );
+  return left.length > 0 ? (
+    <Hint>{`${run.running ? "To go" : "Missed"}: ${someNames(sortByName(left))}`}</Hint>
+  ) : null;
+}
+
+/** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too. */
+export function RunCard({ run, onShowLamps, children }: RunCardProps): ReactElement {
+  const { queue } = useEngine();
   const obstacle = useObstacle();
-  const results = [...run.results.values()];
-  const left = results.filter((result) => result.status !== "ok");
-  const leftNames = someNames(sortByName(left.flatMap(({ lamp }) => devices.get(lamp.id ?? "") ?? [])));
-  const single = run.owner.type === "device" ? results[0] : undefined;
+  const [single] = run.owner.type === "device" ? run.results.values() : [];
+  const state = (
+    <Words
+      kind={single ? "detail" : "row"}
+      tone={single ? "faint" : "ink"}
+      testID={run.running ? undefined : "run-summary"}
+    >
+      {run.running ? (obstacle ? "Paused" : "Under way…") : summaryOf(run)}
+    </Words>
+  );
   return (
     <>
       {run.running && obstacle && <ObstacleNotice obstacle={obstacle} />}
       <Card>
         <Line>
           <Lines aria-live="polite">
-            <Hint>{RUN_TITLES[run.kind]}</Hint>
-            {run.running ? (
-              <Words kind="row">{obstacle ? "Paused" : "Under way…"}</Words>
-            ) : (
-              <Words kind="row" testID="run-summary">
-                {summaryOf(run)}
-              </Words>
-            )}
+            <Line wrap>
+              <Hint>{RUN_TITLES[run.kind] + (single ? ":" : "")}</Hint>
+              {single && state}
+            </Line>
+            {single ? <ResultLine runId={run.id} result={single} /> : state}
           </Lines>
-          {canRetry && !run.running && results.some(isMissed) && (
-            <Button look="main" icon="refresh" label="Retry" onPress={() => queue.retry(run.id)} />
+          {!run.running && hasMisses(run) && (
+            <Button look="main" label="Retry" onPress={() => queue.retry(run.id)} />
+          )}
+          {onShowLamps && (
+            <IconButton icon="chevron-double-down" label="Show each lamp" onPress={onShowLamps} />
           )}
         </Line>
-        {single && <ResultLine runId={run.id} result={single} />}
-        {!single && left.length > 0 && <Hint>{`${run.running ? "To go" : "Missed"}: ${leftNames}`}</Hint>}
+        {!single && <LampsLeft run={run} />}
         {children}
       </Card>
     </>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { succeeded } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
@@ -45,7 +46,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
   // One lamp's form stays until the lamp has acknowledged it, since nothing else holds what was typed.
   const latestRun = useRunOf(owner, ["schedule"]);
   const run = latestRun?.id === sent?.runId ? latestRun : undefined;
-  const delivered = sent?.forms === forms && [...(run?.results.values() ?? [])][0]?.status === "ok";
+  const delivered = sent?.forms === forms && succeeded(run);
   useEffect(() => {
     if (delivered) leave(navigation.goBack);
   }, [delivered, leave, navigation]);

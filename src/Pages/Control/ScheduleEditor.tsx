@@ -5,7 +5,7 @@ import { AddRow } from "../../Components/Rows";
 import { MAX_TIME_SEGMENTS, PHOTO_RUN_TIMES } from "../../Lamps/Limits";
 import { startOfSegment } from "../../Lamps/Schedule";
 import { NEW_ROW, rowTitle, type FormReading, type ScheduleForm } from "../../Lamps/ScheduleForm";
-import { timeWithDay } from "../../Lamps/Wording";
+import { timeSpan } from "../../Lamps/Wording";
 import { SegmentEditor } from "./SegmentEditor";
 
 function whenOf({ schedule, startError }: FormReading, index: number): string {
@@ -13,7 +13,7 @@ function whenOf({ schedule, startError }: FormReading, index: number): string {
   if (schedule.mode === "photo")
     return index === 0 ? "From dusk" : index < PHOTO_RUN_TIMES ? afterLast : "Before dawn, outside the total";
   if (startError) return index === 0 ? "From the start time" : afterLast;
-  return [index, index + 1].map((place) => timeWithDay(startOfSegment(schedule, place))).join(" to ");
+  return timeSpan(startOfSegment(schedule, index), startOfSegment(schedule, index + 1));
 }
 
 interface ScheduleEditorProps {

@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
 
 import type { RunKind } from "../../Commands/Errand";
-import { isMissed } from "../../Commands/Run";
+import { hasMisses } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
@@ -39,9 +40,7 @@ function Unbind({ device }: { device: Device }): ReactElement {
   if (!run) return <Button look="link" tone="bad" icon="link-variant-off" label="Unbind" onPress={unbind} />;
   return (
     <RunCard run={run}>
-      {[...run.results.values()].some(isMissed) && (
-        <Button look="link" tone="bad" label="Unbind anyway" onPress={unbindAnyway} />
-      )}
+      {hasMisses(run) && <Button look="link" tone="bad" label="Unbind anyway" onPress={unbindAnyway} />}
     </RunCard>
   );
 }
@@ -52,7 +51,13 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const { siteActions } = useEngine();
   const site = useSite();
   const device = site.devices.get(deviceId);
-  const run = useRunOf(owner, SHOWN_RUNS);
+  const latestRun = useRunOf(owner, SHOWN_RUNS);
+  // A run that ended before this page opened is no news: the lamp's standing already tells its outcome.
+  const [runAtOpening] = useState(latestRun);
+  const run = latestRun === runAtOpening && !latestRun?.running ? undefined : latestRun;
+  const scroll = useRef<ScrollView>(null);
+  const runId = run?.id;
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);
   const [renaming, setRenaming] = useState(false);
   const removeAnyway = useAction(() => siteActions.removeAnyway(deviceId));
 
@@ -66,12 +71,12 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const move = (): void => navigation.navigate("MoveToGroup", { deviceId });
   const log = logOf(site, new Set([deviceId])).slice(0, RECENT_COMMANDS);
   return (
-    <Page header={<PageHeader back={back} title={name} />} shownRunId={run?.id}>
-      <PageScroll>
+    <Page header={<PageHeader back={back} title={name} />} shownRunId={runId}>
+      <PageScroll ref={scroll}>
         <LampStanding site={site} device={device} />
         {run && (
           <RunCard run={run}>
-            {run.kind === "leave" && [...run.results.values()].some(isMissed) && (
+            {run.kind === "leave" && hasMisses(run) && (
               <Button look="link" tone="bad" label="Remove anyway" onPress={removeAnyway} />
             )}
           </RunCard>

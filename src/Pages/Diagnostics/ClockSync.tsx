@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 
 import type { RunKind } from "../../Commands/Errand";
+import { succeeded } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Notice, type Fact } from "../../Components/Cards";
 import { Page, PageScroll } from "../../Components/Page";
@@ -71,7 +72,7 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
   }, [queue, lampActions, owner]);
 
   const { drift } = notesOf(site, owner.id);
-  const fresh = [...(run?.results.values() ?? [])][0]?.status === "ok";
+  const fresh = succeeded(run);
   return (
     <Page
       header={<PageHeader back={useNameOf(owner)} title="Clock Sync" />}

@@ -45,7 +45,7 @@ export function GroupResults({ groupId, run, findingOf, children }: GroupResults
             {fresh && finding && <Mark {...finding} />}
           </ResultLine>
         )}
-        {finding && <Hint>{(fresh ? "" : `Last time: ${finding.word} · `) + dateTime(finding.at)}</Hint>}
+        {finding && <Hint>{(fresh ? "" : `Latest: ${finding.word} · `) + dateTime(finding.at)}</Hint>}
       </Card>
     );
   };

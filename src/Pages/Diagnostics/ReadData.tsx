@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/Outcome";
+import { succeeded } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
@@ -100,7 +101,7 @@ function LampData({
 
   const reading = site.readings.get(id)?.[0];
   const defaults = site.defaults.get(id);
-  const greyed = !online || run?.results.get(hwId)?.status !== "ok";
+  const greyed = !online || !succeeded(run);
   return (
     <Page
       header={<PageHeader back={name} title="Read Data" />}

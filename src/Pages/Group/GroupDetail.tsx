@@ -1,4 +1,5 @@
-import { useCallback, useMemo, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
+import { StyleSheet, View, type FlatList } from "react-native";
 
 import type { RunKind } from "../../Commands/Errand";
 import { Button } from "../../Components/Buttons";
@@ -41,6 +42,11 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
     (deviceId: string) => navigation.navigate("DeviceDetail", { deviceId, back }),
     [navigation, back],
   );
+  const list = useRef<FlatList<Member>>(null);
+
+  const topHeight = useRef(0);
+  const runId = run?.id;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [runId]);
   if (!group) return null;
 
   const tally = members.reduce(addToTally, EMPTY_TALLY);
@@ -53,16 +59,31 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
         device={item.device}
         word={item.status.word}
         {...{ explanation, result }}
-        runId={run?.id}
+        runId={runId}
         onOpen={openLamp}
       />
     );
   };
 
   return (
-    <Page header={<PageHeader back="Home" title={group.name} />} shownRunId={run?.id}>
-      <PageList data={members} keyExtractor={({ device }) => device.id} renderItem={renderMember}>
-        <StatusCard testID="group-status" {...tallyMark(tally)} />
+    <Page
+      header={
+        <>
+          <PageHeader back="Home" title={group.name} />
+          <View style={styles.status}>
+            <StatusCard testID="group-status" {...tallyMark(tally)} />
+          </View>
+        </>
+      }
+      shownRunId={runId}
+    >
+      <PageList
+        ref={list}
+        onTopLayout={({ nativeEvent }) => (topHeight.current = nativeEvent.layout.height)}
+        data={members}
+        keyExtractor={({ device }) => device.id}
+        renderItem={renderMember}
+      >
         <Line wrap centred>
           <GroupBadges site={site} group={group} />
         </Line>
@@ -71,20 +92,25 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
             <NightChart schedule={schedule} />
           </Card>
         )}
-        {run && <RunCard run={run} />}
+        {run && (
+          <RunCard
+            run={run}
+            onShowLamps={() => list.current?.scrollToOffset({ offset: topHeight.current })}
+          />
+        )}
         {tally.owed > 0 && !walking && (
           <Line wrap>
             <Button
               look="main"
               icon="walk"
               label="Update as I walk"
-              style={GROW}
+              style={styles.catchUp}
               onPress={() => lampActions.updateAsIWalk(groupId)}
             />
             <Button
               icon="send-outline"
               label="Send to the rest"
-              style={GROW}
+              style={styles.catchUp}
               onPress={() => lampActions.sendToTheRest(groupId)}
             />
           </Line>
@@ -108,4 +134,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   );
 }
 
-const GROW = { flexGrow: 1, marginVertical: 2 };
+const styles = StyleSheet.create({
+  status: { paddingBottom: 8 },
+  catchUp: { flexGrow: 1, marginVertical: 2 },
+});

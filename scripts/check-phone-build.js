@@ -1,0 +1,130 @@
+// Checks all of a phone build that needs no SDK: the Hermes bundles and the generated native projects.
+const assert = require("node:assert/strict");
+const fs = require("node:fs");
+const os = require("node:os");
+const path = require("node:path");
+
+const { AndroidConfig } = require("expo/config-plugins");
+
+const { expo } = require("./expo");
+
+const HERMES_MAGIC = "c61fbc03c103191f";
+const REAL_TRANSPORT = "BlePlx";
+const SIMULATOR = "Simulated street";
+
+/** Each permission of a release, with the last API level that needs it. */
+const PERMISSIONS = {
+  BLUETOOTH_SCAN: undefined,
+  BLUETOOTH_CONNECT: undefined,
+  BLUETOOTH: "30",
+  BLUETOOTH_ADMIN: "30",
+  ACCESS_COARSE_LOCATION: "30",
+  ACCESS_FINE_LOCATION: "30",
+};
+
+const work = fs.mkdtempSync(path.join(os.tmpdir(), "phone-build-"));
+const read = (...parts) => fs.readFileSync(path.join(work, ...parts), "utf8");
+
+function bundle(platform, { simulated }) {
+  const folder = path.join(work, `${platform}-${simulated}`);
+  // The Hermes compiler is published for Linux on x64 only.
+  const compiles = process.platform !== "linux" || process.arch === "x64";
+  const options = ["--platform", platform, "--output-dir", folder, ...(compiles ? [] : ["--no-bytecode"])];
+  expo(["export", ...options], {
+    env: { LAMP_SIMULATOR: simulated ? "1" : "" },
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(folder, "metadata.json"), "utf8"));
+  const code = fs.readFileSync(path.join(folder, fileMetadata[platform].bundle));
+  if (compiles) assert.equal(code.toString("hex", 0, 8), HERMES_MAGIC, "The bundle is not Hermes bytecode");
+  assert.equal(
+    code.includes(SIMULATOR),
+    simulated,
+    "The simulator must be in a simulated build, and only there",
+  );
+  assert.equal(
+    code.includes(REAL_TRANSPORT),
+    !simulated,
+    "ble-plx must be in a default build, and only there",
+  );
+  console.log(
+    `ok ${platform}: ${compiles ? "Hermes bytecode" : "JavaScript, NOT compiled on this processor"}, ${simulated ? "simulator" : "real Bluetooth"}`,
+  );
+}
+
+/** In a copy, so that a checkout's own native projects are left alone. */
+function prebuild() {
+  for (const name of ["package.json", "app.config.ts", "Plugins", "assets"])
+    fs.cpSync(name, path.join(work, name), { recursive: true });
+  fs.symlinkSync(path.resolve("node_modules"), path.join(work, "node_modules"), "junction");
+  expo(["prebuild", "--no-install"], { cwd: work, env: { CI: "1" } });
+}
+
+async function permissionsIn(file) {
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(file);
+  return [...(manifest["uses-permission"] ?? []), ...(manifest["uses-permission-sdk-23"] ?? [])].map(
+    ({ $ }) => ({
+      ...$,
+      name: $["android:name"].replace("android.permission.", ""),
+    }),
+  );
+}
+
+async function checkAndroid() {
+  const sources = path.join(work, "android/app/src");
+  const own = (
+    await Promise.all(
+      ["main", "release"].map((set) => permissionsIn(path.join(sources, set, "AndroidManifest.xml"))),
+    )
+  ).flat();
+  const packages = Object.keys(require("../package-lock.json").packages);
+  const libraryFiles = packages
+    .map((folder) => path.join(folder, "android/src/main/AndroidManifest.xml"))
+    .filter((file) => file.startsWith("node_modules") && fs.existsSync(file));
+  const fromLibraries = (await Promise.all(libraryFiles.map(permissionsIn))).flat();
+
+  const removed = new Set(own.filter((each) => each["tools:node"] === "remove").map(({ name }) => name));
+  const released = [...fromLibraries, ...own].filter(({ name }) => !removed.has(name));
+  assert.deepEqual(
+    Object.fromEntries(released.map((each) => [each.name, each["android:maxSdkVersion"]])),
+    PERMISSIONS,
+  );
+  assert.equal(
+    own.find(({ name }) => name === "BLUETOOTH_SCAN")["android:usesPermissionFlags"],
+    "neverForLocation",
+  );
+
+  const main = read("android/app/src/main/AndroidManifest.xml");
+  assert.match(main, /android\.permission\.INTERNET"\s*\/>/, "A development build needs INTERNET");
+  assert.match(main, /android:allowBackup="false"/);
+  assert.match(main, /android:dataExtractionRules="@xml\/no_transfer"/);
+  assert.match(
+    read("android/app/src/main/res/xml/no_transfer.xml"),
+    /<device-transfer><exclude domain="database"/,
+  );
+  assert.ok(
+    Number(/^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(read("android/gradle.properties"))?.[1]) >= 30,
+    "Too little storage",
+  );
+  console.log(
+    "ok android: Bluetooth permissions only, no INTERNET in a release, no backup, room for a full site",
+  );
+}
+
+function checkIos() {
+  const plist = read("ios/StreetLampControl/Info.plist");
+  assert.match(plist, /<key>NSBluetoothAlwaysUsageDescription<\/key>\s*<string>[^<]*street lamp/);
+  assert.doesNotMatch(plist, /UIBackgroundModes|NSLocation/);
+  console.log("ok ios: Bluetooth usage text, no location, no background mode");
+}
+
+async function main() {
+  prebuild();
+  await checkAndroid();
+  checkIos();
+  bundle("android", { simulated: false });
+  bundle("ios", { simulated: false });
+  bundle("android", { simulated: true });
+}
+
+main().finally(() => fs.rmSync(work, { recursive: true }));

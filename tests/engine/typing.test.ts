@@ -1,0 +1,89 @@
+import { suggestBinding } from "../../src/Lamps/Names";
+import { readForm, readTimeOfDay, type SegmentFields } from "../../src/Lamps/ScheduleForm";
+import { driftText, timeSpan } from "../../src/Lamps/Wording";
+import { DEFAULTS, mac } from "../support/samples";
+import { World } from "../support/World";
+
+const row = (hours: string, minutes = "0", brightness = "50"): SegmentFields => ({
+  hours,
+  minutes,
+  brightness,
+});
+const readRows = (...rows: SegmentFields[]) =>
+  readForm({ mode: rows.length === 5 ? "photo" : "time", start: "18:00", rows });
+
+test.each(["7:05", "07.05", "0705", "705", " 07 : 05 ", "7,05", "7h05", "7:05 AM", "０７：０５"])(
+  "%j is five past seven",
+  (text) => {
+    expect(readTimeOfDay(text)).toBe(425);
+  },
+);
+
+test.each([
+  ["18", 1080],
+  ["6 pm", 1080],
+  ["12am", 0],
+  ["0", 0],
+  ["2359", 1439],
+])("%j is minute %i", (text, minute) => {
+  expect(readTimeOfDay(text)).toBe(minute);
+});
+
+test.each(["7:5", "", "24:00", "18:60", "75", "13 pm", "-1", "18:305", "dusk"])(
+  "the start %j is refused by name",
+  (start) => {
+    expect(readForm({ mode: "time", start, rows: [row("1")] }).problem).toMatch(
+      /^Start time: .*00:00 to 23:59/,
+    );
+  },
+);
+
+test.each([
+  [row("1.5"), "Time 1 hours: type a whole number from 0 to 12."],
+  [row("", ""), "Time 1 hours: type a whole number from 0 to 12."],
+  [row("1", "-5"), "Time 1 minutes: type a whole number from 0 to 720."],
+  [row("12", "1"), "Time 1 lasts 721 min; the limit is 720 min (12 h)."],
+  [row("1", "0", "101"), "Time 1 brightness: type a whole number from 0 to 100."],
+  [row("1", "0", "1e2"), "Time 1 brightness: type a whole number from 0 to 100."],
+  [row("1", "0", ""), "Time 1 brightness: type a whole number from 0 to 100."],
+])("%j is neither clamped nor rounded", (fields, problem) => {
+  expect(readRows(fields).problem).toBe(problem);
+});
+
+test("blanks, units and minutes past 59 are read as meant", () => {
+  const { schedule, problem } = readRows(row("", "90", " 80 % "), row("2 h", "", "0"), row("0"));
+  expect(problem).toBeUndefined();
+  expect(schedule.segments.map(Object.values)).toEqual([
+    [90, 80],
+    [120, 0],
+    [0, 50],
+  ]);
+});
+
+test("the morning lighting is outside the total", () => {
+  expect(readRows(row("3"), row("3"), row("3"), row("3"), row("12")).problem).toBeUndefined();
+  expect(readRows(row("3"), row("3"), row("3"), row("3", "1"), row("0")).problem).toMatch("721 min");
+});
+
+test("times and drifts read as people say them", () => {
+  expect([timeSpan(1080, 1380), timeSpan(1380, 1500)]).toEqual(["18:00 to 23:00", "23:00 to 01:00 next day"]);
+  expect([0, 1, -300, 3661, -86400 * 9868].map(driftText)).toEqual([
+    "0 s",
+    "1 s ahead",
+    "5 min behind",
+    "1 h 1 min ahead",
+    "27 years 6 days behind",
+  ]);
+});
+
+test.each([
+  [["Pole 7"], "Pole 8"],
+  [["A4-009 north"], "A4-010 north"],
+  [["Pole 3", "Pole 2"], "Pole 4"],
+  [["Gate"], "Pole 1"],
+])("after %j comes %s", async (names, next) => {
+  const world = await World.open(0);
+  for (const [n, name] of names.entries())
+    await world.edits.bind({ hwId: mac(n), name, defaults: DEFAULTS, group: null });
+  expect(suggestBinding(world.site).name).toBe(next);
+});

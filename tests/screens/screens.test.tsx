@@ -1,0 +1,246 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
+import { AppState } from "react-native";
+
+import { phoneFiles } from "../support/fakeFiles";
+import { phone } from "../support/Phone";
+import { mac } from "../support/samples";
+
+jest.useFakeTimers();
+
+const AMBER = "#8f4f00";
+const GREY = "#5c5c60";
+
+describe("Scan & Add", () => {
+  test("says that Bluetooth is off, then listens for 15 s once it is on", async () => {
+    await phone.install(2);
+    await act(async () => phone.street.setPhone({ bluetooth: "off" }));
+    await phone.tap("Scan");
+    await phone.wait(20_000);
+    expect(screen.getByText("Bluetooth is off")).toBeOnTheScreen();
+    await act(async () => phone.street.setPhone({ bluetooth: "on" }));
+    await phone.wait(14_000);
+    expect(screen.getByText(/^Listening/)).toBeOnTheScreen();
+    await phone.wait(3000);
+    expect(screen.getByText("2 controllers found")).toBeOnTheScreen();
+  });
+
+  test("lights a lamp before it is bound, and suggests the next name in the last group", async () => {
+    await phone.install(8);
+    await phone.bind(7, "Main Street");
+    await phone.tap("Scan");
+    await phone.wait(1500);
+    await phone.tap(`Identify ${mac(8)}`);
+    await phone.wait(2000);
+    expect([phone.lamp(8).lit, phone.lamp(7).lit]).toEqual([true, false]);
+    await phone.tapText(mac(8));
+    expect(phone.control("Name")).toHaveDisplayValue("Pole 8");
+    expect(phone.control("Main Street")).toBeChecked();
+  });
+
+  test("does not bind a controller that gave no version", async () => {
+    await phone.install(1);
+    await phone.set(1, { fault: "drop" });
+    await phone.tap("Scan");
+    await phone.wait(1500);
+    await phone.tapText(mac(1));
+    await phone.wait(2500);
+    expect(screen.getByText("Connection lost — retry")).toBeOnTheScreen();
+    expect(phone.control("Save")).toBeDisabled();
+    await phone.set(1, { fault: null });
+    await phone.tap("Retry");
+    await phone.wait(2500);
+    expect(phone.control("Save")).toBeEnabled();
+  });
+});
+
+describe("Lamp Control", () => {
+  test("keeps one lamp's form filled in until the lamp acknowledges", async () => {
+    await phone.installLamp();
+    await phone.set(1, { reachable: false });
+    await phone.tap("Lamp Control");
+    phone.type("Start time", "21.45");
+    await phone.tap("Save");
+    await phone.wait(10_000);
+    expect(phone.control("Start time")).toHaveDisplayValue("21.45");
+    await phone.set(1, { reachable: true });
+    await phone.tap("Retry");
+    await phone.wait(2500);
+    expect(phone.lamp(1).time[0]!.startMinute).toBe(21 * 60 + 45);
+    expect(screen.getByTestId("lamp-badges")).toHaveTextContent(/Time/);
+  });
+
+  test("asks before typed changes are dropped, and before a custom schedule is replaced", async () => {
+    await phone.installGroup(1);
+    await phone.tapText("Pole 1");
+    await phone.tap("Lamp Control", "Photo", "Save");
+    await phone.wait(2500);
+    await phone.tap("Back", "Lamp Control");
+    phone.type("Time 1 brightness", "35");
+    await phone.tap("Back", "Keep editing", "Save");
+    expect(screen.getByText("This replaces the custom schedule of Pole 1.")).toBeOnTheScreen();
+    await phone.wait(2500);
+    expect(phone.lamp(1).mode).toBe("photo");
+    await phone.tap("Save anyway");
+    await phone.wait(2500);
+    expect(phone.lamp(1)).toMatchObject({ mode: "time", time: [{ brightness: 35 }] });
+  });
+
+  test("shows a failed save, keeps the form and sends nothing", async () => {
+    await phone.installGroup(1);
+    await phone.tap("Lamp Control");
+    await phone.wait(4000);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("disk full"));
+    await phone.tap("Save");
+    await phone.wait(2500);
+    expect(screen.getByText("Could not save on this phone: disk full")).toBeOnTheScreen();
+    expect([phone.control("Start time"), phone.lamp(1).mode]).toEqual([expect.anything(), null]);
+  });
+});
+
+describe("a run", () => {
+  test("keeps the screen awake, pauses in the background, and can be stopped from another page", async () => {
+    await phone.installGroup(1);
+    const appStateBecomes = (state: "active" | "background") =>
+      act(async () =>
+        jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
+      );
+    jest.mocked(useKeepAwake).mockClear();
+    await phone.tap("Power Mode", "Low", "Back");
+    await appStateBecomes("background");
+    await phone.wait(20_000);
+    expect(useKeepAwake).toHaveBeenCalled();
+    await phone.tap("Stop");
+    await appStateBecomes("active");
+    await phone.wait(3000);
+    expect(phone.lamp(1).powerMode).toBeNull();
+    expect(screen.getByTestId(/^group-/)).toHaveTextContent(/Low.*0 of 1 confirmed/);
+  });
+
+  test("of Read Data lists the lowest battery first", async () => {
+    await phone.installGroup(2);
+    await phone.set(2, { batteryV: 10.9 });
+    await phone.tap("Read Data");
+    await phone.wait(2500);
+    expect(screen.getAllByTestId(/^finding-/)[0]).toHaveTextContent(/Pole 2.*ok.*10\.90 V · 0\.0 W/);
+  });
+});
+
+test("Mesh Setting removes a dead lamp anyway, and adds several at once", async () => {
+  await phone.installGroup(2);
+  await phone.set(2, { reachable: false });
+  await phone.tap("Mesh Setting", "Remove Pole 2", "Remove Pole 1");
+  await phone.wait(10_000);
+  expect([phone.lamp(1).meshAddress, phone.lamp(2).meshAddress]).toEqual([null, 2]);
+  await phone.tap("Remove anyway");
+  expect(screen.queryByLabelText(/^Remove/)).toBeNull();
+  await phone.set(2, { reachable: true });
+  await phone.tap("Add lamps", "All ungrouped", "Add 2 lamps");
+  await phone.wait(3000);
+  expect(screen.getByTestId("run-summary")).toHaveTextContent("2 ok");
+  expect([phone.lamp(1).meshAddress, phone.lamp(2).meshAddress].sort()).toEqual([3, 4]);
+});
+
+describe("one lamp", () => {
+  test("is renamed, moved to a new group, and unbound although it is dead", async () => {
+    await phone.installLamp();
+    await phone.tap("Rename");
+    phone.type("Name", " ");
+    await phone.tap("Save");
+    expect(screen.getByText("The name must have 1 to 100 characters.")).toBeOnTheScreen();
+    phone.type("Name", "Corner");
+    await phone.tap("Save", "Move to group", "New group");
+    phone.type("Name", "Harbour");
+    await phone.tap("Save");
+    await phone.wait(2500);
+    expect([phone.lamp(1).meshAddress, screen.getByText("Confirmed")]).toEqual([1, expect.anything()]);
+    await phone.set(1, { reachable: false });
+    await phone.tap("Unbind", "Unbind");
+    await phone.wait(10_000);
+    await phone.tap("Unbind anyway");
+    expect(screen.getByTestId(/^group-/)).toHaveTextContent(/Harbour.*0 lamps/);
+  });
+
+  test("whose clock a power cut reset to 2000 shows its drift in amber, in years", async () => {
+    await phone.installLamp();
+    await phone.set(1, { clockOffsetS: Math.round((Date.UTC(2000, 0, 1, 14) - Date.now()) / 1000) });
+    await phone.tap("Clock Sync");
+    await phone.wait(2000);
+    expect(screen.getByText(/^\d+ years.* behind$/)).toHaveStyle({ color: AMBER });
+    expect(screen.getByText(/^2000-01-0\d /)).toBeOnTheScreen();
+  });
+
+  test("shows its last reading greyed while it is offline, and Refresh comes back by itself", async () => {
+    await phone.installLamp();
+    await phone.set(1, { fullMeter: false });
+    await phone.tap("Read Data");
+    await phone.wait(3000);
+    expect(screen.getByText("97.81 kg, estimated")).not.toHaveStyle({ color: GREY });
+    expect(screen.queryByText("Panel")).toBeNull();
+    await phone.set(1, { reachable: false });
+    await phone.wait(6000);
+    expect(screen.getByText("12.60 V")).toHaveStyle({ color: GREY });
+    expect(phone.control("Refresh")).toBeDisabled();
+    await phone.set(1, { reachable: true, batteryV: 11.5 });
+    await phone.wait(1000);
+    await phone.tap("Refresh");
+    await phone.wait(2500);
+    expect(screen.getByText("11.50 V")).not.toHaveStyle({ color: GREY });
+  });
+
+  test("is left alone once its live test is closed", async () => {
+    await phone.installLamp();
+    await phone.tap("Test", "Start");
+    await phone.wait(4000);
+    expect(screen.getByText("Live state")).toBeOnTheScreen();
+    await phone.tap("Back");
+    await phone.wait(500);
+    const frames = phone.street.frames().length;
+    await phone.wait(5000);
+    expect(phone.street.frames()).toHaveLength(frames);
+  });
+});
+
+describe("Settings", () => {
+  test("asks Replace or Skip for each lamp that is already bound", async () => {
+    await phone.install(2);
+    for (const n of [1, 2]) await phone.bind(n);
+    await phone.tap("Settings");
+    await phone.importFile((await phone.exportFile()).replaceAll("Pole", "Mast"));
+    await phone.tap("Replace", "Skip", "Back");
+    expect(screen.getByTestId(`device-${mac(1)}`)).toHaveTextContent(/Mast 1/);
+    expect(screen.getByTestId(`device-${mac(2)}`)).toHaveTextContent(/Pole 2/);
+  });
+
+  test("refuses a file over 10 MB without reading it, and leaves no copy", async () => {
+    await phone.install(0);
+    await phone.tap("Settings");
+    const reads = phoneFiles.reads;
+    await phone.importFile(new Uint8Array(10 * 1024 * 1024 + 1));
+    expect(screen.getByText("The file is larger than the limit of 10 MB.")).toBeOnTheScreen();
+    expect([phoneFiles.reads, phoneFiles.disk.has("file:///cache/picked")]).toEqual([reads, false]);
+  });
+
+  test.each([
+    ["User guide", "Finish the street"],
+    ["User agreement", "No warranty"],
+    ["Privacy policy", "What is stored"],
+  ])("shows the %s", async (name, heading) => {
+    await phone.install(0);
+    await phone.tap("Settings", name);
+    expect(screen.getByText(heading)).toBeOnTheScreen();
+  });
+});
+
+test("stored data that cannot be read is reported and kept", async () => {
+  await phone.install(0);
+  await AsyncStorage.setItem("simulated-lamps:v1:devices", "{cut");
+  await phone.relaunch();
+  await phone.tap("Save a copy of the data");
+  expect(screen.getByText("The stored data is damaged (devices).")).toBeOnTheScreen();
+  expect(phoneFiles.shared.at(-1)).toContain("{cut");
+  await AsyncStorage.removeItem("simulated-lamps:v1:devices");
+  await phone.tap("Try again");
+  expect(phone.control("Scan")).toBeOnTheScreen();
+});
