@@ -16,13 +16,13 @@ import { Toasts } from "./Components/Toasts";
 import { Navigation } from "./Navigation";
 import { UnreadableData } from "./Pages/Home/UnreadableData";
 import { EngineProvider } from "./Providers/EngineProvider";
-import { usePalette } from "./Providers/Theme";
+import { PaletteProvider, usePalette } from "./Providers/Theme";
 
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { IBMPlexSans_400Regular, IBMPlexSans_500Medium, IBMPlexSans_700Bold, MaterialDesignIcons };
 
-export function App(): ReactElement | null {
+function Shell(): ReactElement | null {
   const palette = usePalette();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const startup = useStartup();
@@ -54,6 +54,14 @@ export function App(): ReactElement | null {
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <PaletteProvider>
+      <Shell />
+    </PaletteProvider>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { G, Rect, Text } from "react-native-svg";
 
@@ -61,7 +61,7 @@ function describe(schedule: Schedule): string {
 }
 
 /** The night's brightness over time. */
-export function NightChart({ schedule }: { schedule: Schedule }): ReactElement {
+export const NightChart = memo(function NightChart({ schedule }: { schedule: Schedule }): ReactElement {
   const palette = usePalette();
   const bars = barsOf(schedule);
   return (
@@ -112,4 +112,4 @@ export function NightChart({ schedule }: { schedule: Schedule }): ReactElement {
       </Svg>
     </View>
   );
-}
+});

@@ -41,13 +41,13 @@ export function Page({ header, children, footer, floating, shownRunId }: PagePro
 export const PAGE_BODY = {
   keyboardShouldPersistTaps: "handled",
   // The room at the foot lets the last row scroll clear of what floats there.
-  contentContainerStyle: { paddingHorizontal: SIZE.margin, paddingTop: 4, paddingBottom: 160, gap: SIZE.gap },
+  contentContainerStyle: { paddingHorizontal: SIZE.margin, paddingTop: 4, paddingBottom: 160 },
 } as const;
 
 export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView ref={ref} {...PAGE_BODY} tabIndex={0}>
-      {children}
+      <View style={layout.stack}>{children}</View>
     </ScrollView>
   );
 }
@@ -59,15 +59,23 @@ type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtra
   children?: ReactNode;
 };
 
+/** A list measures its separators but not a flex gap, and would misplace far rows. */
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
 export function PageList<T>({ children, onTopLayout, ...props }: PageListProps<T>): ReactElement {
   return (
     <FlatList
       {...PAGE_BODY}
       tabIndex={0}
+      ItemSeparatorComponent={Gap}
       ListHeaderComponent={
-        <View style={layout.stack} onLayout={onTopLayout}>
-          {children}
-        </View>
+        children ? (
+          <View style={styles.top} onLayout={onTopLayout}>
+            {children}
+          </View>
+        ) : null
       }
       {...props}
     />
@@ -84,5 +92,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: "box-none",
   },
+  gap: { height: SIZE.gap },
+  top: { gap: SIZE.gap, paddingBottom: SIZE.gap },
   footer: { paddingHorizontal: SIZE.margin, paddingVertical: 8, gap: 6 },
 });

@@ -43,9 +43,10 @@ export async function loadSite(storage: KeyValueStore, keys: StorageKeys): Promi
   const tables = {} as Record<Collection, Map<string, unknown>>;
   const through = {} as Record<Collection, number>;
   for (const collection of COLLECTIONS) {
-    const text = values.get(keys.collection(collection));
-    const stored =
-      text === undefined ? { through: 0, records: [] } : readValue(text, storedCollectionSchema, collection);
+    const key = keys.collection(collection);
+    const stored = values.has(key)
+      ? readValue(values.get(key), storedCollectionSchema, collection)
+      : { through: 0, records: [] };
     tables[collection] = new Map(stored.records);
     through[collection] = stored.through;
   }

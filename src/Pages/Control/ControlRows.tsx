@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 
 import { Words } from "../../Components/Ink";
 import { ActionRow } from "../../Components/Rows";
@@ -13,7 +13,11 @@ interface ControlRowsProps {
 }
 
 /** The actions that a group and a single lamp share. */
-export function ControlRows({ owner, navigation, onMesh }: ControlRowsProps): ReactElement {
+export const ControlRows = memo(function ControlRows({
+  owner,
+  navigation,
+  onMesh,
+}: ControlRowsProps): ReactElement {
   const [choosingPower, setChoosingPower] = useState(false);
   return (
     <>
@@ -44,4 +48,4 @@ export function ControlRows({ owner, navigation, onMesh }: ControlRowsProps): Re
       {choosingPower && <PowerModeSheet owner={owner} onClose={() => setChoosingPower(false)} />}
     </>
   );
-}
+});

@@ -19,7 +19,7 @@ import { logOf } from "../../Lamps/History";
 import type { Device } from "../../Lamps/Records";
 import type { Owner } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useRunOf, useSite } from "../../Providers/EngineState";
+import { useNewRunOf, useSite } from "../../Providers/EngineState";
 import { ControlRows } from "../Control/ControlRows";
 import type { PageProps } from "../Routes";
 import { LampFacts, LampStanding } from "./LampFacts";
@@ -31,7 +31,7 @@ const RECENT_COMMANDS = 8;
 function Unbind({ device }: { device: Device }): ReactElement {
   const { siteActions } = useEngine();
   const confirm = useConfirm();
-  const run = useRunOf({ type: "device", id: device.id }, ["unbind"]);
+  const run = useNewRunOf({ type: "device", id: device.id }, ["unbind"]);
   const unbindAnyway = useAction(() => siteActions.unbindAnyway(device));
   const unbind = useAction(async () => {
     const text = `This deletes the schedules, readings and test results of ${device.name} from this phone. The lamp goes on lighting as it does now.`;
@@ -51,10 +51,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const { siteActions } = useEngine();
   const site = useSite();
   const device = site.devices.get(deviceId);
-  const latestRun = useRunOf(owner, SHOWN_RUNS);
-  // A run that ended before this page opened is no news: the lamp's standing already tells its outcome.
-  const [runAtOpening] = useState(latestRun);
-  const run = latestRun === runAtOpening && !latestRun?.running ? undefined : latestRun;
+  const run = useNewRunOf(owner, SHOWN_RUNS);
   const scroll = useRef<ScrollView>(null);
   const runId = run?.id;
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);

@@ -26,7 +26,7 @@ const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "catchUp", "walk"];
 
 export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): ReactElement | null {
   const { groupId } = route.params;
-  const owner: Owner = { type: "group", id: groupId };
+  const owner = useMemo((): Owner => ({ type: "group", id: groupId }), [groupId]);
   const { lampActions } = useEngine();
   const site = useSite();
   const utcOffsetMin = useUtcOffset();
@@ -41,6 +41,10 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   const openLamp = useCallback(
     (deviceId: string) => navigation.navigate("DeviceDetail", { deviceId, back }),
     [navigation, back],
+  );
+  const openMesh = useCallback(
+    () => navigation.navigate("MeshSetting", { groupId, back }),
+    [navigation, groupId, back],
   );
   const list = useRef<FlatList<Member>>(null);
 
@@ -115,11 +119,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
             />
           </Line>
         )}
-        <ControlRows
-          owner={owner}
-          navigation={navigation}
-          onMesh={() => navigation.navigate("MeshSetting", { groupId, back })}
-        />
+        <ControlRows owner={owner} navigation={navigation} onMesh={openMesh} />
         <ActionRow
           icon="history"
           label="Command log"

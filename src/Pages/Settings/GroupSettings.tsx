@@ -86,7 +86,7 @@ export function GroupSettings(): ReactElement {
         renderItem={renderGroup}
         onReordered={place}
         containerStyle={layout.fill}
-        contentContainerStyle={[PAGE_BODY.contentContainerStyle, styles.list]}
+        {...PAGE_BODY}
         ListFooterComponent={<AddRow label="New group" onPress={() => setNaming("new")} />}
       />
       {naming && (
@@ -105,6 +105,6 @@ export function GroupSettings(): ReactElement {
 
 const styles = StyleSheet.create({
   // The drag list measures rows, so the space between them is part of each.
-  list: { gap: 0 },
+
   row: { borderWidth: 1.5, padding: 4, paddingVertical: 0, gap: 0, marginBottom: SIZE.gap },
 });

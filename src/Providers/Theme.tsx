@@ -1,3 +1,4 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from "react";
 import { useColorScheme, type TextStyle } from "react-native";
 
 const NIGHT = {
@@ -38,8 +39,15 @@ const DAY: Palette = {
 /** The colours that text may have. Each passes WCAG AA on page, card and inset. */
 export type Tone = "ink" | "faint" | "glow" | "good" | "amber" | "bad" | "own";
 
+const PaletteContext = createContext(NIGHT);
+
+/** Follows the system's light or dark setting. */
+export function PaletteProvider({ children }: { children: ReactNode }): ReactElement {
+  return <PaletteContext value={useColorScheme() === "dark" ? NIGHT : DAY}>{children}</PaletteContext>;
+}
+
 export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? NIGHT : DAY;
+  return useContext(PaletteContext);
 }
 
 export const FONT = {
