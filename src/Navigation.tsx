@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { hideToast } from "./Components/Toasts";
 import { LampControl } from "./Pages/Control/LampControl";
 import { DeviceDetail } from "./Pages/Device/DeviceDetail";
 import { MoveToGroup } from "./Pages/Device/MoveToGroup";
@@ -29,6 +30,7 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
       documentTitle={{ enabled: false }}
+      onStateChange={hideToast}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
         <Stack.Screen name="Home" component={Home} />

@@ -9,7 +9,7 @@ const LINGER_MS = 10 * SECOND;
 const RENEW_MS = 5 * MINUTE;
 const RETRY_MS = SECOND;
 
-export type ScanStatus = "idle" | "listening" | Obstacle;
+type ScanStatus = "idle" | "listening" | Obstacle;
 type Listener = (advertisement: Advertisement) => void;
 
 /** The app's one scan. It runs while anybody holds it, and comes back by itself after an obstacle. */

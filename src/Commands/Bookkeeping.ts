@@ -23,7 +23,7 @@ const CUSTOM_FLAGS: Partial<Record<Setting, "customSchedule" | "customPowerMode"
 };
 
 /** What was stored before a frame went out, for use when its fate is known. */
-export interface Ticket {
+interface Ticket {
   request: Request;
   logId: string;
   deviceBefore: Device;

@@ -2,10 +2,10 @@ import { createStore } from "zustand/vanilla";
 
 import { SECOND, type Cancel } from "../Lamps/Clock";
 import { ownerKey } from "../Lamps/Schedule";
-import type { Site } from "../Lamps/Site";
+import type { Owner, Site } from "../Lamps/Site";
 import type { Errand, RunKind } from "./Errand";
 import { noteUnreached } from "./Results";
-import { isMissed, Run, type RunView } from "./Run";
+import { isMissed, isRunOf, Run, type RunView } from "./Run";
 import { Switchboard, type RadioSetup } from "./Switchboard";
 import type { LampRef } from "./Visit";
 
@@ -85,6 +85,10 @@ export class CommandQueue {
   withdraw(lamps: LampRef[]): void {
     this.withdrawFrom(lamps);
     this.advance();
+  }
+
+  isRunning(owner: Owner, kinds: readonly RunKind[]): boolean {
+    return this.runs.some(({ view }) => view.running && isRunOf(view, owner, kinds));
   }
 
   isLinked(hwId: string): boolean {

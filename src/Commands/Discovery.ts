@@ -7,7 +7,7 @@ const SEARCH_MS = 15 * SECOND;
 const REFRESH_MS = 600;
 const SILENCE_MS = 4 * SECOND;
 
-export interface SearchState {
+interface SearchState {
   found: Advertisement[];
   secondsLeft: number;
 }

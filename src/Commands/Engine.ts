@@ -7,7 +7,7 @@ import { CommandQueue } from "./CommandQueue";
 import { LampActions } from "./LampActions";
 import { SiteActions } from "./SiteActions";
 
-export interface EngineSetup extends StoreSetup {
+interface EngineSetup extends StoreSetup {
   transport: LampTransport;
 }
 

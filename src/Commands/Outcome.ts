@@ -3,7 +3,7 @@ import { obstacleOf, type Obstacle } from "../Bluetooth/LampTransport";
 export const NOT_HEARD = "Not in range or powered off";
 export const NO_CONNECTION = "Heard, but it would not connect";
 export const NO_ANSWER = "No answer from the lamp";
-export const CONNECTION_LOST = "Connection lost — retry";
+const CONNECTION_LOST = "Connection lost — retry";
 
 /** How one lamp's part of a run ended. */
 export type Outcome =

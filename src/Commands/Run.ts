@@ -42,6 +42,10 @@ export function isMissed({ status }: LampResult): boolean {
   return status === "failed" || status === "timeout" || status === "stopped";
 }
 
+export function isRunOf(run: RunView, owner: Owner, kinds: readonly RunKind[]): boolean {
+  return run.owner.type === owner.type && run.owner.id === owner.id && kinds.includes(run.kind);
+}
+
 export function hasMisses(run: RunView): boolean {
   return [...run.results.values()].some(isMissed);
 }

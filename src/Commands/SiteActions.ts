@@ -19,7 +19,7 @@ import type { SiteStore } from "../Storage/SiteStore";
 import type { CommandQueue } from "./CommandQueue";
 import { catchUpErrand, leaveErrand } from "./Errands/Writes";
 
-export interface Binding {
+interface Binding {
   hwId: string;
   name: string;
   defaults: LampDefaults;

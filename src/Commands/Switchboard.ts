@@ -18,7 +18,7 @@ export interface RadioSetup {
 }
 
 /** A job from its dial to its hang-up. */
-export interface Call {
+interface Call {
   job: Job;
   link: Link;
   visit: Visit;

@@ -18,7 +18,7 @@ export interface LampRef {
 
 export type Step = (visit: Visit) => Promise<unknown>;
 
-export interface VisitSetup {
+interface VisitSetup {
   store: SiteStore;
   clock: Clock;
   nextSequence: () => number;

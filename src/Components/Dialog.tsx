@@ -1,30 +1,18 @@
 import { BlurView } from "expo-blur";
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE, usePalette } from "../Providers/Theme";
 import { Words } from "./Ink";
 import { Card, layout } from "./Layout";
+import { Overlay, type OverlayProps } from "./Overlay";
 
-interface DialogProps {
-  title: string;
-  text?: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** Open for as long as it is mounted. Android dims the page instead of blurring it. */
-export function Dialog({ title, text, onClose, children }: DialogProps): ReactElement {
+/** Android dims the page instead of blurring it. */
+export function Dialog({ title, text, onClose, children }: OverlayProps & { text?: string }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: usePalette().scrim }]}>
         <ScrollView
@@ -43,7 +31,7 @@ export function Dialog({ title, text, onClose, children }: DialogProps): ReactEl
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -33,7 +33,7 @@ export function Words({ kind = "body", tone = "ink", centred, style, ...props }:
       role={heading ? "heading" : undefined}
       maxFontSizeMultiplier={heading ? 1.4 : undefined}
       {...props}
-      style={[TYPE[kind], { color, flexShrink: 1 }, centred && { textAlign: "center" }, style]}
+      style={[TYPE[kind], { color, flexShrink: 1, minWidth: 0 }, centred && { textAlign: "center" }, style]}
     />
   );
 }

@@ -3,14 +3,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE, usePalette } from "../Providers/Theme";
 import { Words } from "./Ink";
 import { layout } from "./Layout";
+import { Overlay, type OverlayProps } from "./Overlay";
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -22,24 +23,11 @@ function Handle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: usePalette().outline }]} />;
 }
 
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** Open for as long as it is mounted. The modal gives it Android's Back key and keeps focus inside. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children }: OverlayProps): ReactElement {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <GestureHandlerRootView style={layout.fill}>
         <BottomSheet
           enablePanDownToClose
@@ -67,7 +55,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

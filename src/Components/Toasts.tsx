@@ -14,6 +14,10 @@ export function showToast(notice: NoticeProps): void {
   Toast.show({ type: "notice", props: notice, visibilityTime: SHOWN_MS, swipeable: false });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }: ToastConfigParams<NoticeProps>) =>
     isVisible && (

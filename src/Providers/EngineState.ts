@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 
 import { isObstacle, type Obstacle } from "../Bluetooth/LampTransport";
 import type { RunKind } from "../Commands/Errand";
-import type { RunView } from "../Commands/Run";
+import { isRunOf, type RunView } from "../Commands/Run";
 import { MINUTE, SECOND, type Cancel } from "../Lamps/Clock";
 import { nameOf, type Owner, type Site } from "../Lamps/Site";
 import { useEngine } from "./EngineProvider";
@@ -55,10 +55,6 @@ export function useNameOf(owner: Owner): string {
 
 export function useRuns(): RunView[] {
   return useWhileShown(useEngine().queue.views, (runs) => runs);
-}
-
-export function isRunOf(run: RunView, owner: Owner, kinds: readonly RunKind[]): boolean {
-  return run.owner.type === owner.type && run.owner.id === owner.id && kinds.includes(run.kind);
 }
 
 /** The run that a page shows: the newest that is going, or else the one that ended last. */

@@ -18,7 +18,7 @@ const NIGHT = {
   own: "#93bdff",
 };
 
-export type Palette = typeof NIGHT;
+type Palette = typeof NIGHT;
 
 const DAY: Palette = {
   ...NIGHT,

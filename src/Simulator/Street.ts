@@ -18,7 +18,7 @@ export interface Phone {
   positionM: number;
 }
 
-export interface ReceivedFrame {
+interface ReceivedFrame {
   hwId: string;
   command: Command;
   at: number;

@@ -17,12 +17,6 @@ export interface StoreSetup {
   newId: () => string;
 }
 
-export class SaveFailed extends Problem {
-  constructor(cause: unknown) {
-    super(`Could not save on this phone: ${messageOf(cause)}`);
-  }
-}
-
 /**
  * The site, in memory and on the phone. A change is one small journal entry, so it is whole or absent
  * after a kill and costs the same on any site. Quiet moments fold the journal into the collections' keys.
@@ -58,7 +52,7 @@ export class SiteStore {
       try {
         await this.append(draft.changes);
       } catch (error) {
-        throw new SaveFailed(error);
+        throw new Problem(`Could not save on this phone: ${messageOf(error)}`);
       }
       this.state.setState(draft.site, true);
       this.planFold();

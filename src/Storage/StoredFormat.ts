@@ -51,16 +51,12 @@ export const journalPartSchema = z.object({
   changes: z.array(z.tuple([z.enum(COLLECTIONS), z.string(), z.unknown()])),
 });
 
-export class UnreadableStorage extends Problem {}
-
-export function newerData(): UnreadableStorage {
-  return new UnreadableStorage(
-    "The stored data is from a newer version of this app. Update the app to open it.",
-  );
+export function newerData(): Problem {
+  return new Problem("The stored data is from a newer version of this app. Update the app to open it.");
 }
 
-export function damagedData(what: string): UnreadableStorage {
-  return new UnreadableStorage(`The stored data is damaged (${what}).`);
+export function damagedData(what: string): Problem {
+  return new Problem(`The stored data is damaged (${what}).`);
 }
 
 export function writeValue(value: object): string {

@@ -24,6 +24,16 @@ describe("the mesh", () => {
     expect(world.device(1).meshAddress).toBe(1);
   });
 
+  test("does not take the answer to a join for that of a move made meanwhile", async () => {
+    const world = await World.withGroup(1);
+    const id = await world.edits.createGroup("Harbour");
+    await world.edits.join(id, [world.device(1).id], world.alone(1));
+    await world.clock.until(() => world.got(1).length === 1);
+    world.engine.queue.stop(await world.edits.join(world.group.id, [world.device(1).id], world.alone(1)));
+    await world.clock.advance(5000);
+    expect([world.lamp(1).meshId, world.status(1).owed]).toEqual([meshIdOf(id), ["mesh"]]);
+  });
+
   test("reuses a free address once the numbers run out", async () => {
     const world = await World.open(2);
     const id = await world.edits.createGroup("Harbour");

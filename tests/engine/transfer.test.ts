@@ -175,7 +175,7 @@ test.each<[string | Uint8Array, string]>([
   [Buffer.from(`\uFEFF${CLEAN}`, "utf16le"), "not UTF-8"],
   ["[1, 2]", "not a Street Lamp Control export"],
   [edited((file) => (file.version = 2)), "version 2, from a newer app"],
-  [edited((file) => (file.version = "one")), "version must be 1; it is “one”"],
+  [edited((file) => (file.version = "one")), "version must be the number 1; it is “one”"],
   [edited((file) => Object.assign(file, { devices: null })), "no list of devices"],
   [edited((file) => file.groups.push(7 as never)), "Group 3 is not a record"],
   [edited((file) => (file.devices = Array(1001).fill(0))), "1001 devices; the limit is 1000"],

@@ -1,7 +1,7 @@
 import { fromHex, toHex, uint } from "./Bytes";
 
 export const PACKET_BYTES = 20;
-export const MAX_FRAME_BYTES = 64;
+const MAX_FRAME_BYTES = 64;
 const HEAD_BYTES = 3;
 const CHECKSUM_BYTES = 2;
 

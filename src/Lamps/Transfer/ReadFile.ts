@@ -8,7 +8,7 @@ import {
   MINUTES_PER_DAY,
   PHOTO_RUN_TIMES,
 } from "../Limits";
-import { Problem } from "../Problem";
+import { messageOf, Problem } from "../Problem";
 import type { Device, Group, Mode, StoredSchedule } from "../Records";
 import { ownerKey, startOfSegment, totalProblem } from "../Schedule";
 import type { Site } from "../Site";
@@ -72,9 +72,9 @@ function parseJson(bytes: Uint8Array): unknown {
   if (!text.trim()) throw new Problem("The file is empty.");
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
     throw new Problem(
-      "The file is not complete JSON: it was cut short or damaged, or is another kind of file.",
+      `The file is not complete JSON: it was cut short or damaged, or is another kind of file (${messageOf(error)}).`,
     );
   }
 }
@@ -89,7 +89,9 @@ function checkEnvelope(file: unknown): Fields {
       `The file has version ${file.version}, from a newer app. Update this app to import it.`,
     );
   }
-  throw new Problem(`The file's version must be ${FILE_VERSION}; it is ${quote(file.version ?? "missing")}.`);
+  throw new Problem(
+    `The file's version must be the number ${FILE_VERSION}; it is ${quote(file.version ?? "missing")}.`,
+  );
 }
 
 function readList<T extends { id: string }>(file: Fields, list: List, schema: z.ZodType<T>): T[] {

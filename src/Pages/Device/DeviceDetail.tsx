@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
 import type { RunKind } from "../../Commands/Errand";
-import { hasMisses } from "../../Commands/Run";
+import { hasMisses, type RunView } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
@@ -24,25 +24,30 @@ import { ControlRows } from "../Control/ControlRows";
 import type { PageProps } from "../Routes";
 import { LampFacts, LampStanding } from "./LampFacts";
 
-const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "join", "leave"];
+const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "join", "leave", "unbind"];
 const RECENT_COMMANDS = 8;
 
-/** At the foot of the page, with its result beside it. */
+/** Offered once a lamp has not answered its leave, since a dead lamp must be removable. */
+function GoAheadAnyway({ device, run }: { device: Device; run: RunView }): ReactElement | null {
+  const { siteActions } = useEngine();
+  const unbinding = run.kind === "unbind";
+  const goAhead = useAction(() =>
+    unbinding ? siteActions.unbindAnyway(device) : siteActions.removeAnyway(device.id),
+  );
+  if (!(unbinding || run.kind === "leave") || !hasMisses(run)) return null;
+  return (
+    <Button look="link" tone="bad" label={unbinding ? "Unbind anyway" : "Remove anyway"} onPress={goAhead} />
+  );
+}
+
 function Unbind({ device }: { device: Device }): ReactElement {
   const { siteActions } = useEngine();
   const confirm = useConfirm();
-  const run = useNewRunOf({ type: "device", id: device.id }, ["unbind"]);
-  const unbindAnyway = useAction(() => siteActions.unbindAnyway(device));
   const unbind = useAction(async () => {
     const text = `This deletes the schedules, readings and test results of ${device.name} from this phone. The lamp goes on lighting as it does now.`;
     if (await confirm({ title: "Unbind this lamp?", text, yes: "Unbind" })) await siteActions.unbind(device);
   });
-  if (!run) return <Button look="link" tone="bad" icon="link-variant-off" label="Unbind" onPress={unbind} />;
-  return (
-    <RunCard run={run}>
-      {hasMisses(run) && <Button look="link" tone="bad" label="Unbind anyway" onPress={unbindAnyway} />}
-    </RunCard>
-  );
+  return <Button look="link" tone="bad" icon="link-variant-off" label="Unbind" onPress={unbind} />;
 }
 
 export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): ReactElement | null {
@@ -56,7 +61,6 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const runId = run?.id;
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);
   const [renaming, setRenaming] = useState(false);
-  const removeAnyway = useAction(() => siteActions.removeAnyway(deviceId));
 
   const gone = useIsFocused() && !device;
   useEffect(() => {
@@ -73,9 +77,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
         <LampStanding site={site} device={device} />
         {run && (
           <RunCard run={run}>
-            {run.kind === "leave" && hasMisses(run) && (
-              <Button look="link" tone="bad" label="Remove anyway" onPress={removeAnyway} />
-            )}
+            <GoAheadAnyway device={device} run={run} />
           </RunCard>
         )}
         <ControlRows

@@ -15,7 +15,7 @@ import type { LampNotes } from "../../Lamps/Records";
 import { notesOf } from "../../Lamps/Site";
 import { dateTimeToSecond, driftText, wallClock } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";
-import { isRunOf, useNameOf, useNow, useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
+import { useNameOf, useNow, useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 import { GroupResults, type Finding } from "./GroupResults";
 
@@ -66,7 +66,7 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
   const sync = useAction(() => lampActions.syncClock(owner));
 
   useEffect(() => {
-    if (queue.views.getState().some((each) => each.running && isRunOf(each, owner, CLOCK_RUNS))) return;
+    if (queue.isRunning(owner, CLOCK_RUNS)) return;
     const runId = lampActions.readClock(owner);
     return () => queue.stop(runId);
   }, [queue, lampActions, owner]);

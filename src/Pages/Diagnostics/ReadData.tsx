@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/Outcome";
@@ -14,7 +14,7 @@ import type { Device, Reading } from "../../Lamps/Records";
 import type { Owner } from "../../Lamps/Site";
 import { dateTimeToSecond } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";
-import { isRunOf, useNameOf, useObstacle, useRunOf, useSite } from "../../Providers/EngineState";
+import { useNameOf, useObstacle, useRunOf, useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 import { GroupResults, type Finding } from "./GroupResults";
 
@@ -39,14 +39,41 @@ function factsOf({ batteryV, loadW, energyKWh, co2Kg, co2Estimated, panelV, take
   ];
 }
 
+interface ReadingPageProps {
+  owner: Owner;
+  runId: number | undefined;
+  canRefresh: boolean;
+  children: ReactNode;
+}
+
+function ReadingPage({ owner, runId, canRefresh, children }: ReadingPageProps): ReactElement {
+  const { lampActions } = useEngine();
+  return (
+    <Page
+      header={<PageHeader back={useNameOf(owner)} title="Read Data" />}
+      shownRunId={runId}
+      footer={
+        <Button
+          look="main"
+          icon="refresh"
+          label="Refresh"
+          disabled={!canRefresh}
+          onPress={() => lampActions.readData(owner)}
+        />
+      }
+    >
+      {children}
+    </Page>
+  );
+}
+
 function GroupData({ owner }: { owner: Owner }): ReactElement {
   const { queue, lampActions } = useEngine();
   const { readings } = useSite();
   const obstacle = useObstacle();
   const run = useRunOf(owner, ["readData"]);
   useEffect(() => {
-    if (!queue.views.getState().some((each) => each.running && isRunOf(each, owner, ["readData"])))
-      lampActions.readData(owner);
+    if (!queue.isRunning(owner, ["readData"])) lampActions.readData(owner);
   }, [queue, lampActions, owner]);
 
   const lastFinding = ({ id }: Device): Finding | undefined => {
@@ -54,33 +81,15 @@ function GroupData({ owner }: { owner: Owner }): ReactElement {
     return reading && findingOf(reading);
   };
   return (
-    <Page
-      header={<PageHeader back={useNameOf(owner)} title="Read Data" />}
-      shownRunId={run?.id}
-      footer={
-        <Button
-          look="main"
-          icon="refresh"
-          label="Refresh"
-          disabled={obstacle !== undefined}
-          onPress={() => lampActions.readData(owner)}
-        />
-      }
-    >
+    <ReadingPage owner={owner} runId={run?.id} canRefresh={!obstacle}>
       <GroupResults groupId={owner.id} run={run} findingOf={lastFinding}>
         <Hint centred>Battery and load, lowest battery first.</Hint>
       </GroupResults>
-    </Page>
+    </ReadingPage>
   );
 }
 
-function LampData({
-  owner,
-  device: { id, hwId, name, firmware },
-}: {
-  owner: Owner;
-  device: Device;
-}): ReactElement {
+function LampData({ owner, device: { id, hwId, firmware } }: { owner: Owner; device: Device }): ReactElement {
   const { scan, clock, queue, lampActions } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
@@ -103,19 +112,7 @@ function LampData({
   const defaults = site.defaults.get(id);
   const greyed = !online || !succeeded(run);
   return (
-    <Page
-      header={<PageHeader back={name} title="Read Data" />}
-      shownRunId={run?.id}
-      footer={
-        <Button
-          look="main"
-          icon="refresh"
-          label="Refresh"
-          disabled={!online}
-          onPress={() => lampActions.readData(owner)}
-        />
-      }
-    >
+    <ReadingPage owner={owner} runId={run?.id} canRefresh={online}>
       <PageScroll>
         {obstacle && <ObstacleNotice obstacle={obstacle} />}
         {!obstacle && presence === "absent" && (
@@ -139,7 +136,7 @@ function LampData({
         />
         {run && online && <RunCard run={run} />}
       </PageScroll>
-    </Page>
+    </ReadingPage>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { isMissed, type RunView } from "../../Commands/Run";
+import { isMissed, isRunOf, type RunView } from "../../Commands/Run";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Words } from "../../Components/Ink";
@@ -15,7 +15,7 @@ import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { notesOf, type Owner, type Site } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
-import { isRunOf, useRunOf, useRuns, useSite } from "../../Providers/EngineState";
+import { useRunOf, useRuns, useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 
 const MESH_RUNS = ["join", "leave"] as const;
