@@ -5,7 +5,8 @@ import { ownerKey } from "../Lamps/Schedule";
 import type { Owner, Site } from "../Lamps/Site";
 import type { Errand, RunKind } from "./Errand";
 import { noteUnreached } from "./Results";
-import { isMissed, isRunOf, Run, type RunView } from "./Run";
+import { Run } from "./Run";
+import { isMissed, isRunOf, type RunView } from "./RunView";
 import { Switchboard, type RadioSetup } from "./Switchboard";
 import type { LampRef } from "./Visit";
 

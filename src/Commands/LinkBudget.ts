@@ -3,7 +3,7 @@ const LONGEST_PROBE_GAP = 64;
 
 /**
  * How many links to hold at once. No phone tells its limit, so a failed early dial lowers the budget,
- * and it is tried again after a number of visits that doubles with each failure in a row.
+ * and it is tried again after a number of visits that grows fourfold with each failure in a row.
  */
 export class LinkBudget {
   links = MAX_LINKS;
@@ -12,7 +12,7 @@ export class LinkBudget {
 
   earlyDialFailed(otherLinks: number): void {
     this.links = Math.max(1, otherLinks);
-    this.probeGap = Math.min(LONGEST_PROBE_GAP, this.probeGap * 2);
+    this.probeGap = Math.min(LONGEST_PROBE_GAP, this.probeGap * 4);
     this.visitsToProbe = this.probeGap;
   }
 

@@ -1,8 +1,9 @@
 import { MINUTE, SECOND } from "../Lamps/Clock";
-import { lampsOf, type Owner, type Site } from "../Lamps/Site";
-import type { Errand, RunKind } from "./Errand";
+import { lampsOf, type Site } from "../Lamps/Site";
+import type { Errand } from "./Errand";
 import { ACK_MS, ATTEMPTS } from "./Link";
 import { NOT_HEARD, type Miss, type Outcome } from "./Outcome";
+import type { LampResult, RunView } from "./RunView";
 import type { LampRef } from "./Visit";
 
 const LISTEN_MS = ATTEMPTS * ACK_MS;
@@ -11,19 +12,6 @@ const FRESH_MS = 2.5 * SECOND;
 const WALK_IDLE_MS = 10 * MINUTE;
 const FIRST_REST_MS = 5 * SECOND;
 const LONGEST_REST_MS = MINUTE;
-
-export type LampResult = { lamp: LampRef } & (Outcome | { status: "pending" | "sending" });
-
-/** A run as the screens see it. */
-export interface RunView {
-  id: number;
-  kind: RunKind;
-  owner: Owner;
-  running: boolean;
-  /** By hwId. */
-  results: ReadonlyMap<string, LampResult>;
-  unfinished: number;
-}
 
 /** One lamp's unfinished part of a run. Its times are on the scan's listening clock. */
 export interface Job {
@@ -36,23 +24,6 @@ export interface Job {
   misses: number;
   restUntil: number;
   active: boolean;
-}
-
-export function isMissed({ status }: LampResult): boolean {
-  return status === "failed" || status === "timeout" || status === "stopped";
-}
-
-export function isRunOf(run: RunView, owner: Owner, kinds: readonly RunKind[]): boolean {
-  return run.owner.type === owner.type && run.owner.id === owner.id && kinds.includes(run.kind);
-}
-
-export function hasMisses(run: RunView): boolean {
-  return [...run.results.values()].some(isMissed);
-}
-
-/** Whether the run has ended with every lamp ok. */
-export function succeeded(run: RunView | undefined): boolean {
-  return run !== undefined && !run.running && !hasMisses(run);
 }
 
 /** Which lamps of one run are left, which of them are in range, and how the others ended. */

@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 
 import { isObstacle, type Obstacle } from "../Bluetooth/LampTransport";
 import type { RunKind } from "../Commands/Errand";
-import { isRunOf, type RunView } from "../Commands/Run";
+import { isRunOf, type RunView } from "../Commands/RunView";
 import { MINUTE, SECOND, type Cancel } from "../Lamps/Clock";
 import { nameOf, type Owner, type Site } from "../Lamps/Site";
 import { useEngine } from "./EngineProvider";

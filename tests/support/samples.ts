@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import type { PhotoSchedule, TimeSchedule } from "../../src/Lamps/Schedule";
 
 export const EVENING: TimeSchedule = {
@@ -47,6 +49,6 @@ export function idMaker(prefix = "00000000") {
 
 /** Repeatable numbers from 0 up to 1. */
 export function seededRandom(seed: number) {
-  let state = seed * 7919 + 104729;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+  let count = 0;
+  return () => createHash("sha256").update(`${seed} ${count++}`).digest().readUInt32BE() / 2 ** 32;
 }

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { succeeded, type RunView } from "../../Commands/Run";
+import { succeeded, type RunView } from "../../Commands/RunView";
 import { nameOf, type Site } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useObstacle, useRuns } from "../../Providers/EngineState";

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { isMissed, type LampResult } from "../../Commands/Run";
+import { isMissed, type LampResult } from "../../Commands/RunView";
 import { useEngine } from "../../Providers/EngineProvider";
 import { Button } from "../Buttons";
 import { Hint } from "../Cards";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { hasMisses, type RunView } from "../../Commands/Run";
+import { hasMisses, type RunView } from "../../Commands/RunView";
 import { sortByName } from "../../Lamps/Names";
 import { someNames } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";

@@ -1,5 +1,5 @@
 import type { RunKind } from "../../Commands/Errand";
-import type { LampResult, RunView } from "../../Commands/Run";
+import type { LampResult, RunView } from "../../Commands/RunView";
 
 export const RUN_TITLES: Record<RunKind, string> = {
   schedule: "Schedule write",

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { succeeded } from "../../Commands/Run";
+import { succeeded } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
 import type { RunKind } from "../../Commands/Errand";
-import { hasMisses, type RunView } from "../../Commands/Run";
+import { hasMisses, type RunView } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";

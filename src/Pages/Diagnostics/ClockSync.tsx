@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 
 import type { RunKind } from "../../Commands/Errand";
-import { succeeded } from "../../Commands/Run";
+import { succeeded } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Notice, type Fact } from "../../Components/Cards";
 import { Page, PageScroll } from "../../Components/Page";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import type { RunView } from "../../Commands/Run";
+import type { RunView } from "../../Commands/RunView";
 import { Hint } from "../../Components/Cards";
 import { Words } from "../../Components/Ink";
 import { Card } from "../../Components/Layout";

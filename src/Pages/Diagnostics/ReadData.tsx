@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/Outcome";
-import { succeeded } from "../../Commands/Run";
+import { succeeded } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";

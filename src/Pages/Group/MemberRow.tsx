@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { LampResult } from "../../Commands/Run";
+import type { LampResult } from "../../Commands/RunView";
 import { Hint } from "../../Components/Cards";
 import { Icon, Words } from "../../Components/Ink";
 import { Card, layout, Line, Lines } from "../../Components/Layout";

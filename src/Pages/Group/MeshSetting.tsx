@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { isMissed, isRunOf, type RunView } from "../../Commands/Run";
+import { isMissed, isRunOf, type RunView } from "../../Commands/RunView";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Words } from "../../Components/Ink";
