@@ -100,7 +100,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
       shownRunId={run?.id}
       footer={
         <>
-          {run && !run.running && <RunCard run={run} />}
+          {run && <RunCard run={run} />}
           {problem ? (
             <FieldError>{problem}</FieldError>
           ) : (
