@@ -158,7 +158,7 @@ export class Run {
 
   /** Drops the lamps that are no longer due and, on a walk, takes in those that have become so. */
   follow(site: Site): void {
-    if (!this.errand.isDue || this.jobs.size === 0) return;
+    if (this.jobs.size === 0) return;
     for (const { lamp, active } of this.jobs.values())
       if (!active && !this.isDue(site, lamp)) this.drop(lamp.hwId);
     if (!this.walking) return;
@@ -168,10 +168,13 @@ export class Run {
     }
   }
 
+  /** A lamp that has been unbound, or has left the group that the run is for, has no part in it. */
   private isDue(site: Site, lamp: LampRef): boolean {
-    if (!this.errand.isDue) return true;
-    const device = site.devices.get(lamp.id ?? "");
-    return device !== undefined && this.errand.isDue(site, device);
+    if (lamp.id === undefined) return true;
+    const { owner, isDue } = this.errand;
+    const device = site.devices.get(lamp.id);
+    if (!device || (owner.type === "group" && device.groupId !== owner.id)) return false;
+    return isDue?.(site, device) ?? true;
   }
 
   private lastMiss(job: Job): Miss | undefined {

@@ -101,6 +101,23 @@ describe("the mesh", () => {
     expect(kept).toEqual(["groups"]);
   });
 
+  test.each(["leave", "unbind"] as const)(
+    "gives no ok for a group's write to a lamp whose %s got through meanwhile",
+    async (way) => {
+      const world = await World.withGroup(2);
+      world.set(2, { reachable: false });
+      await world.edits[way](world.device(2), world.group);
+      const leaveId = world.engine.queue.views.getState()[0]!.id;
+      await world.ended(leaveId);
+      const saveId = await world.lamps.saveSchedule(world.group, EVENING);
+      expect(await world.ended(saveId)).toEqual(["ok", "timeout"]);
+      world.set(2, { reachable: true });
+      await world.retry(leaveId);
+      expect(await world.retry(saveId)).toEqual(["ok"]);
+      expect(world.got(2)).toEqual(["meshLeave"]);
+    },
+  );
+
   test("sends nothing more to the members of a deleted group", async () => {
     const world = await World.withGroup(4);
     await world.lamps.saveSchedule(world.group, EVENING);
