@@ -189,6 +189,21 @@ describe("one lamp", () => {
     expect(screen.getByText("11.50 V")).not.toHaveStyle({ color: GREY });
   });
 
+  test("is left alone after a test that was retried on a later visit to the page", async () => {
+    await phone.installLamp();
+    await phone.set(1, { fault: "refuse" });
+    await phone.tap("Test", "Start");
+    await phone.wait(2500);
+    await phone.set(1, { fault: null });
+    await phone.tap("Back", "Test", "Retry");
+    await phone.wait(3000);
+    await phone.tap("Back");
+    await phone.wait(500);
+    const frames = phone.street.frames().length;
+    await phone.wait(5000);
+    expect([phone.lamp(1).lit, phone.street.frames().length]).toEqual([true, frames]);
+  });
+
   test("is left alone once its live test is closed", async () => {
     await phone.installLamp();
     await phone.tap("Test", "Start");

@@ -49,7 +49,8 @@ export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
   const { testResults } = useSite();
   const run = useRunOf(owner, ["test"]);
   const [live, setLive] = useState<{ sample: TestSample; at: number }>();
-  const [watchedRunId, setWatchedRunId] = useState<number>();
+  // One lamp's test is a live view, which ends with the page. A group's goes on.
+  const watchedRunId = owner.type === "device" ? run?.id : undefined;
   useEffect(
     () => (watchedRunId === undefined ? undefined : () => queue.stop(watchedRunId)),
     [queue, watchedRunId],
@@ -58,7 +59,7 @@ export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
   const start = (): void => {
     if (owner.type === "group") return void lampActions.test(owner);
     setLive(undefined);
-    setWatchedRunId(lampActions.test(owner, (sample) => setLive({ sample, at: clock.now() })));
+    lampActions.test(owner, (sample) => setLive({ sample, at: clock.now() }));
   };
 
   const verdicts = [...(run?.results.values() ?? [])].flatMap(({ status, lamp }) =>
