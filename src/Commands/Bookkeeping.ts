@@ -1,11 +1,11 @@
 import type { Reply } from "../Bluetooth/Protocol/Replies";
 import type { Request } from "../Bluetooth/Protocol/Requests";
 import { SECOND, wallTime } from "../Lamps/Clock";
-import { setDoubt } from "../Lamps/DeviceEdits";
+import { claimedAddress, setDoubt } from "../Lamps/DeviceEdits";
 import { addLogEntry, addReading, closeLogEntry, saveDefaults } from "../Lamps/History";
 import type { Command, Device, Doubt, Setting } from "../Lamps/Records";
 import { sameSchedule, saveSchedule, wantedPowerMode, wantedSchedule } from "../Lamps/Schedule";
-import { groupOf, notesOf, type Draft, type Site } from "../Lamps/Site";
+import { groupOf, notesOf, type CustomFlag, type Draft, type Site } from "../Lamps/Site";
 import type { Exchange } from "./Link";
 
 const SETTING_WRITTEN_BY: Partial<Record<Command, Setting>> = {
@@ -17,7 +17,7 @@ const SETTING_WRITTEN_BY: Partial<Record<Command, Setting>> = {
   meshLeave: "mesh",
 };
 
-const CUSTOM_FLAGS: Partial<Record<Setting, "customSchedule" | "customPowerMode">> = {
+const CUSTOM_FLAGS: Partial<Record<Setting, CustomFlag>> = {
   schedule: "customSchedule",
   powerMode: "customPowerMode",
 };
@@ -51,7 +51,7 @@ export function noteSending(draft: Draft, deviceId: string, request: Request, al
   return { request, logId, deviceBefore, doubtBefore, utcOffsetMin: draft.clock.utcOffsetMin() };
 }
 
-/** The only place where what a lamp holds is changed. */
+/** The only place where a lamp is recorded, without a doubt, as holding a setting. */
 function noteAcknowledged(draft: Draft, device: Device, { request, utcOffsetMin }: Ticket): void {
   const { id } = device;
   switch (request.command) {
@@ -68,7 +68,7 @@ function noteAcknowledged(draft: Draft, device: Device, { request, utcOffsetMin 
       return draft.editNotes(id, { syncAsked: false, syncUtcOffsetMin: utcOffsetMin, drift: null });
     case "meshAdd": {
       // The lamp may have been moved while the frame was in the air.
-      const address = device.meshAddress ?? notesOf(draft.site, id).reservedAddress;
+      const address = claimedAddress(draft.site, device);
       const stillRight = device.groupId === request.groupId && address === request.address;
       draft.editDevice(id, { meshAddress: stillRight ? address : null });
       return draft.editNotes(
@@ -91,11 +91,14 @@ function noteRead(draft: Draft, deviceId: string, reply: Reply): void {
   }
 }
 
-export function noteAnswer(draft: Draft, ticket: Ticket, { answer, attempts }: Exchange): void {
+export function noteAnswer(
+  draft: Draft,
+  device: Device,
+  ticket: Ticket,
+  { answer, attempts }: Exchange,
+): void {
   const { request, deviceBefore } = ticket;
-  const device = draft.site.devices.get(deviceBefore.id);
-  // A late answer never brings an unbound lamp back.
-  if (device?.hwId !== deviceBefore.hwId) return;
+
   const setting = SETTING_WRITTEN_BY[request.command];
   const flag = setting && CUSTOM_FLAGS[setting];
   closeLogEntry(

@@ -45,8 +45,11 @@ export class Link {
       onFrame: (frame) => this.onFrame?.(frame),
       onLost: (error) => this.cut(linkEnd(error)),
     });
-    connected.catch((error: unknown) => this.cut(linkEnd(error)));
-    await this.unlessCut(connected.catch(() => this.whenCut)).finally(() => cancelTimer());
+    const failed = (error: unknown): Promise<never> => {
+      this.cut(linkEnd(error));
+      return this.whenCut;
+    };
+    await this.unlessCut(connected.catch(failed)).finally(() => cancelTimer());
   }
 
   /** Every attempt carries the same sequence number, so a late answer to an earlier one counts. */

@@ -3,10 +3,11 @@ import { owedTo } from "../Lamps/MemberStatus";
 import { notesOf, type Draft } from "../Lamps/Site";
 import { NOT_HEARD, type Miss, type Outcome } from "./Outcome";
 import type { Job } from "./Run";
+import { boundDevice } from "./Visit";
 
 /** For a lamp that got no frame, so that nothing else has logged it. */
 export function noteUnreached(draft: Draft, { run: { errand }, lamp }: Job, miss: Miss): void {
-  const device = draft.site.devices.get(lamp.id ?? "");
+  const device = boundDevice(draft.site, lamp);
   if (!device) return;
   const command = typeof errand.command === "function" ? errand.command(draft.site, device) : errand.command;
   addLogEntry(draft, { deviceId: device.id, command, status: miss.status, error: miss.error });
@@ -16,7 +17,7 @@ export function noteUnreached(draft: Draft, { run: { errand }, lamp }: Job, miss
 }
 
 export function noteVisited(draft: Draft, { lamp }: Job, outcome: Outcome): void {
-  const device = draft.site.devices.get(lamp.id ?? "");
+  const device = boundDevice(draft.site, lamp);
   if (!device) return;
   draft.editDevice(device.id, { lastSeenAt: draft.now });
   if ("error" in outcome) return draft.editNotes(device.id, { lastError: outcome.error });

@@ -4,7 +4,7 @@ import type { Errand } from "./Errand";
 import { ACK_MS, ATTEMPTS } from "./Link";
 import { NOT_HEARD, type Miss, type Outcome } from "./Outcome";
 import type { LampResult, RunView } from "./RunView";
-import type { LampRef } from "./Visit";
+import { boundDevice, type LampRef } from "./Visit";
 
 const LISTEN_MS = ATTEMPTS * ACK_MS;
 /** Under a dial's time limit, so that a lamp which let a dial time out must be heard again. */
@@ -172,7 +172,7 @@ export class Run {
   private isDue(site: Site, lamp: LampRef): boolean {
     if (lamp.id === undefined) return true;
     const { owner, isDue } = this.errand;
-    const device = site.devices.get(lamp.id);
+    const device = boundDevice(site, lamp);
     if (!device || (owner.type === "group" && device.groupId !== owner.id)) return false;
     return isDue?.(site, device) ?? true;
   }

@@ -4,7 +4,7 @@ import { sleep, type Clock } from "../Lamps/Clock";
 import { addLogEntry, closeLogEntry, INTERRUPTED } from "../Lamps/History";
 import { messageOf } from "../Lamps/Problem";
 import type { Device, LogEntry } from "../Lamps/Records";
-import type { Draft } from "../Lamps/Site";
+import type { Draft, Site } from "../Lamps/Site";
 import type { SiteStore } from "../Storage/SiteStore";
 import { noteAnswer, noteSending } from "./Bookkeeping";
 import type { Exchange, Link } from "./Link";
@@ -14,6 +14,12 @@ import { Paused, StepEnded, stopped, type Outcome } from "./Outcome";
 export interface LampRef {
   id?: string;
   hwId: string;
+}
+
+/** The lamp's record, unless it is not bound, or no longer. */
+export function boundDevice(site: Site, { id, hwId }: LampRef): Device | undefined {
+  const device = id === undefined ? undefined : site.devices.get(id);
+  return device?.hwId === hwId ? device : undefined;
 }
 
 export type Step = (visit: Visit) => Promise<unknown>;
@@ -86,10 +92,9 @@ export class Visit {
       await this.setup.store.change((draft) => closeLogEntry(draft, ticket.logId, logEnd(error)));
       throw error;
     });
-    await this.setup.store.change((draft) => {
-      noteAnswer(draft, ticket, exchange);
-      const device = this.deviceIn(draft);
-      if (device && exchange.answer.ok && !this.withdrawn) options.onAcknowledged?.(draft, device);
+    await this.change((draft, device) => {
+      noteAnswer(draft, device, ticket, exchange);
+      if (exchange.answer.ok && !this.withdrawn) options.onAcknowledged?.(draft, device);
     });
     return this.replyOf(exchange);
   }
@@ -111,21 +116,16 @@ export class Visit {
     }
   }
 
-  /** Does nothing for a lamp that is not bound. */
+  /** Does nothing for a lamp that is not bound, so a late answer never brings one back. */
   change<T>(edit: (draft: Draft, device: Device) => T): Promise<T | undefined> {
     return this.setup.store.change((draft) => {
-      const device = this.deviceIn(draft);
+      const device = boundDevice(draft.site, this.lamp);
       return device && edit(draft, device);
     });
   }
 
   pause(ms: number): Promise<void> {
     return this.link.unlessCut(sleep(this.clock, ms));
-  }
-
-  private deviceIn(draft: Draft): Device | undefined {
-    const device = draft.site.devices.get(this.lamp.id ?? "");
-    return device?.hwId === this.lamp.hwId ? device : undefined;
   }
 
   private checkUsable(): void {

@@ -1,9 +1,9 @@
 import { MAX_LAMPS, MAX_MESH_ADDRESS } from "./Limits";
 import { checkedLampName, fallbackLampName } from "./Names";
 import { Problem } from "./Problem";
-import type { Doubt, Setting } from "./Records";
+import type { Device, Doubt, Setting } from "./Records";
 import { removeSchedules } from "./Schedule";
-import { devicesByHwId, membersOf, notesOf, type Draft } from "./Site";
+import { devicesByHwId, membersOf, notesOf, type Draft, type Site } from "./Site";
 
 export function bindDevice(draft: Draft, hwId: string, typedName: string): string {
   const twin = devicesByHwId(draft.site).get(hwId);
@@ -50,17 +50,20 @@ export function setMembership(draft: Draft, deviceId: string, groupId: string | 
   draft.editNotes(deviceId, { reservedAddress: null, leaveOwed: groupId === null, syncAsked: false });
 }
 
+/** The address that the lamp acknowledged, or else the one kept for it. */
+export function claimedAddress(site: Site, device: Device): number | null {
+  return device.meshAddress ?? notesOf(site, device.id).reservedAddress;
+}
+
 /** The member's address in its group, stored before it is sent so that no other lamp can be given it. */
 export function reserveMeshAddress(draft: Draft, deviceId: string, groupId: string): number {
-  const addressOf = (id: string): number | null =>
-    draft.device(id).meshAddress ?? notesOf(draft.site, id).reservedAddress;
-  const own = addressOf(deviceId);
+  const own = claimedAddress(draft.site, draft.device(deviceId));
   if (own !== null) return own;
 
   let address = draft.group(groupId).lastMeshAddress + 1;
   if (address <= MAX_MESH_ADDRESS) draft.editGroup(groupId, { lastMeshAddress: address });
   else {
-    const taken = new Set(membersOf(draft.site, groupId).map((member) => addressOf(member.id)));
+    const taken = new Set(membersOf(draft.site, groupId).map((member) => claimedAddress(draft.site, member)));
     for (address = 1; taken.has(address);) address++;
   }
   draft.editNotes(deviceId, { reservedAddress: address });

@@ -4,7 +4,7 @@ import { checkedGroupName } from "./Names";
 import { Problem } from "./Problem";
 import type { Device, PowerMode } from "./Records";
 import { removeSchedules, saveSchedule, type Schedule } from "./Schedule";
-import { membersOf, orderedGroups, type Draft } from "./Site";
+import { customMembers, membersOf, orderedGroups, type CustomFlag, type Draft } from "./Site";
 
 export function createGroup(draft: Draft, typedName: string): string {
   if (draft.site.groups.size >= MAX_GROUPS) {
@@ -63,8 +63,8 @@ export function wantClockSync(draft: Draft, groupId: string): void {
   for (const device of membersOf(draft.site, groupId)) draft.editNotes(device.id, { syncAsked: true });
 }
 
-function endCustom(draft: Draft, groupId: string, flag: "customSchedule" | "customPowerMode"): void {
-  for (const device of membersOf(draft.site, groupId)) {
-    if (device[flag]) draft.editDevice(device.id, { [flag]: false });
+function endCustom(draft: Draft, groupId: string, flag: CustomFlag): void {
+  for (const { id } of customMembers(draft.site, { type: "group", id: groupId }, flag)) {
+    draft.editDevice(id, { [flag]: false });
   }
 }

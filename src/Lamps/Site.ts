@@ -43,6 +43,13 @@ export function membersOf(site: Site, groupId: string | null): Device[] {
   return [...site.devices.values()].filter((device) => device.groupId === groupId);
 }
 
+export type CustomFlag = "customSchedule" | "customPowerMode";
+
+/** The members whose own setting a write to `owner` replaces. None, if `owner` is one lamp. */
+export function customMembers(site: Site, owner: Owner, flag: CustomFlag): Device[] {
+  return owner.type === "group" ? membersOf(site, owner.id).filter((device) => device[flag]) : [];
+}
+
 /** A group's members, or the one lamp. */
 export function lampsOf(site: Site, owner: Owner): Device[] {
   if (owner.type === "group") return membersOf(site, owner.id);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { hasMisses, type RunView } from "../../Commands/RunView";
+import { boundDevice } from "../../Commands/Visit";
 import { sortByName } from "../../Lamps/Names";
 import { someNames } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";
@@ -21,9 +22,9 @@ interface RunCardProps {
 }
 
 function LampsLeft({ run }: { run: RunView }): ReactElement | null {
-  const { devices } = useSite();
+  const site = useSite();
   const left = [...run.results.values()].flatMap(({ status, lamp }) =>
-    status === "ok" ? [] : (devices.get(lamp.id ?? "") ?? []),
+    status === "ok" ? [] : (boundDevice(site, lamp) ?? []),
   );
   return left.length > 0 ? (
     <Hint>{`${run.running ? "To go" : "Missed"}: ${someNames(sortByName(left))}`}</Hint>

@@ -1,3 +1,4 @@
+import { claimedAddress } from "../DeviceEdits";
 import { MAX_GROUPS, MAX_LAMPS } from "../Limits";
 import { isOwedLeave } from "../MemberStatus";
 import { Problem } from "../Problem";
@@ -126,8 +127,8 @@ function carryHistory(draft: Draft, before: Site, newIds: Map<string, string>): 
 /** Returns a function that gives an imported lamp its address, or none if another lamp of the group has it. */
 function meshAddressKeeper(draft: Draft): (device: Device) => number | null {
   const taken = new Set<string>();
-  for (const { id, groupId, meshAddress } of draft.site.devices.values()) {
-    taken.add(`${groupId} ${meshAddress ?? notesOf(draft.site, id).reservedAddress}`);
+  for (const device of draft.site.devices.values()) {
+    taken.add(`${device.groupId} ${claimedAddress(draft.site, device)}`);
   }
   return ({ groupId, meshAddress }) => {
     if (groupId === null || meshAddress === null) return meshAddress;

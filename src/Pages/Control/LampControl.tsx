@@ -17,7 +17,7 @@ import { MAX_NIGHT_MIN } from "../../Lamps/Limits";
 import { MODES } from "../../Lamps/Records";
 import { eveningSegments, minutesOf } from "../../Lamps/Schedule";
 import { openingForms, readForm, sameForm, type ScheduleForms } from "../../Lamps/ScheduleForm";
-import { membersOf } from "../../Lamps/Site";
+import { customMembers } from "../../Lamps/Site";
 import { duration, MODE_NAMES, someNames } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useRunOf } from "../../Providers/EngineState";
@@ -58,8 +58,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
     const other = edited.find((each) => each !== mode);
     const spare = other && owner.type === "group" ? readForm(forms[other]) : undefined;
     const keepsSpare = spare !== undefined && !spare.problem;
-    const custom =
-      owner.type === "group" ? membersOf(store.site, owner.id).filter((device) => device.customSchedule) : [];
+    const custom = customMembers(store.site, owner, "customSchedule");
     const losses = [
       custom.length > 0 && `This replaces the custom schedule of ${someNames(custom)}.`,
       other && !keepsSpare && `Your changes on the ${MODE_NAMES[other]} tab will not be kept.`,

@@ -8,7 +8,7 @@ import { Sheet } from "../../Components/Sheet";
 import { useAction } from "../../Components/useAction";
 import { POWER_MODES, type PowerMode } from "../../Lamps/Records";
 import { wantedPowerMode } from "../../Lamps/Schedule";
-import { membersOf, notesOf, type Owner, type Site } from "../../Lamps/Site";
+import { customMembers, notesOf, type Owner, type Site } from "../../Lamps/Site";
 import { POWER_MODE_NAMES, someNames } from "../../Lamps/Wording";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
@@ -30,8 +30,7 @@ export function PowerModeSheet({ owner, onClose }: { owner: Owner; onClose: () =
   const { lampActions } = useEngine();
   const site = useSite();
   const current = currentChoice(site, owner);
-  const custom =
-    owner.type === "group" ? membersOf(site, owner.id).filter((device) => device.customPowerMode) : [];
+  const custom = customMembers(site, owner, "customPowerMode");
   const choose = useAction((powerMode: PowerMode) => {
     // First, since a toast about a failed save would sit under the sheet.
     onClose();
