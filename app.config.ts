@@ -36,6 +36,8 @@ const config: ExpoConfig = {
           "Bluetooth is used to find your street lamp controllers and to set how they light.",
       },
     ],
+    // Built with Xcode 27, an app without the scene life cycle does not launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/lamp.png", imageWidth: 220, backgroundColor: NIGHT }],
   ],
 };

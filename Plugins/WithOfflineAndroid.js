@@ -47,6 +47,10 @@ const withManifest = (config) =>
   withAndroidManifest(config, (mod) => {
     const { manifest } = mod.modResults;
     manifest.application[0].$["android:dataExtractionRules"] = "@xml/no_transfer";
+    // The screens are in English, and would be mirrored on an Arabic or Hebrew phone.
+    manifest.application[0].$["android:supportsRtl"] = "false";
+    // RxAndroidBle, which ble-plx brings, asks for location on every version of Android.
+    for (const { $: permission } of manifest["uses-permission-sdk-23"]) permission["tools:node"] = "replace";
     for (const { $: permission } of manifest["uses-permission"]) {
       if (/\.BLUETOOTH(_ADMIN)?$/.test(permission["android:name"]))
         permission["android:maxSdkVersion"] = LAST_SDK_BEFORE_ANDROID_12;

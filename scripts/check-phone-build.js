@@ -4,7 +4,7 @@ const fs = require("node:fs");
 const os = require("node:os");
 const path = require("node:path");
 
-const { AndroidConfig } = require("expo/config-plugins");
+const { XML } = require("expo/config-plugins");
 
 const { expo } = require("./expo");
 
@@ -21,6 +21,9 @@ const PERMISSIONS = {
   ACCESS_COARSE_LOCATION: "30",
   ACCESS_FINE_LOCATION: "30",
 };
+
+/** What RxAndroidBle asks for with no last level. Gradle fetches it, so its manifest is not in node_modules. */
+const FROM_MAVEN = [{ name: "ACCESS_COARSE_LOCATION" }, { name: "ACCESS_FINE_LOCATION" }];
 
 const work = fs.mkdtempSync(path.join(os.tmpdir(), "phone-build-"));
 const read = (...parts) => fs.readFileSync(path.join(work, ...parts), "utf8");
@@ -61,7 +64,7 @@ function prebuild() {
 }
 
 async function permissionsIn(file) {
-  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(file);
+  const { manifest } = await XML.readXMLAsync({ path: file });
   return [...(manifest["uses-permission"] ?? []), ...(manifest["uses-permission-sdk-23"] ?? [])].map(
     ({ $ }) => ({
       ...$,
@@ -78,16 +81,25 @@ async function checkAndroid() {
     )
   ).flat();
   const packages = Object.keys(require("../package-lock.json").packages);
+  // Where a library has both manifests, as ble-plx does, today's Gradle takes the first.
   const libraryFiles = packages
-    .map((folder) => path.join(folder, "android/src/main/AndroidManifest.xml"))
-    .filter((file) => file.startsWith("node_modules") && fs.existsSync(file));
-  const fromLibraries = (await Promise.all(libraryFiles.map(permissionsIn))).flat();
+    .filter((folder) => folder.startsWith("node_modules"))
+    .flatMap(
+      (folder) =>
+        ["AndroidManifestNew.xml", "AndroidManifest.xml"]
+          .map((name) => path.join(folder, "android/src/main", name))
+          .find((file) => fs.existsSync(file)) ?? [],
+    );
+  const fromLibraries = [...(await Promise.all(libraryFiles.map(permissionsIn))).flat(), ...FROM_MAVEN];
 
-  const removed = new Set(own.filter((each) => each["tools:node"] === "remove").map(({ name }) => name));
-  const released = [...fromLibraries, ...own].filter(({ name }) => !removed.has(name));
+  const marked = (rule) => new Set(own.filter((each) => each["tools:node"] === rule).map(({ name }) => name));
+  const released = [...fromLibraries.filter(({ name }) => !marked("replace").has(name)), ...own].filter(
+    ({ name }) => !marked("remove").has(name),
+  );
+  const describe = ([name, lastLevel]) => `${name} up to ${lastLevel ?? "any level"}`;
   assert.deepEqual(
-    Object.fromEntries(released.map((each) => [each.name, each["android:maxSdkVersion"]])),
-    PERMISSIONS,
+    new Set(released.map((each) => describe([each.name, each["android:maxSdkVersion"]]))),
+    new Set(Object.entries(PERMISSIONS).map(describe)),
   );
   assert.equal(
     own.find(({ name }) => name === "BLUETOOTH_SCAN")["android:usesPermissionFlags"],
@@ -97,6 +109,7 @@ async function checkAndroid() {
   const main = read("android/app/src/main/AndroidManifest.xml");
   assert.match(main, /android\.permission\.INTERNET"\s*\/>/, "A development build needs INTERNET");
   assert.match(main, /android:allowBackup="false"/);
+  assert.match(main, /android:supportsRtl="false"/);
   assert.match(main, /android:dataExtractionRules="@xml\/no_transfer"/);
   assert.match(
     read("android/app/src/main/res/xml/no_transfer.xml"),
@@ -115,7 +128,8 @@ function checkIos() {
   const plist = read("ios/StreetLampControl/Info.plist");
   assert.match(plist, /<key>NSBluetoothAlwaysUsageDescription<\/key>\s*<string>[^<]*street lamp/);
   assert.doesNotMatch(plist, /UIBackgroundModes|NSLocation/);
-  console.log("ok ios: Bluetooth usage text, no location, no background mode");
+  assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/, "iOS 27 needs the scene life cycle");
+  console.log("ok ios: scene life cycle, Bluetooth usage text, no location, no background mode");
 }
 
 async function main() {
