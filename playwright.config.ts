@@ -28,7 +28,7 @@ export default defineConfig({
   // The demo's radio takes real time: a lamp that is not heard is waited for 9 s.
   expect: { timeout: 25_000 },
   use: {
-    baseURL: `http://localhost:${PORT}`,
+    baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     actionTimeout: 25_000,
@@ -40,5 +40,5 @@ export default defineConfig({
     { name: "gallery", testMatch: "gallery.ts" },
     { name: "bench", testDir: "tests/bench", testMatch: "*.bench.ts" },
   ],
-  webServer: { command: `node scripts/expo.js serve --port ${PORT}`, port: PORT },
+  webServer: { command: `node scripts/serve-demo.js ${PORT}`, port: PORT },
 });

@@ -21,7 +21,7 @@ export class Installer {
     page.on("pageerror", (error) => installer.complaints.push(error.message));
     page.on("console", (message) => message.type() === "error" && installer.complaints.push(message.text()));
     page.on("request", (request) => {
-      if (!/^(http:\/\/localhost:|data:|blob:)/.test(request.url()))
+      if (!/^(http:\/\/127\.0\.0\.1:|data:|blob:)/.test(request.url()))
         installer.complaints.push(`Request to ${request.url()}`);
     });
     await page.goto("/");
