@@ -1,27 +1,33 @@
 const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 
-/** Each folder of src, with the folders that it may import. */
-const LAYERS = {
-  Lamps: [],
-  Storage: ["Lamps"],
-  Bluetooth: ["Lamps"],
-  Platform: ["Lamps"],
-  Simulator: ["Bluetooth", "Storage", "Lamps"],
-  Commands: ["Bluetooth", "Storage", "Lamps"],
-  Providers: ["Commands", "Bluetooth", "Lamps"],
-  Components: ["Providers", "Platform", "Commands", "Bluetooth", "Lamps"],
-  Pages: ["Components", "Providers", "Platform", "Commands", "Bluetooth", "Lamps", "Simulator"],
-};
+/** The folders of src that are plain TypeScript, lowest first. */
+const PLAIN_FOLDERS = [
+  "Time",
+  "Lamps",
+  "Wording",
+  "Forms",
+  "Storage",
+  "Edits",
+  "Transfer",
+  "Protocol",
+  "Bluetooth",
+  "Commands",
+  "Simulator",
+];
+
+/** A folder may import only itself and those before it. */
+const LAYERS = [...PLAIN_FOLDERS, "Platform", "Providers", "Components", "Pages"];
 
 const zones = [
-  ...Object.entries(LAYERS).map(([folder, allowed]) => ({
+  ...LAYERS.map((folder, place) => ({
     target: `./src/${folder}`,
     from: "./src",
-    except: [folder, ...allowed].map((name) => `./${name}`),
+    except: LAYERS.slice(0, place + 1).map((name) => `./${name}`),
   })),
-  { target: "./src/Pages/!(Street)/**", from: "./src/Simulator" },
+  { target: ["./src/Pages/!(Street)/**", "./src/{Providers,Components}/**"], from: "./src/Simulator" },
   { target: "./src/!(Assembly|Bluetooth)/**", from: "./src/Bluetooth/Ble" },
+  { target: "./src/!(Assembly|Protocol)/**", from: "./src/Protocol/StandIn" },
 ];
 
 // Node and Chromium have these, so no test would notice. Newer built-ins are left out of tsconfig's lib.
@@ -79,7 +85,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["src/{Lamps,Storage,Commands,Simulator,Bluetooth}/**"],
+    files: [`src/{${PLAIN_FOLDERS}}/**`],
     ignores: ["src/Bluetooth/Ble/**"],
     rules: {
       "no-restricted-imports": [

@@ -4,7 +4,7 @@ const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve("./scripts/markdown-as-text");
 config.resolver.sourceExts.push("md");
 
-// Picks Rig.simulated.tsx over Rig.ts. Without it, a phone bundle holds no simulator at all.
+// Picks LampEnvironment.simulated.tsx over its twin. Without it, a phone bundle holds no simulator at all.
 if (process.env.LAMP_SIMULATOR === "1") config.resolver.sourceExts.unshift("simulated.tsx");
 
 module.exports = config;

@@ -3,25 +3,25 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 
 import { openEngine, type Engine } from "../Commands/Engine";
-import { systemClock } from "../Lamps/Clock";
+import { systemClock } from "../Time/Clock";
 import { messageOf } from "../Lamps/Problem";
 import type { StartupFailure } from "../Pages/Home/UnreadableData";
 import { shareFile } from "../Platform/Files";
 import { readStoredValues } from "../Storage/LoadSite";
 import { StorageKeys } from "../Storage/StoredFormat";
-import { openRig } from "./Rig";
-import type { Rig } from "./RigType";
+import { openLampEnvironment } from "./LampEnvironment";
+import type { LampEnvironment } from "./LampEnvironmentType";
 
-type Startup = Pick<Rig, "banner"> & ({ engine: Engine } | { failure: StartupFailure });
+type Startup = Pick<LampEnvironment, "banner"> & ({ engine: Engine } | { failure: StartupFailure });
 
 async function shareStoredData(keys: StorageKeys): Promise<void> {
   const values = Object.fromEntries(await readStoredValues(AsyncStorage, keys));
   await shareFile({ name: "street-lamps-stored-data.json", text: JSON.stringify(values, null, 2) });
 }
 
-async function start(rig: Rig, report: (startup: Startup) => void): Promise<void> {
-  const { transport, banner } = rig;
-  const keys = new StorageKeys(rig.storagePrefix);
+async function start(environment: LampEnvironment, report: (startup: Startup) => void): Promise<void> {
+  const { transport, banner } = environment;
+  const keys = new StorageKeys(environment.storagePrefix);
   try {
     const engine = await openEngine({
       transport,
@@ -34,7 +34,7 @@ async function start(rig: Rig, report: (startup: Startup) => void): Promise<void
   } catch (error) {
     const failure = {
       cause: messageOf(error),
-      tryAgain: () => start(rig, report),
+      tryAgain: () => start(environment, report),
       saveCopy: () => shareStoredData(keys),
     };
     report({ banner, failure });
@@ -44,6 +44,6 @@ async function start(rig: Rig, report: (startup: Startup) => void): Promise<void
 /** Assembles the app. Undefined until the stored site has opened or has failed to. */
 export function useStartup(): Startup | undefined {
   const [startup, setStartup] = useState<Startup>();
-  useEffect(() => void openRig().then((rig) => start(rig, setStartup)), []);
+  useEffect(() => void openLampEnvironment().then((environment) => start(environment, setStartup)), []);
   return startup;
 }

@@ -1,4 +1,4 @@
-import { SECOND } from "../Lamps/Clock";
+import { SECOND } from "../Time/Clock";
 
 export const DIAL_MS = 3 * SECOND;
 

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { MINUTE, SECOND, type Cancel, type Clock } from "../Lamps/Clock";
+import { MINUTE, SECOND, type Cancel, type Clock } from "../Time/Clock";
 import { obstacleOf, type Advertisement, type LampTransport, type Obstacle } from "./LampTransport";
 
 /** Android allows five scan starts in 30 s, so quick commands share one. */

@@ -1,36 +1,36 @@
 import { createStore } from "zustand/vanilla";
 
-import { SECOND, type Cancel } from "../Lamps/Clock";
+import { SECOND, type Cancel } from "../Time/Clock";
 import { ownerKey } from "../Lamps/Schedule";
 import type { Owner, Site } from "../Lamps/Site";
-import type { Errand, RunKind } from "./Errand";
+import type { Operation, RunKind } from "./Operation";
 import { noteUnreached } from "./Results";
 import { Run } from "./Run";
 import { isMissed, isRunOf, type RunView } from "./RunView";
-import { Switchboard, type RadioSetup } from "./Switchboard";
-import type { LampRef } from "./Visit";
+import { ConnectionPool, type RadioSetup } from "./ConnectionPool";
+import type { LampRef } from "./ConnectedLamp";
 
 const TICK_MS = 250;
 const DOUBLE_TAP_MS = SECOND;
 const KEPT_ENDED_RUNS = 30;
 
-function topicOf({ kind, owner }: Errand): string {
+function topicOf({ kind, owner }: Operation): string {
   return `${kind} ${ownerKey(owner)}`;
 }
 
-/** The app's one queue. It listens for the lamps of every run and hands them to the switchboard as heard. */
+/** The app's one queue. It listens for the lamps of every run and hands them to the pool as heard. */
 export class CommandQueue {
   /** The last to start or end comes first. An ended run stays for its page to show. */
   readonly views = createStore<RunView[]>(() => []);
   private runs: Run[] = [];
-  private readonly switchboard: Switchboard;
+  private readonly pool: ConnectionPool;
   private lastStart = { request: "", at: 0, runId: 0 };
   private followedSite?: Site;
   private releaseScan?: Cancel;
   private cancelTick?: Cancel;
 
   constructor(private readonly setup: RadioSetup) {
-    this.switchboard = new Switchboard(setup, () => this.advance());
+    this.pool = new ConnectionPool(setup, () => this.advance());
     setup.scan.status.subscribe((status) => {
       if (status !== "listening") for (const run of this.runs) run.forgetWhoIsInRange();
       this.advance();
@@ -38,22 +38,22 @@ export class CommandQueue {
   }
 
   /** Returns the run's id. */
-  start(errand: Errand, lamps: LampRef[]): number {
+  start(operation: Operation, lamps: LampRef[]): number {
     const { clock, scan } = this.setup;
-    const request = JSON.stringify([topicOf(errand), errand.value, lamps.map(({ hwId }) => hwId)]);
+    const request = JSON.stringify([topicOf(operation), operation.value, lamps.map(({ hwId }) => hwId)]);
     const last = this.lastStart;
     const isRepeat = request === last.request && clock.now() - last.at < DOUBLE_TAP_MS;
     if (isRepeat && this.find(last.runId)?.view.running) return last.runId;
 
-    this.withdrawFrom(lamps, [errand.kind, ...(errand.supersedes ?? [])]);
-    const run = new Run(last.runId + 1, errand, () => scan.listenedMs());
+    this.withdrawFrom(lamps, [operation.kind, ...(operation.supersedes ?? [])]);
+    const run = new Run(last.runId + 1, operation, () => scan.listenedMs());
     for (const { id, hwId } of lamps) run.add({ id, hwId });
     this.lastStart = { request, at: clock.now(), runId: run.id };
     this.runs = [
       run,
       ...this.runs.filter(
         (older, age) =>
-          older.jobs.size > 0 || (age < KEPT_ENDED_RUNS && topicOf(older.errand) !== topicOf(errand)),
+          older.jobs.size > 0 || (age < KEPT_ENDED_RUNS && topicOf(older.operation) !== topicOf(operation)),
       ),
     ];
     this.endLiveViews();
@@ -76,8 +76,7 @@ export class CommandQueue {
 
   stop(runId: number): void {
     this.find(runId)?.stop();
-    for (const call of this.switchboard.calls.values())
-      if (call.job.run.id === runId) this.switchboard.cancel(call);
+    for (const call of this.pool.calls.values()) if (call.job.run.id === runId) this.pool.cancel(call);
     this.lastStart.request = "";
     this.advance();
   }
@@ -93,12 +92,12 @@ export class CommandQueue {
   }
 
   isLinked(hwId: string): boolean {
-    return this.switchboard.calls.has(hwId);
+    return this.pool.calls.has(hwId);
   }
 
   setForeground(inForeground: boolean): void {
     this.setup.scan.setForeground(inForeground);
-    if (!inForeground) this.switchboard.pauseAll();
+    if (!inForeground) this.pool.pauseAll();
   }
 
   private find(runId: number): Run | undefined {
@@ -108,20 +107,19 @@ export class CommandQueue {
   private withdrawFrom(lamps: LampRef[], kinds?: RunKind[]): void {
     this.lastStart.request = "";
     for (const run of this.runs) {
-      if (kinds && !kinds.includes(run.errand.kind)) continue;
+      if (kinds && !kinds.includes(run.operation.kind)) continue;
       for (const { hwId } of lamps) {
         run.drop(hwId);
-        const call = this.switchboard.calls.get(hwId);
+        const call = this.pool.calls.get(hwId);
         if (call?.job.run !== run) continue;
         call.visit.withdrawn = true;
-        this.switchboard.cancel(call);
+        this.pool.cancel(call);
       }
     }
   }
 
   private endLiveViews(): void {
-    for (const call of this.switchboard.calls.values())
-      if (call.stage === "staying") this.switchboard.cancel(call);
+    for (const call of this.pool.calls.values()) if (call.stage === "staying") this.pool.cancel(call);
   }
 
   private hear(hwId: string): void {
@@ -143,11 +141,11 @@ export class CommandQueue {
 
   /** The user's latest request goes first, and a walk last. */
   private dialNext(): void {
-    const { switchboard } = this;
-    if (!this.setup.scan.isListening || !switchboard.hasFreeLine) return;
+    const { pool } = this;
+    if (!this.setup.scan.isListening || !pool.hasFreeLine) return;
     for (const run of [...this.runs].sort((a, b) => Number(a.walking) - Number(b.walking))) {
       const job = run.next(this.setup.store.site, (hwId) => this.isLinked(hwId));
-      if (job) return switchboard.call(job);
+      if (job) return pool.call(job);
     }
   }
 
@@ -156,7 +154,7 @@ export class CommandQueue {
     const { site } = this.setup.store;
     for (const run of [...this.runs]) {
       // A lamp is silent while this phone is linked to it, which is no sign of its absence.
-      for (const [hwId, { stage }] of this.switchboard.calls) if (stage !== "dialling") run.hear(hwId);
+      for (const [hwId, { stage }] of this.pool.calls) if (stage !== "dialling") run.hear(hwId);
       if (site !== this.followedSite) run.follow(site);
       void this.expire(run);
     }
@@ -167,7 +165,7 @@ export class CommandQueue {
   private async expire(run: Run): Promise<void> {
     const overdue = run.takeOverdue();
     if (overdue.length === 0) return;
-    await this.switchboard.note((draft) => overdue.forEach(([job, miss]) => noteUnreached(draft, job, miss)));
+    await this.pool.note((draft) => overdue.forEach(([job, miss]) => noteUnreached(draft, job, miss)));
     for (const [job, miss] of overdue) run.finish(job, miss);
     this.advance();
   }

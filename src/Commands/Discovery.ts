@@ -1,6 +1,6 @@
 import type { Advertisement } from "../Bluetooth/LampTransport";
 import type { SharedScan } from "../Bluetooth/SharedScan";
-import { SECOND, type Cancel, type Clock } from "../Lamps/Clock";
+import { SECOND, type Cancel, type Clock } from "../Time/Clock";
 
 const SEARCH_MS = 15 * SECOND;
 /** Over one advertising interval, so that the first list is whole and can be sorted by signal. */

@@ -1,7 +1,7 @@
 import type { LampTransport } from "../Bluetooth/LampTransport";
 import { SharedScan } from "../Bluetooth/SharedScan";
-import type { Clock } from "../Lamps/Clock";
-import { closeInterruptedEntries } from "../Lamps/History";
+import type { Clock } from "../Time/Clock";
+import { closeInterruptedEntries } from "../Edits/HistoryEdits";
 import { SiteStore, type StoreSetup } from "../Storage/SiteStore";
 import { CommandQueue } from "./CommandQueue";
 import { LampActions } from "./LampActions";

@@ -1,17 +1,17 @@
 import type { TestSample } from "../Bluetooth/Protocol/Replies";
-import type { Clock } from "../Lamps/Clock";
-import { wantClockSync, wantPowerMode, wantSchedule } from "../Lamps/GroupEdits";
-import type { LampDefaults } from "../Lamps/History";
+import type { Clock } from "../Time/Clock";
+import { wantClockSync, wantPowerMode, wantSchedule } from "../Edits/GroupEdits";
+import type { LampDefaults } from "../Edits/HistoryEdits";
 import { Problem } from "../Lamps/Problem";
 import type { PowerMode } from "../Lamps/Records";
 import { totalProblem, type Schedule } from "../Lamps/Schedule";
 import { lampsOf, type Owner } from "../Lamps/Site";
 import type { SiteStore } from "../Storage/SiteStore";
 import type { CommandQueue } from "./CommandQueue";
-import type { Errand } from "./Errand";
-import { identifyErrand, testErrand } from "./Errands/LampTest";
-import { inspectErrand, readClockErrand, readDataErrand } from "./Errands/Reads";
-import { catchUpErrand, powerModeErrand, scheduleErrand, syncClockErrand } from "./Errands/Writes";
+import type { Operation } from "./Operation";
+import { identifyErrand, testErrand } from "./Operations/TestLamp";
+import { inspectErrand, readClockErrand, readDataErrand } from "./Operations/ReadLamp";
+import { catchUpErrand, powerModeErrand, scheduleErrand, syncClockErrand } from "./Operations/UpdateLamp";
 
 /** What can be asked of a group's lamps or of one lamp. Each action gives the id of its run. */
 export class LampActions {
@@ -68,9 +68,9 @@ export class LampActions {
     return this.queue.start(identifyErrand(hwId), [{ hwId }]);
   }
 
-  private run(errand: Errand): number {
+  private run(operation: Operation): number {
     const { site } = this.store;
-    const lamps = lampsOf(site, errand.owner).filter((device) => errand.isDue?.(site, device) ?? true);
-    return this.queue.start(errand, lamps);
+    const lamps = lampsOf(site, operation.owner).filter((device) => operation.isDue?.(site, device) ?? true);
+    return this.queue.start(operation, lamps);
   }
 }

@@ -1,22 +1,23 @@
-import { addLogEntry } from "../Lamps/History";
-import { owedTo } from "../Lamps/MemberStatus";
-import { notesOf, type Draft } from "../Lamps/Site";
-import { NOT_HEARD, type Miss, type Outcome } from "./Outcome";
+import { addLogEntry } from "../Edits/HistoryEdits";
+import { owedTo } from "../Lamps/LampStatus";
+import { notesOf, type SiteDraft } from "../Lamps/Site";
+import { NOT_HEARD, type Miss, type Outcome } from "./LampResult";
 import type { Job } from "./Run";
-import { boundDevice } from "./Visit";
+import { boundDevice } from "./ConnectedLamp";
 
 /** For a lamp that got no frame, so that nothing else has logged it. */
-export function noteUnreached(draft: Draft, { run: { errand }, lamp }: Job, miss: Miss): void {
+export function noteUnreached(draft: SiteDraft, { run: { operation }, lamp }: Job, miss: Miss): void {
   const device = boundDevice(draft.site, lamp);
   if (!device) return;
-  const command = typeof errand.command === "function" ? errand.command(draft.site, device) : errand.command;
+  const command =
+    typeof operation.command === "function" ? operation.command(draft.site, device) : operation.command;
   addLogEntry(draft, { deviceId: device.id, command, status: miss.status, error: miss.error });
   draft.editNotes(device.id, { lastError: miss.error });
   if (miss.error !== NOT_HEARD) draft.editDevice(device.id, { lastSeenAt: draft.now });
-  errand.onUnreached?.(draft, device);
+  operation.onUnreached?.(draft, device);
 }
 
-export function noteVisited(draft: Draft, { lamp }: Job, outcome: Outcome): void {
+export function noteVisited(draft: SiteDraft, { lamp }: Job, outcome: Outcome): void {
   const device = boundDevice(draft.site, lamp);
   if (!device) return;
   draft.editDevice(device.id, { lastSeenAt: draft.now });

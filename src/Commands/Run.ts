@@ -1,10 +1,10 @@
-import { MINUTE, SECOND } from "../Lamps/Clock";
+import { MINUTE, SECOND } from "../Time/Clock";
 import { lampsOf, type Site } from "../Lamps/Site";
-import type { Errand } from "./Errand";
-import { ACK_MS, ATTEMPTS } from "./Link";
-import { NOT_HEARD, type Miss, type Outcome } from "./Outcome";
+import type { Operation } from "./Operation";
+import { ACK_MS, ATTEMPTS } from "./LampConnection";
+import { NOT_HEARD, type Miss, type Outcome } from "./LampResult";
 import type { LampResult, RunView } from "./RunView";
-import { boundDevice, type LampRef } from "./Visit";
+import { boundDevice, type LampRef } from "./ConnectedLamp";
 
 const LISTEN_MS = ATTEMPTS * ACK_MS;
 /** Under a dial's time limit, so that a lamp which let a dial time out must be heard again. */
@@ -39,15 +39,15 @@ export class Run {
 
   constructor(
     readonly id: number,
-    readonly errand: Errand,
+    readonly operation: Operation,
     private readonly listenedMs: () => number,
   ) {
-    this.walking = errand.kind === "walk";
+    this.walking = operation.kind === "walk";
     this.progressAt = listenedMs();
   }
 
   get view(): RunView {
-    const { kind, owner } = this.errand;
+    const { kind, owner } = this.operation;
     const unfinished = this.jobs.size;
     this.cachedView ??= {
       id: this.id,
@@ -162,7 +162,7 @@ export class Run {
     for (const { lamp, active } of this.jobs.values())
       if (!active && !this.isDue(site, lamp)) this.drop(lamp.hwId);
     if (!this.walking) return;
-    for (const { id, hwId } of lampsOf(site, this.errand.owner)) {
+    for (const { id, hwId } of lampsOf(site, this.operation.owner)) {
       const refused = "refused" in (this.results.get(hwId) ?? {});
       if (!refused && !this.jobs.has(hwId) && this.isDue(site, { id, hwId })) this.add({ id, hwId });
     }
@@ -171,7 +171,7 @@ export class Run {
   /** A lamp that has been unbound, or has left the group that the run is for, has no part in it. */
   private isDue(site: Site, lamp: LampRef): boolean {
     if (lamp.id === undefined) return true;
-    const { owner, isDue } = this.errand;
+    const { owner, isDue } = this.operation;
     const device = boundDevice(site, lamp);
     if (!device || (owner.type === "group" && device.groupId !== owner.id)) return false;
     return isDue?.(site, device) ?? true;

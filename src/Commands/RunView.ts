@@ -1,7 +1,7 @@
 import type { Owner } from "../Lamps/Site";
-import type { RunKind } from "./Errand";
-import type { Outcome } from "./Outcome";
-import type { LampRef } from "./Visit";
+import type { RunKind } from "./Operation";
+import type { Outcome } from "./LampResult";
+import type { LampRef } from "./ConnectedLamp";
 
 export type LampResult = { lamp: LampRef } & (Outcome | { status: "pending" | "sending" });
 

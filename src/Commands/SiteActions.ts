@@ -1,23 +1,23 @@
-import type { Clock } from "../Lamps/Clock";
-import { bindDevice, setMembership, unbindDevice } from "../Lamps/DeviceEdits";
-import { createGroup, deleteGroup, placeGroup, renameGroup } from "../Lamps/GroupEdits";
-import { saveDefaults, type LampDefaults } from "../Lamps/History";
-import { isOwedLeave } from "../Lamps/MemberStatus";
+import type { Clock } from "../Time/Clock";
+import { bindDevice, setMembership, unbindDevice } from "../Edits/DeviceEdits";
+import { createGroup, deleteGroup, placeGroup, renameGroup } from "../Edits/GroupEdits";
+import { saveDefaults, type LampDefaults } from "../Edits/HistoryEdits";
+import { isOwedLeave } from "../Lamps/LampStatus";
 import { checkedLampName } from "../Lamps/Names";
 import type { Device } from "../Lamps/Records";
 import type { Owner } from "../Lamps/Site";
-import { exportSite, type NamedFile } from "../Lamps/Transfer/Export";
+import { exportSite, type NamedFile } from "../Transfer/ExportFile";
 import {
   checkRoom,
   findConflicts,
   importFile,
   type Conflict,
   type ImportOutcome,
-} from "../Lamps/Transfer/Import";
-import { readExportFile, type CheckedFile } from "../Lamps/Transfer/ReadFile";
+} from "../Transfer/ImportFile";
+import { readExportFile, type CheckedFile } from "../Transfer/ReadFile";
 import type { SiteStore } from "../Storage/SiteStore";
 import type { CommandQueue } from "./CommandQueue";
-import { catchUpErrand, leaveErrand } from "./Errands/Writes";
+import { catchUpErrand, leaveErrand } from "./Operations/UpdateLamp";
 
 interface Binding {
   hwId: string;

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
-import { Icon, Words, type IconName } from "./Ink";
-import { Tap, type TapProps } from "./Tap";
+import { Icon, ThemedText, type IconName } from "./ThemedText";
+import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
 
-interface ButtonProps extends TapProps {
+interface ButtonProps extends PressableSurfaceProps {
   label: string;
   icon?: IconName;
   /** `main` is the filled pill, and `link` the underlined text of a destructive or minor choice. */
@@ -16,17 +16,17 @@ interface ButtonProps extends TapProps {
 export function Button({ label, icon, look = "plain", tone, style, ...props }: ButtonProps): ReactElement {
   const palette = usePalette();
   return (
-    <Tap
+    <PressableSurface
       aria-label={label}
-      lit={look === "main"}
+      filled={look === "main"}
       {...props}
       style={[styles.button, look === "link" ? styles.narrow : { backgroundColor: palette.inset }, style]}
     >
       {icon && <Icon name={icon} tone={tone} />}
-      <Words kind="row" tone={tone} centred style={look === "link" && styles.underlined}>
+      <ThemedText kind="row" tone={tone} centred style={look === "link" && styles.underlined}>
         {label}
-      </Words>
-    </Tap>
+      </ThemedText>
+    </PressableSurface>
   );
 }
 
@@ -35,11 +35,11 @@ export function IconButton({
   icon,
   size = 24,
   ...props
-}: TapProps & { label: string; icon: IconName; size?: number }): ReactElement {
+}: PressableSurfaceProps & { label: string; icon: IconName; size?: number }): ReactElement {
   return (
-    <Tap aria-label={label} {...props} style={styles.icon}>
+    <PressableSurface aria-label={label} {...props} style={styles.icon}>
       <Icon name={icon} size={size} />
-    </Tap>
+    </PressableSurface>
   );
 }
 

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
-import { Icon, Words, type IconName } from "./Ink";
-import { Card, Line, Lines } from "./Layout";
-import type { MarkProps } from "./Marks";
+import { Icon, ThemedText, type IconName } from "./ThemedText";
+import { Card, HorizontalStack, VerticalStack } from "./Layout";
+import type { StatusLabelProps } from "./StatusLabels";
 
 export type Fact = [label: string, value: string, tone?: Tone];
 
@@ -19,17 +19,17 @@ export function FactCard({
 }): ReactElement {
   return (
     <View style={styles.titled}>
-      {title !== undefined && <Words kind="section">{title}</Words>}
+      {title !== undefined && <ThemedText kind="section">{title}</ThemedText>}
       <Card>
         {facts.map(([label, value, tone]) => (
-          <Line key={label} wrap spread accessible>
-            <Words kind="row" tone="faint">
+          <HorizontalStack key={label} wrap spread accessible>
+            <ThemedText kind="row" tone="faint">
               {label}
-            </Words>
-            <Words kind="row" tone={greyed ? "faint" : tone}>
+            </ThemedText>
+            <ThemedText kind="row" tone={greyed ? "faint" : tone}>
               {value}
-            </Words>
-          </Line>
+            </ThemedText>
+          </HorizontalStack>
         ))}
       </Card>
     </View>
@@ -37,13 +37,18 @@ export function FactCard({
 }
 
 /** The small card under a page's title. */
-export function StatusCard({ word, icon, tone, testID }: MarkProps & { testID?: string }): ReactElement {
+export function StatusCard({
+  word,
+  icon,
+  tone,
+  testID,
+}: StatusLabelProps & { testID?: string }): ReactElement {
   return (
     <Card testID={testID} style={styles.status} aria-live="polite">
-      <Line>
-        <Words kind="row">{word}</Words>
+      <HorizontalStack>
+        <ThemedText kind="row">{word}</ThemedText>
         <Icon name={icon} tone={tone} />
-      </Line>
+      </HorizontalStack>
     </Card>
   );
 }
@@ -66,13 +71,13 @@ export function Notice({
 }: NoticeProps): ReactElement {
   return (
     <Card role="alert" style={[styles.notice, { borderLeftColor: usePalette()[tone] }]}>
-      <Line>
+      <HorizontalStack>
         <Icon name={icon} tone={tone} />
-        <Lines>
-          <Words kind="row">{title}</Words>
-        </Lines>
-      </Line>
-      {text !== undefined && <Words tone="faint">{text}</Words>}
+        <VerticalStack>
+          <ThemedText kind="row">{title}</ThemedText>
+        </VerticalStack>
+      </HorizontalStack>
+      {text !== undefined && <ThemedText tone="faint">{text}</ThemedText>}
       {children}
     </Card>
   );
@@ -80,9 +85,9 @@ export function Notice({
 
 export function Hint({ children, centred }: { children: ReactNode; centred?: boolean }): ReactElement {
   return (
-    <Words kind="detail" tone="faint" centred={centred}>
+    <ThemedText kind="detail" tone="faint" centred={centred}>
       {children}
-    </Words>
+    </ThemedText>
   );
 }
 

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE, usePalette } from "../Providers/Theme";
-import { Words } from "./Ink";
+import { ThemedText } from "./ThemedText";
 import { Card, layout } from "./Layout";
 import { Overlay, type OverlayProps } from "./Overlay";
 
@@ -23,10 +23,10 @@ export function Dialog({ title, text, onClose, children }: OverlayProps & { text
           ]}
         >
           <Card style={styles.dialog}>
-            <Words kind="heading" centred>
+            <ThemedText kind="heading" centred>
               {title}
-            </Words>
-            {text !== undefined && <Words centred>{text}</Words>}
+            </ThemedText>
+            {text !== undefined && <ThemedText centred>{text}</ThemedText>}
             {children}
           </Card>
         </ScrollView>

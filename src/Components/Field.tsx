@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { SIZE, TYPE, usePalette } from "../Providers/Theme";
-import { Words } from "./Ink";
+import { ThemedText } from "./ThemedText";
 
 interface FieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -13,24 +13,24 @@ interface FieldProps extends Omit<TextInputProps, "style"> {
 
 export function FieldError({ children }: { children: string }): ReactElement {
   return (
-    <Words kind="label" tone="bad" role="alert">
+    <ThemedText kind="label" tone="bad" role="alert">
       {children}
-    </Words>
+    </ThemedText>
   );
 }
 
 export function Field({ label, error, invalid = error !== undefined, ...props }: FieldProps): ReactElement {
   const palette = usePalette();
   const colours = {
-    color: palette.ink,
+    color: palette.text,
     backgroundColor: palette.inset,
     borderColor: invalid ? palette.bad : palette.outline,
   };
   return (
     <View style={styles.field}>
-      <Words kind="detail" tone="faint">
+      <ThemedText kind="detail" tone="faint">
         {label}
-      </Words>
+      </ThemedText>
       <TextInput
         aria-label={label}
         selectTextOnFocus

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { SIZE, usePalette } from "../Providers/Theme";
 
-interface LineProps extends ViewProps {
+interface HorizontalStackProps extends ViewProps {
   /** Children that do not fit go on to the next line. */
   wrap?: boolean;
   spread?: boolean;
@@ -11,18 +11,30 @@ interface LineProps extends ViewProps {
 }
 
 /** Children side by side. */
-export function Line({ wrap, spread, centred, style, ...props }: LineProps): ReactElement {
+export function HorizontalStack({
+  wrap,
+  spread,
+  centred,
+  style,
+  ...props
+}: HorizontalStackProps): ReactElement {
   return (
     <View
       {...props}
-      style={[layout.line, wrap && layout.wrap, spread && layout.spread, centred && layout.centred, style]}
+      style={[
+        layout.horizontal,
+        wrap && layout.wrap,
+        spread && layout.spread,
+        centred && layout.centred,
+        style,
+      ]}
     />
   );
 }
 
-/** Children one above the other, taking the room that a `Line` has left. */
-export function Lines({ style, ...props }: ViewProps): ReactElement {
-  return <View {...props} style={[layout.lines, style]} />;
+/** Children one above the other, taking the room that a `HorizontalStack` has left. */
+export function VerticalStack({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[layout.vertical, style]} />;
 }
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
@@ -30,11 +42,11 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 }
 
 export const layout = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", columnGap: 8, rowGap: 4 },
+  horizontal: { flexDirection: "row", alignItems: "center", columnGap: 8, rowGap: 4 },
   wrap: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
   centred: { justifyContent: "center" },
-  lines: { flex: 1, gap: 3 },
+  vertical: { flex: 1, gap: 3 },
   card: { borderRadius: SIZE.radius, padding: SIZE.margin, paddingVertical: 12, gap: 8 },
   /** A card whose parts bring their own padding. */
   bare: { padding: 0, paddingVertical: 0, gap: 0, overflow: "hidden" },

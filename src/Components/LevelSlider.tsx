@@ -25,7 +25,7 @@ export function LevelSlider({ label, value, max, step, onChange }: LevelSliderPr
       onValueChange={onChange}
       minimumTrackTintColor={palette.lamplight}
       maximumTrackTintColor={palette.outline}
-      thumbTintColor={palette.glow}
+      thumbTintColor={palette.accent}
       style={{ height: SIZE.touch }}
     />
   );

@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 
 import type { LogEntry } from "../Lamps/Records";
-import { COMMAND_NAMES, dateTimeToSecond } from "../Lamps/Wording";
+import { COMMAND_NAMES, dateTimeToSecond } from "../Wording/Phrases";
 import { Hint } from "./Cards";
-import { Words } from "./Ink";
-import { Card, Line } from "./Layout";
-import { Mark, RESULT_MARKS } from "./Marks";
+import { ThemedText } from "./ThemedText";
+import { Card, HorizontalStack } from "./Layout";
+import { StatusLabel, RESULT_LABELS } from "./StatusLabels";
 
 export function LogCard({ entry, lampName }: { entry: LogEntry; lampName?: string }): ReactElement {
   return (
     <Card accessible testID="log-entry" style={{ gap: 3 }}>
-      <Line wrap spread>
-        <Words kind="row">{COMMAND_NAMES[entry.command]}</Words>
-        <Mark {...RESULT_MARKS[entry.status]} />
-      </Line>
+      <HorizontalStack wrap spread>
+        <ThemedText kind="row">{COMMAND_NAMES[entry.command]}</ThemedText>
+        <StatusLabel {...RESULT_LABELS[entry.status]} />
+      </HorizontalStack>
       <Hint>{[lampName, dateTimeToSecond(entry.sentAt), entry.error].filter(Boolean).join(" · ")}</Hint>
     </Card>
   );

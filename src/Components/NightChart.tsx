@@ -4,8 +4,8 @@ import Svg, { G, Rect, Text } from "react-native-svg";
 
 import { MAX_BRIGHTNESS } from "../Lamps/Limits";
 import { eveningSegments, minutesOf, startOfSegment, type Schedule, type Segment } from "../Lamps/Schedule";
-import { rowTitle } from "../Lamps/ScheduleForm";
-import { duration, timeOfDay } from "../Lamps/Wording";
+import { rowTitle } from "../Forms/ScheduleForm";
+import { duration, timeOfDay } from "../Wording/Phrases";
 import { FONT, usePalette } from "../Providers/Theme";
 
 const TOP = 17;
@@ -85,7 +85,7 @@ export const NightChart = memo(function NightChart({ schedule }: { schedule: Sch
                   x={`${Math.min(95, Math.max(6, left + width / 2))}%`}
                   y={FLOOR - height - 4}
                   textAnchor="middle"
-                  fill={palette.ink}
+                  fill={palette.text}
                   fontFamily={FONT.medium}
                   fontSize={12}
                 >

@@ -6,7 +6,7 @@ import { Button } from "./Buttons";
 import { Notice } from "./Cards";
 import { useAction } from "./useAction";
 
-export const OBSTACLE_WORDS: Record<Obstacle, { title: string; text: string }> = {
+export const OBSTACLE_TEXTS: Record<Obstacle, { title: string; text: string }> = {
   bluetoothOff: { title: "Bluetooth is off", text: "Turn it on, and the app carries on by itself." },
   permissionDenied: {
     title: "Bluetooth permission is denied",
@@ -26,7 +26,7 @@ export const OBSTACLE_WORDS: Record<Obstacle, { title: string; text: string }> =
 export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactElement {
   const openSettings = useAction(() => openSystemSettings());
   return (
-    <Notice icon="bluetooth-off" {...OBSTACLE_WORDS[obstacle]}>
+    <Notice icon="bluetooth-off" {...OBSTACLE_TEXTS[obstacle]}>
       {obstacle === "permissionDenied" && <Button look="main" label="Open settings" onPress={openSettings} />}
     </Notice>
   );

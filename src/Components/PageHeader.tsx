@@ -5,9 +5,9 @@ import { useStore } from "zustand";
 
 import { useEngine } from "../Providers/EngineProvider";
 import { SIZE } from "../Providers/Theme";
-import { Icon, Words } from "./Ink";
-import { Line } from "./Layout";
-import { Tap } from "./Tap";
+import { Icon, ThemedText } from "./ThemedText";
+import { HorizontalStack } from "./Layout";
+import { PressableSurface } from "./PressableSurface";
 
 const LONG_TITLE = 14;
 
@@ -30,22 +30,26 @@ function RadioIndicator(): ReactElement | null {
 export function PageHeader({ back, title }: { back: string; title: string }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Line style={styles.header}>
-      <Tap
+    <HorizontalStack style={styles.header}>
+      <PressableSurface
         aria-label="Back"
         onPress={() => navigation.isFocused() && navigation.goBack()}
         style={styles.back}
       >
         <Icon name="chevron-left" size={28} />
-        <Words kind="row" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <ThemedText kind="row" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {back}
-        </Words>
-      </Tap>
+        </ThemedText>
+      </PressableSurface>
       <RadioIndicator />
-      <Words kind={title.length > LONG_TITLE ? "section" : "heading"} numberOfLines={3} style={styles.title}>
+      <ThemedText
+        kind={title.length > LONG_TITLE ? "section" : "heading"}
+        numberOfLines={3}
+        style={styles.title}
+      >
         {title}
-      </Words>
-    </Line>
+      </ThemedText>
+    </HorizontalStack>
   );
 }
 

@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { usePalette } from "../Providers/Theme";
-import { Icon, Words, type IconName } from "./Ink";
-import { layout, Lines } from "./Layout";
-import { Tap, type TapProps } from "./Tap";
+import { Icon, ThemedText, type IconName } from "./ThemedText";
+import { layout, VerticalStack } from "./Layout";
+import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
 
 /** A full-width row that can be pressed. */
-export function Row({ style, ...props }: TapProps): ReactElement {
-  return <Tap {...props} style={[layout.row, { backgroundColor: usePalette().card }, style]} />;
+export function Row({ style, ...props }: PressableSurfaceProps): ReactElement {
+  return <PressableSurface {...props} style={[layout.row, { backgroundColor: usePalette().card }, style]} />;
 }
 
-interface LabelledRowProps extends TapProps {
+interface LabelledRowProps extends PressableSurfaceProps {
   label: string;
   detail?: string;
   icon?: IconName;
@@ -28,14 +28,14 @@ export function ActionRow({
   return (
     <Row aria-label={label} accessibilityHint={detail} {...props}>
       {icon && <Icon name={icon} />}
-      <Lines>
-        <Words kind="row">{label}</Words>
+      <VerticalStack>
+        <ThemedText kind="row">{label}</ThemedText>
         {detail !== undefined && (
-          <Words kind="detail" tone="faint">
+          <ThemedText kind="detail" tone="faint">
             {detail}
-          </Words>
+          </ThemedText>
         )}
-      </Lines>
+      </VerticalStack>
       <Icon name={endIcon} />
     </Row>
   );
@@ -56,7 +56,7 @@ export function ChoiceRow({ chosen, role = "radio", ...props }: ChoiceRowProps):
     <ActionRow
       role={role}
       aria-checked={chosen}
-      lit={chosen}
+      filled={chosen}
       endIcon={CHOICE_ICONS[role][chosen ? 1 : 0]}
       {...props}
     />

@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE, usePalette } from "../Providers/Theme";
-import { Words } from "./Ink";
+import { ThemedText } from "./ThemedText";
 import { layout } from "./Layout";
 import { Overlay, type OverlayProps } from "./Overlay";
 
@@ -48,9 +48,9 @@ export function Sheet({ title, onClose, children }: OverlayProps): ReactElement 
               { paddingHorizontal: SIZE.margin, paddingBottom: bottom + 24 },
             ]}
           >
-            <Words kind="heading" centred>
+            <ThemedText kind="heading" centred>
               {title}
-            </Words>
+            </ThemedText>
             {children}
           </BottomSheetScrollView>
         </BottomSheet>

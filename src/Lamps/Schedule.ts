@@ -1,6 +1,6 @@
 import { MAX_NIGHT_MIN, PHOTO_RUN_TIMES } from "./Limits";
 import type { Device, Group, Mode, PowerMode, StoredSchedule } from "./Records";
-import type { Draft, Owner, Site } from "./Site";
+import type { SiteDraft, Owner, Site } from "./Site";
 
 export interface Segment {
   durationMin: number;
@@ -75,12 +75,12 @@ export function heldSchedule(site: Site, device: Device): Schedule | undefined {
   return device.mode ? storedSchedule(site, { type: "device", id: device.id }, device.mode) : undefined;
 }
 
-export function putSchedule(draft: Draft, owner: Owner, schedule: StoredSchedule): void {
+export function putSchedule(draft: SiteDraft, owner: Owner, schedule: StoredSchedule): void {
   draft.put(`${schedule.mode}Segments`, ownerKey(owner), schedule);
 }
 
 /** Stores the schedule, each segment under the id that its place had before. */
-export function saveSchedule(draft: Draft, owner: Owner, schedule: Schedule): void {
+export function saveSchedule(draft: SiteDraft, owner: Owner, schedule: Schedule): void {
   const before = storedSchedule(draft.site, owner, schedule.mode);
   if (sameSchedule(before, schedule)) return;
   const segments = schedule.segments.map(({ durationMin, brightness }, index) => ({
@@ -91,7 +91,7 @@ export function saveSchedule(draft: Draft, owner: Owner, schedule: Schedule): vo
   putSchedule(draft, owner, { ...schedule, segments });
 }
 
-export function removeSchedules(draft: Draft, owner: Owner): void {
+export function removeSchedules(draft: SiteDraft, owner: Owner): void {
   draft.remove("timeSegments", ownerKey(owner));
   draft.remove("photoSegments", ownerKey(owner));
 }

@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import type { Clock } from "./Clock";
+import type { Clock } from "../Time/Clock";
 import { Problem } from "./Problem";
 import { COLLECTION_SCHEMAS, type Device, type Group, type LampNotes } from "./Records";
 
@@ -70,7 +70,7 @@ export function orderedGroups(site: Pick<Site, "groups">): Group[] {
 }
 
 /** A change in the making. It copies a collection at its first edit, so the site it began from stays whole. */
-export class Draft {
+export class SiteDraft {
   readonly changes: Change[] = [];
   readonly now: string;
   private readonly copies = new Map<Collection, Map<string, unknown>>();

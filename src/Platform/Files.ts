@@ -2,8 +2,8 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import type { NamedFile } from "../Lamps/Transfer/Export";
-import { checkFileSize } from "../Lamps/Transfer/ReadFile";
+import type { NamedFile } from "../Transfer/ExportFile";
+import { checkFileSize } from "../Transfer/ReadFile";
 
 /** Resolves when the share sheet closes, whether or not the file went anywhere. */
 export async function shareFile({ name, text }: NamedFile): Promise<void> {

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import type { NamedFile } from "../Lamps/Transfer/Export";
-import { checkFileSize } from "../Lamps/Transfer/ReadFile";
+import type { NamedFile } from "../Transfer/ExportFile";
+import { checkFileSize } from "../Transfer/ReadFile";
 
 export async function shareFile({ name, text }: NamedFile): Promise<void> {
   const link = document.createElement("a");

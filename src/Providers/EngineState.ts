@@ -3,9 +3,9 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { isObstacle, type Obstacle } from "../Bluetooth/LampTransport";
-import type { RunKind } from "../Commands/Errand";
+import type { RunKind } from "../Commands/Operation";
 import { isRunOf, type RunView } from "../Commands/RunView";
-import { MINUTE, SECOND, type Cancel } from "../Lamps/Clock";
+import { MINUTE, SECOND, type Cancel } from "../Time/Clock";
 import { nameOf, type Owner, type Site } from "../Lamps/Site";
 import { useEngine } from "./EngineProvider";
 

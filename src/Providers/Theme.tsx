@@ -9,13 +9,13 @@ const NIGHT = {
   scrim: "#000000A6",
   lamplight: "#ffcc00",
   onLamplight: "#141414",
-  ink: "#ffffff",
+  text: "#ffffff",
   faint: "#b0b0b3",
-  glow: "#ffcc00",
+  accent: "#ffcc00",
   good: "#74d680",
   amber: "#ffb340",
   bad: "#ff8f85",
-  own: "#93bdff",
+  custom: "#93bdff",
 };
 
 type Palette = typeof NIGHT;
@@ -27,17 +27,17 @@ const DAY: Palette = {
   inset: "#e7e7e9",
   outline: "#7c7c80",
   scrim: "#14141466",
-  ink: "#141414",
+  text: "#141414",
   faint: "#5c5c60",
-  glow: "#755a00",
+  accent: "#755a00",
   good: "#17692a",
   amber: "#8f4f00",
   bad: "#b3261e",
-  own: "#1b58b3",
+  custom: "#1b58b3",
 };
 
 /** The colours that text may have. Each passes WCAG AA on page, card and inset. */
-export type Tone = "ink" | "faint" | "glow" | "good" | "amber" | "bad" | "own";
+export type Tone = "text" | "faint" | "accent" | "good" | "amber" | "bad" | "custom";
 
 const PaletteContext = createContext(NIGHT);
 

@@ -2,7 +2,7 @@ import { ByteReader, fromHex, uint } from "../Bluetooth/Protocol/Bytes";
 import { buildFrame, type Frame } from "../Bluetooth/Protocol/Frames";
 import { decodeWallTime, REPLY_FLAG, STATUS_OK, STATUS_REFUSED } from "../Bluetooth/Protocol/Replies";
 import { COMMAND_CODES, encodeWallTime, POWER_MODE_CODES } from "../Bluetooth/Protocol/Requests";
-import { SECOND } from "../Lamps/Clock";
+import { SECOND } from "../Time/Clock";
 import {
   MAX_BRIGHTNESS,
   MAX_NIGHT_MIN,

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Obstacle } from "../Bluetooth/LampTransport";
 import { parseFrame } from "../Bluetooth/Protocol/Frames";
-import { MINUTE, SECOND, type Clock } from "../Lamps/Clock";
+import { MINUTE, SECOND, type Clock } from "../Time/Clock";
 import type { Command } from "../Lamps/Records";
 import { commandOf, runFirmware } from "./Firmware";
 import { factoryLamp, type LampMemory, type LampSetup, type SimulatedLamp } from "./SimulatedLamp";

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { SECOND, type Cancel, type Clock } from "../Lamps/Clock";
+import { SECOND, type Cancel, type Clock } from "../Time/Clock";
 import { messageOf, Problem } from "../Lamps/Problem";
-import { Draft, type Change, type Site } from "../Lamps/Site";
+import { SiteDraft, type Change, type Site } from "../Lamps/Site";
 import { loadSite, type LoadedSite } from "./LoadSite";
 import { writeValue, type KeyValueStore, type StorageKeys } from "./StoredFormat";
 
@@ -44,9 +44,9 @@ export class SiteStore {
   }
 
   /** Edits run in turn on the latest site. Nobody sees a change until it is stored. */
-  change<T>(edit: (draft: Draft) => T): Promise<T> {
+  change<T>(edit: (draft: SiteDraft) => T): Promise<T> {
     return this.inTurn(async () => {
-      const draft = new Draft(this.site, this.setup.clock, this.setup.newId);
+      const draft = new SiteDraft(this.site, this.setup.clock, this.setup.newId);
       const result = edit(draft);
       if (draft.changes.length === 0) return result;
       try {

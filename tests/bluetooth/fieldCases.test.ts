@@ -1,7 +1,7 @@
 import { PermissionsAndroid } from "react-native";
 
 import { searchForLamps, SEARCH_START } from "../../src/Commands/Discovery";
-import { tallyGroups } from "../../src/Lamps/MemberStatus";
+import { tallyGroups } from "../../src/Lamps/LampStatus";
 import { FakeBlePlx } from "../support/FakeBlePlx";
 import { onPhone } from "../support/onPhone";
 import { DUSK, EVENING, mac, range } from "../support/samples";

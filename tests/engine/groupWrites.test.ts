@@ -1,4 +1,4 @@
-import { rosterOf, tallyGroups } from "../../src/Lamps/MemberStatus";
+import { rosterOf, tallyGroups } from "../../src/Lamps/LampStatus";
 import { heldSchedule, storedSchedule } from "../../src/Lamps/Schedule";
 import { notesOf } from "../../src/Lamps/Site";
 import { DUSK, EVENING, SHORT } from "../support/samples";

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
-import { bindDevice } from "../../src/Lamps/DeviceEdits";
-import { addLogEntry } from "../../src/Lamps/History";
+import { bindDevice } from "../../src/Edits/DeviceEdits";
+import { addLogEntry } from "../../src/Edits/HistoryEdits";
 import { KEPT_LOG_ENTRIES, MAX_GROUPS, MAX_LAMP_NAME, MAX_LAMPS } from "../../src/Lamps/Limits";
 import { COLLECTIONS } from "../../src/Lamps/Site";
 import { loadSite } from "../../src/Storage/LoadSite";

@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 
 import * as fc from "fast-check";
 
-import { bindDevice, setMembership } from "../../src/Lamps/DeviceEdits";
-import { createGroup, placeGroup, wantPowerMode, wantSchedule } from "../../src/Lamps/GroupEdits";
+import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
+import { createGroup, placeGroup, wantPowerMode, wantSchedule } from "../../src/Edits/GroupEdits";
 import { POWER_MODES } from "../../src/Lamps/Records";
 import { saveSchedule, type Schedule } from "../../src/Lamps/Schedule";
 import { orderedGroups, type Site } from "../../src/Lamps/Site";

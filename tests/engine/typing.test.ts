@@ -1,6 +1,6 @@
 import { suggestBinding } from "../../src/Lamps/Names";
-import { readForm, readTimeOfDay, type SegmentFields } from "../../src/Lamps/ScheduleForm";
-import { driftText, timeSpan } from "../../src/Lamps/Wording";
+import { readForm, readTimeOfDay, type SegmentFields } from "../../src/Forms/ScheduleForm";
+import { driftText, timeSpan } from "../../src/Wording/Phrases";
 import { DEFAULTS, mac } from "../support/samples";
 import { World } from "../support/World";
 

@@ -3,8 +3,8 @@ import { BleManager } from "react-native-ble-plx";
 
 import type { RadioError } from "../../src/Bluetooth/LampTransport";
 import { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "../../src/Bluetooth/Protocol/Identity";
-import { sleep, type Clock } from "../../src/Lamps/Clock";
-import type { Line, SimulatedRadio } from "../../src/Simulator/SimulatedRadio";
+import { sleep, type Clock } from "../../src/Time/Clock";
+import type { RadioLink, SimulatedRadio } from "../../src/Simulator/SimulatedRadio";
 
 export type OS = "android" | "ios";
 
@@ -14,7 +14,7 @@ const LOW_LATENCY = 2;
 const nativeError = (errorCode: number) => new Error(JSON.stringify({ errorCode }));
 const emit = (event: string, value: unknown) => DeviceEventEmitter.emit(event, value);
 
-interface Connection extends Line {
+interface Connection extends RadioLink {
   connected?: boolean;
   abort(error: Error): void;
   monitor?: { transactionId: string; readyAt: number; fail(error: Error): void };

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-import type { Clock } from "../../src/Lamps/Clock";
+import type { Clock } from "../../src/Time/Clock";
 
 export const START = Date.parse("2027-01-06T20:15:00.000Z");
 

@@ -1,10 +1,10 @@
 import type { LampTransport } from "../../src/Bluetooth/LampTransport";
 import { openEngine, type Engine } from "../../src/Commands/Engine";
-import type { Clock } from "../../src/Lamps/Clock";
-import { bindDevice, setMembership } from "../../src/Lamps/DeviceEdits";
-import { createGroup } from "../../src/Lamps/GroupEdits";
-import { logOf } from "../../src/Lamps/History";
-import { memberStatus } from "../../src/Lamps/MemberStatus";
+import type { Clock } from "../../src/Time/Clock";
+import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
+import { createGroup } from "../../src/Edits/GroupEdits";
+import { logOf } from "../../src/Edits/HistoryEdits";
+import { memberStatus } from "../../src/Lamps/LampStatus";
 import type { Schedule } from "../../src/Lamps/Schedule";
 import { devicesByHwId, groupOf, type Owner } from "../../src/Lamps/Site";
 import type { LampSetup } from "../../src/Simulator/SimulatedLamp";

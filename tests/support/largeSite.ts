@@ -1,9 +1,9 @@
-import { setMembership, bindDevice } from "../../src/Lamps/DeviceEdits";
-import { createGroup, wantPowerMode, wantSchedule } from "../../src/Lamps/GroupEdits";
-import { addLogEntry, addReading, addTestResult, saveDefaults } from "../../src/Lamps/History";
+import { setMembership, bindDevice } from "../../src/Edits/DeviceEdits";
+import { createGroup, wantPowerMode, wantSchedule } from "../../src/Edits/GroupEdits";
+import { addLogEntry, addReading, addTestResult, saveDefaults } from "../../src/Edits/HistoryEdits";
 import { KEPT_READINGS, KEPT_TESTS } from "../../src/Lamps/Limits";
 import { saveSchedule } from "../../src/Lamps/Schedule";
-import type { Draft } from "../../src/Lamps/Site";
+import type { SiteDraft } from "../../src/Lamps/Site";
 import { DUSK, EVENING, mac, range } from "./samples";
 
 const PARAMETERS = {
@@ -14,7 +14,7 @@ const PARAMETERS = {
 };
 
 /** A site in long use: every lamp is confirmed in the first group, holds both schedules and has full histories. */
-export function fillSite(draft: Draft, lamps: number, groups: number, name = (n: number) => `Pole ${n}`) {
+export function fillSite(draft: SiteDraft, lamps: number, groups: number, name = (n: number) => `Pole ${n}`) {
   const groupIds = range(groups).map((n) => createGroup(draft, `Street ${n}`));
   for (const id of groupIds) {
     wantSchedule(draft, id, EVENING, DUSK);

@@ -20,4 +20,6 @@ jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-file-system", () => jest.requireActual("./fakeFiles").fileSystem);
 jest.mock("expo-sharing", () => jest.requireActual("./fakeFiles").sharing);
 jest.mock("expo-document-picker", () => jest.requireActual("./fakeFiles").picker);
-jest.mock("../../src/Assembly/Rig", () => jest.requireActual("../../src/Assembly/Rig.simulated"));
+jest.mock("../../src/Assembly/LampEnvironment", () =>
+  jest.requireActual("../../src/Assembly/LampEnvironment.simulated"),
+);

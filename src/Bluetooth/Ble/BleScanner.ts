@@ -1,6 +1,6 @@
 import { ScanMode, State, type BleManager, type Device } from "react-native-ble-plx";
 
-import { SECOND, sleep, within, type Clock } from "../../Lamps/Clock";
+import { SECOND, sleep, within, type Clock } from "../../Time/Clock";
 import { obstacleOf, RadioError, type Obstacle, type ScanListener } from "../LampTransport";
 import { hwIdOf, SERVICE_UUID } from "../Protocol/Identity";
 import { fromBase64 } from "./Base64";

@@ -1,6 +1,6 @@
 import { BleManager } from "react-native-ble-plx";
 
-import type { Clock } from "../../Lamps/Clock";
+import type { Clock } from "../../Time/Clock";
 import { RadioError, type LampTransport, type LinkListener, type ScanListener } from "../LampTransport";
 import { BleLink } from "./BleLink";
 import { BleScanner } from "./BleScanner";

@@ -1,5 +1,5 @@
-import { SECOND } from "../../Lamps/Clock";
-import type { LampDefaults, Measurements } from "../../Lamps/History";
+import { SECOND } from "../../Time/Clock";
+import type { LampDefaults, Measurements } from "../../Edits/HistoryEdits";
 import type { Command } from "../../Lamps/Records";
 import { ByteReader } from "./Bytes";
 import { parseFrame } from "./Frames";

@@ -1,4 +1,4 @@
-import { SECOND } from "../../Lamps/Clock";
+import { SECOND } from "../../Time/Clock";
 import type { Command, PowerMode } from "../../Lamps/Records";
 import type { PhotoSchedule, Segment, TimeSchedule } from "../../Lamps/Schedule";
 import { uint } from "./Bytes";

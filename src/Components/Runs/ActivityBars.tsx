@@ -8,11 +8,11 @@ import { useNameOf, useObstacle, useRuns } from "../../Providers/EngineState";
 import { usePalette } from "../../Providers/Theme";
 import { Button } from "../Buttons";
 import { ProgressBar } from "../Cards";
-import { Words } from "../Ink";
-import { Card, Line, Lines } from "../Layout";
-import { OBSTACLE_WORDS } from "../ObstacleNotice";
+import { ThemedText } from "../ThemedText";
+import { Card, HorizontalStack, VerticalStack } from "../Layout";
+import { OBSTACLE_TEXTS } from "../ObstacleNotice";
 import { showToast } from "../Toasts";
-import { progressOf, RUN_TITLES, summaryOf } from "./RunWords";
+import { progressOf, RUN_TITLES, summaryOf } from "./RunText";
 
 const MAX_BARS = 2;
 
@@ -23,21 +23,21 @@ function ActivityBar({ run }: { run: RunView }): ReactElement {
   const progress = progressOf(run);
   return (
     <Card style={[styles.bar, { borderColor: usePalette().lamplight }]}>
-      <Line>
+      <HorizontalStack>
         {/* At the left, where the second half of a double tap on Save cannot land. */}
         <Button label="Stop" icon="stop" onPress={() => queue.stop(run.id)} style={styles.stop} />
-        <Lines>
-          <Words kind="label" numberOfLines={1}>
+        <VerticalStack>
+          <ThemedText kind="label" numberOfLines={1}>
             {RUN_TITLES[run.kind]}
-          </Words>
-          <Words kind="detail" tone={obstacle ? "amber" : "faint"} numberOfLines={2}>
+          </ThemedText>
+          <ThemedText kind="detail" tone={obstacle ? "amber" : "faint"} numberOfLines={2}>
             {obstacle
-              ? `Paused: ${OBSTACLE_WORDS[obstacle].title}`
+              ? `Paused: ${OBSTACLE_TEXTS[obstacle].title}`
               : [`${progress.done}/${progress.total} done`, ownerName].filter(Boolean).join(" · ")}
-          </Words>
+          </ThemedText>
           <ProgressBar {...progress} />
-        </Lines>
-      </Line>
+        </VerticalStack>
+      </HorizontalStack>
     </Card>
   );
 }

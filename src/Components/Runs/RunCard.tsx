@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { hasMisses, type RunView } from "../../Commands/RunView";
-import { boundDevice } from "../../Commands/Visit";
+import { boundDevice } from "../../Commands/ConnectedLamp";
 import { sortByName } from "../../Lamps/Names";
-import { someNames } from "../../Lamps/Wording";
+import { someNames } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import { Button, IconButton } from "../Buttons";
 import { Hint } from "../Cards";
-import { Words } from "../Ink";
-import { Card, Line, Lines } from "../Layout";
+import { ThemedText } from "../ThemedText";
+import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { ObstacleNotice } from "../ObstacleNotice";
-import { ResultLine } from "./ResultLine";
-import { RUN_TITLES, summaryOf } from "./RunWords";
+import { LampProgressRow } from "./LampProgressRow";
+import { RUN_TITLES, summaryOf } from "./RunText";
 
 interface RunCardProps {
   run: RunView;
@@ -37,33 +37,33 @@ export function RunCard({ run, onShowLamps, children }: RunCardProps): ReactElem
   const obstacle = useObstacle();
   const [single] = run.owner.type === "device" ? run.results.values() : [];
   const state = (
-    <Words
+    <ThemedText
       kind={single ? "detail" : "row"}
-      tone={single ? "faint" : "ink"}
+      tone={single ? "faint" : "text"}
       testID={run.running ? undefined : "run-summary"}
     >
       {run.running ? (obstacle ? "Paused" : "Under way…") : summaryOf(run)}
-    </Words>
+    </ThemedText>
   );
   return (
     <>
       {run.running && obstacle && <ObstacleNotice obstacle={obstacle} />}
       <Card>
-        <Line>
-          <Lines aria-live="polite">
-            <Line wrap>
+        <HorizontalStack>
+          <VerticalStack aria-live="polite">
+            <HorizontalStack wrap>
               <Hint>{RUN_TITLES[run.kind] + (single ? ":" : "")}</Hint>
               {single && state}
-            </Line>
-            {single ? <ResultLine runId={run.id} result={single} /> : state}
-          </Lines>
+            </HorizontalStack>
+            {single ? <LampProgressRow runId={run.id} result={single} /> : state}
+          </VerticalStack>
           {!run.running && hasMisses(run) && (
             <Button look="main" label="Retry" onPress={() => queue.retry(run.id)} />
           )}
           {onShowLamps && (
             <IconButton icon="chevron-double-down" label="Show each lamp" onPress={onShowLamps} />
           )}
-        </Line>
+        </HorizontalStack>
         {!single && <LampsLeft run={run} />}
         {children}
       </Card>

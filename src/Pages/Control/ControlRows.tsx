@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from "react";
 
-import { Words } from "../../Components/Ink";
+import { ThemedText } from "../../Components/ThemedText";
 import { ActionRow } from "../../Components/Rows";
 import type { Owner } from "../../Lamps/Site";
 import type { Navigator } from "../Routes";
@@ -21,7 +21,7 @@ export const ControlRows = memo(function ControlRows({
   const [choosingPower, setChoosingPower] = useState(false);
   return (
     <>
-      <Words kind="section">Actions</Words>
+      <ThemedText kind="section">Actions</ThemedText>
       <ActionRow
         icon="lightbulb-on-outline"
         label="Lamp Control"

@@ -6,7 +6,7 @@ import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
 import { FieldError } from "../../Components/Field";
-import { Card, Line } from "../../Components/Layout";
+import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
@@ -16,9 +16,9 @@ import { useLeaveGuard } from "../../Components/useLeaveGuard";
 import { MAX_NIGHT_MIN } from "../../Lamps/Limits";
 import { MODES } from "../../Lamps/Records";
 import { eveningSegments, minutesOf } from "../../Lamps/Schedule";
-import { openingForms, readForm, sameForm, type ScheduleForms } from "../../Lamps/ScheduleForm";
+import { openingForms, readForm, sameForm, type ScheduleForms } from "../../Forms/ScheduleForm";
 import { customMembers } from "../../Lamps/Site";
-import { duration, MODE_NAMES, someNames } from "../../Lamps/Wording";
+import { duration, MODE_NAMES, someNames } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useRunOf } from "../../Providers/EngineState";
 import { SIZE } from "../../Providers/Theme";
@@ -107,7 +107,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
               centred
             >{`Total ${duration(minutesOf(eveningSegments(reading.schedule)))} of ${duration(MAX_NIGHT_MIN)}`}</Hint>
           )}
-          <Line wrap spread>
+          <HorizontalStack wrap spread>
             <Button
               look="link"
               label="Discard"
@@ -115,7 +115,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
               onPress={() => navigation.goBack()}
             />
             <Button look="main" icon="check" label="Save" style={styles.save} onPress={save} />
-          </Line>
+          </HorizontalStack>
         </>
       }
     >

@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "../../Components/Buttons";
-import { layout, Line } from "../../Components/Layout";
-import { MODE_ICONS } from "../../Components/Marks";
+import { layout, HorizontalStack } from "../../Components/Layout";
+import { MODE_ICONS } from "../../Components/StatusLabels";
 import { MODES, type Mode } from "../../Lamps/Records";
-import { MODE_NAMES } from "../../Lamps/Wording";
+import { MODE_NAMES } from "../../Wording/Phrases";
 import { SIZE } from "../../Providers/Theme";
 
 export function ModeTabs({ mode, onChange }: { mode: Mode; onChange: (mode: Mode) => void }): ReactElement {
   return (
-    <Line role="tablist">
+    <HorizontalStack role="tablist">
       {MODES.map((each) => (
         <Button
           key={each}
@@ -23,7 +23,7 @@ export function ModeTabs({ mode, onChange }: { mode: Mode; onChange: (mode: Mode
           onPress={() => onChange(each)}
         />
       ))}
-    </Line>
+    </HorizontalStack>
   );
 }
 

@@ -9,7 +9,7 @@ import { useAction } from "../../Components/useAction";
 import { POWER_MODES, type PowerMode } from "../../Lamps/Records";
 import { wantedPowerMode } from "../../Lamps/Schedule";
 import { customMembers, notesOf, type Owner, type Site } from "../../Lamps/Site";
-import { POWER_MODE_NAMES, someNames } from "../../Lamps/Wording";
+import { POWER_MODE_NAMES, someNames } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 

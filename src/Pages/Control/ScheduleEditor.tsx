@@ -4,8 +4,8 @@ import { Field } from "../../Components/Field";
 import { AddRow } from "../../Components/Rows";
 import { MAX_TIME_SEGMENTS, PHOTO_RUN_TIMES } from "../../Lamps/Limits";
 import { startOfSegment } from "../../Lamps/Schedule";
-import { NEW_ROW, rowTitle, type FormReading, type ScheduleForm } from "../../Lamps/ScheduleForm";
-import { timeSpan } from "../../Lamps/Wording";
+import { NEW_ROW, rowTitle, type FormReading, type ScheduleForm } from "../../Forms/ScheduleForm";
+import { timeSpan } from "../../Wording/Phrases";
 import { SegmentEditor } from "./SegmentEditor";
 
 function whenOf({ schedule, startError }: FormReading, index: number): string {

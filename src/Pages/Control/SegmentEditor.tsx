@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
-import { Words } from "../../Components/Ink";
-import { Card, Line, Lines } from "../../Components/Layout";
+import { ThemedText } from "../../Components/ThemedText";
+import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { LevelSlider } from "../../Components/LevelSlider";
 import { MAX_BRIGHTNESS } from "../../Lamps/Limits";
-import type { SegmentErrors, SegmentFields } from "../../Lamps/ScheduleForm";
+import type { SegmentErrors, SegmentFields } from "../../Forms/ScheduleForm";
 import { usePalette } from "../../Providers/Theme";
 
 const FIELDS = [
@@ -36,15 +36,15 @@ export function SegmentEditor(props: SegmentEditorProps): ReactElement {
   const errors = typing && !submitted ? {} : props.errors;
   return (
     <Card style={[styles.outlined, { borderColor: usePalette().outline }]}>
-      <Line>
-        <Lines>
-          <Words kind="row">{title}</Words>
+      <HorizontalStack>
+        <VerticalStack>
+          <ThemedText kind="row">{title}</ThemedText>
           <Hint>{when}</Hint>
-        </Lines>
+        </VerticalStack>
         {onRemove && <IconButton icon="close" label={`Remove ${title}`} onPress={onRemove} />}
-      </Line>
+      </HorizontalStack>
       {children}
-      <Line style={styles.fields}>
+      <HorizontalStack style={styles.fields}>
         {FIELDS.map(([field, label]) => (
           <View key={field} style={field === "brightness" ? styles.wide : styles.narrow}>
             <Field
@@ -60,7 +60,7 @@ export function SegmentEditor(props: SegmentEditorProps): ReactElement {
             />
           </View>
         ))}
-      </Line>
+      </HorizontalStack>
       {Object.values(errors).map((error) => (
         <FieldError key={error}>{error}</FieldError>
       ))}

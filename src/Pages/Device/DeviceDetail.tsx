@@ -2,12 +2,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
-import type { RunKind } from "../../Commands/Errand";
+import type { RunKind } from "../../Commands/Operation";
 import { hasMisses, type RunView } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
-import { Words } from "../../Components/Ink";
+import { ThemedText } from "../../Components/ThemedText";
 import { LogCard } from "../../Components/LogCard";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
@@ -15,7 +15,7 @@ import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
-import { logOf } from "../../Lamps/History";
+import { logOf } from "../../Edits/HistoryEdits";
 import type { Device } from "../../Lamps/Records";
 import type { Owner } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
@@ -93,7 +93,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
         />
         <ActionRow icon="folder-move-outline" label="Move to group" onPress={move} />
         <LampFacts site={site} device={device} />
-        <Words kind="section">Recent commands</Words>
+        <ThemedText kind="section">Recent commands</ThemedText>
         {log.length === 0 && <Hint>Nothing has been sent to this lamp lately.</Hint>}
         {log.map((entry) => (
           <LogCard key={entry.id} entry={entry} />

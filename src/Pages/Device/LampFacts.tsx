@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 
 import { FactCard, Hint, StatusCard, type Fact } from "../../Components/Cards";
-import { Card, Line } from "../../Components/Layout";
-import { ModeBadges, STATUS_MARKS } from "../../Components/Marks";
+import { Card, HorizontalStack } from "../../Components/Layout";
+import { ModeBadges, STATUS_LABELS } from "../../Components/StatusLabels";
 import { NightChart } from "../../Components/NightChart";
-import { isOwedLeave, memberStatus } from "../../Lamps/MemberStatus";
+import { isOwedLeave, memberStatus } from "../../Lamps/LampStatus";
 import type { Device, Setting } from "../../Lamps/Records";
 import { heldSchedule } from "../../Lamps/Schedule";
 import { groupOf, notesOf, type Site } from "../../Lamps/Site";
-import { dateTime, MODE_NAMES, POWER_MODE_NAMES } from "../../Lamps/Wording";
+import { dateTime, MODE_NAMES, POWER_MODE_NAMES } from "../../Wording/Phrases";
 import { useUtcOffset } from "../../Providers/EngineState";
-import { explainMember } from "../Group/MemberWords";
+import { explainMember } from "../../Wording/StatusText";
 
 interface LampProps {
   site: Site;
@@ -29,17 +29,17 @@ export function LampStanding({ site, device }: LampProps): ReactElement {
   return (
     <>
       <StatusCard
-        {...(status ? STATUS_MARKS[status.word] : { word: "In no group", icon: "lightbulb-outline" })}
+        {...(status ? STATUS_LABELS[status.word] : { word: "In no group", icon: "lightbulb-outline" })}
       />
       {status && <Hint centred>{explainMember({ device, notes, status })}</Hint>}
-      <Line wrap centred testID="lamp-badges">
+      <HorizontalStack wrap centred testID="lamp-badges">
         <ModeBadges
           mode={schedule?.mode}
           powerMode={device.powerMode ?? undefined}
           noMode="Schedule unknown"
           unsure={notes.doubts}
         />
-      </Line>
+      </HorizontalStack>
       {schedule && !notes.doubts.schedule && (
         <Card>
           <NightChart schedule={schedule} />

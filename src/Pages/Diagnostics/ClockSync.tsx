@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 
-import type { RunKind } from "../../Commands/Errand";
+import type { RunKind } from "../../Commands/Operation";
 import { succeeded } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Notice, type Fact } from "../../Components/Cards";
@@ -8,12 +8,12 @@ import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
-import { MINUTE, SECOND } from "../../Lamps/Clock";
+import { MINUTE, SECOND } from "../../Time/Clock";
 import { MAX_DRIFT_S } from "../../Lamps/Limits";
-import { isDrifting } from "../../Lamps/MemberStatus";
+import { isDrifting } from "../../Lamps/LampStatus";
 import type { LampNotes } from "../../Lamps/Records";
 import { notesOf } from "../../Lamps/Site";
-import { dateTimeToSecond, driftText, wallClock } from "../../Lamps/Wording";
+import { dateTimeToSecond, driftText, wallClock } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useNow, useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
@@ -28,7 +28,7 @@ function findingOf({ seconds, readAt }: Drift): Finding {
   return {
     word: `Drift ${driftText(seconds)}`,
     icon: drifting ? "alert-outline" : "clock-check-outline",
-    tone: drifting ? "amber" : "ink",
+    tone: drifting ? "amber" : "text",
     rank: drifting ? -Math.abs(seconds) : 0,
     at: readAt,
   };
@@ -49,7 +49,7 @@ function Clocks({ lamp }: { lamp?: { drift: Drift | null; fresh: boolean } }): R
         [
           fresh ? "Drift" : "Last drift",
           driftText(drift.seconds),
-          isDrifting(drift.seconds) ? "amber" : fresh ? "ink" : "faint",
+          isDrifting(drift.seconds) ? "amber" : fresh ? "text" : "faint",
         ],
         ["Read at", dateTimeToSecond(drift.readAt), "faint"],
       );

@@ -2,20 +2,20 @@ import type { ReactElement, ReactNode } from "react";
 
 import type { RunView } from "../../Commands/RunView";
 import { Hint } from "../../Components/Cards";
-import { Words } from "../../Components/Ink";
+import { ThemedText } from "../../Components/ThemedText";
 import { Card } from "../../Components/Layout";
-import { Mark, type MarkProps } from "../../Components/Marks";
+import { StatusLabel, type StatusLabelProps } from "../../Components/StatusLabels";
 import { PageList } from "../../Components/Page";
-import { ResultLine } from "../../Components/Runs/ResultLine";
+import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { membersOf } from "../../Lamps/Site";
-import { dateTime } from "../../Lamps/Wording";
+import { dateTime } from "../../Wording/Phrases";
 import { useSite } from "../../Providers/EngineState";
 
 /** What a lamp last answered. */
-export interface Finding extends MarkProps {
+export interface Finding extends StatusLabelProps {
   at: string;
   /** The lowest comes first. */
   rank: number;
@@ -39,11 +39,11 @@ export function GroupResults({ groupId, run, findingOf, children }: GroupResults
     const fresh = result?.status === "ok";
     return (
       <Card testID={`finding-${device.hwId}`}>
-        <Words kind="row">{device.name}</Words>
+        <ThemedText kind="row">{device.name}</ThemedText>
         {run && result && (
-          <ResultLine runId={run.id} result={result} retryName={device.name}>
-            {fresh && finding && <Mark {...finding} />}
-          </ResultLine>
+          <LampProgressRow runId={run.id} result={result} retryName={device.name}>
+            {fresh && finding && <StatusLabel {...finding} />}
+          </LampProgressRow>
         )}
         {finding && <Hint>{(fresh ? "" : `Latest: ${finding.word} · `) + dateTime(finding.at)}</Hint>}
       </Card>

@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from "react";
 
 import type { TestSample } from "../../Bluetooth/Protocol/Replies";
-import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Errands/LampTest";
+import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Operations/TestLamp";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, StatusCard } from "../../Components/Cards";
-import { Words } from "../../Components/Ink";
-import { Card, Line } from "../../Components/Layout";
-import { Mark, VERDICT_MARKS } from "../../Components/Marks";
+import { ThemedText } from "../../Components/ThemedText";
+import { Card, HorizontalStack } from "../../Components/Layout";
+import { StatusLabel, VERDICT_LABELS } from "../../Components/StatusLabels";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { SECOND } from "../../Lamps/Clock";
+import { SECOND } from "../../Time/Clock";
 import type { TestResult } from "../../Lamps/Records";
-import { dateTimeToSecond } from "../../Lamps/Wording";
+import { dateTimeToSecond } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useNow, useRunOf, useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
@@ -23,9 +23,9 @@ const WORST_FIRST: TestResult["verdict"][] = ["fail", "timeout", "pass"];
 const LIVE_MS = 2 * SECOND;
 
 function findingOf({ verdict, peakCurrentA, startedAt }: TestResult): Finding {
-  const mark = VERDICT_MARKS[verdict];
-  const word = verdict === "timeout" ? mark.word : `${mark.word} · ${peakCurrentA.toFixed(2)} A`;
-  return { ...mark, word, rank: WORST_FIRST.indexOf(verdict), at: startedAt };
+  const label = VERDICT_LABELS[verdict];
+  const word = verdict === "timeout" ? label.word : `${label.word} · ${peakCurrentA.toFixed(2)} A`;
+  return { ...label, word, rank: WORST_FIRST.indexOf(verdict), at: startedAt };
 }
 
 function LiveState({ sample, at }: { sample: TestSample; at: number }): ReactElement {
@@ -85,7 +85,7 @@ export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
           <Hint centred>{RULE}</Hint>
           {verdicts.length > 0 && (
             <StatusCard
-              {...VERDICT_MARKS[failed > 0 ? "fail" : "pass"]}
+              {...VERDICT_LABELS[failed > 0 ? "fail" : "pass"]}
               word={`${verdicts.length - failed} lit, ${failed} dark`}
             />
           )}
@@ -93,17 +93,17 @@ export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
       ) : (
         <PageScroll>
           <Hint centred>{RULE}</Hint>
-          {verdicts[0] && <StatusCard testID="verdict" {...VERDICT_MARKS[verdicts[0]]} />}
+          {verdicts[0] && <StatusCard testID="verdict" {...VERDICT_LABELS[verdicts[0]]} />}
           {live && <LiveState {...live} />}
           {run && <RunCard run={run} />}
-          <Words kind="section">History</Words>
+          <ThemedText kind="section">History</ThemedText>
           {history.length === 0 && <Hint>This lamp has not been tested yet.</Hint>}
           {history.map((result) => (
             <Card key={result.id} testID="test-result" accessible>
-              <Line wrap spread>
-                <Mark {...findingOf(result)} />
+              <HorizontalStack wrap spread>
+                <StatusLabel {...findingOf(result)} />
                 <Hint>{dateTimeToSecond(result.startedAt)}</Hint>
-              </Line>
+              </HorizontalStack>
             </Card>
           ))}
         </PageScroll>

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
-import { NOT_HEARD } from "../../Commands/Outcome";
+import { NOT_HEARD } from "../../Commands/LampResult";
 import { succeeded } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
@@ -9,10 +9,10 @@ import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { readParameters } from "../../Lamps/History";
+import { readParameters } from "../../Edits/HistoryEdits";
 import type { Device, Reading } from "../../Lamps/Records";
 import type { Owner } from "../../Lamps/Site";
-import { dateTimeToSecond } from "../../Lamps/Wording";
+import { dateTimeToSecond } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf, useObstacle, useRunOf, useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { Line } from "../../Components/Layout";
+import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { ChoiceRow } from "../../Components/Rows";
@@ -10,7 +10,7 @@ import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { groupOf } from "../../Lamps/Site";
-import { counted } from "../../Lamps/Wording";
+import { counted } from "../../Wording/Phrases";
 import { useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 import { useJoin } from "./useJoin";
@@ -48,7 +48,7 @@ export function AddMembers({ navigation, route }: PageProps<"AddMembers">): Reac
     <Page
       header={<PageHeader back="Mesh Setting" title="Add lamps" />}
       footer={
-        <Line wrap spread>
+        <HorizontalStack wrap spread>
           <Button
             look="link"
             label="All ungrouped"
@@ -61,7 +61,7 @@ export function AddMembers({ navigation, route }: PageProps<"AddMembers">): Reac
             disabled={chosen.length === 0}
             onPress={add}
           />
-        </Line>
+        </HorizontalStack>
       }
     >
       <PageList

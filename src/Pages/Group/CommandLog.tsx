@@ -4,7 +4,7 @@ import { Hint } from "../../Components/Cards";
 import { LogCard } from "../../Components/LogCard";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
-import { logOf } from "../../Lamps/History";
+import { logOf } from "../../Edits/HistoryEdits";
 import { membersOf } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";

@@ -1,26 +1,26 @@
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
 import { StyleSheet, View, type FlatList } from "react-native";
 
-import type { RunKind } from "../../Commands/Errand";
+import type { RunKind } from "../../Commands/Operation";
 import { Button } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
-import { Words } from "../../Components/Ink";
-import { Card, Line } from "../../Components/Layout";
+import { ThemedText } from "../../Components/ThemedText";
+import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { addToTally, EMPTY_TALLY, rosterOf, type Member } from "../../Lamps/MemberStatus";
+import { addToTally, EMPTY_TALLY, rosterOf, type Member } from "../../Lamps/LampStatus";
 import { wantedSchedule } from "../../Lamps/Schedule";
 import type { Owner } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
 import { ControlRows } from "../Control/ControlRows";
 import type { PageProps } from "../Routes";
-import { GroupBadges, tallyMark } from "./GroupMarks";
+import { GroupBadges, tallyLabel } from "./GroupLabels";
 import { MemberRow } from "./MemberRow";
-import { explainMember } from "./MemberWords";
+import { explainMember } from "../../Wording/StatusText";
 
 const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "catchUp", "walk"];
 
@@ -75,7 +75,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
         <>
           <PageHeader back="Home" title={group.name} />
           <View style={styles.status}>
-            <StatusCard testID="group-status" {...tallyMark(tally)} />
+            <StatusCard testID="group-status" {...tallyLabel(tally)} />
           </View>
         </>
       }
@@ -88,9 +88,9 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
         keyExtractor={({ device }) => device.id}
         renderItem={renderMember}
       >
-        <Line wrap centred>
+        <HorizontalStack wrap centred>
           <GroupBadges site={site} group={group} />
-        </Line>
+        </HorizontalStack>
         {schedule && (
           <Card>
             <NightChart schedule={schedule} />
@@ -103,7 +103,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
           />
         )}
         {tally.owed > 0 && !walking && (
-          <Line wrap>
+          <HorizontalStack wrap>
             <Button
               look="main"
               icon="walk"
@@ -117,7 +117,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
               style={styles.catchUp}
               onPress={() => lampActions.sendToTheRest(groupId)}
             />
-          </Line>
+          </HorizontalStack>
         )}
         <ControlRows owner={owner} navigation={navigation} onMesh={openMesh} />
         <ActionRow
@@ -125,7 +125,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
           label="Command log"
           onPress={() => navigation.navigate("CommandLog", { groupId })}
         />
-        <Words kind="section">Lamps</Words>
+        <ThemedText kind="section">Lamps</ThemedText>
         {members.length === 0 && (
           <Hint>No lamps in this group yet. Add bound ones under Mesh Setting, or scan for new ones.</Hint>
         )}

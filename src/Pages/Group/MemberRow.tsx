@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import type { LampResult } from "../../Commands/RunView";
 import { Hint } from "../../Components/Cards";
-import { Icon, Words } from "../../Components/Ink";
-import { Card, layout, Line, Lines } from "../../Components/Layout";
-import { Mark, STATUS_MARKS } from "../../Components/Marks";
+import { Icon, ThemedText } from "../../Components/ThemedText";
+import { Card, layout, HorizontalStack, VerticalStack } from "../../Components/Layout";
+import { StatusLabel, STATUS_LABELS } from "../../Components/StatusLabels";
 import { Row } from "../../Components/Rows";
-import { ResultLine } from "../../Components/Runs/ResultLine";
-import type { StatusWord } from "../../Lamps/MemberStatus";
+import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
+import type { StatusWord } from "../../Lamps/LampStatus";
 import type { Device } from "../../Lamps/Records";
 import { SIZE, usePalette } from "../../Providers/Theme";
 
@@ -28,18 +28,18 @@ export const MemberRow = memo(function MemberRow(props: MemberRowProps): ReactEl
   return (
     <Card testID={`member-${device.hwId}`} style={layout.bare}>
       <Row onPress={() => onOpen(device.id)}>
-        <Lines>
-          <Line wrap spread>
-            <Words kind="row">{device.name}</Words>
-            <Mark {...STATUS_MARKS[word]} />
-          </Line>
+        <VerticalStack>
+          <HorizontalStack wrap spread>
+            <ThemedText kind="row">{device.name}</ThemedText>
+            <StatusLabel {...STATUS_LABELS[word]} />
+          </HorizontalStack>
           <Hint>{explanation}</Hint>
-        </Lines>
+        </VerticalStack>
         <Icon name="chevron-right" />
       </Row>
       {result && runId !== undefined && (
         <View style={[styles.result, { borderTopColor: palette.page }]}>
-          <ResultLine runId={runId} result={result} retryName={device.name} />
+          <LampProgressRow runId={runId} result={result} retryName={device.name} />
         </View>
       )}
     </Card>

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { isMissed, isRunOf, type RunView } from "../../Commands/RunView";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { Words } from "../../Components/Ink";
-import { Card, Line, Lines } from "../../Components/Layout";
+import { ThemedText } from "../../Components/ThemedText";
+import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
-import { ResultLine } from "../../Components/Runs/ResultLine";
+import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
@@ -39,11 +39,11 @@ function MeshRow({ device, owner, place, run }: MeshRowProps): ReactElement {
   const result = run?.results.get(device.hwId);
   return (
     <Card testID={`mesh-${device.hwId}`}>
-      <Line>
-        <Lines>
-          <Words kind="row">{device.name}</Words>
+      <HorizontalStack>
+        <VerticalStack>
+          <ThemedText kind="row">{device.name}</ThemedText>
           <Hint>{place}</Hint>
-        </Lines>
+        </VerticalStack>
         {device.groupId === owner.id && (
           <IconButton
             icon="close"
@@ -51,8 +51,8 @@ function MeshRow({ device, owner, place, run }: MeshRowProps): ReactElement {
             onPress={() => siteActions.leave(device, owner)}
           />
         )}
-      </Line>
-      {run && result && <ResultLine runId={run.id} result={result} retryName={device.name} />}
+      </HorizontalStack>
+      {run && result && <LampProgressRow runId={run.id} result={result} retryName={device.name} />}
       {run?.kind === "leave" && result && isMissed(result) && (
         <Button look="link" tone="bad" label="Remove anyway" onPress={removeAnyway} />
       )}

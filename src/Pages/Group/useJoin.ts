@@ -1,8 +1,8 @@
 import { useConfirm } from "../../Components/ConfirmHost";
-import { losingCustomTo } from "../../Lamps/MemberStatus";
+import { losingCustomTo } from "../../Lamps/LampStatus";
 import type { Device } from "../../Lamps/Records";
 import type { Owner } from "../../Lamps/Site";
-import { someNames } from "../../Lamps/Wording";
+import { someNames } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 
 /** Moves lamps into a group, after asking if that replaces settings of their own. Gives false on a no. */

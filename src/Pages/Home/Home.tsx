@@ -3,19 +3,19 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { Icon, Words } from "../../Components/Ink";
-import { Line, Lines } from "../../Components/Layout";
-import { Mark } from "../../Components/Marks";
+import { Icon, ThemedText } from "../../Components/ThemedText";
+import { HorizontalStack, VerticalStack } from "../../Components/Layout";
+import { StatusLabel } from "../../Components/StatusLabels";
 import { Page, PageList } from "../../Components/Page";
 import { ActionRow, Row } from "../../Components/Rows";
-import { EMPTY_TALLY, tallyGroups, type GroupTally } from "../../Lamps/MemberStatus";
+import { EMPTY_TALLY, tallyGroups, type GroupTally } from "../../Lamps/LampStatus";
 import { sortByName } from "../../Lamps/Names";
 import type { Device, Group } from "../../Lamps/Records";
 import { membersOf, orderedGroups, type Site } from "../../Lamps/Site";
-import { counted, dateTime } from "../../Lamps/Wording";
+import { counted, dateTime } from "../../Wording/Phrases";
 import { useSite, useUtcOffset } from "../../Providers/EngineState";
 import { SIZE } from "../../Providers/Theme";
-import { GroupBadges, tallyMark } from "../Group/GroupMarks";
+import { GroupBadges, tallyLabel } from "../Group/GroupLabels";
 import type { PageProps } from "../Routes";
 import { StreetScene } from "./StreetScene";
 
@@ -39,7 +39,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const items = useMemo(() => itemsOf(site, utcOffsetMin), [site, utcOffsetMin]);
 
   const renderItem = ({ item }: { item: Item }): ReactElement => {
-    if (typeof item === "string") return <Words kind="section">{item}</Words>;
+    if (typeof item === "string") return <ThemedText kind="section">{item}</ThemedText>;
     if (!("group" in item)) {
       return (
         <ActionRow
@@ -54,14 +54,14 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
     const { group, tally } = item;
     return (
       <Row testID={keyOf(item)} onPress={() => navigation.navigate("GroupDetail", { groupId: group.id })}>
-        <Lines style={styles.group}>
-          <Words kind="row">{group.name}</Words>
-          <Line wrap>
+        <VerticalStack style={styles.group}>
+          <ThemedText kind="row">{group.name}</ThemedText>
+          <HorizontalStack wrap>
             <GroupBadges site={site} group={group} />
-          </Line>
-          <Mark {...tallyMark(tally)} />
+          </HorizontalStack>
+          <StatusLabel {...tallyLabel(tally)} />
           <Hint>{`${counted(tally.members, "lamp")} · ${tally.lastSyncAt ? `Last sync ${dateTime(tally.lastSyncAt)}` : "Never synced"}`}</Hint>
-        </Lines>
+        </VerticalStack>
         <Icon name="chevron-right" />
       </Row>
     );
@@ -70,15 +70,15 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   return (
     <Page
       header={
-        <Line spread style={styles.header}>
-          <Words kind="title">Lamps</Words>
+        <HorizontalStack spread style={styles.header}>
+          <ThemedText kind="title">Lamps</ThemedText>
           <IconButton
             label="Settings"
             icon="cog-outline"
             size={28}
             onPress={() => navigation.navigate("Settings")}
           />
-        </Line>
+        </HorizontalStack>
       }
       floating={
         <Button
@@ -94,9 +94,9 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
         {site.devices.size === 0 && (
           <View style={[styles.empty, items.length === 0 && styles.alone]}>
             <StreetScene />
-            <Words kind="row" centred>
+            <ThemedText kind="row" centred>
               No lamps yet — tap Scan to add a controller
-            </Words>
+            </ThemedText>
           </View>
         )}
       </PageList>

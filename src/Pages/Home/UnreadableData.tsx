@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
 import { Notice } from "../../Components/Cards";
-import { Words } from "../../Components/Ink";
+import { ThemedText } from "../../Components/ThemedText";
 import { PageScroll } from "../../Components/Page";
 import { useAction } from "../../Components/useAction";
 
@@ -16,12 +16,12 @@ export interface StartupFailure {
 export function UnreadableData({ cause, tryAgain, saveCopy }: StartupFailure): ReactElement {
   return (
     <PageScroll>
-      <Words kind="title">Lamps</Words>
+      <ThemedText kind="title">Lamps</ThemedText>
       <Notice tone="bad" title="Your stored lamps could not be read" text={cause} />
-      <Words>
+      <ThemedText>
         The data is kept as it is. If trying again does not help, save a copy of it, then reinstall the app
         and import your last exported file.
-      </Words>
+      </ThemedText>
       <Button look="main" label="Try again" onPress={useAction(() => tryAgain())} />
       <Button label="Save a copy of the data" onPress={useAction(() => saveCopy())} />
     </PageScroll>

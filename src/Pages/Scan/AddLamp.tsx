@@ -3,15 +3,15 @@ import { useEffect, useState, type ReactElement } from "react";
 import { Button } from "../../Components/Buttons";
 import { FactCard } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
-import { Words } from "../../Components/Ink";
-import { Line } from "../../Components/Layout";
+import { ThemedText } from "../../Components/ThemedText";
+import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
-import type { LampDefaults } from "../../Lamps/History";
+import type { LampDefaults } from "../../Edits/HistoryEdits";
 import { fallbackLampName, groupNameProblem, lampNameProblem, suggestBinding } from "../../Lamps/Names";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useRunOf } from "../../Providers/EngineState";
@@ -59,10 +59,10 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
       footer={
         <>
           {errors.save !== undefined && <FieldError>{errors.save}</FieldError>}
-          <Line wrap spread>
+          <HorizontalStack wrap spread>
             <Button icon="lightbulb-on-outline" label="Identify" onPress={() => lampActions.identify(hwId)} />
             <Button look="main" icon="check" label="Save" disabled={!defaults} onPress={save} />
-          </Line>
+          </HorizontalStack>
         </>
       }
     >
@@ -81,7 +81,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
           error={errors.name}
           onChangeText={setName}
         />
-        <Words kind="section">Group</Words>
+        <ThemedText kind="section">Group</ThemedText>
         {newName === undefined ? (
           <AddRow label="New group" onPress={() => setNewName("")} />
         ) : (

@@ -5,15 +5,15 @@ import type { Advertisement } from "../../Bluetooth/LampTransport";
 import { SEARCH_START, searchForLamps } from "../../Commands/Discovery";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
-import { Words } from "../../Components/Ink";
-import { Card, layout, Line, Lines } from "../../Components/Layout";
-import { Mark } from "../../Components/Marks";
+import { ThemedText } from "../../Components/ThemedText";
+import { Card, layout, HorizontalStack, VerticalStack } from "../../Components/Layout";
+import { StatusLabel } from "../../Components/StatusLabels";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { Row } from "../../Components/Rows";
 import { devicesByHwId } from "../../Lamps/Site";
-import { counted } from "../../Lamps/Wording";
+import { counted } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import type { Navigator, PageProps } from "../Routes";
@@ -35,17 +35,17 @@ const FoundRow = memo(function FoundRow({
   const facts = (
     <>
       <SignalBars rssi={rssi} />
-      <Lines>
-        <Words kind="row">{boundName ?? name ?? "Lamp controller"}</Words>
+      <VerticalStack>
+        <ThemedText kind="row">{boundName ?? name ?? "Lamp controller"}</ThemedText>
         <Hint>{hwId}</Hint>
         <Hint>{`${rssi} dBm`}</Hint>
-      </Lines>
+      </VerticalStack>
     </>
   );
   return (
     <Card testID={`found-${hwId}`} style={layout.bare}>
       {boundName === undefined ? (
-        <Line style={styles.choices}>
+        <HorizontalStack style={styles.choices}>
           <Row style={layout.fill} onPress={() => navigation.navigate("AddLamp", { hwId })}>
             {facts}
           </Row>
@@ -54,12 +54,12 @@ const FoundRow = memo(function FoundRow({
             icon="lightbulb-on-outline"
             onPress={() => lampActions.identify(hwId)}
           />
-        </Line>
+        </HorizontalStack>
       ) : (
-        <Line accessible style={layout.row}>
+        <HorizontalStack accessible style={layout.row}>
           {facts}
-          <Mark icon="check" word="Added" tone="good" />
-        </Line>
+          <StatusLabel icon="check" word="Added" tone="good" />
+        </HorizontalStack>
       )}
     </Card>
   );
@@ -100,7 +100,7 @@ export function Scan({ navigation }: PageProps<"Scan">): ReactElement {
           <>
             <StatusCard
               icon={searching ? "radar" : "check"}
-              tone={searching ? "glow" : "faint"}
+              tone={searching ? "accent" : "faint"}
               word={
                 searching
                   ? `Listening, ${secondsLeft} s left`

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { useInk } from "../../Components/Ink";
+import { useTextColour } from "../../Components/ThemedText";
 
 /** The signal, in dBm, from which each bar is filled. */
 const STEPS = [-95, -85, -75, -63];
 
 export function SignalBars({ rssi }: { rssi: number }): ReactElement {
-  const ink = useInk("ink");
+  const text = useTextColour("text");
   return (
     <View role="img" aria-label={`Signal ${STEPS.filter((step) => rssi >= step).length} of ${STEPS.length}`}>
       <Svg width={26} height={22}>
@@ -20,7 +20,7 @@ export function SignalBars({ rssi }: { rssi: number }): ReactElement {
             width={5}
             height={6 + place * 5}
             rx={1}
-            fill={ink}
+            fill={text}
             opacity={rssi >= step ? 1 : 0.2}
           />
         ))}

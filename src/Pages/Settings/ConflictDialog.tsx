@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { Button } from "../../Components/Buttons";
 import { Dialog } from "../../Components/Dialog";
 import { ChoiceRow } from "../../Components/Rows";
-import type { Conflict } from "../../Lamps/Transfer/Import";
+import type { Conflict } from "../../Transfer/ImportFile";
 
 interface ConflictDialogProps {
   conflicts: Conflict[];

@@ -18,7 +18,7 @@ const TEXTS: Record<DocumentName, string> = {
 export function Document({ route }: PageProps<"Document">): ReactElement {
   const { name } = route.params;
   const style = {
-    body: { ...TYPE.body, color: usePalette().ink, lineHeight: 24 },
+    body: { ...TYPE.body, color: usePalette().text, lineHeight: 24 },
     heading2: { ...TYPE.section, marginTop: 18 },
     strong: { fontFamily: FONT.bold, fontWeight: "normal" },
     list_item: { marginVertical: 3 },

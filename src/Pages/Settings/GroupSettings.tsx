@@ -4,8 +4,8 @@ import DragList, { type DragListRenderItemInfo } from "react-native-draglist";
 
 import { IconButton } from "../../Components/Buttons";
 import { useConfirm } from "../../Components/ConfirmHost";
-import { Words } from "../../Components/Ink";
-import { Card, layout, Line } from "../../Components/Layout";
+import { ThemedText } from "../../Components/ThemedText";
+import { Card, layout, HorizontalStack } from "../../Components/Layout";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PAGE_BODY } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
@@ -13,7 +13,7 @@ import { AddRow } from "../../Components/Rows";
 import { useAction } from "../../Components/useAction";
 import type { Group } from "../../Lamps/Records";
 import { membersOf, orderedGroups } from "../../Lamps/Site";
-import { counted } from "../../Lamps/Wording";
+import { counted } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { SIZE, usePalette } from "../../Providers/Theme";
@@ -46,10 +46,10 @@ export function GroupSettings(): ReactElement {
       testID={`order-${item.id}`}
       style={[
         styles.row,
-        { backgroundColor: palette.page, borderColor: isActive ? palette.glow : palette.outline },
+        { backgroundColor: palette.page, borderColor: isActive ? palette.accent : palette.outline },
       ]}
     >
-      <Line>
+      <HorizontalStack>
         {/* On the web the press ends before the list has taken over the gesture, hence the tick's delay. */}
         <IconButton
           icon="drag"
@@ -57,9 +57,9 @@ export function GroupSettings(): ReactElement {
           onPressIn={onDragStart}
           onPressOut={() => setTimeout(onDragEnd)}
         />
-        <Words kind="row">{item.name}</Words>
-      </Line>
-      <Line spread>
+        <ThemedText kind="row">{item.name}</ThemedText>
+      </HorizontalStack>
+      <HorizontalStack spread>
         <IconButton
           icon="arrow-up"
           label={`Move ${item.name} up`}
@@ -74,7 +74,7 @@ export function GroupSettings(): ReactElement {
         />
         <IconButton icon="pencil-outline" label={`Rename ${item.name}`} onPress={() => setNaming(item)} />
         <IconButton icon="trash-can-outline" label={`Delete ${item.name}`} onPress={() => remove(item)} />
-      </Line>
+      </HorizontalStack>
     </Card>
   );
 

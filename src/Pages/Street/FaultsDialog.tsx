@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Dialog } from "../../Components/Dialog";
-import { Words } from "../../Components/Ink";
-import { Line, Lines } from "../../Components/Layout";
+import { ThemedText } from "../../Components/ThemedText";
+import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { ActionRow, ChoiceRow } from "../../Components/Rows";
 import { FAULTS, type Fault } from "../../Simulator/SimulatedLamp";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
 
-const FAULT_WORDS: Record<Fault, string> = {
+const FAULT_NAMES: Record<Fault, string> = {
   silent: "Ignores everything",
   drop: "Drops the link mid-write",
   refuse: "Refuses commands",
@@ -20,7 +20,7 @@ const FAULT_WORDS: Record<Fault, string> = {
 };
 
 function Switch({ label, on, onFlip }: { label: string; on: boolean; onFlip: () => void }): ReactElement {
-  return <ChoiceRow role="checkbox" label={label} chosen={on} lit={false} onPress={onFlip} />;
+  return <ChoiceRow role="checkbox" label={label} chosen={on} filled={false} onPress={onFlip} />;
 }
 
 export function FaultsDialog({ street, onClose }: { street: Street; onClose: () => void }): ReactElement {
@@ -33,24 +33,24 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
       <View>
         {lamp && (
           <>
-            <Line>
+            <HorizontalStack>
               <IconButton
                 icon="chevron-left"
                 label="Previous lamp"
                 disabled={place === 0}
                 onPress={() => setPlace(place - 1)}
               />
-              <Lines>
-                <Words kind="row" centred>{`Lamp at pole ${place + 1}`}</Words>
+              <VerticalStack>
+                <ThemedText kind="row" centred>{`Lamp at pole ${place + 1}`}</ThemedText>
                 <Hint centred>{lamp.hwId + (street.lamp(lamp.hwId).lit ? ", lit" : "")}</Hint>
-              </Lines>
+              </VerticalStack>
               <IconButton
                 icon="chevron-right"
                 label="Next lamp"
                 disabled={place === lamps.length - 1}
                 onPress={() => setPlace(place + 1)}
               />
-            </Line>
+            </HorizontalStack>
             <Switch
               label="Switched on"
               on={lamp.reachable}
@@ -63,7 +63,7 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
             />
             <ActionRow
               label="Radio fault"
-              detail={lamp.fault ? FAULT_WORDS[lamp.fault] : "None"}
+              detail={lamp.fault ? FAULT_NAMES[lamp.fault] : "None"}
               endIcon="sync"
               onPress={() =>
                 street.set(lamp.hwId, {
@@ -73,9 +73,9 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
             />
           </>
         )}
-        <Words kind="row" centred>
+        <ThemedText kind="row" centred>
           This phone
-        </Words>
+        </ThemedText>
         <Switch
           label="Bluetooth on"
           on={bluetooth === "on"}

@@ -4,10 +4,10 @@ import { useStore } from "zustand";
 
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { Icon, Words } from "../../Components/Ink";
-import { layout, Line } from "../../Components/Layout";
+import { Icon, ThemedText } from "../../Components/ThemedText";
+import { layout, HorizontalStack } from "../../Components/Layout";
 import { LevelSlider } from "../../Components/LevelSlider";
-import { Tap } from "../../Components/Tap";
+import { PressableSurface } from "../../Components/PressableSurface";
 import { SIZE, usePalette } from "../../Providers/Theme";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
 import { FaultsDialog } from "./FaultsDialog";
@@ -23,7 +23,7 @@ function Road({ street }: { street: Street }): ReactElement {
   const heard = lamps.filter((lamp) => street.rssiOf(lamp) !== undefined).length;
   return (
     <View style={styles.road}>
-      <Line>
+      <HorizontalStack>
         <IconButton
           icon="chevron-double-left"
           label="Walk to the previous pole"
@@ -43,11 +43,11 @@ function Road({ street }: { street: Street }): ReactElement {
           label="Walk to the next pole"
           onPress={() => moveTo(positionM + POLE_GAP_M)}
         />
-      </Line>
-      <Line spread>
+      </HorizontalStack>
+      <HorizontalStack spread>
         <Hint>{`At pole ${Math.round(positionM / POLE_GAP_M) + 1}, ${heard} of ${lamps.length} in range`}</Hint>
         <Button look="link" label="Faults" onPress={() => setShowFaults(true)} />
-      </Line>
+      </HorizontalStack>
       {showFaults && <FaultsDialog street={street} onClose={() => setShowFaults(false)} />}
     </View>
   );
@@ -58,18 +58,18 @@ export function StreetPanel({ street }: { street: Street }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <View style={{ backgroundColor: usePalette().inset }}>
-      <Tap
+      <PressableSurface
         aria-label="Simulated street"
         aria-expanded={open}
         style={styles.toggle}
         onPress={() => setOpen(!open)}
       >
-        <Icon name="road-variant" tone="glow" size={18} />
-        <Words kind="label" tone="glow">
+        <Icon name="road-variant" tone="accent" size={18} />
+        <ThemedText kind="label" tone="accent">
           Simulated street
-        </Words>
-        <Icon name={open ? "chevron-up" : "chevron-down"} tone="glow" size={18} />
-      </Tap>
+        </ThemedText>
+        <Icon name={open ? "chevron-up" : "chevron-down"} tone="accent" size={18} />
+      </PressableSurface>
       {open && <Road street={street} />}
     </View>
   );

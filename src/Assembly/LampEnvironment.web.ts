@@ -1,0 +1,1 @@
+export { openLampEnvironment } from "./LampEnvironment.simulated";

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import type { LampTransport } from "../Bluetooth/LampTransport";
+
+/** What differs between a build for real lamps and a simulated one. */
+export interface LampEnvironment {
+  transport: LampTransport;
+  /** Keeps simulated lamps' records apart from real ones'. */
+  storagePrefix: string;
+  /** Shown above every screen. */
+  banner?: ReactElement;
+}

@@ -1,1 +1,0 @@
-export { openRig } from "./Rig.simulated";

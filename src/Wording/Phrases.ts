@@ -1,0 +1,98 @@
+import { format } from "date-fns/format";
+
+import { MINUTES_PER_DAY } from "../Lamps/Limits";
+import type { Command, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
+
+export const MODE_NAMES: Record<Mode, string> = { time: "Time", photo: "Photo" };
+
+export const POWER_MODE_NAMES: Record<PowerMode, string> = {
+  high: "High",
+  medium: "Medium",
+  low: "Low",
+  intelligent: "Intelligent",
+};
+
+export const SETTING_NAMES: Record<Setting, string> = {
+  schedule: "schedule",
+  powerMode: "power mode",
+  clock: "clock",
+  mesh: "mesh join",
+};
+
+export const COMMAND_NAMES: Record<Command, string> = {
+  timeSchedule: "Time schedule",
+  photoSchedule: "Photo schedule",
+  powerMode: "Power mode",
+  setClock: "Set clock",
+  readClock: "Read clock",
+  readData: "Read data",
+  readDefaults: "Read defaults",
+  startTest: "Start test",
+  readTest: "Read test",
+  meshAdd: "Mesh join",
+  meshLeave: "Mesh leave",
+};
+
+export const VERDICT_NAMES: Record<TestResult["verdict"], string> = {
+  pass: "Pass",
+  fail: "Fail",
+  timeout: "Timeout",
+};
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+/** "Pole 1, Pole 2, Pole 3 and 9 more" */
+export function someNames(named: { name: string }[]): string {
+  const shown = named.slice(0, 3).map(({ name }) => name);
+  return shown.join(", ") + (named.length > shown.length ? ` and ${named.length - shown.length} more` : "");
+}
+
+export function timeOfDay(minute: number): string {
+  const inDay = minute % MINUTES_PER_DAY;
+  return [Math.floor(inDay / 60), inDay % 60].map((part) => String(part).padStart(2, "0")).join(":");
+}
+
+export function timeSpan(start: number, end: number): string {
+  return `${timeOfDay(start)} to ${timeOfDay(end)}${end >= MINUTES_PER_DAY ? " next day" : ""}`;
+}
+
+export function duration(minutes: number): string {
+  const parts = [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`];
+  return parts.filter(Boolean).join(" ") || "0 min";
+}
+
+export function dateTime(isoTime: string): string {
+  return format(isoTime, "d MMM yyyy, HH:mm");
+}
+
+export function dateTimeToSecond(isoTime: string): string {
+  return format(isoTime, "d MMM yyyy, HH:mm:ss");
+}
+
+/** A wall time is shown as it stands, untouched by the phone's zone and its daylight-saving gaps. */
+export function wallClock(wallTime: number): string {
+  return new Date(wallTime).toISOString().replace("T", " ").replace(/\..*/, "");
+}
+
+const DRIFT_UNITS: [seconds: number, say: (count: number) => string][] = [
+  [365.25 * 86400, (count) => counted(count, "year")],
+  [86400, (count) => counted(count, "day")],
+  [3600, (count) => `${count} h`],
+  [60, (count) => `${count} min`],
+  [1, (count) => `${count} s`],
+];
+
+/** In its two largest units: "5 min 2 s behind", "27 years 6 days behind". */
+export function driftText(seconds: number): string {
+  if (seconds === 0) return "0 s";
+  let left = Math.abs(seconds);
+  const largest = DRIFT_UNITS.findIndex(([size]) => left >= size);
+  const parts = DRIFT_UNITS.slice(largest, largest + 2).flatMap(([size, say]) => {
+    const count = Math.floor(left / size);
+    left -= count * size;
+    return count > 0 ? [say(count)] : [];
+  });
+  return `${parts.join(" ")} ${seconds < 0 ? "behind" : "ahead"}`;
+}
