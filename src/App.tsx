@@ -12,6 +12,7 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { useStartup } from "./Assembly/useStartup";
 import { ConfirmHost } from "./Components/ConfirmHost";
+import { DoubleTapGuard } from "./Components/DoubleTapGuard";
 import { Toasts } from "./Components/Toasts";
 import { Navigation } from "./Navigation";
 import { UnreadableData } from "./Pages/Home/UnreadableData";
@@ -41,17 +42,18 @@ function Shell(): ReactElement | null {
           <SafeAreaView style={styles.fill}>
             {startup.banner}
             {"engine" in startup ? (
-              <EngineProvider engine={startup.engine}>
+              <EngineProvider engine={startup.engine} shareStoredData={startup.shareStoredData}>
                 <ConfirmHost>
                   <Navigation />
                 </ConfirmHost>
               </EngineProvider>
             ) : (
-              <UnreadableData {...startup.failure} />
+              <UnreadableData {...startup.failure} saveCopy={startup.shareStoredData} />
             )}
           </SafeAreaView>
         </KeyboardAvoidingView>
         <Toasts />
+        <DoubleTapGuard />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -65,4 +67,4 @@ export function App(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: "hidden" } });

@@ -6,6 +6,7 @@ import { hideToast } from "./Components/Toasts";
 import { LampControl } from "./Pages/Control/LampControl";
 import { DeviceDetail } from "./Pages/Device/DeviceDetail";
 import { MoveToGroup } from "./Pages/Device/MoveToGroup";
+import { ReplaceController } from "./Pages/Device/ReplaceController";
 import { ClockSync } from "./Pages/Diagnostics/ClockSync";
 import { LampTest } from "./Pages/Diagnostics/LampTest";
 import { ReadData } from "./Pages/Diagnostics/ReadData";
@@ -20,6 +21,7 @@ import { Scan } from "./Pages/Scan/Scan";
 import { Document } from "./Pages/Settings/Document";
 import { GroupSettings } from "./Pages/Settings/GroupSettings";
 import { Settings } from "./Pages/Settings/Settings";
+import { NeedsVisit } from "./Pages/Walk/NeedsVisit";
 import { usePalette } from "./Providers/Theme";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -37,12 +39,19 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Scan" component={Scan} />
         <Stack.Screen name="AddLamp" component={AddLamp} />
         <Stack.Screen name="GroupDetail" component={GroupDetail} />
+        <Stack.Screen name="NeedsVisit" component={NeedsVisit} />
         <Stack.Screen name="MeshSetting" component={MeshSetting} />
         <Stack.Screen name="AddMembers" component={AddMembers} />
         <Stack.Screen name="CommandLog" component={CommandLog} />
         <Stack.Screen name="DeviceDetail" component={DeviceDetail} />
         <Stack.Screen name="MoveToGroup" component={MoveToGroup} />
-        <Stack.Screen name="LampControl" component={LampControl} />
+        <Stack.Screen name="ReplaceController" component={ReplaceController} />
+        {/* From iOS 26 a rightward drag anywhere goes back, which a slider would set off. */}
+        <Stack.Screen
+          name="LampControl"
+          component={LampControl}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="ClockSync" component={ClockSync} />
         <Stack.Screen name="LampTest" component={LampTest} />
         <Stack.Screen name="ReadData" component={ReadData} />

@@ -1,49 +1,55 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { createStore, useStore } from "zustand";
 
 import { openEngine, type Engine } from "../Commands/Engine";
-import { systemClock } from "../Time/Clock";
 import { messageOf } from "../Lamps/Problem";
 import type { StartupFailure } from "../Pages/Home/UnreadableData";
 import { shareFile } from "../Platform/Files";
-import { readStoredValues } from "../Storage/LoadSite";
-import { StorageKeys } from "../Storage/StoredFormat";
+import { readValues, StorageKeys } from "../Storage/StorageKeys";
+import { systemClock } from "../Time/Clock";
+import { datedFileName } from "../Transfer/ExportFile";
 import { openLampEnvironment } from "./LampEnvironment";
 import type { LampEnvironment } from "./LampEnvironmentType";
 
-type Startup = Pick<LampEnvironment, "banner"> & ({ engine: Engine } | { failure: StartupFailure });
+type Startup = Pick<LampEnvironment, "banner"> & { shareStoredData: () => Promise<void> } & (
+    { engine: Engine } | { failure: StartupFailure }
+  );
 
-async function shareStoredData(keys: StorageKeys): Promise<void> {
-  const values = Object.fromEntries(await readStoredValues(AsyncStorage, keys));
-  await shareFile({ name: "street-lamps-stored-data.json", text: JSON.stringify(values, null, 2) });
-}
+/** One per process: Android mounts the app anew after a change of font size or language, and JavaScript lives on. */
+export const processStartup = createStore<Startup | "starting" | undefined>(() => undefined);
 
-async function start(environment: LampEnvironment, report: (startup: Startup) => void): Promise<void> {
-  const { transport, banner } = environment;
+async function start(environment: LampEnvironment): Promise<void> {
+  const { transport, protocol, banner } = environment;
   const keys = new StorageKeys(environment.storagePrefix);
+  const shareStoredData = async (): Promise<void> => {
+    const values = Object.fromEntries(await readValues(AsyncStorage, (key) => keys.owns(key)));
+    const name = datedFileName("stored-data-", systemClock.now(), "json");
+    await shareFile({ name, type: "json", text: JSON.stringify(values, null, 2) });
+  };
   try {
     const engine = await openEngine({
       transport,
+      protocol,
       keys,
       storage: AsyncStorage,
       clock: systemClock,
       newId: randomUUID,
     });
-    report({ banner, engine });
+    processStartup.setState({ banner, shareStoredData, engine }, true);
   } catch (error) {
-    const failure = {
-      cause: messageOf(error),
-      tryAgain: () => start(environment, report),
-      saveCopy: () => shareStoredData(keys),
-    };
-    report({ banner, failure });
+    const failure = { cause: messageOf(error), tryAgain: () => start(environment) };
+    processStartup.setState({ banner, shareStoredData, failure }, true);
   }
 }
 
 /** Assembles the app. Undefined until the stored site has opened or has failed to. */
 export function useStartup(): Startup | undefined {
-  const [startup, setStartup] = useState<Startup>();
-  useEffect(() => void openLampEnvironment().then((environment) => start(environment, setStartup)), []);
-  return startup;
+  useEffect(() => {
+    if (processStartup.getState()) return;
+    processStartup.setState("starting", true);
+    void openLampEnvironment().then(start);
+  }, []);
+  return useStore(processStartup, (startup) => (startup === "starting" ? undefined : startup));
 }

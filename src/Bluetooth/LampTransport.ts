@@ -1,6 +1,7 @@
 import { SECOND } from "../Time/Clock";
 
-export const DIAL_MS = 3 * SECOND;
+/** A caller gives up a dial by this time at the latest. */
+export const LONGEST_DIAL_MS = 12 * SECOND;
 
 const OBSTACLES = ["bluetoothOff", "permissionDenied", "locationOff", "unsupported", "scanFailed"] as const;
 
@@ -24,7 +25,7 @@ export function obstacleOf(error: unknown): Obstacle | undefined {
 }
 
 export interface Advertisement {
-  /** The controller's MAC address in upper case, the same on every phone. */
+  /** As the protocol reads it from the advertisement, the same on every phone. */
   hwId: string;
   name: string | null;
   rssi: number;

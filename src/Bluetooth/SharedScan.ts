@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { cleanLampText } from "../Lamps/LampReports";
 import { MINUTE, SECOND, type Cancel, type Clock } from "../Time/Clock";
 import { obstacleOf, type Advertisement, type LampTransport, type Obstacle } from "./LampTransport";
 
@@ -35,7 +36,7 @@ export class SharedScan {
 
   /** A clock that runs only while the phone really listens. */
   listenedMs(): number {
-    return this.listenedBefore + (this.session ? Math.max(0, this.clock.now() - this.session.since) : 0);
+    return this.listenedBefore + (this.session ? this.clock.monotonicMs() - this.session.since : 0);
   }
 
   /** Only a new hold may raise the permission prompt; a retry or a return to the app never does. */
@@ -48,6 +49,7 @@ export class SharedScan {
       if (!this.holders.delete(holder) || this.holders.size > 0) return;
       this.cancelLinger?.();
       this.cancelLinger = this.clock.after(this.session ? LINGER_MS : 0, () => {
+        this.cancelLinger = undefined;
         if (this.holders.size === 0) this.end("idle");
       });
     };
@@ -61,12 +63,17 @@ export class SharedScan {
 
   /** Also for an obstacle that a link met before the scan did. */
   block(obstacle: Obstacle): void {
-    this.end(obstacle);
+    this.end(this.isHeld ? obstacle : "idle");
     this.cancelRetry = this.clock.after(RETRY_MS, () => this.startIfWanted());
   }
 
+  /** A scan that lingers also comes back after an obstacle, so that no notice of one outlasts it. */
+  private get isHeld(): boolean {
+    return this.holders.size > 0 || this.cancelLinger !== undefined;
+  }
+
   private get isWanted(): boolean {
-    return this.inForeground && this.holders.size > 0;
+    return this.inForeground && this.isHeld;
   }
 
   private startIfWanted(): void {
@@ -79,7 +86,10 @@ export class SharedScan {
     try {
       const stop = await this.transport.scan(
         {
-          onHeard: (advertisement) => this.holders.forEach((holder) => holder.onHeard(advertisement)),
+          onHeard: (heard) => {
+            const advertisement = { ...heard, name: cleanLampText(heard.name ?? "") || null };
+            for (const holder of this.holders) holder.onHeard(advertisement);
+          },
           onBlocked: (obstacle) => this.block(obstacle),
         },
         { mayAskPermission: this.mayAskPermission },
@@ -89,10 +99,10 @@ export class SharedScan {
         this.end("idle");
         this.startIfWanted();
       });
-      this.session = { stop, since: this.clock.now(), cancelRenewal };
+      this.session = { stop, since: this.clock.monotonicMs(), cancelRenewal };
       this.status.setState("listening", true);
     } catch (error) {
-      if (this.holders.size > 0) this.block(obstacleOf(error) ?? "scanFailed");
+      if (this.isHeld) this.block(obstacleOf(error) ?? "scanFailed");
     } finally {
       this.starting = false;
       this.mayAskPermission = false;

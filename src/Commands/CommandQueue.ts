@@ -1,183 +1,239 @@
-import { createStore } from "zustand/vanilla";
-
-import { SECOND, type Cancel } from "../Time/Clock";
-import { ownerKey } from "../Lamps/Schedule";
-import type { Owner, Site } from "../Lamps/Site";
-import type { Operation, RunKind } from "./Operation";
-import { noteUnreached } from "./Results";
-import { Run } from "./Run";
-import { isMissed, isRunOf, type RunView } from "./RunView";
-import { ConnectionPool, type RadioSetup } from "./ConnectionPool";
-import type { LampRef } from "./ConnectedLamp";
+import type { SharedScan } from "../Bluetooth/SharedScan";
+import type { Site } from "../Lamps/Site";
+import { lampsOf, mergeTargets, type Target } from "../Lamps/Target";
+import type { SiteStore } from "../Storage/SiteStore";
+import { phoneTimeOf, type Cancel, type Clock } from "../Time/Clock";
+import type { ConnectionPool } from "./ConnectionPool";
+import type { LampServer } from "./LampServer";
+import { NOT_HEARD } from "./LampResult";
+import type { Operation } from "./Operation";
+import { isDue, newlyDueOnWalk, recordUnreached } from "./Operations/OperationRules";
+import {
+  endedWith,
+  hasBeenSilentTooLong,
+  isFresh,
+  isReadyToDial,
+  reasonToGiveUp,
+  waitingFrom,
+  WALK_IDLE_MS,
+} from "./ProgressRules";
+import {
+  failureOf,
+  isActiveWalk,
+  unfinishedLamps,
+  type LampReference,
+  type Run,
+  type UnfinishedLamp,
+} from "./Run";
+import type { RunList } from "./RunList";
 
 const TICK_MS = 250;
-const DOUBLE_TAP_MS = SECOND;
-const KEPT_ENDED_RUNS = 30;
 
-function topicOf({ kind, owner }: Operation): string {
-  return `${kind} ${ownerKey(owner)}`;
+interface QueueSetup {
+  runs: RunList;
+  pool: ConnectionPool;
+  server: LampServer;
+  scan: SharedScan;
+  store: SiteStore;
+  clock: Clock;
 }
 
-/** The app's one queue. It listens for the lamps of every run and hands them to the pool as heard. */
+/** The app's one queue. It listens for the lamps of every run, and has each served as it is heard. */
 export class CommandQueue {
-  /** The last to start or end comes first. An ended run stays for its page to show. */
-  readonly views = createStore<RunView[]>(() => []);
-  private runs: Run[] = [];
-  private readonly pool: ConnectionPool;
-  private lastStart = { request: "", at: 0, runId: 0 };
+  /** When each lamp of a run was last heard, on the listening clock, in the order in which they came into range. */
+  private readonly heardAt = new Map<string, number>();
   private followedSite?: Site;
   private releaseScan?: Cancel;
   private cancelTick?: Cancel;
 
-  constructor(private readonly setup: RadioSetup) {
-    this.pool = new ConnectionPool(setup, () => this.advance());
-    setup.scan.status.subscribe((status) => {
-      if (status !== "listening") for (const run of this.runs) run.forgetWhoIsInRange();
-      this.advance();
-    });
+  constructor(private readonly setup: QueueSetup) {
+    setup.pool.onRoom = () => this.advance();
+    setup.scan.status.subscribe(() => this.advance());
   }
 
-  /** Returns the run's id. */
-  start(operation: Operation, lamps: LampRef[]): number {
-    const { clock, scan } = this.setup;
-    const request = JSON.stringify([topicOf(operation), operation.value, lamps.map(({ hwId }) => hwId)]);
-    const last = this.lastStart;
-    const isRepeat = request === last.request && clock.now() - last.at < DOUBLE_TAP_MS;
-    if (isRepeat && this.find(last.runId)?.view.running) return last.runId;
+  /** Gives the run's id. It replaces the unsent work of the same type on the same lamps, except a walk's. */
+  start(
+    operation: Operation,
+    targets: Target[],
+    lamps: LampReference[] = lampsOf(this.setup.store.site, targets),
+  ): number {
+    this.withdraw(lamps, (run) => run.operation.type === operation.type && !run.walks);
+    return this.addRun({ operation, targets, walks: false }, lamps);
+  }
 
-    this.withdrawFrom(lamps, [operation.kind, ...(operation.supersedes ?? [])]);
-    const run = new Run(last.runId + 1, operation, () => scan.listenedMs());
-    for (const { id, hwId } of lamps) run.add({ id, hwId });
-    this.lastStart = { request, at: clock.now(), runId: run.id };
-    this.runs = [
-      run,
-      ...this.runs.filter(
-        (older, age) =>
-          older.jobs.size > 0 || (age < KEPT_ENDED_RUNS && topicOf(older.operation) !== topicOf(operation)),
-      ),
-    ];
-    this.endLiveViews();
+  /** There is one walk at a time. Another widens it, and a check outranks catching up. */
+  walk(operation: Operation, targets: Target[]): number {
+    const walk = this.setup.runs.all.find(isActiveWalk);
+    if (!walk)
+      return this.addRun({ operation, targets, walks: true }, lampsOf(this.setup.store.site, targets));
+    const fields = {
+      operation: walk.operation.type === "check" ? walk.operation : operation,
+      targets: mergeTargets([...walk.targets, ...targets]),
+      lastServedAt: this.now,
+    };
+    this.setup.runs.update(walk.id, { fields });
+    this.followSite({ ...walk, ...fields });
     this.advance();
-    return run.id;
+    return walk.id;
   }
 
   /** Goes again to the lamps that did not succeed, or to one of them. The others keep their results. */
   retry(runId: number, onlyHwId?: string): void {
-    const run = this.find(runId);
+    const run = this.setup.runs.find(runId);
     if (!run) return;
-    if (!run.view.running) run.walking = false;
-    for (const result of run.view.results.values()) {
-      if (isMissed(result) && (onlyHwId ?? result.lamp.hwId) === result.lamp.hwId) run.add(result.lamp);
-    }
-    this.runs = [run, ...this.runs.filter((other) => other !== run)];
-    this.lastStart.request = "";
+    const missed = [...run.lamps.values()].flatMap((progress) =>
+      failureOf(progress) && (onlyHwId ?? progress.lamp.hwId) === progress.lamp.hwId ? progress.lamp : [],
+    );
+    this.setup.server.endLiveTest();
+    this.setup.runs.update(runId, {
+      set: missed.flatMap((lamp) => (this.isDue(run, lamp) ? waitingFrom(lamp, this.now) : [])),
+      drop: missed.flatMap((lamp) => (this.isDue(run, lamp) ? [] : lamp.hwId)),
+      fields: { walks: isActiveWalk(run) },
+    });
     this.advance();
   }
 
+  /** No further frame goes out, but the answer to one in the air still counts. */
   stop(runId: number): void {
-    this.find(runId)?.stop();
-    for (const call of this.pool.calls.values()) if (call.job.run.id === runId) this.pool.cancel(call);
-    this.lastStart.request = "";
+    this.setup.server.endLiveTest(runId);
+    const run = this.setup.runs.find(runId);
+    const unfinished = run ? unfinishedLamps(run) : [];
+    if (!run || unfinished.length === 0) return;
+    this.cancelLinks(unfinished);
+    this.giveUp(run, unfinished);
     this.advance();
   }
 
-  /** Cancels all that is unsent to these lamps, after a move, an unbinding or an import. */
-  withdraw(lamps: LampRef[]): void {
-    this.withdrawFrom(lamps);
+  stopAll(): void {
+    for (const { id } of this.setup.runs.running) this.stop(id);
+  }
+
+  /** Cancels what is unsent to these lamps. A walk keeps those that are still due. */
+  withdraw(lamps: LampReference[], isAffected: (run: Run) => boolean = () => true): void {
+    for (const run of this.setup.runs.running.filter(isAffected)) {
+      const unfinished = lamps.flatMap(({ hwId }) => {
+        const progress = run.lamps.get(hwId);
+        return progress && progress.stage !== "ended" ? progress : [];
+      });
+      const leaving = run.walks ? unfinished.filter(({ lamp }) => !this.isDue(run, lamp)) : unfinished;
+      this.cancelLinks(leaving);
+      this.setup.runs.update(run.id, { drop: leaving.map(({ lamp }) => lamp.hwId) });
+    }
     this.advance();
   }
 
-  isRunning(owner: Owner, kinds: readonly RunKind[]): boolean {
-    return this.runs.some(({ view }) => view.running && isRunOf(view, owner, kinds));
+  /** Also drops their results, which say nothing about a lamp that has been moved, bound or imported anew. */
+  forget(lamps: LampReference[]): void {
+    this.withdraw(lamps);
+    for (const run of this.setup.runs.all)
+      this.setup.runs.update(run.id, {
+        drop: lamps.flatMap(({ hwId }) => (run.lamps.get(hwId)?.stage === "ended" ? hwId : [])),
+      });
   }
 
-  isLinked(hwId: string): boolean {
-    return this.pool.calls.has(hwId);
+  private get now(): number {
+    return this.setup.scan.listenedMs();
   }
 
-  setForeground(inForeground: boolean): void {
-    this.setup.scan.setForeground(inForeground);
-    if (!inForeground) this.pool.pauseAll();
+  private isDue(run: Pick<Run, "operation" | "targets">, lamp: LampReference): boolean {
+    return isDue(this.setup.store.site, run, lamp, phoneTimeOf(this.setup.clock));
   }
 
-  private find(runId: number): Run | undefined {
-    return this.runs.find((run) => run.id === runId);
+  private addRun(request: Pick<Run, "operation" | "targets" | "walks">, lamps: LampReference[]): number {
+    const due = lamps.filter((lamp) => this.isDue(request, lamp));
+    const run = this.setup.runs.add({
+      ...request,
+      lastServedAt: this.now,
+      lamps: new Map(due.map((lamp) => [lamp.hwId, waitingFrom(lamp, this.now)])),
+    });
+    this.setup.server.endLiveTest();
+    this.advance();
+    return run.id;
   }
 
-  private withdrawFrom(lamps: LampRef[], kinds?: RunKind[]): void {
-    this.lastStart.request = "";
-    for (const run of this.runs) {
-      if (kinds && !kinds.includes(run.operation.kind)) continue;
-      for (const { hwId } of lamps) {
-        run.drop(hwId);
-        const call = this.pool.calls.get(hwId);
-        if (call?.job.run !== run) continue;
-        call.visit.withdrawn = true;
-        this.pool.cancel(call);
+  private cancelLinks(lamps: UnfinishedLamp[]): void {
+    for (const { lamp, stage } of lamps) if (stage !== "waiting") this.setup.pool.cancel(lamp.hwId);
+  }
+
+  /** Ends those of the lamps that are waiting, and with them the run's walking. */
+  private giveUp(run: Run, lamps: UnfinishedLamp[]): void {
+    const ended = lamps.flatMap((progress) =>
+      progress.stage === "waiting"
+        ? { progress, failure: reasonToGiveUp(progress, this.heardAt.get(progress.lamp.hwId), this.now) }
+        : [],
+    );
+    const unheard = ended.filter(({ failure }) => failure === NOT_HEARD);
+    void this.setup.store.record((draft) =>
+      unheard.forEach(({ progress }) => recordUnreached(draft, run, progress.lamp, NOT_HEARD)),
+    );
+    this.setup.runs.update(run.id, {
+      set: ended.map(({ progress, failure }) => endedWith(progress, failure)),
+      fields: { walks: false },
+    });
+  }
+
+  private hear(hwId: string): void {
+    const { now } = this;
+    if (!isFresh(this.heardAt.get(hwId) ?? now, now)) this.heardAt.delete(hwId);
+    this.heardAt.set(hwId, now);
+    if (this.setup.runs.all.some((run) => isReadyToDial(run.lamps.get(hwId), now))) this.serveNext();
+  }
+
+  /** The user's latest request goes first, and a walk last. */
+  private serveNext(): void {
+    const { runs, scan, pool, server } = this.setup;
+    if (!scan.isListening || !pool.hasRoom) return;
+    for (const run of runs.running.sort((a, b) => Number(a.walks) - Number(b.walks))) {
+      for (const [hwId, heardAt] of this.heardAt) {
+        const progress = run.lamps.get(hwId);
+        if (!isReadyToDial(progress, heardAt) || !isFresh(heardAt, this.now) || pool.has(hwId)) continue;
+        if (this.isDue(run, progress.lamp)) return void server.serve(run.id, progress);
+        runs.update(run.id, { drop: [hwId] });
       }
     }
   }
 
-  private endLiveViews(): void {
-    for (const call of this.pool.calls.values()) if (call.stage === "staying") this.pool.cancel(call);
-  }
-
-  private hear(hwId: string): void {
-    const becameReady = this.runs.filter((run) => run.hear(hwId));
-    if (becameReady.length > 0) this.advance();
-  }
-
   private advance(): void {
-    this.dialNext();
-    this.publish();
-    if (this.runs.some((run) => run.jobs.size > 0)) {
+    this.serveNext();
+    if (this.setup.runs.running.length > 0) {
       this.releaseScan ??= this.setup.scan.hold(({ hwId }) => this.hear(hwId));
       this.cancelTick ??= this.setup.clock.after(TICK_MS, () => this.tick());
     } else {
       this.releaseScan?.();
       this.releaseScan = undefined;
-    }
-  }
-
-  /** The user's latest request goes first, and a walk last. */
-  private dialNext(): void {
-    const { pool } = this;
-    if (!this.setup.scan.isListening || !pool.hasFreeLine) return;
-    for (const run of [...this.runs].sort((a, b) => Number(a.walking) - Number(b.walking))) {
-      const job = run.next(this.setup.store.site, (hwId) => this.isLinked(hwId));
-      if (job) return pool.call(job);
+      this.heardAt.clear();
     }
   }
 
   private tick(): void {
     this.cancelTick = undefined;
-    const { site } = this.setup.store;
-    for (const run of [...this.runs]) {
-      // A lamp is silent while this phone is linked to it, which is no sign of its absence.
-      for (const [hwId, { stage }] of this.pool.calls) if (stage !== "dialling") run.hear(hwId);
-      if (site !== this.followedSite) run.follow(site);
-      void this.expire(run);
+    const { runs, pool, store } = this.setup;
+    // A lamp is silent while this phone is linked to it, which is no sign of its absence.
+    for (const hwId of pool.connectedHwIds) this.heardAt.set(hwId, this.now);
+    if (store.site !== this.followedSite) for (const run of runs.running) this.followSite(run);
+    this.followedSite = store.site;
+    for (const run of runs.running) {
+      const unfinished = unfinishedLamps(run);
+      const overdue = unfinished.filter((progress) =>
+        run.walks
+          ? this.now - run.lastServedAt >= WALK_IDLE_MS
+          : progress.stage === "waiting" &&
+            hasBeenSilentTooLong(progress, this.heardAt.get(progress.lamp.hwId), this.now),
+      );
+      if (overdue.length > 0) this.giveUp(run, overdue);
     }
-    this.followedSite = site;
     this.advance();
   }
 
-  private async expire(run: Run): Promise<void> {
-    const overdue = run.takeOverdue();
-    if (overdue.length === 0) return;
-    await this.pool.note((draft) => overdue.forEach(([job, miss]) => noteUnreached(draft, job, miss)));
-    for (const [job, miss] of overdue) run.finish(job, miss);
-    this.advance();
-  }
-
-  private publish(): void {
-    const shown = this.views.getState();
-    const wasRunning = new Set(shown.flatMap(({ id, running }) => (running ? id : [])));
-    const justEnded = (run: Run): number => Number(run.jobs.size === 0 && wasRunning.has(run.id));
-    this.runs.sort((a, b) => justEnded(b) - justEnded(a));
-    const views = this.runs.map((run) => run.view).filter((view) => view.results.size > 0);
-    if (views.length !== shown.length || views.some((view, index) => view !== shown[index])) {
-      this.views.setState(views, true);
-    }
+  /** Drops the waiting lamps that are no longer due and, on a walk, takes in those that have become so. */
+  private followSite(run: Run): void {
+    this.setup.runs.update(run.id, {
+      drop: unfinishedLamps(run).flatMap(({ lamp, stage }) =>
+        stage === "waiting" && !this.isDue(run, lamp) ? lamp.hwId : [],
+      ),
+      set: newlyDueOnWalk(this.setup.store.site, run, phoneTimeOf(this.setup.clock)).map((lamp) =>
+        waitingFrom(lamp, this.now),
+      ),
+    });
   }
 }

@@ -1,144 +1,204 @@
-import type { Reply } from "../Bluetooth/Protocol/Replies";
-import type { Request } from "../Bluetooth/Protocol/Requests";
-import { sleep, type Clock } from "../Time/Clock";
-import { addLogEntry, closeLogEntry, INTERRUPTED } from "../Edits/HistoryEdits";
-import { messageOf } from "../Lamps/Problem";
-import type { Device, LogEntry } from "../Lamps/Records";
-import type { SiteDraft, Site } from "../Lamps/Site";
+import { recordReadBack } from "../Edits/Evidence/RecordReadBack";
+import { recordAcknowledgement, recordRefusal, recordSending } from "../Edits/Evidence/RecordWrite";
+import type { SentWrite, SettingWrite } from "../Edits/Evidence/SettingWrite";
+import { addLogEntry, closeLogEntry, INTERRUPTED, type LogEnding } from "../Edits/HistoryEdits";
+import { orderClockSync } from "../Edits/Orders";
+import type { TestSample } from "../Lamps/LampReports";
+import type { Device, Setting } from "../Lamps/Records";
+import type { Site } from "../Lamps/Site";
+import type { LampProtocol, ReadCommand, Replies, Request } from "../Protocol/LampProtocol";
+import type { SiteDraft } from "../Storage/SiteDraft";
 import type { SiteStore } from "../Storage/SiteStore";
-import { noteAnswer, noteSending } from "./CommandRecording";
-import type { Exchange, LampConnection } from "./LampConnection";
-import { Paused, StepEnded, stopped, type Outcome } from "./LampResult";
+import { localTimeOf, SECOND, watchForClockJump, type Clock } from "../Time/Clock";
+import type { CommandAnswer, LampConnection } from "./LampConnection";
+import { finalFailure, LampFailed, type Failure, type Found } from "./LampResult";
+import { boundDevice, type LampReference } from "./Run";
+import { canReadBack, requestFor } from "./SettingRequests";
 
-/** A lamp to visit. One that is not bound yet has no id, and nothing about it is stored. */
-export interface LampRef {
-  id?: string;
-  hwId: string;
-}
+const NOT_KEPT = finalFailure("Accepted the setting but did not keep it");
 
-/** The lamp's record, unless it is not bound, or no longer. */
-export function boundDevice(site: Site, { id, hwId }: LampRef): Device | undefined {
-  const device = id === undefined ? undefined : site.devices.get(id);
-  return device?.hwId === hwId ? device : undefined;
-}
-
-export type Step = (visit: ConnectedLamp) => Promise<unknown>;
-
-interface VisitSetup {
+export interface ConnectedLampSetup {
   store: SiteStore;
   clock: Clock;
-  nextSequence: () => number;
+  protocol: LampProtocol;
+  onSample: (sample: TestSample) => void;
 }
 
-interface WriteOptions {
-  /** Meant for this lamp alone, so that it becomes a custom setting. */
-  alone?: boolean;
-  /** Stored in the same change as the acknowledgement. */
-  onAcknowledged?: (draft: SiteDraft, device: Device) => void;
+type LampEdit<T> = (draft: SiteDraft, device: Device) => T;
+
+function logEndingOf(ending: CommandAnswer | { error: unknown }): LogEnding {
+  if (!("error" in ending))
+    return ending.isRefusal ? { status: "failed", error: ending.text } : { status: "ok", error: null };
+  const failure = ending.error instanceof LampFailed ? ending.error.failure : undefined;
+  if (!failure || failure.status === "stopped") return { status: "failed", error: INTERRUPTED };
+  return { status: failure.status, error: failure.reason };
 }
 
-function logEnd(error: unknown): Pick<LogEntry, "status" | "error"> {
-  if (!(error instanceof StepEnded && "error" in error.outcome))
-    return { status: "failed", error: INTERRUPTED };
-  return { status: error.outcome.status, error: error.outcome.error };
+function recordAnswered(draft: SiteDraft, { id }: Device, { isRefusal }: CommandAnswer): void {
+  draft.editDevice(id, { lastSeenAt: draft.now });
+  if (!isRefusal) draft.editFindings(id, { notAnsweringAt: undefined });
 }
 
-/** The commands that one lamp gets on one connection. */
+/**
+ * The commands that one lamp gets on one connection, each logged and its answer put on record.
+ * A refusal is noted in `failure` and the work goes on; a timeout or a lost link throws.
+ */
 export class ConnectedLamp {
-  /** No further frame goes out, but the answer to one in the air still counts. */
-  cancelled = false;
-  /** Cancelled because the user has since decided something else for this lamp. */
-  withdrawn = false;
+  readonly found: Found = {};
+  /** The first thing that went wrong. */
+  failure?: Failure;
+  /** Refused or not kept, so not to be sent again on this connection. */
+  readonly failedSettings = new Set<Setting>();
+  hasWritten = false;
+  /** It has reported its settings on this connection. */
+  hasReported = false;
+  /** It has been asked what it holds, and has acknowledged no write since. */
+  isReadBack = false;
+  private unverifiedWrites: SentWrite[] = [];
+  private isFirstContact = true;
+  private hasClockJumpedSinceSet = (): boolean => false;
 
   constructor(
-    private readonly setup: VisitSetup,
-    private readonly link: LampConnection,
-    readonly lamp: LampRef,
+    readonly setup: ConnectedLampSetup,
+    readonly connection: LampConnection,
+    private readonly lamp: LampReference,
   ) {}
 
-  get clock(): Clock {
-    return this.setup.clock;
+  get site(): Site {
+    return this.setup.store.site;
   }
 
-  /** A refusal does not end the visit; a timeout or a lost link does. Throws only `Paused`. */
-  async carryOut(steps: Step[]): Promise<Outcome> {
-    let outcome: Outcome = { status: "ok" };
-    for (const step of steps) {
-      try {
-        await step(this);
-      } catch (error) {
-        if (error instanceof Paused) throw error;
-        if (!(error instanceof StepEnded)) return { status: "failed", error: messageOf(error) };
-        if (!("refused" in error.outcome)) return error.outcome;
-        if (outcome.status === "ok") outcome = error.outcome;
-      }
-    }
-    return outcome;
+  get device(): Device | undefined {
+    return boundDevice(this.site, this.lamp);
   }
 
-  /** Sends what `choose` picks from the stored site at that very moment, if anything. */
-  async write(
-    choose: (draft: SiteDraft, device: Device) => Request | undefined,
-    options: WriteOptions = {},
-  ): Promise<Reply> {
-    const ticket = await this.change((draft, device) => {
-      const request = choose(draft, device);
-      if (!request) return undefined;
-      this.checkUsable();
-      return noteSending(draft, device.id, request, options.alone ?? false);
-    });
-    if (!ticket) return {};
-    const exchange = await this.exchange(ticket.request).catch(async (error: unknown) => {
-      await this.setup.store.change((draft) => closeLogEntry(draft, ticket.logId, logEnd(error)));
-      throw error;
-    });
-    await this.change((draft, device) => {
-      noteAnswer(draft, device, ticket, exchange);
-      if (exchange.answer.ok && !this.withdrawn) options.onAcknowledged?.(draft, device);
-    });
-    return this.replyOf(exchange);
+  get canReadBack(): boolean {
+    return canReadBack(this.site, this.setup.protocol, this.lamp.id);
   }
 
-  send(request: Request): Promise<Reply> {
-    return this.lamp.id === undefined ? this.poll(request) : this.write(() => request);
-  }
-
-  /** A read that repeats several times a second, so it is logged only if it goes wrong. */
-  async poll(request: Request): Promise<Reply> {
-    this.checkUsable();
-    try {
-      return this.replyOf(await this.exchange(request));
-    } catch (error) {
-      await this.change((draft, { id }) =>
-        addLogEntry(draft, { deviceId: id, command: request.command, ...logEnd(error) }),
-      );
-      throw error;
-    }
+  fail(failure: Failure): void {
+    this.failure ??= failure;
   }
 
   /** Does nothing for a lamp that is not bound, so a late answer never brings one back. */
-  change<T>(edit: (draft: SiteDraft, device: Device) => T): Promise<T | undefined> {
-    return this.setup.store.change((draft) => {
+  record<T>(edit: LampEdit<T>): Promise<T | undefined> {
+    return this.setup.store.record(this.ifBound(edit));
+  }
+
+  /** Sends what `choose` picks from the stored site at that very moment, if anything. */
+  async write(choose: LampEdit<SettingWrite | undefined>): Promise<void> {
+    const sending = await this.setup.store.change(
+      this.ifBound((draft, device) => {
+        const chosen = choose(draft, device);
+        if (!chosen) return undefined;
+        this.connection.throwIfUnusable();
+        const request = requestFor(chosen);
+        const logId = addLogEntry(draft, device, {
+          command: request.command,
+          status: "pending",
+          error: null,
+        });
+        return { request, logId, write: recordSending(draft, device, chosen) };
+      }),
+    );
+    if (!sending) return;
+    const { request, logId, write } = sending;
+    if (write.setting === "clock") this.hasClockJumpedSinceSet = watchForClockJump(this.setup.clock);
+    const answer = await this.connection
+      .send(request, this.hasClockJumpedSinceSet)
+      .catch(async (error: unknown) => {
+        await this.setup.store.record((draft) => closeLogEntry(draft, logId, logEndingOf({ error })));
+        throw error;
+      });
+    await this.setup.store.record((draft) => {
+      closeLogEntry(draft, logId, logEndingOf(answer));
+      const device = boundDevice(draft.site, this.lamp);
+      if (!device) return;
+      recordAnswered(draft, device, answer);
+      if (answer.isRefusal) return recordRefusal(draft, device.id, write, answer.changedNothing);
+      recordAcknowledgement(draft, device.id, write);
+      // Nobody knows which attempt, and so which time, it acknowledged.
+      if (write.setting === "clock" && this.hasClockJumpedSinceSet()) orderClockSync(draft, device.id);
+    });
+    if (answer.isRefusal) {
+      this.failedSettings.add(write.setting);
+      return this.fail(finalFailure(answer.text));
+    }
+    this.unverifiedWrites.push(write);
+    [this.hasWritten, this.isReadBack, this.isFirstContact] = [true, false, false];
+  }
+
+  /** A command that changes no setting. One that repeats several times a second is logged only if it goes wrong. */
+  async ask(request: Request, { isRepeated = false } = {}): Promise<CommandAnswer> {
+    this.connection.throwIfUnusable();
+    const log = (draft: SiteDraft, device: Device, ending: LogEnding): unknown =>
+      addLogEntry(draft, device, { command: request.command, ...ending });
+    const answer = await this.connection.send(request).catch(async (error: unknown) => {
+      const ending = logEndingOf({ error });
+      if (!isRepeated || ending.error !== INTERRUPTED)
+        await this.record((draft, device) => log(draft, device, ending));
+      throw error;
+    });
+    if (isRepeated && !answer.isRefusal) return answer;
+    await this.record((draft, device) => {
+      log(draft, device, logEndingOf(answer));
+      recordAnswered(draft, device, answer);
+    });
+    return answer;
+  }
+
+  /** `undefined` if the lamp refuses. */
+  async read<C extends ReadCommand>(
+    command: C,
+    options?: { isRepeated: boolean },
+  ): Promise<Replies[C] | undefined> {
+    const answer = await this.ask({ command }, options);
+    if (!answer.isRefusal) return this.setup.protocol.decodeReply(command, answer.acknowledgements);
+    this.fail(finalFailure(answer.text));
+    return undefined;
+  }
+
+  /** Asks what the lamp holds: all its settings if it can tell them, or else its clock. */
+  async readBack(): Promise<void> {
+    const { protocol, clock } = this.setup;
+    const settings = protocol.canReadSettings ? await this.ask({ command: "readSettings" }) : undefined;
+    const answer = settings && !settings.isRefusal ? settings : await this.ask({ command: "readClock" });
+    this.isReadBack = true;
+    if (answer.isRefusal) return this.hasWritten ? undefined : this.fail(finalFailure(answer.text));
+
+    const report =
+      answer === settings ? protocol.decodeReply("readSettings", answer.acknowledgements) : undefined;
+    const { localTime } = report ?? protocol.decodeReply("readClock", answer.acknowledgements);
+    const driftS = localTime === null ? null : driftOf(localTime, localTimeOf(clock), answer.tookMs);
+    const written = this.unverifiedWrites.filter(
+      ({ setting }) => setting !== "clock" || !this.hasClockJumpedSinceSet(),
+    );
+    const dropped = await this.record((draft, { id }) => {
+      if (settings) draft.editNotes(id, { refusesReadBack: settings.isRefusal || undefined });
+      return recordReadBack(draft, id, { report, driftS, written, isFirstContact: this.isFirstContact });
+    });
+    [this.found.driftS, this.hasReported, this.isFirstContact, this.unverifiedWrites] = [
+      driftS,
+      report !== undefined,
+      false,
+      [],
+    ];
+    for (const setting of dropped ?? []) {
+      this.failedSettings.add(setting);
+      this.fail(NOT_KEPT);
+    }
+  }
+
+  private ifBound<T>(edit: LampEdit<T>): (draft: SiteDraft) => T | undefined {
+    return (draft) => {
       const device = boundDevice(draft.site, this.lamp);
       return device && edit(draft, device);
-    });
+    };
   }
+}
 
-  pause(ms: number): Promise<void> {
-    return this.link.unlessCut(sleep(this.clock, ms));
-  }
-
-  private checkUsable(): void {
-    if (this.cancelled) throw stopped();
-    if (this.link.cutBy) throw this.link.cutBy;
-  }
-
-  private exchange(request: Request): Promise<Exchange> {
-    return this.link.exchange(request, this.setup.nextSequence(), () => this.cancelled);
-  }
-
-  private replyOf({ answer }: Exchange): Reply {
-    if (answer.ok) return answer.reply;
-    throw new StepEnded({ status: "failed", error: answer.reason, refused: true });
-  }
+/** The lamp read its clock at some moment of the exchange, so only what lies outside that span is drift. */
+function driftOf(lampTime: number, phoneTime: number, exchangeMs: number): number {
+  const nearest = Math.min(phoneTime, Math.max(phoneTime - exchangeMs, lampTime));
+  return Math.round((lampTime - nearest) / SECOND) || 0;
 }

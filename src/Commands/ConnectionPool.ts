@@ -1,132 +1,77 @@
-import type { LampTransport } from "../Bluetooth/LampTransport";
-import type { SharedScan } from "../Bluetooth/SharedScan";
-import type { Clock } from "../Time/Clock";
-import type { SiteDraft } from "../Lamps/Site";
-import type { SiteStore } from "../Storage/SiteStore";
-import { ATTEMPTS, LampConnection } from "./LampConnection";
+import { LampConnection, type ConnectionSetup } from "./LampConnection";
+import { LampFailed, NO_CONNECTION, PausedByPhone } from "./LampResult";
 import { LinkBudget } from "./LinkBudget";
-import { NO_CONNECTION, Paused, stopped, type Miss } from "./LampResult";
-import { noteUnreached, noteVisited } from "./Results";
-import type { Job } from "./Run";
-import { ConnectedLamp } from "./ConnectedLamp";
 
-export interface RadioSetup {
-  transport: LampTransport;
-  scan: SharedScan;
-  store: SiteStore;
-  clock: Clock;
-}
+/** `noRoom`: the phone refused a dial while other links were open, which need not be the lamp's fault. */
+export type DialEnding = "connected" | "failed" | "noRoom";
 
-/** A job from its dial to its hang-up. */
-interface Call {
-  job: Job;
-  link: LampConnection;
-  visit: ConnectedLamp;
-  stage: "dialling" | "waiting" | "visiting" | "staying" | "closing";
-}
-
-/** Holds the links: one dial at a time, a few links opened ahead, and one lamp's frames at a time. */
+/** The open links: a few at most, and one dial at a time. Each works by itself, so a slow lamp holds up no other. */
 export class ConnectionPool {
+  /** Called when another dial may have become possible. */
+  onRoom: () => void = () => undefined;
   /** By hwId. */
-  readonly calls = new Map<string, Call>();
+  private readonly connections = new Map<string, LampConnection>();
   private readonly budget = new LinkBudget();
-  private lastTurn: Promise<unknown> = Promise.resolve();
-  private sequence = 0;
+  private dialling?: LampConnection;
+  private lastSequence = 0;
 
-  constructor(
-    private readonly setup: RadioSetup,
-    private readonly onChange: () => void,
-  ) {}
+  constructor(private readonly setup: Omit<ConnectionSetup, "nextSequence">) {}
 
-  get hasFreeLine(): boolean {
-    return (
-      this.calls.size < this.budget.links &&
-      ![...this.calls.values()].some(({ stage }) => stage === "dialling")
-    );
+  get hasRoom(): boolean {
+    return !this.dialling && this.connections.size < this.budget.links;
   }
 
-  /** Does nothing for a lamp that has had its early dial while other links are open: it waits its turn. */
-  call(job: Job): void {
-    const early = this.calls.size > 0;
-    if (early && job.hadEarlyDial) return;
-    const { transport, store, clock } = this.setup;
-    const link = new LampConnection(transport, clock, job.lamp.hwId);
-    const visit = new ConnectedLamp({ store, clock, nextSequence: () => ++this.sequence }, link, job.lamp);
-    const call: Call = { job, link, visit, stage: "dialling" };
-    job.active = true;
-    this.calls.set(job.lamp.hwId, call);
-    void this.serve(call, early);
+  /** The lamps that have answered their dial. */
+  get connectedHwIds(): string[] {
+    return [...this.connections].flatMap(([hwId, connection]) => (connection === this.dialling ? [] : hwId));
   }
 
-  /** A frame in the air may still be answered; anything else ends now. */
-  cancel(call: Call): void {
-    call.visit.cancelled = true;
-    if (call.stage !== "visiting") call.link.cut(stopped());
+  has(hwId: string): boolean {
+    return this.connections.has(hwId);
+  }
+
+  cancel(hwId: string): void {
+    this.connections.get(hwId)?.cancel();
   }
 
   pauseAll(): void {
-    for (const { link } of this.calls.values()) link.cut(new Paused());
+    for (const connection of this.connections.values()) connection.cut(new PausedByPhone());
   }
 
-  /** The lamp's own record is already right by now, so a failure here costs only the note on why. */
-  async note(edit: (draft: SiteDraft) => void): Promise<void> {
-    await this.setup.store.change(edit).catch(() => undefined);
-  }
-
-  private async serve(call: Call, early: boolean): Promise<void> {
+  /** Dials, calls `work` however that ends, and always hangs up afterwards. */
+  async withConnection(
+    hwId: string,
+    dialLimitMs: number,
+    work: (connection: LampConnection, dial: DialEnding) => Promise<void>,
+  ): Promise<void> {
+    const connection = new LampConnection({ ...this.setup, nextSequence: () => ++this.lastSequence }, hwId);
     try {
-      await call.link.open(() => {
-        call.stage = "waiting";
-        if (early) this.budget.earlyDialWorked();
-        this.onChange();
+      await work(connection, await this.dial(connection, dialLimitMs));
+    } finally {
+      await connection.close();
+      this.connections.delete(hwId);
+      if (this.dialling === connection) this.dialling = undefined;
+      this.onRoom();
+    }
+  }
+
+  private async dial(connection: LampConnection, limitMs: number): Promise<DialEnding> {
+    const otherLinks = this.connections.size;
+    this.connections.set(connection.hwId, connection);
+    this.dialling = connection;
+    try {
+      await connection.open(limitMs, () => {
+        this.dialling = undefined;
+        this.budget.dialWorked(otherLinks);
+        this.onRoom();
       });
-      await this.takeTurn(call);
+      return "connected";
     } catch (error) {
-      await this.handleUnfinished(call, error, early);
+      const wasRefused =
+        error instanceof LampFailed && error.failure !== NO_CONNECTION && !connection.isCancelled;
+      if (!wasRefused || this.dialling !== connection || otherLinks === 0) return "failed";
+      this.budget.dialWasRefused(this.connections.size - 1);
+      return "noRoom";
     }
-    call.stage = "closing";
-    await call.link.close();
-    this.calls.delete(call.link.hwId);
-    this.onChange();
-  }
-
-  private async takeTurn(call: Call): Promise<void> {
-    const before = this.lastTurn;
-    const turn = call.link.unlessCut(before).then(() => this.visit(call));
-    this.lastTurn = Promise.allSettled([before, turn]).then(() => undefined);
-    await turn;
-  }
-
-  private async visit(call: Call): Promise<void> {
-    const { job, link, visit } = call;
-    if (link.cutBy) throw link.cutBy;
-    call.stage = "visiting";
-    job.run.markSending(job);
-    this.onChange();
-    const outcome = await visit.carryOut(job.run.operation.steps);
-    const stay = outcome.status === "ok" && !visit.cancelled ? job.run.operation.stay : undefined;
-    call.stage = stay ? "staying" : "closing";
-    await this.note((draft) => noteVisited(draft, job, outcome));
-    this.budget.visitEnded();
-    job.run.finish(job, outcome);
-    this.onChange();
-    // The result stands, however the live view ends.
-    await stay?.(visit).catch(() => undefined);
-  }
-
-  /** The link never opened, broke before its turn, or was cut by the phone. */
-  private async handleUnfinished({ job, visit, stage }: Call, error: unknown, early: boolean): Promise<void> {
-    if (error instanceof Paused && error.obstacle) this.setup.scan.block(error.obstacle);
-    if (visit.cancelled) return job.run.finish(job, { status: "stopped" });
-    if (error instanceof Paused) job.heardAt = this.setup.scan.listenedMs();
-    else if (early) {
-      job.hadEarlyDial = true;
-      if (stage === "dialling") this.budget.earlyDialFailed(this.calls.size - 1);
-    } else if (++job.failedDials >= ATTEMPTS) {
-      const miss: Miss = { status: "timeout", error: NO_CONNECTION };
-      await this.note((draft) => noteUnreached(draft, job, miss));
-      return job.run.finish(job, miss);
-    }
-    job.run.putBack(job);
   }
 }

@@ -1,93 +1,171 @@
-import { DIAL_MS, RadioError, type LampTransport } from "../Bluetooth/LampTransport";
-import { decodeAnswer, type Answer } from "../Bluetooth/Protocol/Replies";
-import { encodeRequest, type Request } from "../Bluetooth/Protocol/Requests";
-import { SECOND, wallTime, within, type Clock } from "../Time/Clock";
-import { linkEnd, NO_ANSWER, StepEnded, stopped } from "./LampResult";
+import { RadioError, type LampTransport } from "../Bluetooth/LampTransport";
+import { cleanLampText } from "../Lamps/LampReports";
+import type { FrameAnswer, LampProtocol, Request } from "../Protocol/LampProtocol";
+import { localTimeOf, SECOND, sleep, within, type Clock } from "../Time/Clock";
+import { fromTransportError, LampFailed, NO_ANSWER, NO_CONNECTION, STOPPED } from "./LampResult";
 
 export const ACK_MS = 3 * SECOND;
 export const ATTEMPTS = 3;
 const DISCOVER_MS = 5 * SECOND;
 const CLOSE_MS = 4 * SECOND;
+const LATE_REPLY_MARGIN_MS = 500;
 
-export interface Exchange {
-  answer: Answer;
-  attempts: number;
+export interface ConnectionSetup {
+  transport: LampTransport;
+  protocol: LampProtocol;
+  clock: Clock;
+  nextSequence: () => number;
 }
 
-/** One connection to one lamp, with the time limits of every stage. */
+export type CommandAnswer =
+  | { isRefusal: false; acknowledgements: string[]; tookMs: number }
+  /** `changedNothing`: it refused the first frame that it was sent. */
+  | { isRefusal: true; text: string; changedNothing: boolean };
+
+type FrameExchange = FrameAnswer & { frame: string; attempts: number };
+
+/** One connection to one lamp, with the time limits of every stage and one command open at a time. */
 export class LampConnection {
   /** Why the link can no longer be used. */
   cutBy?: Error;
+  isCancelled = false;
   private readonly whenCut: Promise<never>;
   private reject: (reason: Error) => void = () => undefined;
+  /** Set while a command is open. */
   private onFrame?: (frame: string) => void;
+  private lateRepliesUntil = 0;
   private closing?: Promise<void>;
 
   constructor(
-    private readonly transport: LampTransport,
-    private readonly clock: Clock,
+    private readonly setup: ConnectionSetup,
     readonly hwId: string,
   ) {
     this.whenCut = new Promise((_, reject) => (this.reject = reject));
     this.whenCut.catch(() => undefined);
   }
 
-  async open(onDialled: () => void): Promise<void> {
-    const giveUp = (): void => this.cut(linkEnd(new RadioError("unreachable")));
-    let cancelTimer = this.clock.after(DIAL_MS, giveUp);
-    const connected = this.transport.connect(this.hwId, {
+  async open(dialLimitMs: number, onDialled: () => void): Promise<void> {
+    const { clock, transport } = this.setup;
+    const giveUp = (): void => this.cut(new LampFailed(NO_CONNECTION));
+    let cancelTimer = clock.after(dialLimitMs, giveUp);
+    const connected = transport.connect(this.hwId, {
       onDialled: () => {
         if (this.cutBy) return;
         cancelTimer();
-        cancelTimer = this.clock.after(DISCOVER_MS, giveUp);
+        cancelTimer = clock.after(DISCOVER_MS, giveUp);
         onDialled();
       },
       onFrame: (frame) => this.onFrame?.(frame),
-      onLost: (error) => this.cut(linkEnd(error)),
+      onLost: (error) => this.cut(fromTransportError(error)),
     });
     const failed = (error: unknown): Promise<never> => {
-      this.cut(linkEnd(error));
+      this.cut(fromTransportError(error));
       return this.whenCut;
     };
     await this.unlessCut(connected.catch(failed)).finally(() => cancelTimer());
   }
 
-  /** Every attempt carries the same sequence number, so a late answer to an earlier one counts. */
-  async exchange(request: Request, sequence: number, isCancelled: () => boolean): Promise<Exchange> {
-    const answered = new Promise<Answer>((resolve) => {
-      this.onFrame = (frame) => {
-        const answer = decodeAnswer(frame, request.command, sequence);
-        if (answer) resolve(answer);
-      };
-    });
-    for (let attempts = 1; attempts <= ATTEMPTS; attempts++) {
-      if (this.cutBy) throw this.cutBy;
-      if (attempts > 1 && isCancelled()) throw stopped();
-      // Not awaited: the reply can beat this promise, and on a dead link it may never settle.
-      this.transport
-        .write(this.hwId, encodeRequest(request, sequence, wallTime(this.clock)))
-        .catch((error: unknown) => {
-          if (!(error instanceof RadioError && error.fault === "writeFailed")) this.cut(linkEnd(error));
-        });
-      const answer = await within(this.clock, ACK_MS, this.unlessCut(answered));
-      if (answer) return { answer, attempts };
+  /** Sends each of the command's frames. A timeout cuts the link, since it ends the work on this lamp. */
+  async send(request: Request, onAttempt?: () => unknown): Promise<CommandAnswer> {
+    const { clock, protocol } = this.setup;
+    await this.letLateRepliesPass();
+    this.throwIfUnusable();
+    const startedAt = clock.monotonicMs();
+    const frameCount = protocol.framesOf(request, 0, localTimeOf(clock)).length;
+    const acknowledgements: string[] = [];
+    try {
+      for (let index = 0; index < frameCount; index++) {
+        if (index > 0) await this.letLateRepliesPass();
+        const answer = await this.exchangeFrame(request, index, onAttempt);
+        if (answer.isRefusal) {
+          const text = cleanLampText(answer.text) || "Refused by the lamp";
+          return { isRefusal: true, text, changedNothing: index === 0 && answer.attempts === 1 };
+        }
+        acknowledgements.push(answer.frame);
+      }
+      return { isRefusal: false, acknowledgements, tookMs: clock.monotonicMs() - startedAt };
+    } finally {
+      this.onFrame = undefined;
     }
-    throw new StepEnded({ status: "timeout", error: NO_ANSWER });
   }
 
-  unlessCut<T>(promise: Promise<T>): Promise<T> {
-    return Promise.race([promise, this.whenCut]);
+  pause(ms: number): Promise<void> {
+    this.throwIfUnusable();
+    return this.unlessCut(sleep(this.setup.clock, ms));
+  }
+
+  throwIfUnusable(): void {
+    if (this.isCancelled) this.cut(new LampFailed(STOPPED));
+    if (this.cutBy) throw this.cutBy;
+  }
+
+  /** An open command may finish, without retries, so that no schedule is left half written. Nothing follows it. */
+  cancel(): void {
+    this.isCancelled = true;
+    if (!this.onFrame) this.cut(new LampFailed(STOPPED));
   }
 
   /** Ends whatever waits on the link and hangs up at once. The first reason stands. */
   cut(reason: Error): void {
     this.cutBy ??= reason;
     this.reject(this.cutBy);
-    this.closing ??= within(this.clock, CLOSE_MS, this.transport.disconnect(this.hwId));
+    this.closing ??= within(this.setup.clock, CLOSE_MS, this.setup.transport.disconnect(this.hwId));
   }
 
   async close(): Promise<void> {
-    this.cut(stopped());
+    this.cut(new LampFailed(STOPPED));
     await this.closing;
+  }
+
+  /** Every attempt carries the same sequence number, so a late answer to an earlier one counts. */
+  private async exchangeFrame(
+    request: Request,
+    index: number,
+    onAttempt?: () => unknown,
+  ): Promise<FrameExchange> {
+    const { clock, protocol, nextSequence } = this.setup;
+    const sequence = nextSequence();
+    const sent: string[] = [];
+    const answered = new Promise<FrameExchange>((resolve) => {
+      this.onFrame = (frame) => {
+        const answer = sent.map((each) => protocol.answerTo(each, frame)).find(Boolean);
+        if (answer) resolve({ ...answer, frame, attempts: sent.length });
+      };
+    });
+    const firstSentAt = clock.monotonicMs();
+    while (sent.length < ATTEMPTS) {
+      if (sent.length > 0 || this.cutBy) this.throwIfUnusable();
+      const sentAt = clock.monotonicMs();
+      // Made anew, so that a repeated clock frame carries the time of the repeat.
+      const frame = protocol.framesOf(request, sequence, localTimeOf(clock))[index] ?? "";
+      sent.push(frame);
+      onAttempt?.();
+      this.write(frame);
+      const answer = await within(clock, ACK_MS, this.unlessCut(answered));
+      if (!answer) continue;
+      // If this answered the first attempt, the last one's answer is as late again.
+      if (sent.length > 1 && !protocol.hasSequenceNumbers)
+        this.lateRepliesUntil = sentAt + (clock.monotonicMs() - firstSentAt) + LATE_REPLY_MARGIN_MS;
+      return answer;
+    }
+    this.cut(new LampFailed(NO_ANSWER));
+    return this.whenCut;
+  }
+
+  /** Not awaited: the reply can beat the write's promise, and on a dead link that may never settle. */
+  private write(frame: string): void {
+    this.setup.transport.write(this.hwId, frame).catch((error: unknown) => {
+      if (!(error instanceof RadioError && error.fault === "writeFailed"))
+        this.cut(fromTransportError(error));
+    });
+  }
+
+  private async letLateRepliesPass(): Promise<void> {
+    const left = this.lateRepliesUntil - this.setup.clock.monotonicMs();
+    if (left > 0) await this.unlessCut(sleep(this.setup.clock, left));
+  }
+
+  private unlessCut<T>(promise: Promise<T>): Promise<T> {
+    return Promise.race([promise, this.whenCut]);
   }
 }

@@ -1,36 +1,53 @@
 import { obstacleOf, type Obstacle } from "../Bluetooth/LampTransport";
+import type { LampDefaults } from "../Lamps/LampReports";
+import type { TestResult } from "../Lamps/Records";
 
-export const NOT_HEARD = "Not in range or powered off";
-export const NO_CONNECTION = "Heard, but it would not connect";
-export const NO_ANSWER = "No answer from the lamp";
-const CONNECTION_LOST = "Connection lost — retry";
+/** Why a lamp's part of a run is not ok. */
+export interface Failure {
+  status: "failed" | "timeout" | "stopped";
+  reason: string;
+  /** Trying again would give the same, so a walk leaves the lamp. */
+  isFinal?: boolean;
+}
+
+/** What a lamp told in the course of a run. */
+export interface Found {
+  verdict?: TestResult["verdict"];
+  batteryV?: number | null;
+  driftS?: number | null;
+  defaults?: LampDefaults;
+  /** When it acknowledged the command to light, on the monotonic clock. */
+  litAt?: number;
+}
 
 /** How one lamp's part of a run ended. */
-export type Outcome =
-  { status: "ok" | "stopped" } | { status: "failed" | "timeout"; error: string; refused?: boolean };
+export type LampResult = ({ status: "ok" } | Failure) & { found?: Found };
 
-export type Miss = Extract<Outcome, { error: string }>;
+export const NOT_HEARD: Failure = { status: "timeout", reason: "Not in range or powered off" };
+export const NO_CONNECTION: Failure = { status: "timeout", reason: "Heard, but it would not connect" };
+export const NO_ANSWER: Failure = { status: "timeout", reason: "No answer from the lamp" };
+export const CONNECTION_LOST: Failure = { status: "failed", reason: "Connection lost — retry" };
+export const STOPPED: Failure = { status: "stopped", reason: "Not done before Stop" };
 
-/** Ends a step early, with its outcome. */
-export class StepEnded extends Error {
-  constructor(readonly outcome: Outcome) {
-    super(outcome.status);
+export function finalFailure(reason: string): Failure {
+  return { status: "failed", reason, isFinal: true };
+}
+
+/** Ends the work on a lamp early. */
+export class LampFailed extends Error {
+  constructor(readonly failure: Failure) {
+    super(failure.reason);
   }
 }
 
-/** The phone cut the link. The lamp is not to blame, and is visited again later. */
-export class Paused extends Error {
+/** The phone cut the link. The lamp is not to blame, and gets its turn again. */
+export class PausedByPhone extends Error {
   constructor(readonly obstacle?: Obstacle) {
     super("paused");
   }
 }
 
-export function stopped(): StepEnded {
-  return new StepEnded({ status: "stopped" });
-}
-
-/** What a transport's error means for a visit. */
-export function linkEnd(error: unknown): Paused | StepEnded {
+export function fromTransportError(error: unknown): PausedByPhone | LampFailed {
   const obstacle = obstacleOf(error);
-  return obstacle ? new Paused(obstacle) : new StepEnded({ status: "failed", error: CONNECTION_LOST });
+  return obstacle ? new PausedByPhone(obstacle) : new LampFailed(CONNECTION_LOST);
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
+import { HorizontalStack, layout } from "./Layout";
 import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
 
@@ -11,22 +12,63 @@ interface ButtonProps extends PressableSurfaceProps {
   /** `main` is the filled pill, and `link` the underlined text of a destructive or minor choice. */
   look?: "main" | "plain" | "link";
   tone?: Tone;
+  isCompact?: boolean;
 }
 
-export function Button({ label, icon, look = "plain", tone, style, ...props }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  icon,
+  look = "plain",
+  tone,
+  isCompact,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
   const palette = usePalette();
   return (
     <PressableSurface
       aria-label={label}
       filled={look === "main"}
       {...props}
-      style={[styles.button, look === "link" ? styles.narrow : { backgroundColor: palette.inset }, style]}
+      style={[
+        styles.button,
+        look === "link" ? styles.narrow : { backgroundColor: palette.inset },
+        isCompact && styles.compact,
+        style,
+      ]}
     >
-      {icon && <Icon name={icon} tone={tone} />}
-      <ThemedText kind="row" tone={tone} centred style={look === "link" && styles.underlined}>
+      {icon && <Icon name={icon} tone={tone} size={isCompact ? 20 : undefined} />}
+      <ThemedText
+        kind={isCompact ? "label" : "row"}
+        tone={tone}
+        centred
+        style={look === "link" && styles.underlined}
+      >
         {label}
       </ThemedText>
     </PressableSurface>
+  );
+}
+
+/** Below this window width, two labels leave no room for their icons. */
+const PAIR_WITH_ICONS_WIDTH = 360;
+
+/** Two buttons that share a line, or one that has it alone. */
+export function ButtonPair({ first, second }: { first: ButtonProps; second?: ButtonProps }): ReactElement {
+  const hasIcons = useWindowDimensions().width >= PAIR_WITH_ICONS_WIDTH;
+  if (!second) return <Button {...first} />;
+  return (
+    <HorizontalStack wrap>
+      {[first, second].map((button) => (
+        <Button
+          key={button.label}
+          {...button}
+          isCompact
+          icon={hasIcons ? button.icon : undefined}
+          style={layout.grow}
+        />
+      ))}
+    </HorizontalStack>
   );
 }
 
@@ -55,6 +97,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
   },
   narrow: { paddingHorizontal: 10 },
+  compact: { paddingHorizontal: 10, gap: 6 },
   underlined: { textDecorationLine: "underline" },
   icon: { alignItems: "center", justifyContent: "center" },
 });

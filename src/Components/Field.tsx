@@ -7,6 +7,8 @@ import { ThemedText } from "./ThemedText";
 interface FieldProps extends Omit<TextInputProps, "style"> {
   label: string;
   error?: string;
+  /** Something to know about a value that is allowed. */
+  warning?: string;
   /** For a field too narrow for its error, which its row shows instead. */
   invalid?: boolean;
 }
@@ -19,7 +21,13 @@ export function FieldError({ children }: { children: string }): ReactElement {
   );
 }
 
-export function Field({ label, error, invalid = error !== undefined, ...props }: FieldProps): ReactElement {
+export function Field({
+  label,
+  error,
+  warning,
+  invalid = error !== undefined,
+  ...props
+}: FieldProps): ReactElement {
   const palette = usePalette();
   const colours = {
     color: palette.text,
@@ -40,6 +48,11 @@ export function Field({ label, error, invalid = error !== undefined, ...props }:
         style={[styles.input, colours]}
       />
       {error !== undefined && <FieldError>{error}</FieldError>}
+      {warning !== undefined && (
+        <ThemedText kind="label" tone="amber" role="alert">
+          {warning}
+        </ThemedText>
+      )}
     </View>
   );
 }

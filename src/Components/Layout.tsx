@@ -58,5 +58,6 @@ export const layout = StyleSheet.create({
     paddingVertical: 10,
   },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   stack: { gap: SIZE.gap },
 });

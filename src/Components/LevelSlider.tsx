@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { SIZE, usePalette } from "../Providers/Theme";
 
-interface LevelSliderProps {
+export interface LevelSliderProps {
   label: string;
   value: number;
   max: number;
@@ -11,14 +11,13 @@ interface LevelSliderProps {
   onChange: (value: number) => void;
 }
 
+/** The native slider ignores `aria-*`, and on iOS answers a tap only with `tapToSeek`. */
 export function LevelSlider({ label, value, max, step, onChange }: LevelSliderProps): ReactElement {
   const palette = usePalette();
   return (
     <Slider
-      aria-label={label}
-      aria-valuenow={value}
-      aria-valuemin={0}
-      aria-valuemax={max}
+      accessibilityLabel={label}
+      tapToSeek
       value={value}
       maximumValue={max}
       step={step}

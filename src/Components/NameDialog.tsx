@@ -8,12 +8,13 @@ import { useAction } from "./useAction";
 interface NameDialogProps {
   title: string;
   name?: string;
+  warningFor?: (typed: string) => string | undefined;
   /** A rejection is shown at the field, and the dialog stays. */
   onSave: (name: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function NameDialog({ title, name = "", onSave, onClose }: NameDialogProps): ReactElement {
+export function NameDialog({ title, name = "", warningFor, onSave, onClose }: NameDialogProps): ReactElement {
   const [typed, setTyped] = useState(name);
   const [error, setError] = useState<string>();
   const save = useAction(() => onSave(typed).then(onClose), setError);
@@ -24,6 +25,7 @@ export function NameDialog({ title, name = "", onSave, onClose }: NameDialogProp
         autoFocus
         value={typed}
         error={error}
+        warning={warningFor?.(typed)}
         onChangeText={setTyped}
         onSubmitEditing={save}
       />

@@ -3,9 +3,10 @@ import { View } from "react-native";
 import Svg, { G, Rect, Text } from "react-native-svg";
 
 import { MAX_BRIGHTNESS } from "../Lamps/Limits";
-import { eveningSegments, minutesOf, startOfSegment, type Schedule, type Segment } from "../Lamps/Schedule";
-import { rowTitle } from "../Forms/ScheduleForm";
+import type { Schedule, Segment } from "../Lamps/Records";
+import { eveningSegments, minutesOf, startOfSegment } from "../Lamps/Schedule";
 import { duration, timeOfDay } from "../Wording/Phrases";
+import { segmentTitle } from "../Wording/ScheduleText";
 import { FONT, usePalette } from "../Providers/Theme";
 
 const TOP = 17;
@@ -55,7 +56,7 @@ function ticksOf(schedule: Schedule, bars: Bar[]): Tick[] {
 function describe(schedule: Schedule): string {
   const parts = schedule.segments.map(
     ({ durationMin, brightness }, index) =>
-      `${rowTitle(schedule.mode, index)}: ${duration(durationMin)} at ${brightness}%`,
+      `${segmentTitle(schedule.mode, index)}: ${duration(durationMin)} at ${brightness}%`,
   );
   return `From ${schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "dusk"}. ${parts.join(". ")}`;
 }

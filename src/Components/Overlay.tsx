@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal } from "react-native";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
+
 export interface OverlayProps {
   title: string;
   onClose: () => void;
@@ -18,6 +20,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
       onRequestClose={onClose}
     >
       {children}
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -1,10 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode, Ref } from "react";
-import { FlatList, ScrollView, StyleSheet, View, type FlatListProps, type ViewProps } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "react-native";
 
+import { useEngine } from "../Providers/EngineProvider";
 import { SIZE, usePalette } from "../Providers/Theme";
+import { useWhileShown } from "../Providers/useWhileShown";
+import { Notice } from "./Cards";
 import { layout } from "./Layout";
-import { ActivityBars } from "./Runs/ActivityBars";
+import { ActivityBar } from "./Runs/ActivityBar";
 
 interface PageProps {
   header: ReactNode;
@@ -20,6 +23,7 @@ interface PageProps {
 export function Page({ header, children, footer, floating, shownRunId }: PageProps): ReactElement {
   const palette = usePalette();
   const focused = useIsFocused();
+  const unsavedReason = useWhileShown(useEngine().store.unsavedReason, (reason) => reason);
   return (
     <View style={styles.page}>
       {header}
@@ -27,7 +31,10 @@ export function Page({ header, children, footer, floating, shownRunId }: PagePro
         {children}
         {/* Floats, so that a run's start or end moves no button under a finger. */}
         <View style={styles.overlay}>
-          {focused && <ActivityBars shownRunId={shownRunId} />}
+          {unsavedReason !== undefined && (
+            <Notice tone="bad" title="The latest results are not saved yet" text={unsavedReason} />
+          )}
+          {focused && <ActivityBar shownRunId={shownRunId} />}
           {floating}
         </View>
       </View>
@@ -53,8 +60,6 @@ export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<S
 }
 
 type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtractor"> & {
-  ref?: Ref<FlatList<T>>;
-  onTopLayout?: ViewProps["onLayout"];
   /** What stands above the rows. */
   children?: ReactNode;
 };
@@ -64,19 +69,13 @@ function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
-export function PageList<T>({ children, onTopLayout, ...props }: PageListProps<T>): ReactElement {
+export function PageList<T>({ children, ...props }: PageListProps<T>): ReactElement {
   return (
     <FlatList
       {...PAGE_BODY}
       tabIndex={0}
       ItemSeparatorComponent={Gap}
-      ListHeaderComponent={
-        children ? (
-          <View style={styles.top} onLayout={onTopLayout}>
-            {children}
-          </View>
-        ) : null
-      }
+      ListHeaderComponent={children ? <View style={styles.top}>{children}</View> : null}
       {...props}
     />
   );

@@ -3,13 +3,17 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
+import type { GroupOrLamp } from "../Lamps/Target";
 import { useEngine } from "../Providers/EngineProvider";
+import { useNameOf } from "../Providers/EngineState";
 import { SIZE } from "../Providers/Theme";
 import { Icon, ThemedText } from "./ThemedText";
 import { HorizontalStack } from "./Layout";
 import { PressableSurface } from "./PressableSurface";
 
 const LONG_TITLE = 14;
+/** Up to this length, a name fits the Back button of a narrow phone. */
+const SHORT_NAME = 7;
 
 function RadioIndicator(): ReactElement | null {
   const status = useStore(useEngine().scan.status);
@@ -27,7 +31,15 @@ function RadioIndicator(): ReactElement | null {
 }
 
 /** `back` is the name of the page before. */
-export function PageHeader({ back, title }: { back: string; title: string }): ReactElement {
+export function PageHeader({
+  back,
+  title,
+  subtitle,
+}: {
+  back: string;
+  title: string;
+  subtitle?: string;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <HorizontalStack style={styles.header}>
@@ -42,19 +54,33 @@ export function PageHeader({ back, title }: { back: string; title: string }): Re
         </ThemedText>
       </PressableSurface>
       <RadioIndicator />
-      <ThemedText
-        kind={title.length > LONG_TITLE ? "section" : "heading"}
-        numberOfLines={3}
-        style={styles.title}
-      >
-        {title}
-      </ThemedText>
+      <View style={styles.titles}>
+        <ThemedText
+          kind={title.length > LONG_TITLE ? "section" : "heading"}
+          numberOfLines={3}
+          style={styles.title}
+        >
+          {title}
+        </ThemedText>
+        {subtitle !== undefined && (
+          <ThemedText kind="detail" tone="faint" numberOfLines={2} style={styles.title}>
+            {subtitle}
+          </ThemedText>
+        )}
+      </View>
     </HorizontalStack>
   );
+}
+
+/** For a page about one group or lamp, whose name the Back button may have to cut short. */
+export function TargetPageHeader({ target, title }: { target: GroupOrLamp; title: string }): ReactElement {
+  const name = useNameOf(target);
+  return <PageHeader back={name} title={title} subtitle={name.length > SHORT_NAME ? name : undefined} />;
 }
 
 const styles = StyleSheet.create({
   header: { paddingLeft: 6, paddingRight: SIZE.margin, paddingVertical: 6, columnGap: 0 },
   back: { flexDirection: "row", alignItems: "center", paddingRight: 6, maxWidth: "40%" },
-  title: { flex: 1, textAlign: "right", marginLeft: 4 },
+  titles: { flex: 1, marginLeft: 4 },
+  title: { textAlign: "right" },
 });

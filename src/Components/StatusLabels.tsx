@@ -1,10 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import type { HealthFault } from "../Lamps/LampHealth";
 import type { StatusWord } from "../Lamps/LampStatus";
-import type { Mode, PowerMode, TestResult } from "../Lamps/Records";
+import type { LampSummary } from "../Lamps/LampSummary";
+import type { Mode, PowerMode, Schedule, TestResult } from "../Lamps/Records";
 import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { usePalette, type Tone } from "../Providers/Theme";
+import { scheduleHours } from "../Wording/ScheduleText";
+import { statusWordOf } from "../Wording/StatusText";
 import { Icon, OnAccentContext, ThemedText, type IconName } from "./ThemedText";
 import { HorizontalStack } from "./Layout";
 
@@ -50,31 +54,55 @@ export const VERDICT_LABELS: Record<TestResult["verdict"], StatusLabelProps> = {
 
 export const MODE_ICONS: Record<Mode, IconName> = { time: "clock-outline", photo: "weather-sunset-down" };
 
-function Badge({ unsure, ...label }: StatusLabelProps & { unsure?: boolean }): ReactElement {
+export const HEALTH_ICONS: Record<HealthFault["kind"], IconName> = {
+  dark: "lightbulb-off-outline",
+  notAnswering: "bluetooth-off",
+  lowBattery: "battery-alert-variant-outline",
+  wontKeepSettings: "content-save-off-outline",
+};
+
+/** A lamp that needs a repair is never green, although its settings may be Confirmed. */
+export function lampStatusLabel({ device, status, faults }: LampSummary): StatusLabelProps {
+  const word = statusWordOf(device, status);
+  if (word === "In no group") return { word, icon: "lightbulb-outline" };
+  return { ...STATUS_LABELS[word], ...(word === "Confirmed" && faults.length > 0 && { tone: "faint" }) };
+}
+
+function Badge({
+  unsure,
+  detail,
+  ...label
+}: StatusLabelProps & { unsure?: boolean; detail?: string }): ReactElement {
   return (
     <OnAccentContext value={false}>
-      <HorizontalStack style={[styles.badge, { backgroundColor: usePalette().inset }]}>
+      <HorizontalStack wrap style={[styles.badge, { backgroundColor: usePalette().inset }]}>
         <StatusLabel {...label} {...(unsure && { ...STATUS_LABELS.Unsure, word: `${label.word}, unsure` })} />
+        {detail !== undefined && <ThemedText kind="detail">{detail}</ThemedText>}
       </HorizontalStack>
     </OnAccentContext>
   );
 }
 
 interface ModeBadgesProps {
-  mode: Mode | undefined;
+  schedule: Schedule | undefined;
   powerMode: PowerMode | undefined;
-  /** What to say where there is no mode. */
-  noMode: string;
+  /** What to say where there is no schedule. */
+  noSchedule: string;
   unsure?: { schedule?: unknown; powerMode?: unknown };
 }
 
-export function ModeBadges({ mode, powerMode, noMode, unsure }: ModeBadgesProps): ReactElement {
+export function ModeBadges({ schedule, powerMode, noSchedule, unsure }: ModeBadgesProps): ReactElement {
   return (
     <>
-      {mode ? (
-        <Badge icon={MODE_ICONS[mode]} word={MODE_NAMES[mode]} unsure={Boolean(unsure?.schedule)} />
+      {schedule ? (
+        <Badge
+          icon={MODE_ICONS[schedule.mode]}
+          word={MODE_NAMES[schedule.mode]}
+          detail={scheduleHours(schedule)}
+          unsure={Boolean(unsure?.schedule)}
+        />
       ) : (
-        <Badge icon="calendar-blank-outline" word={noMode} tone="faint" />
+        <Badge icon="calendar-blank-outline" word={noSchedule} tone="faint" />
       )}
       {powerMode && (
         <Badge icon="flash-outline" word={POWER_MODE_NAMES[powerMode]} unsure={Boolean(unsure?.powerMode)} />
@@ -85,5 +113,5 @@ export function ModeBadges({ mode, powerMode, noMode, unsure }: ModeBadgesProps)
 
 const styles = StyleSheet.create({
   label: { columnGap: 5, flexShrink: 1 },
-  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: 14, maxWidth: "100%" },
+  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: 14, rowGap: 0, maxWidth: "100%" },
 });

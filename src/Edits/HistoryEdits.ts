@@ -1,40 +1,28 @@
-import { z } from "zod";
-
+import type { LampDefaults, Measurements } from "../Lamps/LampReports";
 import { KEPT_LOG_ENTRIES, KEPT_READINGS, KEPT_TESTS } from "../Lamps/Limits";
-import type { LogEntry, TestResult } from "../Lamps/Records";
-import type { SiteDraft, Site } from "../Lamps/Site";
+import type { Device, LogEntry, TestResult } from "../Lamps/Records";
+import type { SiteDraft } from "../Storage/SiteDraft";
 
 export const INTERRUPTED = "Interrupted";
 const CO2_KG_PER_KWH = 0.785;
 
-export interface Measurements {
-  batteryV: number;
-  loadW: number;
-  energyKWh: number;
-  co2Kg: number | null;
-  panelV: number | null;
-  raw: string;
-}
+export type LogEnding = Pick<LogEntry, "status" | "error">;
 
-export interface LampDefaults {
-  firmware: string;
-  /** Label and value with its unit, since each kind of controller has parameters of its own. */
-  parameters: Record<string, string>;
-}
-
-export function addLogEntry(draft: SiteDraft, entry: Omit<LogEntry, "id" | "sentAt">): string {
+export function addLogEntry(
+  draft: SiteDraft,
+  device: Device,
+  entry: LogEnding & Pick<LogEntry, "command">,
+): string {
   const id = draft.newId();
-  draft.put("commandLog", id, { id, ...entry, sentAt: draft.now });
-  for (const oldest of draft.site.commandLog.keys()) {
-    if (draft.site.commandLog.size <= KEPT_LOG_ENTRIES) break;
-    draft.remove("commandLog", oldest);
-  }
+  const groupId = device.groupId ?? draft.site.owedLeaves.get(device.hwId)?.groupId ?? undefined;
+  draft.put("commandLog", id, { id, deviceId: device.id, groupId, ...entry, sentAt: draft.now });
+  draft.keepNewest("commandLog", KEPT_LOG_ENTRIES);
   return id;
 }
 
-export function closeLogEntry(draft: SiteDraft, id: string, end: Pick<LogEntry, "status" | "error">): void {
+export function closeLogEntry(draft: SiteDraft, id: string, ending: LogEnding): void {
   const entry = draft.site.commandLog.get(id);
-  if (entry) draft.put("commandLog", id, { ...entry, ...end });
+  if (entry) draft.put("commandLog", id, { ...entry, ...ending });
 }
 
 /** At start-up, an open entry can only be one that the app's last run left behind. */
@@ -44,37 +32,33 @@ export function closeInterruptedEntries(draft: SiteDraft): void {
   }
 }
 
-/** Newest first. */
-export function logOf(site: Site, deviceIds: ReadonlySet<string>): LogEntry[] {
-  return [...site.commandLog.values()].filter((entry) => deviceIds.has(entry.deviceId)).reverse();
-}
-
 export function addReading(draft: SiteDraft, deviceId: string, measured: Measurements): void {
+  const { batteryV, energyKWh, co2Kg } = measured;
+  const estimate = co2Kg === null && energyKWh !== null ? energyKWh * CO2_KG_PER_KWH : null;
   const reading = {
     id: draft.newId(),
     takenAt: draft.now,
     ...measured,
-    co2Kg: measured.co2Kg ?? measured.energyKWh * CO2_KG_PER_KWH,
-    co2Estimated: measured.co2Kg === null,
+    co2Kg: co2Kg ?? estimate,
+    co2Estimated: estimate !== null,
   };
   const earlier = draft.site.readings.get(deviceId) ?? [];
   draft.put("readings", deviceId, [reading, ...earlier].slice(0, KEPT_READINGS));
+  if (batteryV !== null) draft.editFindings(deviceId, { battery: { volts: batteryV, at: draft.now } });
 }
 
+/** No number of timeouts pushes out the last verdict that was measured. */
 export function addTestResult(draft: SiteDraft, deviceId: string, result: Omit<TestResult, "id">): void {
-  const earlier = draft.site.testResults.get(deviceId) ?? [];
-  draft.put("testResults", deviceId, [{ id: draft.newId(), ...result }, ...earlier].slice(0, KEPT_TESTS));
+  const history = [{ id: draft.newId(), ...result }, ...(draft.site.testResults.get(deviceId) ?? [])];
+  const lastMeasured = history.findIndex(({ verdict }) => verdict !== "timeout");
+  history.splice(lastMeasured === KEPT_TESTS ? KEPT_TESTS - 1 : KEPT_TESTS, 1);
+  draft.put("testResults", deviceId, history);
+  if (result.verdict !== "timeout") draft.editFindings(deviceId, { test: result });
 }
 
-export function saveDefaults(
-  draft: SiteDraft,
-  deviceId: string,
-  { firmware, parameters }: LampDefaults,
-): void {
-  draft.editDevice(deviceId, { firmware });
-  draft.put("defaults", deviceId, { json: JSON.stringify(parameters), readAt: draft.now });
-}
-
-export function readParameters(json: string): [label: string, value: string][] {
-  return Object.entries(z.record(z.string(), z.string()).parse(JSON.parse(json)));
+export function saveDefaults(draft: SiteDraft, deviceId: string, defaults: LampDefaults): void {
+  draft.editDevice(deviceId, { firmware: defaults.firmware || null });
+  draft.put("defaults", deviceId, { json: JSON.stringify(defaults.parameters), readAt: draft.now });
+  if (defaults.batteryCutOffV !== null)
+    draft.editFindings(deviceId, { batteryCutOffV: defaults.batteryCutOffV });
 }

@@ -1,8 +1,12 @@
-import { MAX_BRIGHTNESS, MAX_NIGHT_MIN, PHOTO_RUN_TIMES } from "../Lamps/Limits";
-import type { Mode } from "../Lamps/Records";
-import { storedSchedule, totalProblem, type Schedule, type Segment } from "../Lamps/Schedule";
-import { groupOf, type Owner, type Site } from "../Lamps/Site";
-import { timeOfDay } from "../Wording/Phrases";
+import { asSchedule, heldSchedule, intendedValue } from "../Lamps/LightingValues";
+import { MAX_BRIGHTNESS, MAX_NIGHT_MIN } from "../Lamps/Limits";
+import type { Mode, Schedule, Segment } from "../Lamps/Records";
+import { storedSchedule, totalMinutesOf } from "../Lamps/Schedule";
+import { groupOf, type Site } from "../Lamps/Site";
+import type { GroupOrLamp } from "../Lamps/Target";
+import { duration, timeOfDay } from "../Wording/Phrases";
+import { segmentTitle, totalProblem } from "../Wording/ScheduleText";
+import { readTimeOfDay, readWholeNumber } from "./TypedNumbers";
 
 export interface SegmentFields {
   hours: string;
@@ -20,7 +24,7 @@ export interface ScheduleForm {
 export type SegmentErrors = Partial<SegmentFields>;
 
 export interface FormReading {
-  /** What the form says so far, with zero for each field in error. For drawing only, unless `problem` is unset. */
+  /** What the form says so far, with zero for a field that is no number. For drawing only, unless `problem` is unset. */
   schedule: Schedule;
   startError?: string;
   rowErrors: SegmentErrors[];
@@ -30,72 +34,62 @@ export interface FormReading {
 }
 
 const SUGGESTED_START = 18 * 60;
+const NEW_SEGMENT: Segment = { durationMin: 60, brightness: 50 };
+
+/** Each lights the whole night, so that saving it unread leaves no road dark. */
 const SUGGESTIONS: Record<Mode, Schedule> = {
-  time: { mode: "time", startMinute: SUGGESTED_START, segments: [{ durationMin: 360, brightness: 100 }] },
+  time: {
+    mode: "time",
+    startMinute: SUGGESTED_START,
+    segments: [{ durationMin: MAX_NIGHT_MIN, brightness: 100 }],
+  },
   photo: {
     mode: "photo",
     segments: [
-      ...[100, 70, 50, 30].map((brightness) => ({ durationMin: 120, brightness })),
-      { durationMin: 60, brightness: 70 },
+      ...[100, 70, 50, 50].map((brightness) => ({ durationMin: 180, brightness })),
+      { durationMin: 240, brightness: 70 },
     ],
   },
 };
 
-export const NEW_ROW: SegmentFields = { hours: "1", minutes: "0", brightness: "50" };
-
-function formFor(mode: Mode, schedule: Schedule = SUGGESTIONS[mode]): ScheduleForm {
+function fieldsOf({ durationMin, brightness }: Segment): SegmentFields {
   return {
-    mode,
-    start: schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "",
-    rows: schedule.segments.map(({ durationMin, brightness }) => ({
-      hours: String(Math.floor(durationMin / 60)),
-      minutes: String(durationMin % 60),
-      brightness: String(brightness),
-    })),
+    hours: String(Math.floor(durationMin / 60)),
+    minutes: String(durationMin % 60),
+    brightness: String(brightness),
   };
 }
 
-export function rowTitle(mode: Mode, index: number): string {
-  if (mode === "time") return `Time ${index + 1}`;
-  return index < PHOTO_RUN_TIMES ? `Run time ${index + 1}` : "Morning lighting";
+function formFor(schedule: Schedule): ScheduleForm {
+  const start = schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "";
+  return { mode: schedule.mode, start, rows: schedule.segments.map(fieldsOf) };
 }
 
-/** Full-width digits and signs become plain ones. */
-function tidy(text: string): string {
-  return text.normalize("NFKC").trim().toLowerCase();
-}
-
-/** Minutes since midnight for "18:30", "18.30", "1830", "18" or "6:30 pm". "7:5" could mean two times. */
-export function readTimeOfDay(text: string): number | undefined {
-  const match = /^(\d{1,2}?)(?: *[:.,h]? *(\d\d))? *(?:([ap])\.?m\.?)?$/.exec(tidy(text));
-  if (!match) return undefined;
-  const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]];
-  if (minute > 59 || (half ? hour < 1 || hour > 12 : hour > 23)) return undefined;
-  return (half ? (hour % 12) + (half === "p" ? 12 : 0) : hour) * 60 + minute;
-}
-
-function readNumber(text: string, unit: string, max: number): number | undefined {
-  const digits = new RegExp(`^(\\d+) *(?:${unit})?$`).exec(tidy(text))?.[1];
-  return digits !== undefined && Number(digits) <= max ? Number(digits) : undefined;
+/** A row to add, no longer than what is left of the night. */
+export function newRowAfter(schedule: Schedule): SegmentFields {
+  const left = Math.max(0, MAX_NIGHT_MIN - totalMinutesOf(schedule));
+  return fieldsOf({ ...NEW_SEGMENT, durationMin: Math.min(NEW_SEGMENT.durationMin, left) });
 }
 
 function readRow(row: SegmentFields, title: string): { segment: Segment; errors: SegmentErrors } {
   const errors: SegmentErrors = {};
   const read = (field: keyof SegmentFields, unit: string, max: number, blank = ""): number => {
-    const value = readNumber(row[field].trim() || blank, unit, max);
-    if (value === undefined) errors[field] = `${title} ${field}: type a whole number from 0 to ${max}.`;
+    const value = readWholeNumber(row[field].trim() || blank, unit);
+    if (value === undefined || value > max)
+      errors[field] = `${title} ${field}: type a whole number from 0 to ${max}.`;
     return value ?? 0;
   };
   const hours = read("hours", "h", MAX_NIGHT_MIN / 60, row.minutes.trim() && "0");
   const durationMin = hours * 60 + read("minutes", "min", MAX_NIGHT_MIN, "0");
-  if (durationMin > MAX_NIGHT_MIN) {
-    errors.minutes = `${title} lasts ${durationMin} min; the limit is ${MAX_NIGHT_MIN} min (12 h).`;
+  if (durationMin > MAX_NIGHT_MIN && !errors.hours && !errors.minutes) {
+    errors.minutes = `${title} lasts ${duration(durationMin)}; the limit is ${duration(MAX_NIGHT_MIN)}.`;
   }
-  return { segment: { durationMin, brightness: read("brightness", "%", MAX_BRIGHTNESS) }, errors };
+  const brightness = read("brightness", "%", MAX_BRIGHTNESS);
+  return { segment: { durationMin, brightness: errors.brightness ? 0 : brightness }, errors };
 }
 
 export function readForm(form: ScheduleForm): FormReading {
-  const rows = form.rows.map((row, index) => readRow(row, rowTitle(form.mode, index)));
+  const rows = form.rows.map((row, index) => readRow(row, segmentTitle(form.mode, index)));
   const segments = rows.map((row) => row.segment);
   const rowErrors = rows.map((row) => row.errors);
   const startMinute = form.mode === "time" ? readTimeOfDay(form.start) : 0;
@@ -108,24 +102,27 @@ export function readForm(form: ScheduleForm): FormReading {
       ? "Start time: type a time from 00:00 to 23:59 with two digits for the minutes, such as 18:05 or 1805."
       : undefined;
   const totalError = totalProblem(schedule);
-  const problem = startError ?? rowErrors.flatMap((errors) => Object.values(errors))[0] ?? totalError;
+  const problem = startError ?? totalError ?? rowErrors.flatMap((errors) => Object.values(errors))[0];
   return { schedule, startError, rowErrors, totalError, problem };
 }
 
 export type ScheduleForms = Record<Mode, ScheduleForm>;
 
-/** What Lamp Control opens with. A lamp that holds no schedule starts from its group's. */
-export function openingForms(site: Site, owner: Owner): { mode: Mode; forms: ScheduleForms } {
-  const device = owner.type === "device" ? site.devices.get(owner.id) : undefined;
-  const group = device ? groupOf(site, device) : site.groups.get(owner.id);
+/** What Lamp Control opens with: for a lamp, what it is meant to have, or else what it holds. */
+export function openingForms(site: Site, target: GroupOrLamp): { mode: Mode; forms: ScheduleForms } {
+  const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
+  const group = device ? groupOf(site, device) : site.groups.get(target.id);
+  const active =
+    device && (asSchedule(intendedValue(site, device, "schedule")) ?? heldSchedule(site, device));
   const formOf = (mode: Mode): ScheduleForm =>
     formFor(
-      mode,
-      storedSchedule(site, owner, mode) ??
-        (group && storedSchedule(site, { type: "group", id: group.id }, mode)),
+      (active?.mode === mode ? active : undefined) ??
+        (group && storedSchedule(site, { type: "group", id: group.id }, mode)) ??
+        (device && storedSchedule(site, { type: "device", id: device.id }, mode)) ??
+        SUGGESTIONS[mode],
     );
   return {
-    mode: device?.mode ?? group?.mode ?? "time",
+    mode: active?.mode ?? group?.mode ?? "time",
     forms: { time: formOf("time"), photo: formOf("photo") },
   };
 }

@@ -4,6 +4,7 @@ export const MAX_FILE_MB = 10;
 
 export const MAX_GROUP_NAME = 30;
 export const MAX_LAMP_NAME = 100;
+export const MAX_TEXT_FROM_LAMP = 64;
 export const MAX_MESH_ADDRESS = 0xffff;
 
 export const MAX_TIME_SEGMENTS = 4;
@@ -18,3 +19,5 @@ export const MAX_DRIFT_S = 60;
 export const KEPT_LOG_ENTRIES = 2000;
 export const KEPT_READINGS = 3;
 export const KEPT_TESTS = 10;
+export const KEPT_OWED_LEAVES = 2 * MAX_LAMPS;
+export const KEPT_FORMER_HW_IDS = 3;

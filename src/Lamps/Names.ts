@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { MAX_GROUP_NAME, MAX_LAMP_NAME } from "./Limits";
 import { Problem } from "./Problem";
-import type { Site } from "./Site";
+import { membersOf, type Site } from "./Site";
 
 function nameSchema(max: number): z.ZodString {
   const error = `must have 1 to ${max} characters`;
@@ -14,22 +14,65 @@ function nameSchema(max: number): z.ZodString {
 export const groupNameSchema = nameSchema(MAX_GROUP_NAME);
 export const lampNameSchema = nameSchema(MAX_LAMP_NAME);
 
+/** What two names must share to be taken for the same by somebody reading them. */
+export function comparableName(name: string): string {
+  return name
+    .normalize("NFKC")
+    .replace(/\s+/g, " ")
+    .replace(/[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu, "")
+    .trim()
+    .toLowerCase();
+}
+
 function schemaProblem(schema: z.ZodString, typed: string, field: string): string | undefined {
   const issue = schema.safeParse(typed).error?.issues[0];
-  return issue && `${field} ${issue.message}.`;
+  if (issue) return `${field} ${issue.message}.`;
+  return comparableName(typed) === "" ? `${field} must have a character that can be seen.` : undefined;
+}
+
+function namesake<T extends { id: string; name: string }>(
+  records: Iterable<T>,
+  name: string,
+  ownId?: string,
+): T | undefined {
+  const wanted = comparableName(name);
+  return [...records].find((record) => record.id !== ownId && comparableName(record.name) === wanted);
 }
 
 export function lampNameProblem(typed: string): string | undefined {
   return schemaProblem(lampNameSchema, typed, "The name");
 }
 
+/** Two lamps may share a name, but the user should know. */
+export function lampNameWarning(
+  site: Site,
+  typed: string,
+  groupId: string | null,
+  ownId?: string,
+): string | undefined {
+  const twin = namesake(membersOf(site, groupId), typed, ownId);
+  const lamp = groupId === null ? "ungrouped lamp" : "lamp of this group";
+  return twin && `Another ${lamp} is already named “${twin.name}”.`;
+}
+
 export function groupNameProblem(site: Site, typed: string, ownId?: string): string | undefined {
-  const wanted = typed.trim().toLowerCase();
-  const twin = [...site.groups.values()].find(
-    ({ id, name }) => id !== ownId && name.toLowerCase() === wanted,
+  const problem = schemaProblem(groupNameSchema, typed, "The group name");
+  const twin = problem ? undefined : namesake(site.groups.values(), typed, ownId);
+  return twin ? `There is already a group named “${twin.name}”.` : problem;
+}
+
+/** For a name that did not come through a form: itself, or with a number if another group has it. */
+export function freeGroupName(site: Site, name: string, ownId: string): string {
+  const stem = comparableName(name) === "" ? "Unnamed group" : name;
+  const taken = new Set(
+    [...site.groups.values()].flatMap((group) => (group.id === ownId ? [] : comparableName(group.name))),
   );
-  if (twin) return `There is already a group named “${twin.name}”.`;
-  return schemaProblem(groupNameSchema, typed, "The group name");
+  let candidate = stem;
+  for (let number = 2; taken.has(comparableName(candidate)); number++) {
+    const ending = ` (${number})`;
+    candidate = [...stem].slice(0, MAX_GROUP_NAME - ending.length).join("") + ending;
+  }
+  return candidate;
 }
 
 function accepted(typed: string, problem: string | undefined): string {

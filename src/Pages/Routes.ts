@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { Owner } from "../Lamps/Site";
+import type { GroupOrLamp, GroupOrSite } from "../Lamps/Target";
 
 export type DocumentName = "User guide" | "User agreement" | "Privacy policy";
 
@@ -10,15 +10,17 @@ export type Routes = {
   Scan: undefined;
   AddLamp: { hwId: string };
   GroupDetail: { groupId: string };
+  NeedsVisit: { target: GroupOrSite; back: string };
   MeshSetting: { groupId: string; back: string };
   AddMembers: { groupId: string };
   CommandLog: { groupId: string };
   DeviceDetail: { deviceId: string; back: string };
   MoveToGroup: { deviceId: string };
-  LampControl: { owner: Owner };
-  ClockSync: { owner: Owner };
-  LampTest: { owner: Owner };
-  ReadData: { owner: Owner };
+  ReplaceController: { deviceId: string };
+  LampControl: { target: GroupOrLamp };
+  ClockSync: { target: GroupOrLamp };
+  LampTest: { target: GroupOrLamp };
+  ReadData: { target: GroupOrLamp };
   Settings: undefined;
   GroupSettings: undefined;
   Document: { name: DocumentName };

@@ -2,15 +2,18 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import type { NamedFile } from "../Transfer/ExportFile";
-import { checkFileSize } from "../Transfer/ReadFile";
+import { FILE_NAME_PREFIX } from "../Transfer/ExportFile";
+import { FILE_TYPES, type NamedFile } from "../Transfer/FileFormat";
+import { checkFileSize } from "../Transfer/ParseJson";
 
 /** Resolves when the share sheet closes, whether or not the file went anywhere. */
-export async function shareFile({ name, text }: NamedFile): Promise<void> {
+export async function shareFile({ name, text, type }: NamedFile): Promise<void> {
+  // The latest file stays, since the app that it was shared with may not have read it yet.
+  for (const earlier of Paths.cache.list()) if (earlier.name.startsWith(FILE_NAME_PREFIX)) earlier.delete();
   const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  file.create();
   file.write(text);
-  await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+  await shareAsync(file.uri, FILE_TYPES[type]);
 }
 
 /** Undefined if the user picked nothing. Any type is offered, since messengers mislabel JSON. */

@@ -1,11 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import type { NamedFile } from "../Transfer/ExportFile";
-import { checkFileSize } from "../Transfer/ReadFile";
+import { FILE_TYPES, type NamedFile } from "../Transfer/FileFormat";
+import { checkFileSize } from "../Transfer/ParseJson";
 
-export async function shareFile({ name, text }: NamedFile): Promise<void> {
+export async function shareFile({ name, text, type }: NamedFile): Promise<void> {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+  link.href = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -1,14 +1,21 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from "react";
+import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 
 import { isObstacle } from "../Bluetooth/LampTransport";
 import type { Engine } from "../Commands/Engine";
+import { isRunning } from "../Commands/Run";
 
-const EngineContext = createContext<Engine | null>(null);
+interface EngineAccess {
+  engine: Engine;
+  /** Hands every stored value, as it is, to the share sheet. */
+  shareStoredData: () => Promise<void>;
+}
 
-export function useEngine(): Engine {
+const EngineContext = createContext<(Engine & Omit<EngineAccess, "engine">) | null>(null);
+
+export function useEngine(): Engine & Omit<EngineAccess, "engine"> {
   const engine = useContext(EngineContext);
   if (!engine) throw new Error("useEngine needs an EngineProvider above it");
   return engine;
@@ -19,20 +26,25 @@ function Awake(): null {
   return null;
 }
 
-export function EngineProvider({ engine, children }: { engine: Engine; children: ReactNode }): ReactElement {
-  const running = useStore(engine.queue.views, (runs) => runs.some((run) => run.running));
+export function EngineProvider({
+  engine,
+  shareStoredData,
+  children,
+}: EngineAccess & { children: ReactNode }): ReactElement {
+  const running = useStore(engine.runs, (runs) => runs.some(isRunning));
   const paused = useStore(engine.scan.status, isObstacle);
+  const access = useMemo(() => ({ ...engine, shareStoredData }), [engine, shareStoredData]);
 
   useEffect(() => {
     // iOS is "inactive" under its own prompts and panels, where Bluetooth still works.
-    const watch = AppState.addEventListener("change", (state) =>
-      engine.queue.setForeground(state !== "background"),
-    );
+    const follow = (state: string): void => engine.setForeground(state !== "background");
+    follow(AppState.currentState);
+    const watch = AppState.addEventListener("change", follow);
     return () => watch.remove();
   }, [engine]);
 
   return (
-    <EngineContext value={engine}>
+    <EngineContext value={access}>
       {running && !paused && <Awake />}
       {children}
     </EngineContext>

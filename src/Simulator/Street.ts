@@ -1,11 +1,16 @@
 import { createStore } from "zustand/vanilla";
 
 import type { Obstacle } from "../Bluetooth/LampTransport";
-import { parseFrame } from "../Bluetooth/Protocol/Frames";
-import { MINUTE, SECOND, type Clock } from "../Time/Clock";
 import type { Command } from "../Lamps/Records";
-import { commandOf, runFirmware } from "./Firmware";
-import { factoryLamp, type LampMemory, type LampSetup, type SimulatedLamp } from "./SimulatedLamp";
+import { MINUTE, SECOND, type Clock } from "../Time/Clock";
+import type { Firmware } from "./Firmware";
+import {
+  blankMemory,
+  factoryLamp,
+  type LampMemory,
+  type LampSetup,
+  type SimulatedLamp,
+} from "./SimulatedLamp";
 
 export const POLE_GAP_M = 30;
 const RANGE_M = 75;
@@ -24,21 +29,29 @@ interface ReceivedFrame {
   at: number;
 }
 
+/** A clock that is not set counts as standing at the start of 1970. */
+export type LampState = LampMemory & { clockOffsetS: number };
+
 export interface SavedStreet {
   lamps: SimulatedLamp[];
   phone: Phone;
   frames: ReceivedFrame[];
 }
 
-/** The simulated world: the lamps along a road, and where the phone stands. */
+/** The simulated world: the lamps along a road, and where the phone stands. `clock` tells the true time. */
 export class Street {
   /** Counts every change, for whoever shows or stores the street. */
   readonly revision = createStore(() => 0);
+  /** Those that some phone is connected to. They do not advertise. */
+  readonly linkedLamps = new Set<SimulatedLamp>();
   lamps = new Map<string, SimulatedLamp>();
   phone: Phone = { bluetooth: "on", permission: "granted", positionM: 2 * POLE_GAP_M };
   private received: ReceivedFrame[] = [];
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    readonly firmware: Firmware,
+  ) {}
 
   /** Replaces the street with new lamps. */
   load(setups: LampSetup[]): void {
@@ -58,10 +71,22 @@ export class Street {
     this.changed();
   }
 
+  /** A factory reset: no settings, no mesh, no clock. */
+  reset(hwId: string): void {
+    Object.assign(this.find(hwId), { memory: blankMemory(), aheadOfUtcMs: null });
+    this.changed();
+  }
+
+  /** Changes what the lamp holds, as another phone would. */
+  alter(hwId: string, { clockOffsetS, ...memory }: Partial<LampState>): void {
+    Object.assign(this.find(hwId).memory, memory);
+    this.set(hwId, { clockOffsetS });
+  }
+
   /** What the controller really holds. */
-  lamp(hwId: string): LampMemory & { clockOffsetS: number; lit: boolean } {
+  lamp(hwId: string): LampState & { lit: boolean } {
     const { memory, aheadOfUtcMs, litUntil } = this.find(hwId);
-    const clockOffsetS = Math.round((aheadOfUtcMs - this.zoneMs) / SECOND) || 0;
+    const clockOffsetS = Math.round(((aheadOfUtcMs ?? -this.clock.now()) - this.zoneMs) / SECOND) || 0;
     return { ...memory, clockOffsetS, lit: this.clock.now() < litUntil };
   }
 
@@ -82,23 +107,32 @@ export class Street {
     return audible ? Math.round(lamp.rssi - distance * FADE_DB_PER_M) : undefined;
   }
 
-  /** Hands the lamp a packet, and returns its reply. It ignores anything but a good frame. */
-  deliver(lamp: SimulatedLamp, packet: string): Uint8Array | undefined {
-    const frame = parseFrame(packet);
-    if (!frame) return undefined;
-    const command = commandOf(frame);
-    if (command) this.received.push({ hwId: lamp.hwId, command, at: this.clock.now() });
-    const reply = runFirmware(lamp, frame, this.clock.now());
+  /** Hands the lamp a packet, and returns its reply, if it gives one. */
+  deliver(lamp: SimulatedLamp, packet: Uint8Array): Uint8Array | undefined {
+    const { fault } = lamp;
+    const now = this.clock.now();
+    const keepsIt = fault !== "silent" && fault !== "drop" && fault !== "forget";
+    const obeying = keepsIt ? lamp : { ...lamp, memory: { ...lamp.memory } };
+    const { command, reply } = this.firmware.receive(obeying, packet, now) ?? {};
+    if (!command) return undefined;
+    if (fault === "forget") lamp.litUntil = obeying.litUntil;
+    this.received.push({ hwId: lamp.hwId, command, at: now });
     this.changed();
-    return reply;
+    if (fault === "silent" || fault === "drop" || fault === "lostAck") return undefined;
+    return fault === "corrupt"
+      ? reply?.map((byte, place) => (place === reply.length - 1 ? ~byte : byte))
+      : reply;
   }
 
   save(): SavedStreet {
     return { lamps: [...this.lamps.values()], phone: this.phone, frames: this.received.slice(-SAVED_FRAMES) };
   }
 
+  /** A lamp that was saved without some field gets it from the factory. */
   restore({ lamps, phone, frames }: SavedStreet): void {
-    this.lamps = new Map(lamps.map((lamp) => [lamp.hwId, lamp]));
+    this.lamps = new Map(
+      lamps.map((lamp, place) => [lamp.hwId, { ...factoryLamp(lamp.hwId, place, 0), ...lamp }]),
+    );
     this.phone = phone;
     this.received = frames;
     this.changed();

@@ -1,79 +1,101 @@
-import { COLLECTION_SCHEMAS } from "../Lamps/Records";
-import { COLLECTIONS, type Change, type Collection, type Site } from "../Lamps/Site";
+import { z } from "zod";
+
+import { Problem } from "../Lamps/Problem";
+import { COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
+import { decodeList } from "./ChecksummedList";
+import { decodeJournalRange, type JournalRange, type JournalState } from "./Journal";
+import { readVersion1 } from "./ReadVersion1";
+import { SiteBuilder, type StoredPart } from "./SiteBuilder";
 import {
-  damagedData,
-  journalPartSchema,
-  newerData,
-  readValue,
+  readValues,
   STORAGE_VERSION,
-  storedCollectionSchema,
   type KeyValueStore,
   type StorageKeys,
-} from "./StoredFormat";
+  type StoredValues,
+} from "./StorageKeys";
 
 export interface LoadedSite {
+  /** All that was intact. */
   site: Site;
-  lastEntry: number;
-  /** Collections whose own key is behind the journal. */
-  behind: Set<Collection>;
-  journalKeys: Set<string>;
+  damagedParts: StoredPart[];
+  journal: JournalState;
 }
 
-type StoredValues = Map<string, string | null>;
+const recordSchema = z.tuple([z.string(), z.unknown()]);
+const changeSchema = z.tuple([z.enum(COLLECTIONS), z.string(), z.unknown()]);
 
-export async function readStoredValues(storage: KeyValueStore, keys: StorageKeys): Promise<StoredValues> {
-  const own = (await storage.getAllKeys()).filter((key) => keys.owns(key));
-  return new Map(own.length > 0 ? await storage.multiGet(own) : []);
+/** Replays the journal over the collections. Gives the collections that it changed. */
+function readCurrentVersion(
+  values: StoredValues,
+  keys: StorageKeys,
+  range: JournalRange,
+  builder: SiteBuilder,
+): Set<Collection> {
+  const readList = <T>(key: string, part: StoredPart, schema: z.ZodType<T>): T[] => {
+    const { items, isWhole } = decodeList(values.get(key));
+    const valid = items.flatMap((item) => {
+      const { success, data } = schema.safeParse(item);
+      return success ? [data] : [];
+    });
+    if (!isWhole || valid.length < items.length) builder.noteDamage(part, key);
+    return valid;
+  };
+  for (const collection of COLLECTIONS) {
+    for (const [key, record] of readList(keys.collection(collection), collection, recordSchema))
+      builder.apply([collection, key, record]);
+  }
+  const changed = new Set<Collection>();
+  for (let entry = range.first; entry <= range.last; entry++) {
+    for (const change of readList(keys.journalEntry(entry), "journal", changeSchema)) {
+      builder.apply(change);
+      changed.add(change[0]);
+    }
+  }
+  return changed;
 }
 
-function readEntry(values: StoredValues, keys: StorageKeys, entry: number): Change[] {
-  const readPart = (part: number): { parts: number; changes: Change[] } =>
-    readValue(values.get(keys.journal(entry, part)), journalPartSchema, "recent changes");
-  const head = readPart(0);
-  const changes = head.changes;
-  for (let part = 1; part < head.parts; part++) changes.push(...readPart(part).changes);
-  return changes;
-}
-
-/** Reads and checks every collection, then replays the journal over them. Writes nothing. */
+/** Reads and checks everything, and writes nothing. Only data from a newer app is refused. */
 export async function loadSite(storage: KeyValueStore, keys: StorageKeys): Promise<LoadedSite> {
-  const values = await readStoredValues(storage, keys);
-  if ([...values.keys()].some((key) => keys.versionOf(key) > STORAGE_VERSION)) throw newerData();
+  const values = await readValues(storage, (key) => keys.versionOf(key) !== undefined);
+  const storedKeys = [...values.keys()];
+  if (storedKeys.some((key) => (keys.versionOf(key) ?? 0) > STORAGE_VERSION))
+    throw new Problem("The stored data is from a newer version of this app. Update the app to open it.");
 
-  const tables = {} as Record<Collection, Map<string, unknown>>;
-  const through = {} as Record<Collection, number>;
-  for (const collection of COLLECTIONS) {
-    const key = keys.collection(collection);
-    const stored = values.has(key)
-      ? readValue(values.get(key), storedCollectionSchema, collection)
-      : { through: 0, records: [] };
-    tables[collection] = new Map(stored.records);
-    through[collection] = stored.through;
-  }
+  const builder = new SiteBuilder();
+  const olderKeys = storedKeys.filter((key) => keys.versionOf(key) === 1);
+  const entries = storedKeys.flatMap((key) => keys.journalEntryOf(key) ?? []).sort((a, b) => a - b);
+  const holdsRecords = (collection: Collection): boolean =>
+    decodeList(values.get(keys.collection(collection))).items.length > 0;
+  let range = decodeJournalRange(values.get(keys.journalRange));
+  let behind = new Set<Collection>();
 
-  const journalKeys = new Set([...values.keys()].filter((key) => keys.journalPlace(key)));
-  const entries = [...journalKeys]
-    .flatMap((key) => keys.journalPlace(key) ?? [])
-    .flatMap(({ entry, part }) => (part === 0 ? entry : []))
-    .sort((a, b) => a - b);
-  const behind = new Set<Collection>();
-  for (const entry of entries) {
-    for (const [collection, key, value] of readEntry(values, keys, entry)) {
-      if (entry <= through[collection]) continue;
-      behind.add(collection);
-      if (value === null) tables[collection].delete(key);
-      else tables[collection].set(key, value);
-    }
+  // The range is written last, so without it a first start or a migration has not been completed.
+  if (!range && olderKeys.length === 0 && (entries.length > 0 || COLLECTIONS.some(holdsRecords))) {
+    range = { first: entries[0] ?? 1, last: entries.at(-1) ?? 0 };
+    if (entries.length > 0) builder.noteDamage("journal", keys.journalRange);
   }
+  if (range) behind = readCurrentVersion(values, keys, range, builder);
+  const site = range
+    ? builder.build((name) => keys.collection(name))
+    : readVersion1(values, keys.prefix, builder);
 
-  for (const collection of COLLECTIONS) {
-    for (const record of tables[collection].values()) {
-      if (!COLLECTION_SCHEMAS[collection].safeParse(record).success) throw damagedData(collection);
-    }
-  }
-  const site = tables as Site;
-  for (const { groupId } of site.devices.values()) {
-    if (groupId !== null && !site.groups.has(groupId)) throw damagedData("a lamp's group is missing");
-  }
-  return { site, lastEntry: Math.max(0, ...entries, ...Object.values(through)), behind, journalKeys };
+  const damagedParts = [...builder.damagedParts];
+  const lengthOf = (key: string): number => values.get(key)?.length ?? 0;
+  const isLive = (entry: number): boolean =>
+    range !== undefined && entry >= range.first && entry <= range.last;
+  return {
+    site,
+    damagedParts,
+    journal: {
+      range,
+      behind: new Set([...behind, ...damagedParts.filter((part) => part !== "journal")]),
+      journalLength: entries
+        .filter(isLive)
+        .reduce((sum, entry) => sum + lengthOf(keys.journalEntry(entry)), 0),
+      collectionLengths: new Map(COLLECTIONS.map((name) => [name, lengthOf(keys.collection(name))])),
+      keysToRemove: new Set([...olderKeys, ...entries.map((entry) => keys.journalEntry(entry))]),
+      damagedValues: new Map([...builder.damagedKeys].map((key) => [key, values.get(key) ?? ""])),
+      isFoldOverdue: damagedParts.length > 0 || olderKeys.length > 0,
+    },
+  };
 }

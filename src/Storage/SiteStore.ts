@@ -1,14 +1,15 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { SECOND, type Cancel, type Clock } from "../Time/Clock";
 import { messageOf, Problem } from "../Lamps/Problem";
-import { SiteDraft, type Change, type Site } from "../Lamps/Site";
-import { loadSite, type LoadedSite } from "./LoadSite";
-import { writeValue, type KeyValueStore, type StorageKeys } from "./StoredFormat";
+import { COLLECTION_SCHEMAS } from "../Lamps/Records";
+import type { Site } from "../Lamps/Site";
+import { SECOND, type Cancel, type Clock } from "../Time/Clock";
+import { Journal } from "./Journal";
+import type { LoadedSite } from "./LoadSite";
+import { SiteDraft, type Change } from "./SiteDraft";
+import type { KeyValueStore, StorageKeys } from "./StorageKeys";
 
-const CHANGES_PER_PART = 500;
-const MAX_JOURNAL_KEYS = 200;
-const QUIET_BEFORE_FOLD_MS = 3 * SECOND;
+const SAVE_AGAIN_MS = 2 * SECOND;
 
 export interface StoreSetup {
   storage: KeyValueStore;
@@ -17,45 +18,49 @@ export interface StoreSetup {
   newId: () => string;
 }
 
-/**
- * The site, in memory and on the phone. A change is one small journal entry, so it is whole or absent
- * after a kill and costs the same on any site. Quiet moments fold the journal into the collections' keys.
- */
+function saveProblem(cause: string): Problem {
+  return new Problem(`Could not save on this phone: ${cause}`);
+}
+
+/** The site, in memory and on the phone. Edits run in turn, each on the latest site. */
 export class SiteStore {
   readonly state: StoreApi<Site>;
-  private readonly journal: Omit<LoadedSite, "site">;
+  /** Why something that `record` has shown is not stored yet. */
+  readonly unsavedReason = createStore<string | undefined>(() => undefined);
+  private readonly journal: Journal;
+  private unsaved: Change[] = [];
   private lastTask: Promise<unknown> = Promise.resolve();
-  private cancelFold?: Cancel;
+  private cancelUpkeep?: Cancel;
 
-  private constructor(
+  constructor(
     private readonly setup: StoreSetup,
-    { site, ...journal }: LoadedSite,
+    { site, journal }: LoadedSite,
   ) {
     this.state = createStore(() => site);
-    this.journal = journal;
-  }
-
-  static async open(setup: StoreSetup): Promise<SiteStore> {
-    return new SiteStore(setup, await loadSite(setup.storage, setup.keys));
+    this.journal = new Journal(setup.storage, setup.keys, journal);
   }
 
   get site(): Site {
     return this.state.getState();
   }
 
-  /** Edits run in turn on the latest site. Nobody sees a change until it is stored. */
+  /** For what is wanted or about to be done. Nobody sees it until it is stored, and it rejects if that fails. */
   change<T>(edit: (draft: SiteDraft) => T): Promise<T> {
     return this.inTurn(async () => {
-      const draft = new SiteDraft(this.site, this.setup.clock, this.setup.newId);
-      const result = edit(draft);
-      if (draft.changes.length === 0) return result;
-      try {
-        await this.append(draft.changes);
-      } catch (error) {
-        throw new Problem(`Could not save on this phone: ${messageOf(error)}`);
-      }
-      this.state.setState(draft.site, true);
-      this.planFold();
+      const { result, site, changes } = this.applyToDraft(edit);
+      if (changes.length > 0) await this.save(changes);
+      this.state.setState(site, true);
+      return result;
+    });
+  }
+
+  /** For what has already happened. It holds even if it cannot be stored, and is then stored as soon as it can. */
+  record<T>(edit: (draft: SiteDraft) => T): Promise<T> {
+    return this.inTurn(async () => {
+      const { result, site, changes } = this.applyToDraft(edit);
+      this.unsaved = this.unsaved.concat(changes);
+      this.state.setState(site, true);
+      await this.saveRecorded();
       return result;
     });
   }
@@ -66,52 +71,50 @@ export class SiteStore {
     return result;
   }
 
-  private async append(changes: Change[]): Promise<void> {
-    const entry = this.journal.lastEntry + 1;
-    const parts = Math.ceil(changes.length / CHANGES_PER_PART);
-    const written: string[] = [];
-    try {
-      for (let part = parts - 1; part >= 0; part--) {
-        const key = this.setup.keys.journal(entry, part);
-        const slice = changes.slice(part * CHANGES_PER_PART, (part + 1) * CHANGES_PER_PART);
-        written.push(key);
-        this.journal.journalKeys.add(key);
-        await this.setup.storage.setItem(key, writeValue({ parts, changes: slice }));
-      }
-    } catch (error) {
-      // Gives the room back. Should this fail too, the next change takes the same entry number.
-      await this.removeJournalKeys(written).catch(() => undefined);
-      throw error;
+  private applyToDraft<T>(edit: (draft: SiteDraft) => T): { result: T; site: Site; changes: Change[] } {
+    const draft = new SiteDraft(this.site, this.setup.clock, this.setup.newId);
+    const result = edit(draft);
+    const { site, changes } = draft;
+    for (const [collection, , record] of changes) {
+      const issue =
+        record === null ? undefined : COLLECTION_SCHEMAS[collection].safeParse(record).error?.issues[0];
+      if (issue) throw saveProblem(`${[collection, ...issue.path].join(" ")}: ${issue.message}`);
     }
-    this.journal.lastEntry = entry;
-    for (const [collection] of changes) this.journal.behind.add(collection);
+    return { result, site, changes };
+  }
+
+  private async save(changes: Change[]): Promise<void> {
+    try {
+      await this.journal.append(this.site, this.unsaved.concat(changes));
+    } catch (error) {
+      throw saveProblem(messageOf(error));
+    }
+    this.unsaved = [];
+    this.unsavedReason.setState(undefined, true);
+    this.planFold();
+  }
+
+  private async saveRecorded(): Promise<void> {
+    if (this.unsaved.length === 0) return this.planFold();
+    try {
+      await this.save([]);
+    } catch (error) {
+      this.unsavedReason.setState(messageOf(error), true);
+      this.planUpkeep(SAVE_AGAIN_MS, () => this.saveRecorded());
+    }
   }
 
   private planFold(): void {
-    this.cancelFold?.();
-    const delay = this.journal.journalKeys.size >= MAX_JOURNAL_KEYS ? 0 : QUIET_BEFORE_FOLD_MS;
+    if (!this.journal.isFoldDue) return;
     // A failed fold loses nothing: the journal stays, and the next change tries again.
-    this.cancelFold = this.setup.clock.after(delay, () =>
-      this.inTurn(() => this.fold()).catch(() => undefined),
+    this.planUpkeep(
+      0,
+      async () => this.unsaved.length === 0 && this.journal.fold(this.site).catch(() => undefined),
     );
   }
 
-  private async fold(): Promise<void> {
-    const { behind, journalKeys, lastEntry } = this.journal;
-    for (const collection of behind) {
-      const value = writeValue({ through: lastEntry, records: [...this.site[collection]] });
-      await this.setup.storage.setItem(this.setup.keys.collection(collection), value);
-      behind.delete(collection);
-    }
-    await this.removeJournalKeys([...journalKeys]);
-  }
-
-  /** Heads go first, so that no kill leaves an entry without one of its parts. */
-  private async removeJournalKeys(keys: string[]): Promise<void> {
-    const isHead = (key: string): boolean => this.setup.keys.journalPlace(key)?.part === 0;
-    for (const batch of [keys.filter(isHead), keys.filter((key) => !isHead(key))]) {
-      if (batch.length > 0) await this.setup.storage.multiRemove(batch);
-    }
-    for (const key of keys) this.journal.journalKeys.delete(key);
+  private planUpkeep(ms: number, task: () => Promise<unknown>): void {
+    this.cancelUpkeep?.();
+    this.cancelUpkeep = this.setup.clock.after(ms, () => void this.inTurn(task));
   }
 }

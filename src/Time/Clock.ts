@@ -1,8 +1,10 @@
 export type Cancel = () => void;
 
 export interface Clock {
-  /** Milliseconds since 1970, UTC. */
+  /** Milliseconds since 1970, UTC. It jumps when the phone's clock is set, so it is for dates alone. */
   now(): number;
+  /** Milliseconds since some start. It never jumps, so every duration comes from it. */
+  monotonicMs(): number;
   /** Minutes by which the phone's local time is ahead of UTC. */
   utcOffsetMin(): number;
   after(ms: number, run: () => void): Cancel;
@@ -13,6 +15,7 @@ export const MINUTE = 60 * SECOND;
 
 export const systemClock: Clock = {
   now: () => Date.now(),
+  monotonicMs: () => performance.now(),
   utcOffsetMin: () => 0 - new Date().getTimezoneOffset(),
   after(ms, run) {
     const timer = setTimeout(run, ms);
@@ -20,9 +23,32 @@ export const systemClock: Clock = {
   },
 };
 
-/** Lamps know no time zone, so their time is a wall-clock reading counted as if it were UTC. */
-export function wallTime(clock: Clock): number {
+/** What the phone's clock says at one moment. */
+export interface PhoneTime {
+  now: number;
+  utcOffsetMin: number;
+}
+
+export function phoneTimeOf(clock: Clock): PhoneTime {
+  return { now: clock.now(), utcOffsetMin: clock.utcOffsetMin() };
+}
+
+/** Lamps know no time zone, so their time is a local reading counted as if it were UTC. */
+export function localTimeOf(clock: Clock): number {
   return clock.now() + clock.utcOffsetMin() * MINUTE;
+}
+
+/** Gives a function that tells whether, at any of its calls so far, the phone's local time had been set or changed zone. */
+export function watchForClockJump(clock: Clock): () => boolean {
+  const lead = (): number => localTimeOf(clock) - clock.monotonicMs();
+  const leadAtStart = lead();
+  let hasJumped = false;
+  return () => (hasJumped ||= Math.abs(lead() - leadAtStart) > SECOND);
+}
+
+/** Allows a minute, by which two phones' clocks may well differ. */
+export function isInFuture(isoTime: string | null | undefined, now: number): boolean {
+  return Date.parse(isoTime ?? "") > now + MINUTE;
 }
 
 export function sleep(clock: Clock, ms: number): Promise<void> {

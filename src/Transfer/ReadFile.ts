@@ -1,34 +1,41 @@
 import type { z } from "zod";
 
 import {
-  MAX_FILE_MB,
+  KEPT_OWED_LEAVES,
   MAX_GROUPS,
   MAX_LAMPS,
   MAX_TIME_SEGMENTS,
   MINUTES_PER_DAY,
   PHOTO_RUN_TIMES,
 } from "../Lamps/Limits";
-import { messageOf, Problem } from "../Lamps/Problem";
-import type { Device, Group, Mode, StoredSchedule } from "../Lamps/Records";
-import { ownerKey, startOfSegment, totalProblem } from "../Lamps/Schedule";
-import type { Site } from "../Lamps/Site";
+import { fallbackLampName } from "../Lamps/Names";
+import { Problem } from "../Lamps/Problem";
+import type { Group, Mode, StoredSchedule } from "../Lamps/Records";
+import { scheduleKey, startOfSegment } from "../Lamps/Schedule";
 import { MODE_NAMES, timeOfDay } from "../Wording/Phrases";
+import { totalProblem } from "../Wording/ScheduleText";
 import {
   FILE_FORMAT,
   FILE_VERSION,
   fileDeviceSchema,
   fileGroupSchema,
+  fileOwedLeaveSchema,
   filePhotoSegmentSchema,
   fileTimeSegmentSchema,
+  type FileDevice,
+  type FileOwedLeave,
   type FileSegment,
+  type HwIdFormat,
 } from "./FileFormat";
+import { parseJsonFile } from "./ParseJson";
 
 /** A file that passed every check. Its devices are in order of hwId, whatever order it had. */
 export interface CheckedFile {
   groups: Group[];
-  devices: Device[];
-  /** By owner key. */
+  devices: FileDevice[];
+  /** By the owner's schedule key. */
   schedules: Record<Mode, Map<string, StoredSchedule>>;
+  owedLeaves: FileOwedLeave[];
 }
 
 type Fields = Record<string, unknown>;
@@ -39,8 +46,12 @@ const LISTS = {
   devices: { noun: "Device", limit: MAX_LAMPS },
   timeSegments: { noun: "Time segment", limit: MAX_OWNERS * MAX_TIME_SEGMENTS },
   photoSegments: { noun: "Photo segment", limit: MAX_OWNERS * (PHOTO_RUN_TIMES + 1) },
-} satisfies Partial<Record<keyof Site, unknown>>;
+  owedLeaves: { noun: "Owed leave", limit: KEPT_OWED_LEAVES },
+};
 type List = keyof typeof LISTS;
+
+/** "group “Main Street”", by schedule key. */
+type OwnerNames = ReadonlyMap<string, string>;
 
 function isFields(value: unknown): value is Fields {
   return typeof value === "object" && value !== null && !Array.isArray(value);
@@ -51,32 +62,16 @@ function quote(value: unknown): string {
   return typeof value === "string" ? `“${value.slice(0, 40)}${value.length > 40 ? "…" : ""}”` : String(value);
 }
 
-function nameRecord(list: List, index: number, record: unknown): string {
-  const label = isFields(record) ? (record.name ?? record.id) : undefined;
-  return `${LISTS[list].noun} ${index + 1}${typeof label === "string" ? ` (${quote(label)})` : ""}`;
-}
-
-export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_MB * 1024 * 1024) {
-    throw new Problem(`The file is larger than the limit of ${MAX_FILE_MB} MB.`);
-  }
-}
-
-function parseJson(bytes: Uint8Array): unknown {
-  let text: string;
-  try {
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new Problem("The file is not UTF-8 text. Pick an exported file, or save this one as UTF-8.");
-  }
-  if (!text.trim()) throw new Problem("The file is empty.");
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new Problem(
-      `The file is not complete JSON: it was cut short or damaged, or is another kind of file (${messageOf(error)}).`,
-    );
-  }
+/** By its place in the list and its name, or for a segment by its owner. */
+function nameRecord(list: List, place: number, record: unknown, ownerNames?: OwnerNames): string {
+  const { noun } = LISTS[list];
+  const { name, index, ownerType, ownerId } = isFields(record) ? record : ({} as Fields);
+  const owner =
+    typeof ownerType === "string" &&
+    typeof ownerId === "string" &&
+    ownerNames?.get(`${ownerType}:${ownerId}`);
+  if (owner) return `${typeof index === "number" ? `${noun} ${index}` : `A ${noun}`} of ${owner}`;
+  return `${noun} ${place + 1}${typeof name === "string" ? ` (${quote(name)})` : ""}`;
 }
 
 function checkEnvelope(file: unknown): Fields {
@@ -94,36 +89,34 @@ function checkEnvelope(file: unknown): Fields {
   );
 }
 
-function readList<T extends { id: string }>(file: Fields, list: List, schema: z.ZodType<T>): T[] {
-  const records: unknown = file[list];
+function readList<T>(records: unknown, list: List, schema: z.ZodType<T>, ownerNames?: OwnerNames): T[] {
   if (!Array.isArray(records)) throw new Problem(`The file has no list of ${list}.`);
   if (records.length > LISTS[list].limit) {
     throw new Problem(`The file has ${records.length} ${list}; the limit is ${LISTS[list].limit}.`);
   }
-  const parsed = records.map((record: unknown, index) => {
-    if (!isFields(record)) throw new Problem(`${nameRecord(list, index, record)} is not a record.`);
+  return records.map((record: unknown, place) => {
+    if (!isFields(record)) throw new Problem(`${nameRecord(list, place, record)} is not a record.`);
     const { data, error } = schema.safeParse(record);
     if (!error) return data;
-    const field = String(error.issues[0]?.path[0]);
-    const cause =
-      field in record ? `${error.issues[0]?.message}; it is ${quote(record[field])}` : "is missing";
-    throw new Problem(`${nameRecord(list, index, record)}: ${field} ${cause}.`);
+    const { path = [], message } = error.issues[0] ?? {};
+    const field = String(path[0]);
+    const rule = field.startsWith("own") && isFields(record[field]) ? "is not a valid setting" : message;
+    const cause = field in record ? `${rule}; it is ${quote(record[field])}` : "is missing";
+    throw new Problem(`${nameRecord(list, place, record, ownerNames)}: ${field} ${cause}.`);
   });
-  checkUnique(list, parsed, "id");
-  return parsed;
 }
 
-function checkUnique<T>(list: List, records: T[], field: keyof T & string): void {
+function checkUnique<T>(list: List, records: T[], field: keyof T & string, ownerNames?: OwnerNames): void {
   const firstWith = new Map<unknown, number>();
-  records.forEach((record, index) => {
+  records.forEach((record, place) => {
     const first = firstWith.get(record[field]);
     if (first !== undefined) {
-      const twin = nameRecord(list, first, records[first]);
+      const twin = nameRecord(list, first, records[first], ownerNames);
       throw new Problem(
-        `${nameRecord(list, index, record)}: duplicate ${field} ${quote(record[field])}, as in ${twin}.`,
+        `${nameRecord(list, place, record, ownerNames)}: duplicate ${field} ${quote(record[field])}, as in ${twin}.`,
       );
     }
-    firstWith.set(record[field], index);
+    firstWith.set(record[field], place);
   });
 }
 
@@ -154,16 +147,16 @@ function joinSegments(mode: Mode, rows: FileSegment[], ownerName: string): Store
   return schedule;
 }
 
-function readSchedules(
-  mode: Mode,
-  rows: FileSegment[],
-  ownerNames: Map<string, string>,
-): Map<string, StoredSchedule> {
+function readSchedules(file: Fields, mode: Mode, ownerNames: OwnerNames): Map<string, StoredSchedule> {
+  const list = `${mode}Segments` as const;
+  const schema = mode === "time" ? fileTimeSegmentSchema : filePhotoSegmentSchema;
+  const rows = readList<FileSegment>(file[list], list, schema, ownerNames);
+  checkUnique(list, rows, "id", ownerNames);
   const byOwner = new Map<string, FileSegment[]>();
-  rows.forEach((row, index) => {
-    const key = ownerKey({ type: row.ownerType, id: row.ownerId });
+  rows.forEach((row, place) => {
+    const key = scheduleKey({ type: row.ownerType, id: row.ownerId });
     if (!ownerNames.has(key)) {
-      const record = nameRecord(`${mode}Segments`, index, row);
+      const record = nameRecord(list, place, row);
       throw new Problem(`${record}: ownerId ${quote(row.ownerId)} is no ${row.ownerType} in this file.`);
     }
     if (!byOwner.get(key)?.push(row)) byOwner.set(key, [row]);
@@ -174,30 +167,45 @@ function readSchedules(
 }
 
 /** Checks the whole file, and throws a `Problem` that names the first bad record and its cause. */
-export function readExportFile(bytes: Uint8Array): CheckedFile {
-  checkFileSize(bytes.length);
-  const file = checkEnvelope(parseJson(bytes));
-  const groups = readList(file, "groups", fileGroupSchema);
-  const devices = readList(file, "devices", fileDeviceSchema);
+export function readExportFile(bytes: Uint8Array, hwIdFormat: HwIdFormat): CheckedFile {
+  const file = checkEnvelope(parseJsonFile(bytes));
+  const readHwId = (typed: string, record: string, field = "hwId"): string => {
+    const hwId = hwIdFormat.read(typed);
+    if (hwId === undefined)
+      throw new Problem(`${record}: ${field} must be ${hwIdFormat.description}; it is ${quote(typed)}.`);
+    return hwId;
+  };
+
+  const groups = readList(file.groups, "groups", fileGroupSchema);
+  checkUnique("groups", groups, "id");
+  const groupIds = new Set(groups.map(({ id }) => id));
+  const devices = readList(file.devices, "devices", fileDeviceSchema).map((device, place): FileDevice => {
+    const record = nameRecord("devices", place, device);
+    if (device.groupId !== null && !groupIds.has(device.groupId))
+      throw new Problem(`${record}: groupId ${quote(device.groupId)} is no group in this file.`);
+    const hwId = readHwId(device.hwId, record);
+    const formerHwIds = device.formerHwIds?.map((typed) => readHwId(typed, record, "each of formerHwIds"));
+    return { ...device, hwId, formerHwIds, name: device.name ?? fallbackLampName(hwId) };
+  });
+  checkUnique("devices", devices, "id");
   checkUnique("devices", devices, "hwId");
 
   const ownerNames = new Map<string, string>();
-  for (const { id, name } of groups) ownerNames.set(ownerKey({ type: "group", id }), `group ${quote(name)}`);
-  for (const { id, name } of devices)
-    ownerNames.set(ownerKey({ type: "device", id }), `device ${quote(name)}`);
-  devices.forEach((device, index) => {
-    if (device.groupId === null || ownerNames.has(ownerKey({ type: "group", id: device.groupId }))) return;
-    throw new Problem(
-      `${nameRecord("devices", index, device)}: groupId ${quote(device.groupId)} is no group in this file.`,
-    );
-  });
-
+  for (const [type, owners] of [
+    ["group", groups],
+    ["device", devices],
+  ] as const)
+    for (const { id, name } of owners) ownerNames.set(scheduleKey({ type, id }), `${type} ${quote(name)}`);
   return {
     groups,
     devices: devices.sort((a, b) => (a.hwId < b.hwId ? -1 : 1)),
     schedules: {
-      time: readSchedules("time", readList(file, "timeSegments", fileTimeSegmentSchema), ownerNames),
-      photo: readSchedules("photo", readList(file, "photoSegments", filePhotoSegmentSchema), ownerNames),
+      time: readSchedules(file, "time", ownerNames),
+      photo: readSchedules(file, "photo", ownerNames),
     },
+    owedLeaves: readList(file.owedLeaves ?? [], "owedLeaves", fileOwedLeaveSchema).map((leave, place) => ({
+      ...leave,
+      hwId: readHwId(leave.hwId, nameRecord("owedLeaves", place, leave)),
+    })),
   };
 }

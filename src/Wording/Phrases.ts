@@ -1,7 +1,11 @@
 import { format } from "date-fns/format";
 
+import type { HealthFault } from "../Lamps/LampHealth";
+import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
-import type { Command, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
+import type { Command, LightingSetting, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
+import type { Site } from "../Lamps/Site";
+import type { Target } from "../Lamps/Target";
 
 export const MODE_NAMES: Record<Mode, string> = { time: "Time", photo: "Photo" };
 
@@ -19,6 +23,11 @@ export const SETTING_NAMES: Record<Setting, string> = {
   mesh: "mesh join",
 };
 
+export const SETTING_TITLES: Record<LightingSetting, string> = {
+  schedule: "Schedule",
+  powerMode: "Power mode",
+};
+
 export const COMMAND_NAMES: Record<Command, string> = {
   timeSchedule: "Time schedule",
   photoSchedule: "Photo schedule",
@@ -31,6 +40,7 @@ export const COMMAND_NAMES: Record<Command, string> = {
   readTest: "Read test",
   meshAdd: "Mesh join",
   meshLeave: "Mesh leave",
+  readSettings: "Read settings",
 };
 
 export const VERDICT_NAMES: Record<TestResult["verdict"], string> = {
@@ -39,13 +49,47 @@ export const VERDICT_NAMES: Record<TestResult["verdict"], string> = {
   timeout: "Timeout",
 };
 
+export const HEALTH_FAULT_NAMES: Record<HealthFault["kind"], string> = {
+  dark: "Dark",
+  notAnswering: "Not answering",
+  lowBattery: "Low battery",
+  wontKeepSettings: "Won't keep settings",
+};
+
+export const CLOCK_NOT_SET = "Clock not set";
+
+export function figure(value: number | null, decimals: number, unit: string): string {
+  return value === null ? NOT_MEASURED : `${value.toFixed(decimals)} ${unit}`;
+}
+
+export function volts(value: number | null): string {
+  return figure(value, 2, "V");
+}
+
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
+export function needVisitText(count: number): string {
+  return `${count} ${count === 1 ? "needs" : "need"} a visit`;
+}
+
+export function nameOfTarget(site: Site, { kind, id }: Target): string {
+  if (kind === "site") return "All lamps";
+  return kind === "controller" ? id : ((kind === "group" ? site.groups : site.devices).get(id)?.name ?? "");
+}
+
+export function nameOfTargets(site: Site, targets: Target[]): string {
+  return targets.length > 1
+    ? `${targets.length} groups`
+    : targets.map((target) => nameOfTarget(site, target)).join();
+}
+
+export const NAMES_IN_A_WARNING = 20;
+
 /** "Pole 1, Pole 2, Pole 3 and 9 more" */
-export function someNames(named: { name: string }[]): string {
-  const shown = named.slice(0, 3).map(({ name }) => name);
+export function someNames(named: { name: string }[], atMost = 3): string {
+  const shown = named.slice(0, atMost).map(({ name }) => name);
   return shown.join(", ") + (named.length > shown.length ? ` and ${named.length - shown.length} more` : "");
 }
 
@@ -67,13 +111,17 @@ export function dateTime(isoTime: string): string {
   return format(isoTime, "d MMM yyyy, HH:mm");
 }
 
+export function dayAndMonth(isoTime: string): string {
+  return format(isoTime, "d MMM");
+}
+
 export function dateTimeToSecond(isoTime: string): string {
   return format(isoTime, "d MMM yyyy, HH:mm:ss");
 }
 
-/** A wall time is shown as it stands, untouched by the phone's zone and its daylight-saving gaps. */
-export function wallClock(wallTime: number): string {
-  return new Date(wallTime).toISOString().replace("T", " ").replace(/\..*/, "");
+/** A local time is shown as it stands, untouched by the phone's zone and its daylight-saving gaps. */
+export function localTimeText(localTime: number): string {
+  return new Date(localTime).toISOString().replace("T", " ").replace(/\..*/, "");
 }
 
 const DRIFT_UNITS: [seconds: number, say: (count: number) => string][] = [
@@ -85,7 +133,8 @@ const DRIFT_UNITS: [seconds: number, say: (count: number) => string][] = [
 ];
 
 /** In its two largest units: "5 min 2 s behind", "27 years 6 days behind". */
-export function driftText(seconds: number): string {
+export function driftText(seconds: number | null): string {
+  if (seconds === null) return CLOCK_NOT_SET;
   if (seconds === 0) return "0 s";
   let left = Math.abs(seconds);
   const largest = DRIFT_UNITS.findIndex(([size]) => left >= size);

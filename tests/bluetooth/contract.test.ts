@@ -1,9 +1,10 @@
 import { BleTransport } from "../../src/Bluetooth/Ble/BleTransport";
 import type { Advertisement, LampTransport } from "../../src/Bluetooth/LampTransport";
-import { decodeAnswer } from "../../src/Bluetooth/Protocol/Replies";
-import { encodeRequest } from "../../src/Bluetooth/Protocol/Requests";
+import type { Request } from "../../src/Protocol/LampProtocol";
+import { standInProtocol as protocol } from "../../src/Protocol/StandIn/StandInProtocol";
 import { SimulatedRadio } from "../../src/Simulator/SimulatedRadio";
 import { SimulatedTransport } from "../../src/Simulator/SimulatedTransport";
+import { standInFirmware } from "../../src/Simulator/StandInFirmware";
 import { Street } from "../../src/Simulator/Street";
 import { FakeBlePlx } from "../support/FakeBlePlx";
 import { DUSK, mac } from "../support/samples";
@@ -11,6 +12,7 @@ import { VirtualClock } from "../support/VirtualClock";
 
 const LAMP = mac(1);
 const FIRMWARE = "2.4.1 (build 2026-11-30, rev. Ω)";
+const frameOf = (request: Request) => protocol.framesOf(request, 7, 0)[0]!;
 
 describe.each(["simulator", "android", "ios"] as const)("LampTransport on %s", (kind) => {
   let clock: VirtualClock, street: Street, radio: SimulatedRadio, transport: LampTransport;
@@ -30,14 +32,14 @@ describe.each(["simulator", "android", "ios"] as const)("LampTransport on %s", (
     jest.clearAllMocks();
     heard = [];
     clock = new VirtualClock();
-    street = new Street(clock);
+    street = new Street(clock, standInFirmware);
     street.load([
       { hwId: LAMP, name: "SLC", rssi: -61, firmware: FIRMWARE },
       { hwId: mac(2), reachable: false },
     ]);
     radio = new SimulatedRadio(street, clock);
     native = kind === "simulator" ? undefined : new FakeBlePlx(kind, radio, clock);
-    transport = native ? new BleTransport(clock) : new SimulatedTransport(radio);
+    transport = native ? new BleTransport(protocol, clock) : new SimulatedTransport(radio, protocol);
   });
 
   afterEach(async () => {
@@ -67,11 +69,11 @@ describe.each(["simulator", "android", "ios"] as const)("LampTransport on %s", (
 
   test("carries the longest request whole", async () => {
     await connect();
-    await clock.finish(
-      transport.write(LAMP, encodeRequest({ command: "photoSchedule", schedule: DUSK }, 7, 0)),
-    );
+    await clock.finish(transport.write(LAMP, frameOf({ command: "photoSchedule", schedule: DUSK })));
     expect(street.lamp(LAMP).photo).toEqual(DUSK.segments);
-    expect(decodeAnswer(link.onFrame.mock.calls[0][0], "photoSchedule", 7)).toEqual({ ok: true, reply: {} });
+    expect(
+      protocol.answerTo(frameOf({ command: "photoSchedule", schedule: DUSK }), link.onFrame.mock.calls[0][0]),
+    ).toEqual({ isRefusal: false });
     expect(link.onDialled).toHaveBeenCalledTimes(1);
   });
 
@@ -79,12 +81,10 @@ describe.each(["simulator", "android", "ios"] as const)("LampTransport on %s", (
     await connect();
     for (const fault of ["corrupt", null] as const) {
       street.set(LAMP, { fault });
-      await clock.finish(transport.write(LAMP, encodeRequest({ command: "readDefaults" }, 1, 0)));
+      await clock.finish(transport.write(LAMP, frameOf({ command: "readDefaults" })));
     }
     expect(link.onFrame).toHaveBeenCalledTimes(1);
-    expect(decodeAnswer(link.onFrame.mock.calls[0][0], "readDefaults", 1)).toMatchObject({
-      reply: { defaults: { firmware: FIRMWARE } },
-    });
+    expect(protocol.decodeReply("readDefaults", link.onFrame.mock.calls[0]).firmware).toBe(FIRMWARE);
   });
 
   test("refuses to dial a lamp that it has not heard, or to write without a link", async () => {
@@ -113,7 +113,7 @@ describe.each(["simulator", "android", "ios"] as const)("LampTransport on %s", (
   test("reports a broken link once", async () => {
     await connect();
     street.set(LAMP, { fault: "drop" });
-    const writing = transport.write(LAMP, encodeRequest({ command: "readClock" }, 1, 0));
+    const writing = transport.write(LAMP, frameOf({ command: "readClock" }));
     await expect(clock.finish(writing)).rejects.toMatchObject({ fault: "linkLost" });
     await clock.advance(1000);
     expect(link.onLost.mock.calls).toMatchObject([[{ fault: "linkLost" }]]);

@@ -1,8 +1,9 @@
 import { PermissionsAndroid } from "react-native";
 
 import { searchForLamps, SEARCH_START } from "../../src/Commands/Discovery";
-import { tallyGroups } from "../../src/Lamps/LampStatus";
+import { unfinishedLamps } from "../../src/Commands/Run";
 import { FakeBlePlx } from "../support/FakeBlePlx";
+import { MODBUS } from "../support/modbus/ModbusControllers";
 import { onPhone } from "../support/onPhone";
 import { DUSK, EVENING, mac, range } from "../support/samples";
 import { World } from "../support/World";
@@ -24,7 +25,7 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
     const world = await World.withGroup(6, phone);
     for (const n of [2, 4, 6]) world.set(n, { fault: "silent" });
     expect(await world.save(EVENING)).toEqual(["ok", "timeout", "ok", "timeout", "ok", "timeout"]);
-    expect(tallyGroups(world.site, 60).get(world.group.id)).toMatchObject({ confirmed: 3, members: 6 });
+    expect(world.words()).toEqual(range(6).map((n) => (n % 2 ? "Confirmed" : "Unsure")));
   });
 
   test("a lamp that was unpowered is still Waiting, and one tap writes it alone", async () => {
@@ -34,8 +35,8 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
     world.set(2, { reachable: true });
     await world.clock.advance(60_000);
     expect(world.status(2).word).toBe("Waiting");
-    expect(await world.ended(world.lamps.sendToTheRest(world.group.id))).toEqual(["ok"]);
-    expect([world.holds(2), range(3).map((n) => world.got(n).length)]).toEqual([EVENING, [2, 2, 2]]);
+    expect(await world.catchUp()).toEqual(["ok"]);
+    expect([world.holds(2), range(3).map((n) => world.writesTo(n).length)]).toEqual([EVENING, [2, 2, 2]]);
   });
 
   test("twelve lamps are written over three links, and none stays open", async () => {
@@ -52,12 +53,12 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
       const world = await World.withGroup(1, phone);
       phone.native.quirks.unstoppableDial = unstoppable;
       const runId = await world.lamps.saveSchedule(world.group, EVENING);
-      await world.clock.until(() => world.engine.queue.isLinked(mac(1)));
+      await world.clock.until(() => world.engine.isLinked(mac(1)));
       world.set(1, { reachable: false });
       expect(await world.ended(runId)).toEqual(["timeout"]);
       world.set(1, { reachable: true });
       await world.clock.advance(5000);
-      expect([world.radio.links.size, world.got(1)]).toEqual([0, []]);
+      expect([world.radio.links.size, world.writesTo(1)]).toEqual([0, []]);
     },
   );
 
@@ -65,7 +66,7 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
     const world = await World.withGroup(1, phone);
     phone.native.quirks.monitorReadyMs = 500;
     expect(await world.ended(world.lamps.setPowerMode(world.group, "low"))).toEqual(["ok"]);
-    expect(world.got(1)).toEqual(["powerMode", "powerMode"]);
+    expect(world.writesTo(1)).toEqual(["powerMode", "powerMode"]);
   });
 
   test("a link dies silently, and the late event harms neither its next link nor another lamp", async () => {
@@ -76,7 +77,7 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
     expect(world.log(1).filter(({ command }) => command === "powerMode")).toHaveLength(1);
     world.radio.timings.dialMs = world.radio.timings.discoverMs = 10;
     world.set(1, { fault: "lateAck" });
-    expect(await world.ended(world.lamps.sendToTheRest(world.group.id))).toEqual(["ok"]);
+    expect(await world.catchUp()).toEqual(["ok"]);
   });
 
   test("a dial that fails at once is tried again", async () => {
@@ -85,13 +86,52 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
     expect(await world.save(DUSK)).toEqual(["ok"]);
   });
 
+  test("a write that fails with 401 is repeated on the same link", async () => {
+    const world = await World.withGroup(1, phone);
+    phone.native.quirks.failWrites = 2;
+    expect([await world.save(DUSK), world.holds(1)]).toEqual([["ok"], DUSK]);
+  });
+
+  test.each<[string, (packet: Uint8Array) => Uint8Array[]]>([
+    ["arrives twice", (packet) => [packet, packet]],
+    ["is padded with zeros", (packet) => [Uint8Array.of(...packet, ...Array(20 - packet.length).fill(0))]],
+    [
+      "that is short comes with AT",
+      (packet) => [packet[0] === packet.length ? Uint8Array.of(...Buffer.from("AT\r\n"), ...packet) : packet],
+    ],
+  ])("each notification %s, and no frame has to be repeated", async (_, notifications) => {
+    const world = await World.withGroup(1, phone);
+    world.set(1, { firmware: "2.4.1 (build 2026-11-30, board revision C)" });
+    phone.native.quirks.notifications = notifications;
+    expect([await world.save(EVENING), await world.ended(world.lamps.readData(world.alone(1)))]).toEqual([
+      ["ok"],
+      ["ok"],
+    ]);
+    expect(world.got(1)).toEqual([
+      "timeSchedule",
+      "setClock",
+      "readSettings",
+      "readData",
+      "readDefaults",
+      "readSettings",
+    ]);
+  });
+
+  test("another protocol runs on the same transport, with its own UUIDs, ids and kind of write", async () => {
+    const world = await World.withGroup(2, Object.assign(phone, { controllers: MODBUS }));
+    expect([await world.save(EVENING), world.holds(2)]).toEqual([["ok", "ok"], EVENING]);
+  });
+
   test("Bluetooth goes off in mid-write, and the run pauses and goes on", async () => {
     const world = await World.withGroup(4, phone);
     const runId = await world.lamps.saveSchedule(world.group, EVENING);
     await world.clock.until(() => world.street.frames().length > 0);
     world.street.setPhone({ bluetooth: "off" });
     await world.clock.advance(60_000);
-    expect([world.run(runId)!.unfinished, world.engine.scan.status.getState()]).toEqual([4, "bluetoothOff"]);
+    expect([unfinishedLamps(world.run(runId)!).length, world.engine.scan.status.getState()]).toEqual([
+      4,
+      "bluetoothOff",
+    ]);
     world.street.setPhone({ bluetooth: "on" });
     expect(await world.ended(runId)).toEqual(Array(4).fill("ok"));
   });
@@ -128,24 +168,41 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
 test("a file exported on an iPhone reaches its lamps from Android, with no foreign id", async () => {
   const iphone = await World.withGroup(2, onPhone("ios"));
   await iphone.save(EVENING);
-  const { text } = iphone.edits.exportFile();
+  const text = iphone.export();
   await FakeBlePlx.reset();
 
   const phone = onPhone("android");
   const android = await World.open(2, phone);
-  await android.edits.applyImport(android.edits.planImport(Buffer.from(text)), new Set());
-  expect(await android.ended(android.lamps.sendToTheRest(iphone.group.id))).toEqual(["ok", "ok"]);
+  await android.import(text);
+  expect(await android.catchUp()).toEqual(["ok", "ok"]);
   expect([android.holds(2), phone.native.abuses]).toEqual([EVENING, []]);
 });
 
+test("iOS has no limit on scan starts, so none is waited for", async () => {
+  const world = await World.withGroup(1, onPhone("ios"));
+  for (let round = 0; round < 8; round++) {
+    const runId = world.lamps.readClock(world.group);
+    await world.clock.advance(2500);
+    expect(world.isRunning(runId)).toBe(false);
+    for (const isInForeground of [false, true]) world.engine.setForeground(isInForeground);
+  }
+});
+
 describe("Android", () => {
+  test("gets a last dial long enough to outlast a disconnect that holds up its queue for 10 s", async () => {
+    const phone = onPhone("android");
+    const world = await World.withGroup(1, phone);
+    Object.assign(phone.native.quirks, { failDials: 2, queueHeldAfterFailureMs: 10_000 });
+    expect([await world.save(DUSK), phone.native.abuses]).toEqual([["ok"], []]);
+  });
+
   test("is never asked for a sixth scan in 30 s, and the wait blames no lamp", async () => {
     const phone = onPhone("android");
     const world = await World.withGroup(1, phone);
     for (let round = 0; round < 8; round++) {
       expect(await world.ended(world.lamps.readClock(world.group))).toEqual(["ok"]);
-      world.engine.queue.setForeground(false);
-      world.engine.queue.setForeground(true);
+      world.engine.setForeground(false);
+      world.engine.setForeground(true);
     }
     expect(phone.native.abuses).toEqual([]);
   });
@@ -160,8 +217,8 @@ describe("Android", () => {
     const runId = world.lamps.readClock(world.group);
     await world.clock.advance(30_000);
     // Its own prompt sends the app to the background and back.
-    world.engine.queue.setForeground(false);
-    world.engine.queue.setForeground(true);
+    world.engine.setForeground(false);
+    world.engine.setForeground(true);
     await world.clock.advance(5000);
     expect([phone.native.prompts, phone.native.isScanning]).toEqual([1, false]);
     expect(PermissionsAndroid.requestMultiple).toHaveBeenLastCalledWith(
@@ -177,8 +234,10 @@ describe("Android", () => {
     phone.native.quirks.locationOff = true;
     const runId = world.lamps.readClock(world.group);
     await world.clock.advance(120_000);
-    expect([world.run(runId)!.running, world.engine.scan.status.getState()]).toEqual([true, "locationOff"]);
+    expect([world.isRunning(runId), world.engine.scan.status.getState()]).toEqual([true, "locationOff"]);
     phone.native.quirks.locationOff = false;
+    await world.clock.advance(1500);
+    expect(world.engine.scan.status.getState()).toBe("listening");
     expect(await world.ended(runId)).toEqual(["ok"]);
   });
 });

@@ -1,6 +1,8 @@
-import { notesOf } from "../../src/Lamps/Site";
+import { unfinishedLamps } from "../../src/Commands/Run";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
+
+const HOUR = 3_600_000;
 
 describe("a command", () => {
   test.each([
@@ -14,29 +16,39 @@ describe("a command", () => {
     const world = await World.withGroup(1);
     world.set(1, { fault });
     expect(await world.ended(world.lamps.setPowerMode(world.group, "low"))).toEqual([status]);
-    expect(world.log(1)[0]).toMatchObject({ command: "powerMode", status, error });
-    expect(world.got(1)).toHaveLength(frames);
+    expect(world.log(1).find(({ command }) => command === "powerMode")).toMatchObject({ status, error });
+    expect(world.writesTo(1)).toHaveLength(frames);
     expect(world.device(1).powerMode).toBe(status === "ok" ? "low" : null);
     expect([world.status(1).word, world.isIdle]).toEqual([word, true]);
   });
 
-  test("is repeated twice, 3 s apart, and its timeout ends the visit", async () => {
+  test("is repeated twice, 3 s apart, and its timeout ends the work on that lamp", async () => {
     const world = await World.withGroup(1);
     world.set(1, { fault: "silent" });
     await world.save(EVENING);
     const times = world.street.frames().map(({ at }) => at - world.street.frames()[0]!.at);
-    expect(times).toEqual([0, 3000, 6000]);
-    expect(world.got(1)).not.toContain("setClock");
+    expect([times, world.got(1)]).toEqual([[0, 3000, 6000], Array(3).fill("timeSchedule")]);
   });
 
-  test("never takes a late answer to an earlier one for its own", async () => {
+  test("never takes a late answer to an earlier one of its kind for its own", async () => {
     const world = await World.withGroup(1);
     world.set(1, { fault: "lateAck" });
-    const runId = await world.lamps.saveSchedule(world.group, EVENING);
+    await world.lamps.setPowerMode(world.group, "low");
     await world.clock.until(() => world.got(1).length === 2);
+    world.set(1, { fault: null });
+    // The second value follows on the same link, with the late answer to the first still on its way.
+    await world.engine.store.change((draft) => {
+      draft.editGroup(world.group.id, { powerMode: "high" });
+    });
+    await world.clock.until(() => world.got(1).includes("readSettings"));
     world.set(1, { fault: "silent" });
-    expect(await world.ended(runId)).toEqual(["timeout"]);
-    expect(world.device(1)).toMatchObject({ mode: "time", lastSyncAt: null });
+    await world.clock.until(() => world.isIdle);
+    expect(world.writesTo(1)).toHaveLength(5);
+    expect([world.lamp(1).powerMode, world.device(1).powerMode, world.status(1).word]).toEqual([
+      "low",
+      "low",
+      "Unsure",
+    ]);
   });
 
   test("sets the clock to the time of the attempt that got through", async () => {
@@ -47,20 +59,64 @@ describe("a command", () => {
     world.set(1, { fault: null });
     await world.ended(runId);
     expect(Math.abs(world.lamp(1).clockOffsetS)).toBeLessThanOrEqual(1);
-    expect(Math.abs(notesOf(world.site, world.device(1).id).drift!.seconds)).toBeLessThanOrEqual(1);
+    expect(Math.abs(world.notes(1).drift!.seconds!)).toBeLessThanOrEqual(1);
+  });
+
+  test.each([0, -300])(
+    "that is answered after 4 s measures a drift of %i s as just that",
+    async (clockOffsetS) => {
+      const world = await World.withGroup(1);
+      world.set(1, { fault: "lateAck", clockOffsetS });
+      await world.ended(world.lamps.readClock(world.group));
+      expect(world.notes(1).drift!.seconds).toBe(clockOffsetS);
+    },
+  );
+
+  test.each(range(5))("ends its log entry although storage write %i of the run fails", async (doomed) => {
+    const world = await World.withGroup(2);
+    world.set(2, { reachable: false });
+    const runId = await world.lamps.setPowerMode(world.group, "low");
+    let count = 0;
+    world.storage.beforeWrite = (key) =>
+      /journal:/.test(key) && ++count === doomed && Promise.reject(new Error("disk full"));
+    const reasons: unknown[] = [];
+    world.engine.store.unsavedReason.subscribe((reason) => reasons.push(reason));
+    await world.ended(runId);
+    await world.clock.advance(3000);
+    expect(JSON.stringify([reasons, world.results(runId)])).toContain(
+      "Could not save on this phone: disk full",
+    );
+    const before = world.site;
+    expect(world.log(1).map(({ status }) => status)).not.toContain("pending");
+    await world.restart();
+    expect([world.site, world.notes(2).lastError]).toEqual([before, "Not in range or powered off"]);
   });
 });
 
 describe("the queue", () => {
-  test("keeps one command open and at most three links, across runs", async () => {
+  test("keeps at most three links, and one command open on each, across runs", async () => {
     const world = await World.withGroup(9, { timings: { maxLinks: 8 } });
     await world.lamps.saveSchedule(world.group, EVENING);
-    world.lamps.readData(world.group);
+    world.lamps.readClock(world.group);
     let mostLinks = 0;
     await world.clock.until(() => ((mostLinks = Math.max(mostLinks, world.radio.links.size)), world.isIdle));
-    const gaps = world.street.frames().map(({ at }, index, frames) => at - (frames[index - 1]?.at ?? 0));
-    expect([gaps.length, mostLinks]).toEqual([27, 3]);
+    const gaps = range(9).flatMap((n) => {
+      const times = world.street.frames().flatMap(({ hwId, at }) => (hwId === mac(n) ? at : []));
+      return times.map((at, place) => at - (times[place - 1] ?? 0));
+    });
+    expect([gaps.length, mostLinks]).toEqual([36, 3]);
     expect(Math.min(...gaps)).toBeGreaterThanOrEqual(149);
+  });
+
+  test("serves the other lamps while one is slow to answer", async () => {
+    const world = await World.withGroup(6);
+    world.set(2, { fault: "silent" });
+    const runId = await world.lamps.setPowerMode(world.group, "low");
+    await world.clock.until(() => unfinishedLamps(world.run(runId)!).length === 1);
+    expect([world.got(2).length < 3, range(6).filter((n) => world.lamp(n).powerMode)]).toEqual([
+      true,
+      [1, 3, 4, 5, 6],
+    ]);
   });
 
   test.each([1, 2])("reaches every lamp from a phone that allows %i links", async (maxLinks) => {
@@ -73,17 +129,34 @@ describe("the queue", () => {
     for (const n of range(20)) world.set(n, { reachable: false });
     const runId = await world.lamps.saveSchedule(world.group, SHORT);
     await world.clock.advance(8900);
-    expect(world.run(runId)!.unfinished).toBe(20);
+    expect(unfinishedLamps(world.run(runId)!)).toHaveLength(20);
     await world.clock.advance(400);
-    expect(world.run(runId)!.running).toBe(false);
+    expect(world.isRunning(runId)).toBe(false);
   });
 
-  test("gives up on a lamp that is heard but will not connect, and says so", async () => {
-    const world = await World.withGroup(1);
-    world.radio.timings.maxLinks = 0;
-    const dial = jest.spyOn(world.radio, "dial");
+  test("is not disturbed when the phone's clock jumps ahead in a write, or back in a test", async () => {
+    const world = await World.withGroup(40);
+    const runId = await world.lamps.setPowerMode(world.group, "low");
+    await world.clock.advance(200);
+    world.clockErrorMs = 10_000;
+    expect(await world.ended(runId)).toEqual(Array(40).fill("ok"));
+    world.set(1, { zeroCurrent: true });
+    const testId = world.lamps.test(world.alone(1));
+    await world.clock.advance(3000);
+    world.clockErrorMs = -HOUR;
+    await world.clock.advance(5000);
+    expect(world.results(testId)).toMatchObject([{ found: { verdict: "fail" } }]);
+  });
+
+  test("gives up on a lamp that is heard but will not connect, after three tries with pauses", async () => {
+    const world = await World.withGroup(1, { timings: { advertiseMs: 20 } });
+    Object.assign(world.radio.timings, { maxLinks: 0, dialMs: 10 });
+    const dials: number[] = [];
+    const dial = world.radio.dial.bind(world.radio);
+    world.radio.dial = (link) => (dials.push(world.clock.now()), dial(link));
     expect(await world.save(SHORT)).toEqual(["timeout"]);
-    expect([dial.mock.calls.length, world.log(1)[0]!.error]).toEqual([3, "Heard, but it would not connect"]);
+    expect([dials.length, world.log(1)[0]!.error]).toEqual([3, "Heard, but it would not connect"]);
+    expect(Math.min(dials[1]! - dials[0]!, dials[2]! - dials[1]!)).toBeGreaterThanOrEqual(500);
   });
 
   test.each([
@@ -95,39 +168,31 @@ describe("the queue", () => {
       "permission is withdrawn",
       (world: World, away: boolean) => world.street.setPhone({ permission: away ? "denied" : "granted" }),
     ],
-    [
-      "the app is in the background",
-      (world: World, away: boolean) => world.engine.queue.setForeground(!away),
-    ],
+    ["the app is in the background", (world: World, away: boolean) => world.engine.setForeground(!away)],
   ])("pauses while %s, blames no lamp, and goes on", async (_, setAway) => {
     const world = await World.withGroup(6);
     const runId = await world.lamps.saveSchedule(world.group, EVENING);
-    await world.clock.until(() => world.street.frames().length === 3);
+    await world.clock.until(() => world.street.frames().length === 1);
     setAway(world, true);
     await world.clock.advance(120_000);
-    expect([world.run(runId)!.unfinished, world.radio.links.size, world.street.frames().length]).toEqual([
-      5, 0, 3,
+    expect([world.results(runId), world.radio.links.size, world.street.frames().length]).toEqual([
+      Array(6).fill(undefined),
+      0,
+      1,
     ]);
     setAway(world, false);
     expect(await world.ended(runId)).toEqual(Array(6).fill("ok"));
     expect(range(6).map((n) => world.holds(n))).toEqual(Array(6).fill(EVENING));
   });
 
-  test("sends nothing after Stop, and Retry takes up the rest", async () => {
+  test("sends nothing after Stop, counts an answer that was on its way, and Retry takes up the rest", async () => {
     const world = await World.withGroup(6);
     const runId = await world.lamps.setPowerMode(world.group, "low");
-    await world.clock.until(() => world.street.frames().length === 2);
+    await world.clock.until(() => world.street.frames().length === 1);
     world.engine.queue.stop(runId);
-    expect((await world.ended(runId)).sort()).toEqual([
-      "ok",
-      "ok",
-      "stopped",
-      "stopped",
-      "stopped",
-      "stopped",
-    ]);
+    expect((await world.ended(runId)).sort()).toEqual(["ok", ...Array(5).fill("stopped")]);
     await world.clock.advance(5000);
-    expect([world.street.frames().length, world.isIdle]).toEqual([2, true]);
+    expect([world.street.frames().length, world.isIdle]).toEqual([1, true]);
     expect(await world.retry(runId)).toEqual(Array(6).fill("ok"));
   });
 
@@ -151,69 +216,15 @@ describe("the queue", () => {
     await world.clock.advance(11_000);
     expect(world.engine.scan.isListening).toBe(false);
   });
-});
 
-describe("a test", () => {
-  const verdicts = (world: World, n: number) =>
-    world.site.testResults.get(world.device(n).id)?.map(({ verdict }) => verdict);
-
-  test("gives each lamp of a group its verdict", async () => {
-    const world = await World.withGroup(5);
-    world.set(2, { zeroCurrent: true });
-    world.set(3, { fault: "silent" });
-    world.set(4, { reachable: false });
-    world.set(5, { fault: "refuse" });
-    expect(await world.ended(world.lamps.test(world.group))).toEqual([
-      "ok",
-      "ok",
-      "timeout",
-      "timeout",
-      "failed",
-    ]);
-    expect(range(5).map((n) => verdicts(world, n))).toEqual([
-      ["pass"],
-      ["fail"],
-      ["timeout"],
-      ["timeout"],
-      undefined,
-    ]);
-    expect([world.lamp(1).lit, world.isIdle]).toEqual([true, true]);
-  });
-
-  test.each([
-    [4500, "pass"],
-    [5400, "fail"],
-  ])("of a lamp that draws current after %i ms is a %s", async (ms, verdict) => {
+  test("ends the notice of Bluetooth being off when it comes back just after a run", async () => {
     const world = await World.withGroup(1);
-    world.set(1, { zeroCurrent: true });
-    const runId = world.lamps.test(world.alone(1));
-    await world.clock.until(() => world.got(1).length === 1);
-    await world.clock.advance(ms);
-    world.set(1, { zeroCurrent: false });
-    await world.ended(runId);
-    expect(verdicts(world, 1)).toEqual([verdict]);
+    await world.save(SHORT);
+    world.street.setPhone({ bluetooth: "off" });
+    await world.clock.advance(500);
+    expect(world.engine.scan.status.getState()).toBe("bluetoothOff");
+    world.street.setPhone({ bluetooth: "on" });
+    await world.clock.advance(1000);
+    expect(world.engine.scan.status.getState()).toBe("listening");
   });
-
-  test("with a live view follows the lamp until it goes dark, then hangs up", async () => {
-    const world = await World.withGroup(1);
-    const lit: boolean[] = [];
-    await world.ended(world.lamps.test(world.alone(1), (sample) => lit.push(sample.lit)));
-    expect(world.engine.queue.isLinked(mac(1))).toBe(true);
-    await world.clock.advance(33_000);
-    expect([lit[0], lit.at(-1), world.isIdle]).toEqual([true, false, true]);
-  });
-});
-
-test("a reading has the lamp's own CO₂ figure, or else an estimate", async () => {
-  const world = await World.withGroup(2);
-  await world.ended(world.lamps.readData(world.group));
-  const [own, derived] = [1, 2].map((n) => world.site.readings.get(world.device(n).id)![0]!);
-  expect(own).toMatchObject({
-    batteryV: 12.6,
-    energyKWh: 124.6,
-    co2Kg: 98.4,
-    co2Estimated: false,
-    panelV: 18.2,
-  });
-  expect(derived).toMatchObject({ co2Kg: 124.6 * 0.785, co2Estimated: true, panelV: null });
 });

@@ -4,8 +4,8 @@ import * as fc from "fast-check";
 
 import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
 import { createGroup, placeGroup, wantPowerMode, wantSchedule } from "../../src/Edits/GroupEdits";
-import { POWER_MODES } from "../../src/Lamps/Records";
-import { saveSchedule, type Schedule } from "../../src/Lamps/Schedule";
+import { saveSchedule } from "../../src/Edits/ScheduleEdits";
+import { POWER_MODES, type Schedule } from "../../src/Lamps/Records";
 import { orderedGroups, type Site } from "../../src/Lamps/Site";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
@@ -21,15 +21,9 @@ function edited(edit: (file: File) => unknown, text = CLEAN) {
   return JSON.stringify(file);
 }
 
-async function importInto(world: World, text: string | Uint8Array, replace = true) {
-  const plan = world.edits.planImport(Buffer.from(text));
-  await world.edits.applyImport(plan, new Set(replace ? plan.conflicts.map(({ key }) => key) : []));
-  return plan.conflicts;
-}
-
 async function imported(text: string, lamps = 0) {
   const world = await World.open(lamps, { idPrefix: "33333333" });
-  expect(await importInto(world, text)).toEqual([]);
+  expect(await world.import(text)).toEqual([]);
   return world;
 }
 
@@ -64,11 +58,11 @@ test("export then import restores any valid site exactly", async () => {
   const groups = fc.array(fc.record({ name: name(28), place: fc.nat(4), ...settings }), { maxLength: 5 });
   const devices = fc.array(
     fc.record({
-      name: name(100),
+      name: name(99),
       group: fc.nat(6),
       joined: fc.boolean(),
       custom: fc.boolean(),
-      firmware: fc.option(name(20)),
+      firmware: fc.option(fc.stringMatching(/^[!-~]{0,20}$/)),
       isoTime,
       ...settings,
     }),
@@ -83,44 +77,44 @@ test("export then import restores any valid site exactly", async () => {
         placeGroup(draft, id, plan.place);
         for (const schedule of plan.schedules) wantSchedule(draft, id, schedule as Schedule);
         if (plan.powerMode) wantPowerMode(draft, id, plan.powerMode);
-        draft.editGroup(id, { lastMeshAddress: 20 });
         return id;
       });
       devicePlans.forEach((plan, index) => {
-        const id = bindDevice(draft, mac(999 - index), plan.name);
+        const id = bindDevice(draft, mac(999 - index), `${index}${plan.name}`);
         setMembership(draft, id, groupIds[plan.group] ?? null);
         for (const schedule of plan.schedules)
           saveSchedule(draft, { type: "device", id }, schedule as Schedule);
         draft.editDevice(id, {
           mode: plan.schedules.at(-1)?.mode ?? null,
           powerMode: plan.powerMode,
-          meshAddress: plan.joined ? index + 1 : null,
-          customSchedule: plan.custom,
+          meshAddress: plan.joined && plan.group < groupIds.length ? index + 1 : null,
           firmware: plan.firmware,
           lastSyncAt: plan.isoTime,
         });
+        if (plan.custom)
+          draft.editSettingNotes(id, "schedule", { own: { value: SHORT, origin: "elsewhere" } });
       });
     });
-    const { text } = world.edits.exportFile();
+    const text = world.export();
     const second = await imported(text);
     await second.restart();
     expect(exportedParts(second.site)).toEqual(exportedParts(world.site));
-    expect(second.edits.exportFile().text).toBe(text);
+    expect(second.export()).toBe(text);
   });
   await fc.assert(property, { seed: 20270106, numRuns: 100 });
 });
 
 test("the export file of version 1 imports whole, and its claims read Unsure until the lamps answer", async () => {
   const world = await imported(CLEAN, 4);
-  expect(JSON.parse(world.edits.exportFile().text)).toEqual({
-    ...JSON.parse(CLEAN),
+  expect(JSON.parse(world.export())).toEqual({
+    ...JSON.parse(CLEAN.replace(/,\s*"lastMeshAddress": \d+/g, "")),
     exportedAt: expect.any(String),
   });
   expect(world.words()).toEqual(Array(4).fill("Unsure"));
   expect(world.status(1).unsure.map(({ doubt }) => doubt)).toEqual(Array(4).fill("file"));
-  await world.ended(world.lamps.sendToTheRest(world.device(1).groupId!));
-  expect(world.words()).toEqual(["Confirmed", "Unsure", "Confirmed", "Confirmed"]);
-  expect([world.holds(1), world.got(2)]).toEqual([EVENING, ["powerMode", "setClock", "meshAdd"]]);
+  await world.catchUp();
+  expect(world.words()).toEqual(["Confirmed", "Custom", "Confirmed", "Confirmed"]);
+  expect([world.holds(1), world.holds(2)]).toEqual([EVENING, DUSK]);
 });
 
 test("a file without the app's added fields is valid, and its settings count as chosen", async () => {
@@ -131,9 +125,8 @@ test("a file without the app's added fields is valid, and its settings count as 
       for (const field of ["mode", "powerMode", "customSchedule", "customPowerMode"]) delete device[field];
   });
   const world = await imported(text, 4);
-  await world.ended(world.lamps.sendToTheRest(world.device(1).groupId!));
+  await world.catchUp();
   expect([world.holds(2), world.lamp(2).powerMode]).toEqual([EVENING, "medium"]);
-  expect(world.site.groups.get(world.device(1).groupId!)!.lastMeshAddress).toBe(4);
 });
 
 const reversed = (value: unknown): unknown => {
@@ -172,6 +165,17 @@ test.each([
 test.each<[string | Uint8Array, string]>([
   ["", "The file is empty."],
   [CLEAN.slice(0, 900), "cut short"],
+  [Buffer.from(CLEAN).subarray(0, Buffer.from(CLEAN).indexOf("港") + 1), "cut short"],
+  ["[".repeat(10_000_000), "nested more than 64 levels deep"],
+  [`[${"[],".repeat(3_000_000)}0]`, "more than 400000 values"],
+  [
+    edited((file) => (file.devices[0]!.ownSchedule = { value: { ...DUSK, segments: [] }, origin: "alone" })),
+    "ownSchedule is not a valid setting",
+  ],
+  [
+    edited((file) => (file.owedLeaves = [{ hwId: "x", groupId: null, meshAddress: 1 }])),
+    "Owed leave 1: hwId must be a MAC",
+  ],
   [Buffer.from(`\uFEFF${CLEAN}`, "utf16le"), "not UTF-8"],
   ["[1, 2]", "not a Street Lamp Control export"],
   [edited((file) => (file.version = 2)), "version 2, from a newer app"],
@@ -203,7 +207,7 @@ test.each<[string | Uint8Array, string]>([
   [edited((file) => (file.timeSegments[0]!.ownerId = "gone")), "ownerId “gone” is no group in this file"],
   [
     edited((file) => (file.timeSegments[0]!.brightness = 101)),
-    "brightness must be a whole number from 0 to 100; it is 101",
+    "Time segment 1 of group “Main Street”: brightness must be a whole number from 0 to 100; it is 101",
   ],
   [
     edited((file) => (file.timeSegments[0]!.durationMin = "300")),
@@ -211,7 +215,7 @@ test.each<[string | Uint8Array, string]>([
   ],
   [
     edited((file) => (file.timeSegments[3]!.durationMin = 200)),
-    "group “Main Street”: The total duration is 800 min",
+    "group “Main Street”: The total duration is 13 h 20 min",
   ],
   [
     edited((file) => (file.timeSegments[1]!.startMinute = 1300)),
@@ -222,7 +226,7 @@ test.each<[string | Uint8Array, string]>([
 ])("bad file %# is refused and changes nothing", async (text, message) => {
   const world = await World.withGroup(1);
   const before = world.site;
-  await expect(importInto(world, text)).rejects.toThrow(message);
+  await expect(world.import(text)).rejects.toThrow(message);
   expect(world.site).toBe(before);
 });
 
@@ -230,12 +234,15 @@ describe("importing over a site", () => {
   test.each([true, false])("asks about known lamps and changed groups (replace: %s)", async (replace) => {
     const world = await World.withGroup(1);
     await world.save(SHORT);
-    const { text } = world.edits.exportFile();
-    expect((await importInto(world, text, false)).map(({ type }) => type)).toEqual(["device"]);
+    const text = world.export();
+    expect((await world.import(text, "skip")).map(({ type }) => type)).toEqual(["lamp"]);
     await world.save(DUSK);
-    expect((await importInto(world, text, replace)).map(({ type }) => type)).toEqual(["group", "device"]);
+    expect((await world.import(text, replace ? "replace" : "skip")).map(({ type }) => type)).toEqual([
+      "group",
+      "lamp",
+    ]);
     expect([world.site.groups.get(world.group.id)!.mode, world.status(1).word]).toEqual(
-      replace ? ["time", "Unsure"] : ["photo", "Confirmed"],
+      replace ? ["time", "Unsure"] : ["photo", "Unsure"],
     );
   });
 
@@ -243,25 +250,53 @@ describe("importing over a site", () => {
     const world = await World.withGroup(1, { idPrefix: "44444444" });
     await world.edits.renameGroup(world.group.id, "Mine");
     await world.ended(world.lamps.readData(world.group));
-    await importInto(world, CLEAN);
+    await world.import(CLEAN);
     expect([
       world.site.readings.size,
       world.site.readings.has(world.device(1).id),
-      world.log(1).length,
-    ]).toEqual([1, true, 2]);
+      world.log(1).some(({ command }) => command === "readData"),
+    ]).toEqual([1, true, true]);
     expect(orderedGroups(world.site).map(({ name }) => name)).toEqual(["Mine", "Main Street", "港北通り"]);
   });
 
   test("owes a new join to a lamp whose address is taken, and renames ids that are", async () => {
     const world = await World.withGroup(1);
     await world.save(SHORT);
-    const text = edited((file) => (file.devices[0]!.hwId = mac(2)), world.edits.exportFile().text);
+    const text = edited((file) => (file.devices[0]!.hwId = mac(2)), world.export());
     world.street.load([{ hwId: mac(1) }, { hwId: mac(2) }]);
-    expect(await importInto(world, text)).toEqual([]);
-    expect([world.device(1).meshAddress, world.device(2).meshAddress]).toEqual([1, null]);
-    await world.ended(world.lamps.sendToTheRest(world.group.id));
-    expect(world.lamp(2).meshAddress).toBe(2);
-    expect((await imported(world.edits.exportFile().text)).site.devices.size).toBe(2);
+    expect(await world.import(text)).toEqual([]);
+    expect([world.status(1).owed, world.status(2).reason]).toEqual([[], "addressClash"]);
+    await world.catchUp();
+    expect([null, world.device(1).meshAddress]).not.toContain(world.lamp(2).meshAddress);
+    expect((await imported(world.export())).site.devices.size).toBe(2);
+  });
+
+  test("numbers a second group of one name, and names one that cannot be seen", async () => {
+    for (const [name, expected] of [
+      ["MAIN STREET", "MAIN STREET (2)"],
+      ["\u200B", "Unnamed group"],
+    ]) {
+      const world = await imported(edited((file) => (file.groups[1]!.name = name)));
+      expect(orderedGroups(world.site).map((group) => group.name)).toEqual(["Main Street", expected]);
+    }
+  });
+
+  test("leaves room for a new group after the highest sort order, and reads its own dates", async () => {
+    const world = await imported(
+      edited((file) =>
+        Object.assign(file.groups[1]!, {
+          sortOrder: Number.MAX_SAFE_INTEGER,
+          createdAt: "9999-12-31T23:59:59-01:00",
+        }),
+      ),
+    );
+    await world.edits.createGroup("Last");
+    await world.restart();
+    expect(orderedGroups((await imported(world.export())).site).map(({ name }) => name)).toEqual([
+      "Main Street",
+      "港北通り",
+      "Last",
+    ]);
   });
 
   test("is refused when the two together pass a limit", async () => {
@@ -269,6 +304,6 @@ describe("importing over a site", () => {
     await world.engine.store.change((draft) =>
       range(998).forEach((n) => bindDevice(draft, mac(100 + n), "")),
     );
-    await expect(importInto(world, CLEAN)).rejects.toThrow("would make 1003 lamps; the limit is 1000");
+    await expect(world.import(CLEAN)).rejects.toThrow("would make 1003 lamps; the limit is 1000");
   });
 });

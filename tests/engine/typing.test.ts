@@ -1,5 +1,7 @@
 import { suggestBinding } from "../../src/Lamps/Names";
-import { readForm, readTimeOfDay, type SegmentFields } from "../../src/Forms/ScheduleForm";
+import { openingForms, readForm, type SegmentFields } from "../../src/Forms/ScheduleForm";
+import { readTimeOfDay } from "../../src/Forms/TypedNumbers";
+import { totalMinutesOf } from "../../src/Lamps/Schedule";
 import { driftText, timeSpan } from "../../src/Wording/Phrases";
 import { DEFAULTS, mac } from "../support/samples";
 import { World } from "../support/World";
@@ -12,15 +14,26 @@ const row = (hours: string, minutes = "0", brightness = "50"): SegmentFields => 
 const readRows = (...rows: SegmentFields[]) =>
   readForm({ mode: rows.length === 5 ? "photo" : "time", start: "18:00", rows });
 
-test.each(["7:05", "07.05", "0705", "705", " 07 : 05 ", "7,05", "7h05", "7:05 AM", "０７：０５"])(
-  "%j is five past seven",
-  (text) => {
-    expect(readTimeOfDay(text)).toBe(425);
-  },
-);
+test.each([
+  "7:05",
+  "07.05",
+  "0705",
+  "705",
+  " 07 : 05 ",
+  "7,05",
+  "7h05",
+  "7:05 AM",
+  "０７：０５",
+  "۰۷۰۵",
+  "\u200F٧:٠٥",
+  "७.०५",
+])("%j is five past seven", (text) => {
+  expect(readTimeOfDay(text)).toBe(425);
+});
 
 test.each([
   ["18", 1080],
+  ["۱۸۳۰", 1110],
   ["6 pm", 1080],
   ["12am", 0],
   ["0", 0],
@@ -42,7 +55,7 @@ test.each([
   [row("1.5"), "Time 1 hours: type a whole number from 0 to 12."],
   [row("", ""), "Time 1 hours: type a whole number from 0 to 12."],
   [row("1", "-5"), "Time 1 minutes: type a whole number from 0 to 720."],
-  [row("12", "1"), "Time 1 lasts 721 min; the limit is 720 min (12 h)."],
+  [row("13", "20"), "The total duration is 13 h 20 min, or 800 min; the limit is 720 min (12 h)."],
   [row("1", "0", "101"), "Time 1 brightness: type a whole number from 0 to 100."],
   [row("1", "0", "1e2"), "Time 1 brightness: type a whole number from 0 to 100."],
   [row("1", "0", ""), "Time 1 brightness: type a whole number from 0 to 100."],
@@ -60,9 +73,24 @@ test("blanks, units and minutes past 59 are read as meant", () => {
   ]);
 });
 
+test.each(["time", "photo"] as const)(
+  "the %s schedule that a new form suggests lights for the whole 12 h",
+  async (mode) => {
+    const world = await World.withGroup(0);
+    const { schedule } = readForm(openingForms(world.site, world.group).forms[mode]);
+    expect([totalMinutesOf(schedule), schedule.segments.every(({ brightness }) => brightness > 0)]).toEqual([
+      720,
+      true,
+    ]);
+  },
+);
+
 test("the morning lighting is outside the total", () => {
   expect(readRows(row("3"), row("3"), row("3"), row("3"), row("12")).problem).toBeUndefined();
   expect(readRows(row("3"), row("3"), row("3"), row("3", "1"), row("0")).problem).toMatch("721 min");
+  expect(readRows(row("3"), row("3"), row("3"), row("3"), row("12", "1")).problem).toBe(
+    "Morning lighting lasts 12 h 1 min; the limit is 12 h.",
+  );
 });
 
 test("times and drifts read as people say them", () => {

@@ -1,5 +1,6 @@
-import { POLE_GAP_M } from "../../src/Simulator/Street";
-import { DUSK, EVENING, range } from "../support/samples";
+import { openRoundOf } from "../../src/Lamps/Round";
+import { groupTarget, WHOLE_SITE } from "../../src/Lamps/Target";
+import { DUSK, EVENING, mac, range } from "../support/samples";
 import { World } from "../support/World";
 
 /** A group that is owed a schedule which reached nobody. */
@@ -9,71 +10,221 @@ async function owedGroup(lamps: number) {
   return world;
 }
 
-test("one walk along forty poles confirms them all, each on one connection", async () => {
-  const world = await World.withGroup(40);
-  for (const n of range(40)) world.set(n, { positionM: (n - 1) * POLE_GAP_M });
-  await world.save(EVENING);
-  await world.ended(world.lamps.setPowerMode(world.group, "intelligent"));
-  expect(world.words().filter((word) => word === "Confirmed")).toHaveLength(5);
+const groupIdsOf = (world: World) => [...world.site.groups.keys()];
 
-  const dial = jest.spyOn(world.radio, "dial");
-  const runId = world.lamps.updateAsIWalk(world.group.id);
-  for (const n of range(40)) {
-    world.street.setPhone({ positionM: n * POLE_GAP_M });
+describe("Update as I walk", () => {
+  test("gives six groups one schedule in one pass, each lamp on one connection", async () => {
+    const world = await World.withGroup(120, undefined, 6);
+    world.spreadOut();
+    await world.ended(
+      world.lamps.saveSchedule(world.group, EVENING, { alsoGroupIds: groupIdsOf(world).slice(1) }),
+    );
+    expect(world.words().filter((word) => word === "Confirmed")).toHaveLength(3);
+
+    const dial = jest.spyOn(world.radio, "dial");
+    const runId = world.walks.updateAsIWalk([WHOLE_SITE]);
+    await world.moveTo(119 * 30);
+    expect([world.isRunning(runId), world.words()]).toEqual([false, Array(120).fill("Confirmed")]);
+    expect(range(120).map((n) => world.holds(n))).toEqual(Array(120).fill(EVENING));
+    expect(dial).toHaveBeenCalledTimes(117);
+  });
+
+  test("is widened by a second, and leaves a third group alone", async () => {
+    const world = await World.withGroup(3, undefined, 3);
+    const [, second, third] = groupIdsOf(world);
+    world.engine.queue.stop(
+      await world.lamps.saveSchedule(world.group, DUSK, { alsoGroupIds: [second!, third!] }),
+    );
+    const runId = world.walks.updateAsIWalk([world.group]);
+    expect(world.walks.updateAsIWalk([groupTarget(second!)])).toBe(runId);
+    expect([await world.ended(runId), range(3).map((n) => world.holds(n))]).toEqual([
+      ["ok", "ok"],
+      [DUSK, DUSK, undefined],
+    ]);
+  });
+
+  test("delivers the leave that an ungrouped lamp is owed", async () => {
+    const world = await World.withGroup(2);
+    await world.edits.removeAnyway(world.device(2).id);
+    expect([await world.ended(world.walks.updateAsIWalk([WHOLE_SITE])), world.lamp(2).meshAddress]).toEqual([
+      ["ok"],
+      null,
+    ]);
+  });
+
+  test("tries a missed lamp again after a growing pause, and leaves one that refused", async () => {
+    const world = await owedGroup(2);
+    world.set(1, { fault: "drop" });
+    world.set(2, { fault: "refuse" });
+    const runId = world.walks.updateAsIWalk([world.group]);
+    await world.clock.until(() => world.got(1).length === 4);
+    const [a, b, c, d] = world.street.frames().flatMap(({ hwId, at }) => (hwId === mac(1) ? at : []));
+    expect([b! - a!, c! - b!, d! - c!].map((gap) => Math.floor(gap / 5000) * 5)).toEqual([5, 10, 20]);
+    world.set(1, { fault: null });
+    expect(await world.ended(runId)).toEqual(["ok", "failed"]);
+    expect(world.writesTo(2)).toEqual(["timeSchedule", "setClock"]);
+  });
+
+  test("ends after ten minutes in which no lamp was served, and says who is left and why", async () => {
+    const world = await owedGroup(2);
+    world.set(2, { reachable: false });
+    const runId = world.walks.updateAsIWalk([world.group]);
+    await world.clock.advance(599_000);
+    expect(world.isRunning(runId)).toBe(true);
+    await world.clock.advance(5000);
+    expect(world.results(runId)).toMatchObject([{ status: "ok" }, { reason: "Not in range or powered off" }]);
+  });
+
+  test("gives a dead lamp its reason at Stop", async () => {
+    const world = await owedGroup(2);
+    world.set(2, { reachable: false });
+    const runId = world.walks.updateAsIWalk([world.group]);
     await world.clock.advance(20_000);
-  }
-  expect(world.run(runId)!.running).toBe(false);
-  expect(world.words()).toEqual(Array(40).fill("Confirmed"));
-  expect(range(40).map((n) => [world.holds(n), world.lamp(n).powerMode])).toEqual(
-    Array(40).fill([EVENING, "intelligent"]),
-  );
-  expect(dial).toHaveBeenCalledTimes(35);
+    world.engine.queue.stopAll();
+    expect([await world.ended(runId), world.explanation(2)]).toEqual([
+      ["ok", "timeout"],
+      expect.stringContaining("Not in range"),
+    ]);
+  });
+
+  test("lets another command in between its lamps", async () => {
+    const world = await owedGroup(20);
+    const walkId = world.walks.updateAsIWalk([world.group]);
+    await world.clock.advance(1500);
+    expect(await world.ended(world.lamps.readData(world.alone(20)))).toEqual(["ok"]);
+    expect(world.results(walkId).filter((result) => !result).length).toBeGreaterThan(8);
+  });
+
+  test("brings a Save made meanwhile to the lamps that were already passed", async () => {
+    const world = await owedGroup(2);
+    world.set(2, { reachable: false });
+    const runId = world.walks.updateAsIWalk([world.group]);
+    await world.clock.advance(5000);
+    world.set(1, { reachable: false });
+    await world.save(DUSK);
+    for (const n of [1, 2]) world.set(n, { reachable: true });
+    await world.ended(runId);
+    expect([world.holds(1), world.holds(2)]).toEqual([DUSK, DUSK]);
+  });
 });
 
-test("a missed lamp is tried again after a growing pause, and one that refused is left", async () => {
-  const world = await owedGroup(2);
-  world.set(1, { fault: "drop" });
-  world.set(2, { fault: "refuse" });
-  const runId = world.lamps.updateAsIWalk(world.group.id);
-  await world.clock.until(() => world.got(1).length === 4);
-  const [a, b, c, d] = world.street
-    .frames()
-    .flatMap(({ hwId, at }) => (hwId === world.device(1).hwId ? at : []));
-  expect([b! - a!, c! - b!, d! - c!].map((gap) => Math.floor(gap / 5000) * 5)).toEqual([5, 10, 20]);
-  world.set(1, { fault: null });
-  expect(await world.ended(runId)).toEqual(["ok", "failed"]);
-  expect(world.got(2)).toEqual(["timeSchedule", "setClock"]);
+describe("Check as I walk", () => {
+  const listOf = (world: World) =>
+    Object.fromEntries(
+      range(world.street.lamps.size).flatMap((n) =>
+        world.faults(n).length > 0 ? [[n, world.faults(n).join()]] : [],
+      ),
+    );
+
+  test("lists every fault of forty poles and no good lamp, in one pass with a kill halfway", async () => {
+    const world = await World.withGroup(40);
+    await world.save(EVENING);
+    world.spreadOut();
+    for (const n of [4, 31]) world.set(n, { zeroCurrent: true });
+    for (const n of [9, 40]) world.set(n, { batteryV: 10.4 });
+    world.set(17, { reachable: false });
+    world.set(22, { fault: "silent" });
+    world.set(25, { fault: "refuse" });
+    world.set(28, { fault: "forget", clockOffsetS: 900 });
+    world.set(12, { clockOffsetS: -400 });
+    world.street.reset(mac(35));
+    world.forgetFrames();
+
+    await world.walks.checkAsIWalk(world.group);
+    await world.moveTo(20 * 30);
+    await world.restart();
+    expect(openRoundOf(world.site)).toMatchObject({ total: 40, unchecked: { length: 19 } });
+    await world.walks.checkAsIWalk(world.group);
+    await world.moveTo(39 * 30);
+    await world.walks.finishRound();
+    await world.restart();
+
+    expect(listOf(world)).toEqual({
+      4: "dark",
+      9: "lowBattery",
+      17: "notAnswering",
+      22: "notAnswering",
+      25: "wontKeepSettings",
+      28: "wontKeepSettings",
+      31: "dark",
+      40: "lowBattery",
+    });
+    expect([world.holds(35), Math.abs(world.lamp(12).clockOffsetS) <= 1, openRoundOf(world.site)]).toEqual([
+      EVENING,
+      true,
+      undefined,
+    ]);
+    expect(
+      range(40).filter((n) => world.got(n).filter((command) => command === "startTest").length > 1),
+    ).toEqual([]);
+
+    for (const n of range(40))
+      world.set(n, { zeroCurrent: false, batteryV: 12.5, reachable: true, fault: null, positionM: null });
+    expect([await world.check(), listOf(world)]).toEqual([Array(40).fill("ok"), {}]);
+  });
+
+  test("ends by itself when all have answered, and a second round checks them all again", async () => {
+    const world = await World.withGroup(2);
+    world.set(2, { batteryV: 10.4 });
+    for (const rounds of [1, 2]) {
+      expect([await world.check(), openRoundOf(world.site)]).toEqual([["ok", "failed"], undefined]);
+      expect(world.got(1).filter((command) => command === "startTest")).toHaveLength(rounds);
+    }
+  });
+
+  test("keeps the last finding of a lamp that it did not reach, and only a good reply clears Not answering", async () => {
+    const world = await World.withGroup(1);
+    world.set(1, { zeroCurrent: true });
+    await world.check();
+    world.set(1, { reachable: false });
+    await world.walks.checkAsIWalk(WHOLE_SITE);
+    await world.walks.finishRound();
+    for (const fault of ["corrupt", "refuse"] as const) {
+      world.set(1, { reachable: true, fault });
+      await world.ended(world.lamps.readClock(world.group));
+      expect(world.faults(1)).toEqual(["dark", "notAnswering"]);
+    }
+    world.set(1, { fault: null });
+    await world.ended(world.lamps.readClock(world.group));
+    expect(world.faults(1)).toEqual(["dark"]);
+  });
+
+  test("for one group says nothing of another, even on a walk that updates both", async () => {
+    const world = await World.withGroup(4, undefined, 2);
+    for (const n of [2, 4]) world.set(n, { reachable: false });
+    world.engine.queue.stop(await world.lamps.saveSchedule(groupTarget(groupIdsOf(world)[1]!), DUSK));
+    const runId = world.walks.updateAsIWalk([WHOLE_SITE]);
+    expect(await world.walks.checkAsIWalk(world.group)).toBe(runId);
+    await world.clock.advance(10_000);
+    await world.walks.finishRound();
+    expect([listOf(world), world.holds(3), world.lamp(3).lit]).toEqual([{ 2: "notAnswering" }, DUSK, false]);
+  });
+
+  test("does not list a lamp that is answering as Finish is tapped", async () => {
+    const world = await World.withGroup(1);
+    await world.walks.checkAsIWalk(WHOLE_SITE);
+    await world.clock.until(() => world.got(1).includes("readData"));
+    await world.walks.finishRound();
+    expect(world.faults(1)).toEqual([]);
+  });
 });
 
-test("it ends after ten minutes without progress, and says who is left and why", async () => {
-  const world = await owedGroup(2);
-  world.set(2, { reachable: false });
-  const runId = world.lamps.updateAsIWalk(world.group.id);
-  await world.clock.advance(599_000);
-  expect(world.run(runId)!.running).toBe(true);
-  await world.clock.advance(5000);
-  expect([...world.run(runId)!.results.values()]).toMatchObject([
-    { status: "ok" },
-    { error: "Not in range or powered off" },
+test("the report has a row for each lamp, opens as UTF-8, and keeps a formula as text", async () => {
+  const world = await World.withGroup(3, undefined, 1);
+  await world.save(EVENING);
+  await world.edits.renameLamp(world.device(1).id, "=1+1");
+  await world.edits.renameLamp(world.device(2).id, 'Église, "nord"');
+  await world.edits.removeAnyway(world.device(3).id);
+  world.set(2, { zeroCurrent: true, batteryV: 10.4, clockOffsetS: -20 });
+  await world.check(world.group);
+  const { name, text } = world.files.reportFile(WHOLE_SITE);
+  expect(name).toMatch(/^street-lamps-report-[\d-]+\.csv$/);
+  expect(text.replace(/\d{4}-\d\d-\d\d \d\d:\d\d/g, "DATE").split("\r\n")).toEqual([
+    "\uFEFFPole,Group,hwId,Status,Status detail,Status date,Findings,Findings date,Verdict,Verdict date,Battery volts,Battery date,Clock drift seconds,Clock date,Last answer",
+    `"'=1+1",Main Street,${mac(1)},Confirmed,,DATE,,,Pass,DATE,12.6,DATE,0,DATE,DATE`,
+    `"Église, ""nord""",Main Street,${mac(2)},Confirmed,,DATE,"Dark; Low battery","DATE; DATE",Fail,DATE,10.4,DATE,-20,DATE,DATE`,
+    `Pole 3,,${mac(3)},Waiting,Owed: mesh leave,,,,,,,,0,DATE,DATE`,
+    "",
   ]);
-});
-
-test("another command gets in between its lamps", async () => {
-  const world = await owedGroup(20);
-  const walkId = world.lamps.updateAsIWalk(world.group.id);
-  await world.clock.advance(1500);
-  expect(await world.ended(world.lamps.readData(world.alone(20)))).toEqual(["ok"]);
-  expect(world.run(walkId)!.unfinished).toBeGreaterThan(8);
-});
-
-test("a Save during the walk reaches the lamps that were already passed", async () => {
-  const world = await owedGroup(2);
-  world.set(2, { reachable: false });
-  const runId = world.lamps.updateAsIWalk(world.group.id);
-  await world.clock.advance(5000);
-  world.set(1, { reachable: false });
-  await world.save(DUSK);
-  for (const n of [1, 2]) world.set(n, { reachable: true });
-  await world.ended(runId);
-  expect([world.holds(1), world.holds(2)]).toEqual([DUSK, DUSK]);
+  expect(world.files.reportFile(world.group).text).not.toContain("Pole 3");
 });

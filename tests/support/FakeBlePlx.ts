@@ -2,11 +2,24 @@ import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 
 import { BleManager } from "react-native-ble-plx";
 
 import type { RadioError } from "../../src/Bluetooth/LampTransport";
-import { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "../../src/Bluetooth/Protocol/Identity";
 import { sleep, type Clock } from "../../src/Time/Clock";
 import type { RadioLink, SimulatedRadio } from "../../src/Simulator/SimulatedRadio";
 
 export type OS = "android" | "ios";
+
+/** What the controllers offer, written out so that the app's own table is checked too. */
+const STAND_IN_GATT = {
+  service: "7b1e0001-5c3a-4f6d-9a42-d08c61e5b7a3",
+  request: "7b1e0002-5c3a-4f6d-9a42-d08c61e5b7a3",
+  reply: "7b1e0003-5c3a-4f6d-9a42-d08c61e5b7a3",
+  takesWritesWithResponse: true,
+};
+export const MODBUS_GATT = {
+  service: "0000ffd0-0000-1000-8000-00805f9b34fb",
+  request: "0000ffd1-0000-1000-8000-00805f9b34fb",
+  reply: "0000fff1-0000-1000-8000-00805f9b34fb",
+  takesWritesWithResponse: false,
+};
 
 const EVENTS = ["ScanEvent", "ReadEvent", "StateChangeEvent", "DisconnectionEvent", "RestoreStateEvent"];
 const LOW_LATENCY = 2;
@@ -34,10 +47,17 @@ export class FakeBlePlx {
     failDials: 0,
     /** A dial that is given up goes through all the same. */
     unstoppableDial: false,
+    /** On Android, how long a failed dial's disconnect holds up the queue in which the next dial waits. */
+    queueHeldAfterFailureMs: 0,
+    /** Writes that fail with 401 and leave the link up. */
+    failWrites: 0,
+    /** Turns one notification into those that the app gets. */
+    notifications: (packet: Uint8Array) => [packet],
   };
   prompts = 0;
   scanStarts: number[] = [];
   private createdAt?: number;
+  private queueFreeAt = 0;
   private stopScan?: () => void;
   private readonly knownIds = new Map<string, string>();
   private readonly connections = new Map<string, Connection>();
@@ -47,6 +67,7 @@ export class FakeBlePlx {
     private readonly radio: SimulatedRadio,
     private readonly clock: Clock,
     apiLevel = 34,
+    private readonly gatt = STAND_IN_GATT,
   ) {
     radio.timings.dialBlocksDisconnect = os === "android";
     Object.defineProperties(Platform, {
@@ -139,13 +160,13 @@ export class FakeBlePlx {
 
     startDeviceScan: async (uuids: string[], options: { allowDuplicates?: boolean; scanMode?: number }) => {
       if (this.stopScan) this.abuses.push("A second scan without a stop");
-      if (uuids?.[0] !== SERVICE_UUID) this.abuses.push("A scan without the service filter");
+      if (uuids?.[0] !== this.gatt.service) this.abuses.push("A scan without the service filter");
       if (this.os === "android" && options.scanMode !== LOW_LATENCY) this.abuses.push("A low-power scan");
       const refusal = this.scanRefusal();
       if (refusal) return void this.clock.after(5, () => emit("ScanEvent", [refusal.message, null]));
       this.scanStarts.push(this.clock.now());
       const reported = new Set<string>();
-      this.stopScan = this.radio.listen(({ hwId, name, rssi }) => {
+      this.stopScan = this.radio.listen(({ address: hwId, name, rssi, manufacturerData: data }) => {
         if (
           this.state !== "PoweredOn" ||
           (this.os === "ios" && !options.allowDuplicates && reported.has(hwId))
@@ -153,7 +174,8 @@ export class FakeBlePlx {
           return;
         reported.add(hwId);
         this.knownIds.set(this.idOf(hwId), hwId);
-        const manufacturerData = Buffer.from(`ffff${hwId.replaceAll(":", "")}`, "hex").toString("base64");
+        // iOS is known to append a byte.
+        const manufacturerData = Buffer.from([...data, ...(this.os === "ios" ? [0] : [])]).toString("base64");
         emit("ScanEvent", [
           null,
           { id: this.idOf(hwId), name: null, localName: name, rssi, manufacturerData },
@@ -173,7 +195,7 @@ export class FakeBlePlx {
         if ([...this.connections.values()].some(({ connected }) => !connected))
           this.abuses.push("Two dials at once");
         const connection: Connection = {
-          hwId,
+          address: hwId,
           abort: reject,
           onBroken: (fault) =>
             this.clock.after(fault === "linkLost" ? this.quirks.noticeLossMs : 0, () =>
@@ -182,23 +204,26 @@ export class FakeBlePlx {
           onPacket: (packet) => {
             const { monitor } = connection;
             if (!monitor || this.clock.now() < monitor.readyAt) return;
-            emit("ReadEvent", [
-              null,
-              { value: Buffer.from(packet).toString("base64") },
-              monitor.transactionId,
-            ]);
+            for (const each of this.quirks.notifications(packet))
+              emit("ReadEvent", [
+                null,
+                { value: Buffer.from(each).toString("base64") },
+                monitor.transactionId,
+              ]);
           },
         };
-        if (this.quirks.failDials-- > 0)
+        if (this.quirks.failDials-- > 0) {
+          this.queueFreeAt = this.clock.now() + this.quirks.queueHeldAfterFailureMs;
           return void this.clock.after(100, () => this.end(id, connection, nativeError(201)));
+        }
         this.connections.set(id, connection);
         const cancelTimer = this.clock.after(options?.timeout ?? 3_600_000, () => {
           if (this.quirks.unstoppableDial) return;
           void this.radio.hangUp(connection);
           this.end(id, connection, nativeError(this.os === "android" ? 2 : 3));
         });
-        this.radio
-          .dial(connection)
+        sleep(this.clock, Math.max(0, this.queueFreeAt - this.clock.now()))
+          .then(() => this.radio.dial(connection))
           .then(() => ((connection.connected = true), resolve({ id })))
           .catch(
             () => this.connections.get(id) === connection && this.end(id, connection, this.errorFor(201)),
@@ -210,8 +235,9 @@ export class FakeBlePlx {
       const connection = this.connections.get(id);
       if (!connection || (this.quirks.unstoppableDial && !connection.connected)) throw nativeError(205);
       this.connections.delete(id);
-      await this.radio.hangUp(connection);
-      this.end(id, connection, nativeError(2));
+      const hungUp = this.radio.hangUp(connection).then(() => this.end(id, connection, nativeError(2)));
+      // Android resolves at once, while the real disconnect is still to come.
+      if (this.os === "ios") await hungUp;
       return { id };
     },
     isDeviceConnected: async (id: string) => this.connections.get(id)?.connected ?? false,
@@ -220,15 +246,16 @@ export class FakeBlePlx {
       await this.radio.discover(this.connectionOf(id)).catch(() => Promise.reject(this.errorFor(201)));
       return { id };
     },
-    servicesForDevice: async () => [{ uuid: SERVICE_UUID }],
+    servicesForDevice: async () => [{ uuid: this.gatt.service }],
     monitorCharacteristicForDevice: (
       id: string,
-      _service: string,
+      service: string,
       characteristic: string,
       transactionId: string,
     ) =>
       new Promise((_, fail) => {
-        if (characteristic !== REPLY_UUID) throw nativeError(404);
+        if (service !== this.gatt.service) throw nativeError(302);
+        if (characteristic !== this.gatt.reply) throw nativeError(404);
         this.connectionOf(id).monitor = {
           transactionId,
           fail,
@@ -241,11 +268,15 @@ export class FakeBlePlx {
     },
     writeCharacteristicForDevice: async (
       id: string,
-      _service: string,
+      service: string,
       characteristic: string,
       value: string,
+      withResponse: boolean,
     ) => {
-      if (characteristic !== REQUEST_UUID) throw nativeError(404);
+      if (service !== this.gatt.service) throw nativeError(302);
+      if (characteristic !== this.gatt.request) throw nativeError(404);
+      if (withResponse !== this.gatt.takesWritesWithResponse || this.quirks.failWrites-- > 0)
+        throw nativeError(401);
       await this.radio
         .send(this.connectionOf(id), Buffer.from(value, "base64"))
         .catch(async (error: RadioError) => {

@@ -1,14 +1,28 @@
-import type { KeyValueStore } from "../../src/Storage/StoredFormat";
+import type { KeyValueStore } from "../../src/Storage/StorageKeys";
 
-/** AsyncStorage at its weakest: only a single key's write or removal is atomic. */
+/** iOS keeps a longer value in a file of its own. */
+const INLINE_LENGTH = 1024;
+
+/**
+ * AsyncStorage at its weakest, which is on iOS. A removal, and a write that shrinks a value out of its own file,
+ * delete the file before the list of keys is rewritten, so a kill in between leaves a key without a value.
+ */
 export class MemoryStorage implements KeyValueStore {
-  values = new Map<string, string>();
+  values: Map<string, string | null>;
   largestBytes = 0;
+  writtenBytes = 0;
   /** Runs before each key is written or removed. It may throw, or never resolve. */
   beforeWrite: (key: string) => unknown = () => undefined;
+  private readonly keysWithoutFile = new Set<string>();
 
-  constructor(values: Iterable<readonly [string, string]> = []) {
+  constructor(values: Iterable<readonly [string, string | null]> = []) {
     this.values = new Map(values);
+  }
+
+  afterKill() {
+    return new MemoryStorage(
+      [...this.values].map(([key, value]) => [key, this.keysWithoutFile.has(key) ? null : value]),
+    );
   }
 
   async getAllKeys() {
@@ -20,15 +34,26 @@ export class MemoryStorage implements KeyValueStore {
   }
 
   async setItem(key: string, value: string) {
-    await this.beforeWrite(key);
+    await this.prepareWrite(key, value);
     this.largestBytes = Math.max(this.largestBytes, Buffer.byteLength(value));
+    this.writtenBytes += Buffer.byteLength(value);
     this.values.set(key, value);
   }
 
   async multiRemove(keys: readonly string[]) {
     for (const key of keys) {
-      await this.beforeWrite(key);
+      await this.prepareWrite(key, "");
       this.values.delete(key);
+    }
+  }
+
+  private async prepareWrite(key: string, value: string) {
+    if (value.length <= INLINE_LENGTH && (this.values.get(key)?.length ?? 0) > INLINE_LENGTH)
+      this.keysWithoutFile.add(key);
+    try {
+      await this.beforeWrite(key);
+    } finally {
+      this.keysWithoutFile.delete(key);
     }
   }
 }

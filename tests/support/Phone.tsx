@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 
 import { App } from "../../src/App";
+import { processStartup } from "../../src/Assembly/useStartup";
 import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import type { Street } from "../../src/Simulator/Street";
 import { phoneFiles } from "./fakeFiles";
@@ -19,9 +20,10 @@ export const phone = {
     await act(async () => phone.street.load(range(lamps).map((n) => ({ hwId: mac(n) }))));
   },
 
-  /** Every timer of the last launch dies with it. */
+  /** A new process: the engine and every timer of the last launch die with it. */
   async launch() {
     jest.clearAllTimers();
+    processStartup.setState(undefined, true);
     render(<App />);
     await phone.wait(50);
   },

@@ -12,6 +12,7 @@ export class VirtualClock implements Clock {
   private timers: { at: number; run?: () => void }[] = [];
 
   now = () => Math.round(this.time);
+  monotonicMs = () => this.time - START;
   utcOffsetMin = () => this.offsetMin;
 
   after = (ms: number, run: () => void) => {

@@ -1,77 +1,126 @@
 import type { LampTransport } from "../../src/Bluetooth/LampTransport";
 import { openEngine, type Engine } from "../../src/Commands/Engine";
-import type { Clock } from "../../src/Time/Clock";
+import { isRunning, resultOf } from "../../src/Commands/Run";
 import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
 import { createGroup } from "../../src/Edits/GroupEdits";
-import { logOf } from "../../src/Edits/HistoryEdits";
-import { memberStatus } from "../../src/Lamps/LampStatus";
-import type { Schedule } from "../../src/Lamps/Schedule";
-import { devicesByHwId, groupOf, type Owner } from "../../src/Lamps/Site";
+import { healthFaultsOf } from "../../src/Lamps/LampHealth";
+import { lampStatus } from "../../src/Lamps/LampStatus";
+import type { Schedule } from "../../src/Lamps/Records";
+import { devicesByHwId, logOfLamp, notesOf } from "../../src/Lamps/Site";
+import {
+  groupTarget,
+  lampTarget,
+  WHOLE_SITE,
+  type GroupOrLamp,
+  type GroupOrSite,
+  type GroupTarget,
+} from "../../src/Lamps/Target";
+import type { LampProtocol } from "../../src/Protocol/LampProtocol";
+import { standInProtocol } from "../../src/Protocol/StandIn/StandInProtocol";
+import type { Firmware } from "../../src/Simulator/Firmware";
 import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import { SimulatedRadio, type RadioTimings } from "../../src/Simulator/SimulatedRadio";
 import { SimulatedTransport } from "../../src/Simulator/SimulatedTransport";
-import { Street } from "../../src/Simulator/Street";
-import { StorageKeys } from "../../src/Storage/StoredFormat";
+import { standInFirmware } from "../../src/Simulator/StandInFirmware";
+import { POLE_GAP_M, Street } from "../../src/Simulator/Street";
+import { StorageKeys } from "../../src/Storage/StorageKeys";
+import { phoneTimeOf, type Clock } from "../../src/Time/Clock";
+import type { ConflictChoice } from "../../src/Transfer/ImportPlan";
+import { explainStatus } from "../../src/Wording/StatusText";
 import { MemoryStorage } from "./MemoryStorage";
-import { idMaker, mac, range } from "./samples";
+import { DEFAULTS, idMaker, mac, range } from "./samples";
 import { VirtualClock } from "./VirtualClock";
 
 export const KEYS = new StorageKeys("site");
 const never = () => new Promise<never>(() => undefined);
 
+/** A kind of controller: both sides of its protocol, and the id of the one at pole `n`. */
+export interface Controllers {
+  protocol: LampProtocol;
+  firmware: Firmware;
+  hwIdOf: (n: number) => string;
+}
+
+export const STAND_IN: Controllers = { protocol: standInProtocol, firmware: standInFirmware, hwIdOf: mac };
+
 export interface WorldSetup {
+  controllers?: Controllers;
   timings?: Partial<RadioTimings>;
   storage?: MemoryStorage;
   idPrefix?: string;
-  transport?: (radio: SimulatedRadio, clock: Clock) => LampTransport;
+  transport?: (radio: SimulatedRadio, protocol: LampProtocol, clock: Clock) => LampTransport;
 }
 
-/** The real engine on a simulated street and a virtual clock. Lamps go by their pole's number. */
+/** One phone's real engine on a simulated street and a virtual clock. Lamps go by their pole's number. */
 export class World {
-  readonly clock = new VirtualClock();
-  readonly street = new Street(this.clock);
   readonly radio: SimulatedRadio;
+  readonly controllers: Controllers;
   storage: MemoryStorage;
   engine!: Engine;
-  group!: Owner;
+  group!: GroupTarget;
+  /** How far this phone's clock is ahead of the true time. */
+  clockErrorMs = 0;
   private readonly newId: () => string;
   private endLife = () => undefined as void;
 
-  constructor(private readonly setup: WorldSetup = {}) {
-    this.radio = new SimulatedRadio(this.street, this.clock, setup.timings);
+  constructor(
+    private readonly setup: WorldSetup = {},
+    readonly clock = new VirtualClock(),
+    readonly street = new Street(clock, (setup.controllers ?? STAND_IN).firmware),
+  ) {
+    this.controllers = setup.controllers ?? STAND_IN;
+    this.radio = new SimulatedRadio(street, clock, setup.timings);
     this.storage = setup.storage ?? new MemoryStorage();
     this.newId = idMaker(setup.idPrefix);
   }
 
   static async open(lamps: number, setup?: WorldSetup) {
     const world = new World(setup);
-    world.street.load(range(lamps).map((n) => ({ hwId: mac(n) })));
+    world.street.load(range(lamps).map((n) => ({ hwId: world.hwId(n) })));
     await world.restart();
     return world;
   }
 
-  /** Every lamp bound into one group and joined to its mesh, with no frames on record. */
-  static async withGroup(lamps: number, setup?: WorldSetup) {
+  /** The lamps shared out over the groups in order and joined to their meshes, with no frames on record. */
+  static async withGroup(lamps: number, setup?: WorldSetup, groups = 1) {
     const world = await World.open(lamps, setup);
     await world.engine.store.change((draft) => {
-      world.group = { type: "group", id: createGroup(draft, "Main Street") };
+      const ids = range(groups).map((n) => createGroup(draft, n === 1 ? "Main Street" : `Street ${n}`));
+      world.group = groupTarget(ids[0]!);
       for (const n of range(lamps))
-        setMembership(draft, bindDevice(draft, mac(n), `Pole ${n}`), world.group.id);
+        setMembership(
+          draft,
+          bindDevice(draft, world.hwId(n), `Pole ${n}`),
+          ids[Math.floor(((n - 1) * groups) / lamps)]!,
+        );
     });
-    await world.ended(world.lamps.sendToTheRest(world.group.id));
+    await world.catchUp();
     await world.clock.advance(40_000);
-    world.street.restore({ ...world.street.save(), frames: [] });
+    world.forgetFrames();
     return world;
+  }
+
+  /** A fresh install on the same street. */
+  async secondPhone(idPrefix = "bbbbbbbb") {
+    const other = new World({ controllers: this.controllers, idPrefix }, this.clock, this.street);
+    other.group = this.group;
+    await other.restart();
+    return other;
   }
 
   /** Kills the app, if it runs, and starts it anew. The dead one gets no further timer, write or frame. */
   async restart() {
     this.endLife();
     let alive = true;
-    const before = this.storage;
-    const storage = (this.storage = new MemoryStorage(before.values));
-    const clock: Clock = { ...this.clock, after: (ms, run) => this.clock.after(ms, () => alive && run()) };
-    const real = this.setup.transport?.(this.radio, clock) ?? new SimulatedTransport(this.radio);
+    const storage = (this.storage = this.storage.afterKill());
+    const clock: Clock = {
+      ...this.clock,
+      now: () => this.clock.now() + this.clockErrorMs,
+      after: (ms, run) => this.clock.after(ms, () => alive && run()),
+    };
+    const { protocol } = this.controllers;
+    const real =
+      this.setup.transport?.(this.radio, protocol, clock) ?? new SimulatedTransport(this.radio, protocol);
     const stops: (() => void)[] = [];
     const transport: LampTransport = {
       scan: async (listener, options) => {
@@ -89,7 +138,7 @@ export class World {
       for (const stop of stops) stop();
       for (const hwId of this.street.lamps.keys()) void real.disconnect(hwId);
     };
-    this.engine = await openEngine({ storage, keys: KEYS, clock, transport, newId: this.newId });
+    this.engine = await openEngine({ storage, keys: KEYS, clock, transport, protocol, newId: this.newId });
   }
 
   get site() {
@@ -100,67 +149,163 @@ export class World {
     return this.engine.lampActions;
   }
 
+  get walks() {
+    return this.engine.walkActions;
+  }
+
   get edits() {
     return this.engine.siteActions;
   }
 
+  get files() {
+    return this.engine.fileActions;
+  }
+
   get isIdle() {
-    return this.engine.queue.views.getState().every((run) => !run.running) && this.radio.links.size === 0;
+    return !this.engine.runs.getState().some(isRunning) && this.radio.links.size === 0;
   }
 
-  run(runId: number) {
-    return this.engine.queue.views.getState().find((run) => run.id === runId);
+  hwId(n: number) {
+    return this.controllers.hwIdOf(n);
   }
 
-  /** Waits for the run's end and for its links to close, and gives each lamp's result in the order of the list. */
-  async ended(started: number | Promise<number>) {
+  run(runId: number | undefined) {
+    return this.engine.runs.getState().find((run) => run.id === runId);
+  }
+
+  isRunning(runId: number | undefined) {
+    const run = this.run(runId);
+    return run !== undefined && isRunning(run);
+  }
+
+  /** In the order of the run's list, and `undefined` for a lamp that has none yet. */
+  results(runId: number | undefined) {
+    return [...(this.run(runId)?.lamps.values() ?? [])].map(resultOf);
+  }
+
+  /** Waits for the run's end and for its links to close, and gives each lamp's status. */
+  async ended(started: number | undefined | Promise<number | undefined>) {
     const runId = await started;
-    await this.clock.until(() => !this.run(runId)?.running);
+    await this.clock.until(() => !this.isRunning(runId));
     await this.clock.advance(100);
-    return [...(this.run(runId)?.results.values() ?? [])].map((result) => result.status);
+    return this.results(runId).map((result) => result?.status);
   }
 
-  retry(runId: number, n?: number) {
-    this.engine.queue.retry(runId, n === undefined ? undefined : mac(n));
+  retry(runId: number | undefined, n?: number) {
+    this.engine.queue.retry(runId!, n === undefined ? undefined : this.hwId(n));
     return this.ended(runId);
   }
 
-  save(schedule: Schedule, owner = this.group) {
-    return this.ended(this.lamps.saveSchedule(owner, schedule));
+  save(schedule: Schedule, target: GroupOrLamp = this.group) {
+    return this.ended(this.lamps.saveSchedule(target, schedule));
+  }
+
+  catchUp() {
+    return this.ended(this.walks.sendToTheRest([WHOLE_SITE]));
+  }
+
+  check(target: GroupOrSite = WHOLE_SITE) {
+    return this.ended(this.walks.checkAsIWalk(target));
+  }
+
+  async bind(n: number, groupId: string | null = this.group.id) {
+    await this.edits.bind({
+      hwId: this.hwId(n),
+      name: `Pole ${n}`,
+      defaults: DEFAULTS,
+      group: groupId === null ? null : { id: groupId },
+    });
+    await this.clock.until(() => this.isIdle);
+  }
+
+  export() {
+    return this.files.exportFile().text;
+  }
+
+  /** Gives the conflicts, each of which gets `choice`. */
+  async import(text: string | Uint8Array, choice: ConflictChoice = "replace") {
+    const plan = this.files.planImport(Buffer.from(text));
+    await this.files.applyImport(plan, new Map(plan.conflicts.map(({ key }) => [key, choice])));
+    return plan.conflicts;
+  }
+
+  /** Stands the poles 30 m apart, with the phone at the first. */
+  spreadOut() {
+    range(this.street.lamps.size).forEach((n) => this.set(n, { positionM: (n - 1) * POLE_GAP_M }));
+    this.street.setPhone({ positionM: 0 });
+  }
+
+  /** Moves the phone at a steady pace, without standing. */
+  async moveTo(endM: number, metresPerSecond = 1.4) {
+    while (this.street.phone.positionM < endM) {
+      await this.clock.advance(500);
+      this.street.setPhone({ positionM: Math.min(endM, this.street.phone.positionM + metresPerSecond / 2) });
+    }
   }
 
   set(n: number, change: Partial<LampSetup>) {
-    this.street.set(mac(n), change);
+    this.street.set(this.hwId(n), change);
+  }
+
+  /** Gives the lamp a schedule, as another phone would. */
+  alterSchedule(n: number, schedule: Schedule) {
+    const { mode, segments } = schedule;
+    const time = segments.map((segment) => ({
+      ...segment,
+      startMinute: schedule.mode === "time" ? schedule.startMinute : 0,
+    }));
+    this.street.alter(this.hwId(n), mode === "time" ? { mode, time } : { mode, photo: segments });
   }
 
   device(n: number) {
-    return devicesByHwId(this.site).get(mac(n))!;
+    return devicesByHwId(this.site).get(this.hwId(n))!;
   }
 
-  alone(n: number): Owner {
-    return { type: "device", id: this.device(n).id };
+  notes(n: number) {
+    return notesOf(this.site, this.device(n).id);
+  }
+
+  alone(n: number) {
+    return lampTarget(this.device(n).id);
   }
 
   status(n: number) {
-    const device = this.device(n);
-    return memberStatus(this.site, groupOf(this.site, device)!, device, this.clock.offsetMin);
+    return lampStatus(this.site, this.device(n), phoneTimeOf(this.engine.clock));
+  }
+
+  /** What its row says under its status. */
+  explanation(n: number) {
+    return explainStatus(this.status(n), this.notes(n));
   }
 
   words() {
     return range(this.street.lamps.size).map((n) => this.status(n).word);
   }
 
+  faults(n: number) {
+    return healthFaultsOf(this.site, this.device(n).id).map(({ kind }) => kind);
+  }
+
   log(n: number) {
-    return logOf(this.site, new Set([this.device(n).id]));
+    return logOfLamp(this.site, this.device(n).id);
+  }
+
+  forgetFrames() {
+    this.street.restore({ ...this.street.save(), frames: [] });
   }
 
   /** The commands that reached the lamp. */
   got(n: number) {
-    return this.street.frames().flatMap(({ hwId, command }) => (hwId === mac(n) ? command : []));
+    return this.street.frames().flatMap(({ hwId, command }) => (hwId === this.hwId(n) ? command : []));
+  }
+
+  /** Those of them that change a setting. */
+  writesTo(n: number) {
+    return this.got(n).filter((command) => !/^read|Test$/.test(command));
   }
 
   lamp(n: number) {
-    return this.street.lamp(mac(n));
+    return this.street.lamp(this.hwId(n));
   }
 
   /** The schedule that the simulated lamp really follows. */

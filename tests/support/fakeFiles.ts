@@ -11,8 +11,12 @@ export const phoneFiles = {
 class File {
   readonly uri: string;
 
-  constructor(...parts: string[]) {
+  constructor(...parts: unknown[]) {
     this.uri = parts.join("/");
+  }
+
+  get name() {
+    return this.uri.split("/").at(-1)!;
   }
 
   get size() {
@@ -38,7 +42,12 @@ class File {
   }
 }
 
-export const fileSystem = { File, Paths: { cache: "file:///cache" } };
+const cache = {
+  toString: () => "file:///cache",
+  list: () => [...phoneFiles.disk.keys()].map((uri) => new File(uri)),
+};
+
+export const fileSystem = { File, Paths: { cache } };
 
 export const sharing = {
   shareAsync: async (uri: string) =>

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import type { PhotoSchedule, TimeSchedule } from "../../src/Lamps/Schedule";
+import type { PhotoSchedule, TimeSchedule } from "../../src/Lamps/Records";
 
 export const EVENING: TimeSchedule = {
   mode: "time",
@@ -30,7 +30,7 @@ export const DUSK: PhotoSchedule = {
   ],
 };
 
-export const DEFAULTS = { firmware: "2.4.1", parameters: { "Rated power": "30 W" } };
+export const DEFAULTS = { firmware: "2.4.1", batteryCutOffV: 10.8, parameters: { "Rated power": "30 W" } };
 
 /** The MAC of pole `n`, counted from 1. */
 export function mac(n: number) {

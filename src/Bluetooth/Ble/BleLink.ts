@@ -1,9 +1,7 @@
 import type { BleManager, Subscription } from "react-native-ble-plx";
 
-import { DIAL_MS, RadioError, type LinkListener } from "../LampTransport";
-import { fromHex } from "../Protocol/Bytes";
-import { joinPackets } from "../Protocol/Frames";
-import { REPLY_UUID, REQUEST_UUID, SERVICE_UUID } from "../Protocol/Identity";
+import type { LampProtocol } from "../../Protocol/LampProtocol";
+import { LONGEST_DIAL_MS, RadioError, type LinkListener } from "../LampTransport";
 import { fromBase64, toBase64 } from "./Base64";
 import { toRadioError } from "./Faults";
 
@@ -14,6 +12,7 @@ export class BleLink {
 
   constructor(
     private readonly manager: BleManager,
+    private readonly protocol: LampProtocol,
     private readonly osId: string,
     private readonly listener: LinkListener,
   ) {}
@@ -21,7 +20,7 @@ export class BleLink {
   /** `isSuperseded` tells whether a newer link to the same lamp exists, which a late cancel would break. */
   async open(isSuperseded: () => boolean): Promise<void> {
     try {
-      await this.manager.connectToDevice(this.osId, { timeout: DIAL_MS });
+      await this.manager.connectToDevice(this.osId, { timeout: LONGEST_DIAL_MS });
       this.checkOpen();
       this.listener.onDialled();
       await this.manager.discoverAllServicesAndCharacteristicsForDevice(this.osId);
@@ -31,10 +30,11 @@ export class BleLink {
       if (!isSuperseded()) await this.close();
       throw await toRadioError(this.manager, error, "unreachable");
     }
-    const onPacket = joinPackets((frame) => this.listener.onFrame(frame));
+    const { serviceUuid, replyUuid } = this.protocol;
+    const onPacket = this.protocol.joinPackets((frame) => this.listener.onFrame(frame));
     this.subscriptions.push(
       this.manager.onDeviceDisconnected(this.osId, () => void this.checkLost()),
-      this.manager.monitorCharacteristicForDevice(this.osId, SERVICE_UUID, REPLY_UUID, (error, reply) => {
+      this.manager.monitorCharacteristicForDevice(this.osId, serviceUuid, replyUuid, (error, reply) => {
         if (this.closed) return;
         if (reply) onPacket(fromBase64(reply.value));
         else void this.reportLost(error);
@@ -43,14 +43,11 @@ export class BleLink {
   }
 
   async write(frame: string): Promise<void> {
-    const value = toBase64(fromHex(frame));
+    const { serviceUuid, requestUuid, writesWithResponse } = this.protocol;
+    const write = `writeCharacteristic${writesWithResponse ? "With" : "Without"}ResponseForDevice` as const;
     try {
-      await this.manager.writeCharacteristicWithResponseForDevice(
-        this.osId,
-        SERVICE_UUID,
-        REQUEST_UUID,
-        value,
-      );
+      for (const packet of this.protocol.packetsOf(frame))
+        await this.manager[write](this.osId, serviceUuid, requestUuid, toBase64(packet));
     } catch (error) {
       throw await toRadioError(this.manager, error, "linkLost");
     }

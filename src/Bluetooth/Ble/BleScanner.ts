@@ -1,8 +1,9 @@
+import { Platform } from "react-native";
 import { ScanMode, State, type BleManager, type Device } from "react-native-ble-plx";
 
+import type { LampProtocol } from "../../Protocol/LampProtocol";
 import { SECOND, sleep, within, type Clock } from "../../Time/Clock";
 import { obstacleOf, RadioError, type Obstacle, type ScanListener } from "../LampTransport";
-import { hwIdOf, SERVICE_UUID } from "../Protocol/Identity";
 import { fromBase64 } from "./Base64";
 import { obstacleOfState, toRadioError } from "./Faults";
 
@@ -20,6 +21,7 @@ export class BleScanner {
 
   constructor(
     readonly manager: BleManager,
+    private readonly protocol: LampProtocol,
     private readonly clock: Clock,
   ) {}
 
@@ -29,12 +31,17 @@ export class BleScanner {
 
   async start(listener: ScanListener): Promise<() => void> {
     const oldest = this.starts.at(-MAX_STARTS) ?? -Infinity;
-    const wait = Math.min(STARTS_WINDOW_MS, oldest + STARTS_WINDOW_MS - this.clock.now());
-    if (wait > 0) await sleep(this.clock, wait);
+    const wait = oldest + STARTS_WINDOW_MS - this.clock.monotonicMs();
+    if (wait > 0 && Platform.OS === "android") await sleep(this.clock, wait);
     const obstacle = obstacleOfState(await this.knownState());
     if (obstacle) throw new RadioError(obstacle);
-    this.starts = [...this.starts, this.clock.now()].slice(-MAX_STARTS);
-    return this.listen(listener);
+    const startsBefore = this.starts;
+    this.starts = [...startsBefore, this.clock.monotonicMs()].slice(-MAX_STARTS);
+    return this.listen(listener).catch((error: unknown) => {
+      // Android does not count a start that it refuses for Location.
+      if (obstacleOf(error) === "locationOff") this.starts = startsBefore;
+      throw error;
+    });
   }
 
   /** iOS starts in Unknown, and stays there while its permission prompt is open. */
@@ -74,7 +81,7 @@ export class BleScanner {
     const stateWatch = this.manager.onStateChange((state) => block(obstacleOfState(state)));
     await this.manager
       .startDeviceScan(
-        [SERVICE_UUID],
+        [this.protocol.serviceUuid],
         { allowDuplicates: true, scanMode: ScanMode.LowLatency },
         (error, device) => {
           if (!device) return void fail(error);
@@ -90,11 +97,12 @@ export class BleScanner {
   }
 
   private hear(device: Device, listener: ScanListener): void {
-    const hwId = hwIdOf(fromBase64(device.manufacturerData));
+    const name = device.localName ?? device.name;
+    const hwId = this.protocol.hwIdOf({ manufacturerData: fromBase64(device.manufacturerData), name });
     if (!hwId) return;
     this.osIds.set(hwId, device.id);
     // iOS gives 127 for a signal that it could not measure.
     const rssi = device.rssi !== null && device.rssi < 0 ? device.rssi : WEAKEST_RSSI;
-    listener.onHeard({ hwId, name: device.localName ?? device.name, rssi });
+    listener.onHeard({ hwId, name, rssi });
   }
 }

@@ -1,5 +1,6 @@
 import { BleManager } from "react-native-ble-plx";
 
+import type { LampProtocol } from "../../Protocol/LampProtocol";
 import type { Clock } from "../../Time/Clock";
 import { RadioError, type LampTransport, type LinkListener, type ScanListener } from "../LampTransport";
 import { BleLink } from "./BleLink";
@@ -11,12 +12,15 @@ export class BleTransport implements LampTransport {
   private scanner?: BleScanner;
   private readonly links = new Map<string, BleLink>();
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly protocol: LampProtocol,
+    private readonly clock: Clock,
+  ) {}
 
   async scan(listener: ScanListener, options: { mayAskPermission: boolean }): Promise<() => void> {
     if (!(await hasPermission(options.mayAskPermission))) throw new RadioError("permissionDenied");
     // Making the manager raises the iOS prompt, so it waits for the first use.
-    this.scanner ??= new BleScanner(new BleManager(), this.clock);
+    this.scanner ??= new BleScanner(new BleManager(), this.protocol, this.clock);
     return this.scanner.start(listener);
   }
 
@@ -24,7 +28,7 @@ export class BleTransport implements LampTransport {
     // An id that the OS did not give can crash it.
     const osId = this.scanner?.osIdOf(hwId);
     if (!this.scanner || !osId) throw new RadioError("unreachable");
-    const link = new BleLink(this.scanner.manager, osId, listener);
+    const link = new BleLink(this.scanner.manager, this.protocol, osId, listener);
     this.links.set(hwId, link);
     await link.open(() => (this.links.get(hwId) ?? link) !== link);
   }

@@ -1,82 +1,129 @@
-import { setMembership, unbindDevice } from "../../Edits/DeviceEdits";
-import { owedTo } from "../../Lamps/LampStatus";
-import type { Clock } from "../../Time/Clock";
-import { SETTINGS, type Command, type Device, type PowerMode, type Setting } from "../../Lamps/Records";
-import type { Schedule } from "../../Lamps/Schedule";
-import { groupOf, type SiteDraft, type Owner, type Site } from "../../Lamps/Site";
-import type { Operation } from "../Operation";
-import type { Step } from "../ConnectedLamp";
-import { groupRequest, owedLeave, plain, scheduleRequest } from "./Steps";
+import type { SettingWrite } from "../../Edits/Evidence/SettingWrite";
+import { orderClockSync } from "../../Edits/Orders";
+import { lampStatus, type LampStatus } from "../../Lamps/LampStatus";
+import { heldValue, sameValue, settingOf, wantedValue } from "../../Lamps/LightingValues";
+import {
+  SETTINGS,
+  type Device,
+  type LightingSetting,
+  type LightingValue,
+  type Setting,
+} from "../../Lamps/Records";
+import { groupOf, notesOf, type Site } from "../../Lamps/Site";
+import { phoneTimeOf } from "../../Time/Clock";
+import type { ConnectedLamp } from "../ConnectedLamp";
+import { finalFailure, type Failure } from "../LampResult";
+import { intendedWrite, MESH_LEAVE } from "../SettingRequests";
 
-/** Sends the group's value as it is when the lamp's turn comes, so a retry never sends an old one. */
-function fromGroup(
-  setting: Setting,
-  isWanted: (draft: SiteDraft, device: Device) => boolean = () => true,
-): Step {
-  return (visit) =>
-    visit.write((draft, device) => {
-      const group = groupOf(draft.site, device);
-      return group && isWanted(draft, device) ? groupRequest(draft, group, device, setting) : undefined;
-    });
+/** A read-back can bring out more that is owed, such as after a reset, and so can a Save made meanwhile. */
+const MAX_PASSES = 4;
+
+const CANNOT_REPORT = finalFailure("It cannot report its settings, so they must be sent again");
+const STILL_OWED: Failure = { status: "failed", reason: "Its settings changed while they were being sent" };
+const CHANGED_ELSEWHERE = finalFailure("Changed elsewhere, so it was left as it is");
+
+function statusOf(lamp: ConnectedLamp, site: Site, device: Device): LampStatus {
+  return lampStatus(site, device, phoneTimeOf(lamp.setup.clock));
 }
 
-export function scheduleErrand(owner: Owner, schedule: Schedule): Operation {
-  const request = scheduleRequest(schedule);
-  const write: Step =
-    owner.type === "group" ? fromGroup("schedule") : (visit) => visit.write(() => request, { alone: true });
-  return {
-    kind: "schedule",
-    owner,
-    value: schedule,
-    command: request.command,
-    steps: [write, plain("setClock"), owedLeave],
-  };
+function isSettled(lamp: ConnectedLamp, settings: readonly Setting[]): boolean {
+  if (!lamp.device) return true;
+  const { owed, unsure, isOwedLeave } = statusOf(lamp, lamp.site, lamp.device);
+  const open = [...owed, ...unsure.map(({ setting }) => setting), ...(isOwedLeave ? ["mesh"] : [])];
+  return !settings.some((setting) => open.includes(setting));
 }
 
-export function powerModeErrand(owner: Owner, powerMode: PowerMode): Operation {
-  const write: Step =
-    owner.type === "group"
-      ? fromGroup("powerMode")
-      : (visit) => visit.write(() => ({ command: "powerMode", powerMode }), { alone: true });
-  return { kind: "powerMode", owner, value: powerMode, command: "powerMode", steps: [write, owedLeave] };
-}
-
-export function syncClockErrand(owner: Owner): Operation {
-  const steps = [plain("setClock"), plain("readClock"), owedLeave];
-  return { kind: "syncClock", owner, command: "setClock", supersedes: ["readClock"], steps };
-}
-
-/** Gives each lamp all that it is owed, on one connection. */
-export function catchUpErrand(kind: "catchUp" | "walk" | "join", owner: Owner, clock: Clock): Operation {
-  const owed = (site: Site, device: Device): Setting[] => owedTo(site, device, clock.utcOffsetMin());
-  const everythingOwed: Step[] = SETTINGS.map((setting) =>
-    fromGroup(setting, ({ site }, device) => owed(site, device).includes(setting)),
+/** Only what the user has ordered, and the time, may be sent without asking the lamp what it holds. */
+function mustBeReadFirst(lamp: ConnectedLamp, settings: readonly Setting[]): boolean {
+  if (!lamp.device || lamp.isReadBack) return false;
+  // Setting its clock would hide a reset.
+  if (!lamp.canReadBack) return !lamp.hasWritten;
+  const { owed, unsure } = statusOf(lamp, lamp.site, lamp.device);
+  const notes = notesOf(lamp.site, lamp.device.id);
+  return settings.some(
+    (setting) =>
+      unsure.some((each) => each.setting === setting) ||
+      (setting !== "clock" && owed.includes(setting) && !notes[setting].isOrdered),
   );
-  return {
-    kind,
-    owner,
-    supersedes: ["catchUp"],
-    steps: everythingOwed,
-    isDue: (site, device) => owed(site, device).length > 0,
-    command: (site, device) => {
-      const commands: Record<Setting, Command> = {
-        schedule: `${groupOf(site, device)?.mode ?? "time"}Schedule`,
-        powerMode: "powerMode",
-        clock: "setClock",
-        mesh: "meshAdd",
-      };
-      return commands[owed(site, device)[0] ?? "mesh"];
-    },
-  };
 }
 
-/** The list changes only with the lamp's acknowledgement. */
-export function leaveErrand(kind: "leave" | "unbind", owner: Owner): Operation {
-  const onAcknowledged = (draft: SiteDraft, { id }: Device): void => {
-    if (kind === "unbind") return unbindDevice(draft, id);
-    setMembership(draft, id, null);
-    draft.editNotes(id, { leaveOwed: false });
-  };
-  const leave: Step = (visit) => visit.write(() => ({ command: "meshLeave" }), { onAcknowledged });
-  return { kind, owner, command: "meshLeave", steps: [leave] };
+function owedWrite(
+  lamp: ConnectedLamp,
+  site: Site,
+  device: Device,
+  setting: Setting,
+): SettingWrite | undefined {
+  const notes = notesOf(site, device.id);
+  const { isOrdered, doubt } = notes[setting];
+  if (notes.isLeaving || lamp.failedSettings.has(setting)) return undefined;
+  const mayOverwrite = setting === "clock" || lamp.hasReported || doubt === "unanswered";
+  const isToBeSent = isOrdered || (mayOverwrite && statusOf(lamp, site, device).owed.includes(setting));
+  return isToBeSent ? intendedWrite(site, device, setting) : undefined;
+}
+
+/** A lamp that can tell is asked first, since it may have joined another mesh. */
+function owedLeave(lamp: ConnectedLamp, site: Site, device: Device): SettingWrite | undefined {
+  const mayLeave = (lamp.hasReported || !lamp.canReadBack) && !lamp.failedSettings.has("mesh");
+  return mayLeave && statusOf(lamp, site, device).isOwedLeave ? MESH_LEAVE : undefined;
+}
+
+/** Sends what is owed of these settings, and any owed leave, and ends with the lamp's own word on them. */
+export async function sendOwedSettings(lamp: ConnectedLamp, settings: readonly Setting[]): Promise<void> {
+  if (mustBeReadFirst(lamp, settings)) await lamp.readBack();
+  for (let pass = 0; pass < MAX_PASSES; pass++) {
+    for (const setting of settings)
+      await lamp.write(({ site }, device) => owedWrite(lamp, site, device, setting));
+    await lamp.write(({ site }, device) => owedLeave(lamp, site, device));
+    if (lamp.isReadBack) return;
+    try {
+      await lamp.readBack();
+    } catch (error) {
+      // With nothing to say against them, the acknowledgements stand.
+      if (lamp.hasWritten && isSettled(lamp, settings)) return;
+      throw error;
+    }
+  }
+}
+
+function failUnlessSettled(lamp: ConnectedLamp, settings: readonly Setting[]): void {
+  if (!isSettled(lamp, settings)) lamp.fail(lamp.hasReported ? STILL_OWED : CANNOT_REPORT);
+}
+
+export async function catchUp(lamp: ConnectedLamp): Promise<void> {
+  await sendOwedSettings(lamp, SETTINGS);
+  failUnlessSettled(lamp, SETTINGS);
+}
+
+/** The member gets all that it is owed, on the one connection. */
+export async function writeGroupValue(lamp: ConnectedLamp, setting: LightingSetting): Promise<void> {
+  await sendOwedSettings(lamp, SETTINGS);
+  failUnlessSettled(lamp, [setting]);
+  const { site, device } = lamp;
+  if (
+    device &&
+    !sameValue(heldValue(site, device, setting), wantedValue(site, groupOf(site, device), setting))
+  )
+    lamp.fail(CHANGED_ELSEWHERE);
+}
+
+export async function writeValueForLampAlone(lamp: ConnectedLamp, value: LightingValue): Promise<void> {
+  const setting = settingOf(value);
+  if (mustBeReadFirst(lamp, [setting])) await lamp.readBack();
+  await lamp.write(() => ({ setting, value, isForLampAlone: true }));
+  const settings: Setting[] = setting === "schedule" ? [setting, "clock"] : [setting];
+  await sendOwedSettings(lamp, settings);
+  failUnlessSettled(lamp, settings);
+}
+
+export async function syncClock(lamp: ConnectedLamp): Promise<void> {
+  await lamp.record((draft, { id }) => orderClockSync(draft, id));
+  await sendOwedSettings(lamp, ["clock"]);
+  failUnlessSettled(lamp, ["clock"]);
+}
+
+/** The acknowledgement takes the lamp off its group's list. */
+export async function leaveMesh(lamp: ConnectedLamp): Promise<void> {
+  await lamp.write((_, { groupId }) => (groupId === null ? undefined : MESH_LEAVE));
+  await sendOwedSettings(lamp, ["mesh"]);
+  failUnlessSettled(lamp, ["mesh"]);
 }

@@ -1,36 +1,35 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactElement } from "react";
 
-import { isMissed, type LampResult } from "../../Commands/RunView";
+import { failureOf, resultOf, type LampProgress } from "../../Commands/Run";
 import { useEngine } from "../../Providers/EngineProvider";
 import { Button } from "../Buttons";
 import { Hint } from "../Cards";
 import { HorizontalStack, VerticalStack } from "../Layout";
-import { StatusLabel, RESULT_LABELS } from "../StatusLabels";
+import { RESULT_LABELS, StatusLabel } from "../StatusLabels";
 
 interface LampProgressRowProps {
   runId: number;
-  result: LampResult;
+  progress: LampProgress;
   /** Offers Retry for this lamp alone, under this name. */
   retryName?: string;
-  /** What the lamp answered. */
-  children?: ReactNode;
 }
 
 /** One lamp's part of a run, the same for every action. */
-export function LampProgressRow({ runId, result, retryName, children }: LampProgressRowProps): ReactElement {
+export function LampProgressRow({ runId, progress, retryName }: LampProgressRowProps): ReactElement {
   const { queue } = useEngine();
-  const { hwId } = result.lamp;
+  const { hwId } = progress.lamp;
+  const failure = failureOf(progress);
   return (
     <HorizontalStack testID={`result-${hwId}`}>
       <VerticalStack>
-        <HorizontalStack wrap style={styles.parts}>
-          <StatusLabel {...RESULT_LABELS[result.status]} />
-          {children}
-        </HorizontalStack>
-        {"error" in result && <Hint>{result.error}</Hint>}
+        <StatusLabel
+          {...RESULT_LABELS[
+            resultOf(progress)?.status ?? (progress.stage === "sending" ? "sending" : "pending")
+          ]}
+        />
+        {failure && <Hint>{failure.reason}</Hint>}
       </VerticalStack>
-      {retryName !== undefined && isMissed(result) && (
+      {retryName !== undefined && failure && (
         <Button
           look="link"
           label="Retry"
@@ -41,5 +40,3 @@ export function LampProgressRow({ runId, result, retryName, children }: LampProg
     </HorizontalStack>
   );
 }
-
-const styles = StyleSheet.create({ parts: { columnGap: 14 } });

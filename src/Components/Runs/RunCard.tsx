@@ -1,70 +1,67 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { hasMisses, type RunView } from "../../Commands/RunView";
-import { boundDevice } from "../../Commands/ConnectedLamp";
-import { sortByName } from "../../Lamps/Names";
-import { someNames } from "../../Wording/Phrases";
+import { hasFailures, isRunning, type Run } from "../../Commands/Run";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
-import { Button, IconButton } from "../Buttons";
+import { Button } from "../Buttons";
 import { Hint } from "../Cards";
-import { ThemedText } from "../ThemedText";
 import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { ObstacleNotice } from "../ObstacleNotice";
+import { ThemedText } from "../ThemedText";
 import { LampProgressRow } from "./LampProgressRow";
-import { RUN_TITLES, summaryOf } from "./RunText";
+import { namesNotOk, OPERATION_TITLES, summaryOf } from "./RunText";
 
 interface RunCardProps {
-  run: RunView;
-  /** For a page whose list of results starts out of sight. */
-  onShowLamps?: () => void;
+  run: Run;
+  /** In place of repeating the run as it was. */
+  onRetry?: () => void;
   children?: ReactNode;
 }
 
-function LampsLeft({ run }: { run: RunView }): ReactElement | null {
-  const site = useSite();
-  const left = [...run.results.values()].flatMap(({ status, lamp }) =>
-    status === "ok" ? [] : (boundDevice(site, lamp) ?? []),
-  );
-  return left.length > 0 ? (
-    <Hint>{`${run.running ? "To go" : "Missed"}: ${someNames(sortByName(left))}`}</Hint>
-  ) : null;
+/** Says why the run cannot go on, and what to do about it. */
+export function PausedRunNotice({ run }: { run: Run | undefined }): ReactElement | undefined {
+  const obstacle = useObstacle();
+  return run && obstacle && isRunning(run) ? <ObstacleNotice obstacle={obstacle} /> : undefined;
 }
 
 /** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too. */
-export function RunCard({ run, onShowLamps, children }: RunCardProps): ReactElement {
+export function RunSummary({ run, onRetry, showsLamp }: RunCardProps & { showsLamp: boolean }): ReactElement {
   const { queue } = useEngine();
+  const site = useSite();
   const obstacle = useObstacle();
-  const [single] = run.owner.type === "device" ? run.results.values() : [];
-  const state = (
-    <ThemedText
-      kind={single ? "detail" : "row"}
-      tone={single ? "faint" : "text"}
-      testID={run.running ? undefined : "run-summary"}
-    >
-      {run.running ? (obstacle ? "Paused" : "Under way…") : summaryOf(run)}
-    </ThemedText>
+  const running = isRunning(run);
+  const [single] = showsLamp ? run.lamps.values() : [];
+  const names = single ? "" : namesNotOk(site, run);
+  // A round goes on by its own button.
+  const canRetry = !running && hasFailures(run) && run.operation.type !== "check";
+  return (
+    <HorizontalStack>
+      <VerticalStack aria-live="polite">
+        <HorizontalStack wrap>
+          <Hint>{`${OPERATION_TITLES[run.operation.type]}:`}</Hint>
+          <ThemedText
+            kind={single ? "detail" : "label"}
+            tone={single ? "faint" : "text"}
+            testID={running ? undefined : "run-summary"}
+          >
+            {running ? (obstacle ? "Paused" : "Under way…") : summaryOf(run)}
+          </ThemedText>
+        </HorizontalStack>
+        {single && <LampProgressRow runId={run.id} progress={single} />}
+        {names !== "" && <Hint>{`${running ? "To go" : "Not ok"}: ${names}`}</Hint>}
+      </VerticalStack>
+      {canRetry && <Button label="Retry" onPress={onRetry ?? (() => queue.retry(run.id))} />}
+    </HorizontalStack>
   );
+}
+
+export function RunCard({ run, onRetry, children }: RunCardProps): ReactElement {
+  const isForOneLamp = run.targets.every(({ kind }) => kind === "lamp" || kind === "controller");
   return (
     <>
-      {run.running && obstacle && <ObstacleNotice obstacle={obstacle} />}
-      <Card>
-        <HorizontalStack>
-          <VerticalStack aria-live="polite">
-            <HorizontalStack wrap>
-              <Hint>{RUN_TITLES[run.kind] + (single ? ":" : "")}</Hint>
-              {single && state}
-            </HorizontalStack>
-            {single ? <LampProgressRow runId={run.id} result={single} /> : state}
-          </VerticalStack>
-          {!run.running && hasMisses(run) && (
-            <Button look="main" label="Retry" onPress={() => queue.retry(run.id)} />
-          )}
-          {onShowLamps && (
-            <IconButton icon="chevron-double-down" label="Show each lamp" onPress={onShowLamps} />
-          )}
-        </HorizontalStack>
-        {!single && <LampsLeft run={run} />}
+      <PausedRunNotice run={run} />
+      <Card style={{ paddingVertical: 8 }}>
+        <RunSummary run={run} onRetry={onRetry} showsLamp={isForOneLamp} />
         {children}
       </Card>
     </>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { succeeded } from "../../Commands/RunView";
+import { isRunning, succeeded } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
@@ -9,20 +9,22 @@ import { FieldError } from "../../Components/Field";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
-import { RunCard } from "../../Components/Runs/RunCard";
+import { TargetPageHeader } from "../../Components/PageHeader";
+import { PausedRunNotice, RunSummary } from "../../Components/Runs/RunCard";
+import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
-import { MAX_NIGHT_MIN } from "../../Lamps/Limits";
-import { MODES } from "../../Lamps/Records";
-import { eveningSegments, minutesOf } from "../../Lamps/Schedule";
+import { becomesCustomText, warningsBeforeSave } from "../../Forms/SaveWarnings";
 import { openingForms, readForm, sameForm, type ScheduleForms } from "../../Forms/ScheduleForm";
-import { customMembers } from "../../Lamps/Site";
-import { duration, MODE_NAMES, someNames } from "../../Wording/Phrases";
+import { MAX_NIGHT_MIN } from "../../Lamps/Limits";
+import { MODES, type Mode } from "../../Lamps/Records";
+import { totalMinutesOf } from "../../Lamps/Schedule";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useNameOf, useRunOf } from "../../Providers/EngineState";
+import { usePageRun } from "../../Providers/RunState";
 import { SIZE } from "../../Providers/Theme";
+import { duration, MODE_NAMES } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
+import { AlsoApplyTo } from "./AlsoApplyTo";
 import { ModeTabs } from "./ModeTabs";
 import { ScheduleEditor } from "./ScheduleEditor";
 
@@ -30,23 +32,25 @@ import { ScheduleEditor } from "./ScheduleEditor";
 const PINNED_CHART_HEIGHT = 780;
 
 export function LampControl({ navigation, route }: PageProps<"LampControl">): ReactElement {
-  const { owner } = route.params;
+  const { target } = route.params;
   const { store, lampActions } = useEngine();
   const confirm = useConfirm();
-  const [opening] = useState(() => openingForms(store.site, owner));
+  const [opening] = useState(() => openingForms(store.site, target));
   const [mode, setMode] = useState(opening.mode);
   const [forms, setForms] = useState(opening.forms);
+  const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);
   const [submitted, setSubmitted] = useState(false);
-  const [sent, setSent] = useState<{ runId: number; forms: ScheduleForms }>();
+  const [sent, setSent] = useState<{ runId: number; mode: Mode; forms: ScheduleForms }>();
   const { height, fontScale } = useWindowDimensions();
   const edited = MODES.filter((each) => !sameForm(forms[each], opening.forms[each]));
-  const leave = useLeaveGuard(edited.length > 0);
   const reading = readForm(forms[mode]);
 
   // One lamp's form stays until the lamp has acknowledged it, since nothing else holds what was typed.
-  const latestRun = useRunOf(owner, ["schedule"]);
+  const latestRun = usePageRun(target, ["writeSchedule"]);
   const run = latestRun?.id === sent?.runId ? latestRun : undefined;
-  const delivered = sent?.forms === forms && succeeded(run);
+  const isUnsaved = edited.length > 0 || alsoGroupIds.length > 0 || (run !== undefined && isRunning(run));
+  const leave = useLeaveGuard(isUnsaved);
+  const delivered = sent?.forms === forms && sent.mode === mode && succeeded(run);
   useEffect(() => {
     if (delivered) leave(navigation.goBack);
   }, [delivered, leave, navigation]);
@@ -55,26 +59,26 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
     Keyboard.dismiss();
     setSubmitted(true);
     if (reading.problem) return;
+    const { schedule } = reading;
     const other = edited.find((each) => each !== mode);
-    const spare = other && owner.type === "group" ? readForm(forms[other]) : undefined;
+    const spare = other && target.kind === "group" ? readForm(forms[other]) : undefined;
     const keepsSpare = spare !== undefined && !spare.problem;
-    const custom = customMembers(store.site, owner, "customSchedule");
-    const losses = [
-      custom.length > 0 && `This replaces the custom schedule of ${someNames(custom)}.`,
-      other && !keepsSpare && `Your changes on the ${MODE_NAMES[other]} tab will not be kept.`,
-    ].filter(Boolean);
+    const isEdited = edited.includes(mode) || mode !== opening.mode || sent !== undefined;
+    const warnings = [
+      ...warningsBeforeSave(store.site, { target, alsoGroupIds, schedule, isEdited }),
+      ...(other && !keepsSpare ? [`Your changes on the ${MODE_NAMES[other]} tab will not be kept.`] : []),
+    ];
     if (
-      losses.length > 0 &&
-      !(await confirm({ title: "Save anyway?", text: losses.join(" "), yes: "Save anyway" }))
+      warnings.length > 0 &&
+      !(await confirm({ title: "Save anyway?", text: warnings.join(" "), yes: "Save anyway" }))
     )
       return;
-    const runId = await lampActions.saveSchedule(
-      owner,
-      reading.schedule,
-      keepsSpare ? spare.schedule : undefined,
-    );
-    if (owner.type === "group") leave(navigation.goBack);
-    else setSent({ runId, forms });
+    const runId = await lampActions.saveSchedule(target, schedule, {
+      spare: keepsSpare ? spare.schedule : undefined,
+      alsoGroupIds,
+    });
+    if (target.kind === "group") leave(navigation.goBack);
+    else setSent({ runId, mode, forms });
   });
 
   const pinned = height / fontScale >= PINNED_CHART_HEIGHT;
@@ -87,39 +91,42 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
     </View>
   );
   const problem = submitted ? reading.problem && `Not saved. ${reading.problem}` : reading.totalError;
+  const becomesCustom = run ? undefined : becomesCustomText(store.site, target, reading.schedule);
+  const total = `Total ${duration(totalMinutesOf(reading.schedule))} of ${duration(MAX_NIGHT_MIN)}`;
 
   return (
     <Page
       header={
         <>
-          <PageHeader back={useNameOf(owner)} title="Lamp Control" />
+          <TargetPageHeader target={target} title="Lamp Control" />
           {pinned && overview}
         </>
       }
       shownRunId={run?.id}
       footer={
         <>
-          {run && <RunCard run={run} />}
+          {run && <RunSummary run={run} showsLamp onRetry={save} />}
+          {becomesCustom !== undefined && (
+            <ThemedText kind="detail" tone="custom" centred>
+              {becomesCustom}
+            </ThemedText>
+          )}
           {problem ? (
             <FieldError>{problem}</FieldError>
           ) : (
-            <Hint
-              centred
-            >{`Total ${duration(minutesOf(eveningSegments(reading.schedule)))} of ${duration(MAX_NIGHT_MIN)}`}</Hint>
+            <Hint centred>
+              {alsoGroupIds.length > 0 ? `${total} · for ${alsoGroupIds.length + 1} groups` : total}
+            </Hint>
           )}
           <HorizontalStack wrap spread>
-            <Button
-              look="link"
-              label="Discard"
-              disabled={edited.length === 0}
-              onPress={() => navigation.goBack()}
-            />
+            <Button look="link" label="Discard" disabled={!isUnsaved} onPress={() => navigation.goBack()} />
             <Button look="main" icon="check" label="Save" style={styles.save} onPress={save} />
           </HorizontalStack>
         </>
       }
     >
       <PageScroll>
+        <PausedRunNotice run={run} />
         {!pinned && overview}
         <ScheduleEditor
           form={forms[mode]}
@@ -127,6 +134,9 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
           submitted={submitted}
           onChange={(form) => setForms({ ...forms, [mode]: form })}
         />
+        {target.kind === "group" && (
+          <AlsoApplyTo ownGroupId={target.id} chosenIds={alsoGroupIds} onChange={setAlsoGroupIds} />
+        )}
       </PageScroll>
     </Page>
   );

@@ -6,12 +6,13 @@ import { layout } from "../../Components/Layout";
 import { ChoiceRow } from "../../Components/Rows";
 import { Sheet } from "../../Components/Sheet";
 import { useAction } from "../../Components/useAction";
+import { wantedPowerMode, withOwnSetting } from "../../Lamps/LightingValues";
 import { POWER_MODES, type PowerMode } from "../../Lamps/Records";
-import { wantedPowerMode } from "../../Lamps/Schedule";
-import { customMembers, notesOf, type Owner, type Site } from "../../Lamps/Site";
-import { POWER_MODE_NAMES, someNames } from "../../Wording/Phrases";
+import { groupOf, membersOf, notesOf, type Site } from "../../Lamps/Site";
+import type { GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
+import { NAMES_IN_A_WARNING, POWER_MODE_NAMES, someNames } from "../../Wording/Phrases";
 
 const EFFECTS: Record<PowerMode, string> = {
   high: "Full output",
@@ -20,30 +21,48 @@ const EFFECTS: Record<PowerMode, string> = {
   intelligent: "The controller dims as its battery falls",
 };
 
-function currentChoice(site: Site, { type, id }: Owner): PowerMode | null | undefined {
-  const group = type === "group" && site.groups.get(id);
+function currentChoice(site: Site, { kind, id }: GroupOrLamp): PowerMode | null | undefined {
+  const group = kind === "group" && site.groups.get(id);
   if (group) return wantedPowerMode(group);
-  return notesOf(site, id).doubts.powerMode ? undefined : site.devices.get(id)?.powerMode;
+  return notesOf(site, id).powerMode.doubt ? undefined : site.devices.get(id)?.powerMode;
 }
 
-export function PowerModeSheet({ owner, onClose }: { owner: Owner; onClose: () => void }): ReactElement {
+/** A choice is sent at once, so what it does to custom settings is said beforehand. */
+function warningFor(site: Site, { kind, id }: GroupOrLamp): string | undefined {
+  if (kind === "group") {
+    const custom = withOwnSetting(site, membersOf(site, id), ["powerMode"]);
+    return custom.length > 0
+      ? `Your choice replaces the custom power mode of ${someNames(custom, NAMES_IN_A_WARNING)}.`
+      : undefined;
+  }
+  const device = site.devices.get(id);
+  const group = device && groupOf(site, device);
+  const wanted = group && wantedPowerMode(group);
+  return (
+    group &&
+    `${wanted ? `Any choice but the group's ${POWER_MODE_NAMES[wanted]}` : "A choice here"} makes this lamp Custom.`
+  );
+}
+
+export function PowerModeSheet({
+  target,
+  onClose,
+}: {
+  target: GroupOrLamp;
+  onClose: () => void;
+}): ReactElement {
   const { lampActions } = useEngine();
   const site = useSite();
-  const current = currentChoice(site, owner);
-  const custom = customMembers(site, owner, "customPowerMode");
+  const current = currentChoice(site, target);
+  const warning = warningFor(site, target);
   const choose = useAction((powerMode: PowerMode) => {
     // First, since a toast about a failed save would sit under the sheet.
     onClose();
-    return lampActions.setPowerMode(owner, powerMode);
+    return lampActions.setPowerMode(target, powerMode);
   });
   return (
     <Sheet title="Power Mode" onClose={onClose}>
-      {custom.length > 0 && (
-        <Notice
-          title="Replaces custom settings"
-          text={`Your choice replaces the power mode set for ${someNames(custom)} alone.`}
-        />
-      )}
+      {warning !== undefined && <Notice icon="tune-variant" tone="custom" title={warning} />}
       <View role="radiogroup" aria-label="Output" style={layout.stack}>
         {POWER_MODES.map((mode) => (
           <ChoiceRow

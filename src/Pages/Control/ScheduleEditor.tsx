@@ -4,12 +4,13 @@ import { Field } from "../../Components/Field";
 import { AddRow } from "../../Components/Rows";
 import { MAX_TIME_SEGMENTS, PHOTO_RUN_TIMES } from "../../Lamps/Limits";
 import { startOfSegment } from "../../Lamps/Schedule";
-import { NEW_ROW, rowTitle, type FormReading, type ScheduleForm } from "../../Forms/ScheduleForm";
+import { newRowAfter, type FormReading, type ScheduleForm } from "../../Forms/ScheduleForm";
 import { timeSpan } from "../../Wording/Phrases";
+import { segmentTitle } from "../../Wording/ScheduleText";
 import { SegmentEditor } from "./SegmentEditor";
 
 function whenOf({ schedule, startError }: FormReading, index: number): string {
-  const afterLast = `After ${rowTitle(schedule.mode, index - 1).toLowerCase()}`;
+  const afterLast = `After ${segmentTitle(schedule.mode, index - 1).toLowerCase()}`;
   if (schedule.mode === "photo")
     return index === 0 ? "From dusk" : index < PHOTO_RUN_TIMES ? afterLast : "Before dawn, outside the total";
   if (startError) return index === 0 ? "From the start time" : afterLast;
@@ -32,7 +33,7 @@ export function ScheduleEditor({ form, reading, submitted, onChange }: ScheduleE
       {rows.map((row, index) => (
         <SegmentEditor
           key={`${mode} ${index}`}
-          title={rowTitle(mode, index)}
+          title={segmentTitle(mode, index)}
           when={whenOf(reading, index)}
           fields={row}
           brightness={reading.schedule.segments[index]?.brightness ?? 0}
@@ -65,7 +66,7 @@ export function ScheduleEditor({ form, reading, submitted, onChange }: ScheduleE
           label="Add segment"
           detail={`${rows.length} of ${MAX_TIME_SEGMENTS} used`}
           disabled={rows.length >= MAX_TIME_SEGMENTS}
-          onPress={() => setRows([...rows, NEW_ROW])}
+          onPress={() => setRows([...rows, newRowAfter(reading.schedule)])}
         />
       )}
     </>

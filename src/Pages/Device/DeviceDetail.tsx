@@ -2,41 +2,55 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
-import type { RunKind } from "../../Commands/Operation";
-import { hasMisses, type RunView } from "../../Commands/RunView";
+import type { OperationType } from "../../Commands/Operation";
+import { hasFailures, isRunFor, isRunning, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
-import { ThemedText } from "../../Components/ThemedText";
 import { LogCard } from "../../Components/LogCard";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
+import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { logOf } from "../../Edits/HistoryEdits";
+import { lampNameWarning } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
-import type { Owner } from "../../Lamps/Site";
+import { logOfLamp } from "../../Lamps/Site";
+import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useNewRunOf, useSite } from "../../Providers/EngineState";
-import { ControlRows } from "../Control/ControlRows";
+import { useLampSummaries, useObstacle, useSite } from "../../Providers/EngineState";
+import { useCurrentRun } from "../../Providers/RunState";
+import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
-import { LampFacts, LampStanding } from "./LampFacts";
+import { LampFacts } from "./LampFacts";
+import { HeldScheduleCard, LampStanding } from "./LampStanding";
 
-const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "join", "leave", "unbind"];
+const LEAVES: OperationType[] = ["leave", "unbind"];
+const SHOWN_RUNS: OperationType[] = ["writeSchedule", "writePowerMode", "join", "catchUp", ...LEAVES];
 const RECENT_COMMANDS = 8;
 
-/** Offered once a lamp has not answered its leave, since a dead lamp must be removable. */
-function GoAheadAnyway({ device, run }: { device: Device; run: RunView }): ReactElement | null {
+/** Offered while a leave is not getting through, since a dead lamp must be removable. */
+function GoAheadAnyway({ device, run }: { device: Device; run: Run }): ReactElement | null {
   const { siteActions } = useEngine();
-  const unbinding = run.kind === "unbind";
+  const obstacle = useObstacle();
+  const isUnbinding = run.operation.type === "unbind";
   const goAhead = useAction(() =>
-    unbinding ? siteActions.unbindAnyway(device) : siteActions.removeAnyway(device.id),
+    isUnbinding ? siteActions.unbindAnyway(device) : siteActions.removeAnyway(device.id),
   );
-  if (!(unbinding || run.kind === "leave") || !hasMisses(run)) return null;
+  const isStuck = isRunning(run) ? obstacle !== undefined : hasFailures(run);
+  if (!isStuck || !(isUnbinding || (run.operation.type === "leave" && device.groupId !== null))) return null;
   return (
-    <Button look="link" tone="bad" label={unbinding ? "Unbind anyway" : "Remove anyway"} onPress={goAhead} />
+    <>
+      <Hint>{isUnbinding ? "It is still bound." : "It is still in its group."}</Hint>
+      <Button
+        look="link"
+        tone="bad"
+        label={isUnbinding ? "Unbind anyway" : "Remove anyway"}
+        onPress={goAhead}
+      />
+    </>
   );
 }
 
@@ -52,36 +66,44 @@ function Unbind({ device }: { device: Device }): ReactElement {
 
 export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): ReactElement | null {
   const { deviceId, back } = route.params;
-  const owner: Owner = { type: "device", id: deviceId };
-  const { siteActions } = useEngine();
+  const target = lampTarget(deviceId);
+  const { runs, siteActions } = useEngine();
   const site = useSite();
-  const device = site.devices.get(deviceId);
-  const run = useNewRunOf(owner, SHOWN_RUNS);
+  const [lamp] = useLampSummaries(target);
+  const [endedBefore] = useState(() => runs.getState().filter((each) => !isRunning(each)));
+  // A leave that did not get through is still news after the page has been closed.
+  const run = useCurrentRun(
+    (each) =>
+      isRunFor(each, target, SHOWN_RUNS) &&
+      (!endedBefore.includes(each) || (LEAVES.includes(each.operation.type) && hasFailures(each))),
+  );
   const scroll = useRef<ScrollView>(null);
   const runId = run?.id;
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);
   const [renaming, setRenaming] = useState(false);
 
-  const gone = useIsFocused() && !device;
+  const gone = useIsFocused() && !lamp;
   useEffect(() => {
     if (gone) navigation.goBack();
   }, [gone, navigation]);
-  if (!device) return null;
+  if (!lamp) return null;
 
+  const { device } = lamp;
   const { groupId, name } = device;
   const move = (): void => navigation.navigate("MoveToGroup", { deviceId });
-  const log = logOf(site, new Set([deviceId])).slice(0, RECENT_COMMANDS);
+  const log = logOfLamp(site, deviceId).slice(0, RECENT_COMMANDS);
   return (
     <Page header={<PageHeader back={back} title={name} />} shownRunId={runId}>
       <PageScroll ref={scroll}>
-        <LampStanding site={site} device={device} />
+        <LampStanding site={site} lamp={lamp} />
         {run && (
           <RunCard run={run}>
             <GoAheadAnyway device={device} run={run} />
           </RunCard>
         )}
-        <ControlRows
-          owner={owner}
+        <HeldScheduleCard site={site} device={device} />
+        <ActionGrid
+          target={target}
           navigation={navigation}
           onMesh={groupId === null ? move : () => navigation.navigate("MeshSetting", { groupId, back: name })}
         />
@@ -92,7 +114,12 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
           onPress={() => setRenaming(true)}
         />
         <ActionRow icon="folder-move-outline" label="Move to group" onPress={move} />
-        <LampFacts site={site} device={device} />
+        <ActionRow
+          icon="swap-horizontal"
+          label="Replace controller"
+          onPress={() => navigation.navigate("ReplaceController", { deviceId })}
+        />
+        <LampFacts site={site} lamp={lamp} />
         <ThemedText kind="section">Recent commands</ThemedText>
         {log.length === 0 && <Hint>Nothing has been sent to this lamp lately.</Hint>}
         {log.map((entry) => (
@@ -104,6 +131,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
         <NameDialog
           title="Rename lamp"
           name={name}
+          warningFor={(typed) => lampNameWarning(site, typed, groupId, deviceId)}
           onSave={(typed) => siteActions.renameLamp(deviceId, typed)}
           onClose={() => setRenaming(false)}
         />

@@ -6,7 +6,7 @@ import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { useAction } from "../../Components/useAction";
-import type { Owner } from "../../Lamps/Site";
+import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { GroupChoices } from "../Group/GroupChoices";
@@ -14,15 +14,15 @@ import { useJoin } from "../Group/useJoin";
 import type { PageProps } from "../Routes";
 
 export function MoveToGroup({ navigation, route }: PageProps<"MoveToGroup">): ReactElement {
-  const owner: Owner = { type: "device", id: route.params.deviceId };
+  const target = lampTarget(route.params.deviceId);
   const { siteActions } = useEngine();
-  const device = useSite().devices.get(owner.id);
-  const join = useJoin(owner);
+  const device = useSite().devices.get(target.id);
+  const join = useJoin(target);
   const [naming, setNaming] = useState(false);
 
   const move = useAction(async (groupId: string | null) => {
     if (device && groupId !== device.groupId) {
-      if (groupId === null) siteActions.leave(device, owner);
+      if (groupId === null) await siteActions.leave(device);
       else if (!(await join(groupId, [device]))) return;
     }
     navigation.goBack();

@@ -1,101 +1,114 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
-import type { RunKind } from "../../Commands/Operation";
-import { succeeded } from "../../Commands/RunView";
-import { Button } from "../../Components/Buttons";
+import { resultOf } from "../../Commands/Run";
+import { ButtonPair } from "../../Components/Buttons";
 import { FactCard, Notice, type Fact } from "../../Components/Cards";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
+import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
-import { MINUTE, SECOND } from "../../Time/Clock";
+import { isClockWrong } from "../../Lamps/LampStatus";
 import { MAX_DRIFT_S } from "../../Lamps/Limits";
-import { isDrifting } from "../../Lamps/LampStatus";
 import type { LampNotes } from "../../Lamps/Records";
-import { notesOf } from "../../Lamps/Site";
-import { dateTimeToSecond, driftText, wallClock } from "../../Wording/Phrases";
+import { findingsOf, membersOf, notesOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useNameOf, useNow, useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
+import { useSite, useTicking } from "../../Providers/EngineState";
+import { usePageRun } from "../../Providers/RunState";
+import { localTimeOf, SECOND } from "../../Time/Clock";
+import { CLOCK_NOT_SET, dateTimeToSecond, driftText, localTimeText } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
-import { GroupResults, type Finding } from "./GroupResults";
+import { GroupResults, type ShownFinding } from "./GroupResults";
 
-const CLOCK_RUNS: RunKind[] = ["syncClock", "readClock"];
+const TITLE = "Clock Sync";
 
-type Drift = NonNullable<LampNotes["drift"]>;
+type Drift = LampNotes["drift"];
 
-function findingOf({ seconds, readAt }: Drift): Finding {
-  const drifting = isDrifting(seconds);
+function findingOf(drift: Drift): ShownFinding | undefined {
+  if (!drift) return undefined;
+  const { seconds, readAt } = drift;
+  const isWrong = isClockWrong(seconds);
   return {
-    word: `Drift ${driftText(seconds)}`,
-    icon: drifting ? "alert-outline" : "clock-check-outline",
-    tone: drifting ? "amber" : "text",
-    rank: drifting ? -Math.abs(seconds) : 0,
+    word: seconds === null ? CLOCK_NOT_SET : `Drift ${driftText(seconds)}`,
+    icon: isWrong ? "alert-outline" : "clock-check-outline",
+    tone: isWrong ? "amber" : "text",
+    rank: isWrong ? -Math.abs(seconds ?? Number.MAX_SAFE_INTEGER) : 0,
     at: readAt,
   };
 }
 
-/** Without `lamp`, the phone's time alone. Only a drift that is `fresh` may be carried on to the present. */
-function Clocks({ lamp }: { lamp?: { drift: Drift | null; fresh: boolean } }): ReactElement {
-  const phoneTime = useNow() + useUtcOffset() * MINUTE;
-  const facts: Fact[] = [["Phone time", wallClock(phoneTime)]];
-  if (lamp) {
-    const { drift, fresh } = lamp;
-    facts.push([
-      "Controller time",
-      drift && fresh ? wallClock(phoneTime + drift.seconds * SECOND) : "Not read",
-    ]);
-    if (drift) {
-      facts.push(
-        [
-          fresh ? "Drift" : "Last drift",
-          driftText(drift.seconds),
-          isDrifting(drift.seconds) ? "amber" : fresh ? "text" : "faint",
-        ],
-        ["Read at", dateTimeToSecond(drift.readAt), "faint"],
-      );
-    }
-  }
-  return <FactCard facts={facts} />;
+/** Only a drift that is fresh may be carried on to the present. */
+function lampClockFacts(phoneTime: number, drift: Drift, isFresh: boolean): Fact[] {
+  if (!drift) return [["Controller time", "Not read"]];
+  const { seconds, readAt } = drift;
+  const readAtFact: Fact = ["Read at", dateTimeToSecond(readAt), "faint"];
+  if (seconds === null) return [["Controller time", CLOCK_NOT_SET, "amber"], readAtFact];
+  return [
+    ["Controller time", isFresh ? localTimeText(phoneTime + seconds * SECOND) : "Not read"],
+    [
+      isFresh ? "Drift" : "Last drift",
+      driftText(seconds),
+      isClockWrong(seconds) ? "amber" : isFresh ? "text" : "faint",
+    ],
+    readAtFact,
+  ];
+}
+
+/** Without `lamp`, the phone's time alone. */
+function Clocks({ lamp }: { lamp?: { drift: Drift; isFresh: boolean } }): ReactElement {
+  const { clock } = useEngine();
+  const phoneTime = useTicking(() => localTimeOf(clock));
+  return (
+    <FactCard
+      facts={[
+        ["Phone time", localTimeText(phoneTime)],
+        ...(lamp ? lampClockFacts(phoneTime, lamp.drift, lamp.isFresh) : []),
+      ]}
+    />
+  );
 }
 
 export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
-  const { owner } = route.params;
-  const { queue, lampActions } = useEngine();
+  const { target } = route.params;
+  const { lampActions } = useEngine();
   const site = useSite();
-  const run = useRunOf(owner, CLOCK_RUNS);
-  const sync = useAction(() => lampActions.syncClock(owner));
+  const read = (): number => lampActions.readClock(target);
+  // A group that has findings opens with them: most of its lamps are out of range from any one place.
+  const hasFindings =
+    target.kind === "group" &&
+    membersOf(site, target.id).some(({ id }) => findingsOf(site, id).wasClockChecked);
+  const run = usePageRun(target, ["syncClock", "readClock"], hasFindings ? undefined : read);
+  const sync = useAction(() => lampActions.syncClock(target));
 
-  useEffect(() => {
-    if (queue.isRunning(owner, CLOCK_RUNS)) return;
-    const runId = lampActions.readClock(owner);
-    return () => queue.stop(runId);
-  }, [queue, lampActions, owner]);
-
-  const { drift } = notesOf(site, owner.id);
-  const fresh = succeeded(run);
+  const { drift } = notesOf(site, target.id);
+  const [progress] = run?.lamps.values() ?? [];
   return (
     <Page
-      header={<PageHeader back={useNameOf(owner)} title="Clock Sync" />}
+      header={<TargetPageHeader target={target} title={TITLE} />}
       shownRunId={run?.id}
-      footer={<Button look="main" icon="sync" label="Sync" onPress={sync} />}
+      footer={
+        <ButtonPair
+          first={{ icon: "refresh", label: "Refresh", onPress: read }}
+          second={{ look: "main", icon: "sync", label: "Sync", onPress: sync }}
+        />
+      }
     >
-      {owner.type === "group" ? (
+      {target.kind === "group" ? (
         <GroupResults
-          groupId={owner.id}
+          groupId={target.id}
+          back={TITLE}
           run={run}
-          findingOf={({ id }) => {
-            const seen = notesOf(site, id).drift;
-            return seen ? findingOf(seen) : undefined;
-          }}
+          findingOf={({ id }) => findingOf(notesOf(site, id).drift)}
         >
           <Clocks />
         </GroupResults>
       ) : (
         <PageScroll>
-          <Clocks lamp={{ drift, fresh }} />
-          {drift && isDrifting(drift.seconds) && (
+          <Clocks lamp={{ drift, isFresh: resultOf(progress)?.found?.driftS !== undefined }} />
+          {drift && isClockWrong(drift.seconds) && (
             <Notice
-              title={`Off by more than ${MAX_DRIFT_S} s`}
+              title={
+                drift.seconds === null ? "It does not know the time" : `Off by more than ${MAX_DRIFT_S} s`
+              }
               text="A Time schedule lights at the wrong time until the clock is set."
             />
           )}

@@ -1,21 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
-import type { RunView } from "../../Commands/RunView";
+import type { Run } from "../../Commands/Run";
 import { Hint } from "../../Components/Cards";
-import { ThemedText } from "../../Components/ThemedText";
-import { Card } from "../../Components/Layout";
-import { StatusLabel, type StatusLabelProps } from "../../Components/StatusLabels";
+import { HorizontalStack } from "../../Components/Layout";
 import { PageList } from "../../Components/Page";
-import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
+import { LampCard } from "../../Components/Runs/LampCard";
 import { RunCard } from "../../Components/Runs/RunCard";
+import { StatusLabel, type StatusLabelProps } from "../../Components/StatusLabels";
+import { ThemedText } from "../../Components/ThemedText";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { membersOf } from "../../Lamps/Site";
-import { dateTime } from "../../Wording/Phrases";
 import { useSite } from "../../Providers/EngineState";
+import { dateTime } from "../../Wording/Phrases";
+import type { Navigator } from "../Routes";
 
 /** What a lamp last answered. */
-export interface Finding extends StatusLabelProps {
+export interface ShownFinding extends StatusLabelProps {
   at: string;
   /** The lowest comes first. */
   rank: number;
@@ -23,32 +25,35 @@ export interface Finding extends StatusLabelProps {
 
 interface GroupResultsProps {
   groupId: string;
-  run: RunView | undefined;
-  findingOf: (device: Device) => Finding | undefined;
+  /** The page's title. */
+  back: string;
+  run: Run | undefined;
+  findingOf: (device: Device) => ShownFinding | undefined;
   children?: ReactNode;
 }
 
-/** A group's lamps with their part in a run. An answer from before the run is greyed, with its time. */
-export function GroupResults({ groupId, run, findingOf, children }: GroupResultsProps): ReactElement {
+/** A group's lamps, each with its last finding and date whether or not the run has reached it. */
+export function GroupResults({ groupId, back, run, findingOf, children }: GroupResultsProps): ReactElement {
+  const navigation = useNavigation<Navigator>();
   const lamps = sortByName(membersOf(useSite(), groupId))
     .map((device) => ({ id: device.id, device, finding: findingOf(device) }))
     .sort((a, b) => (a.finding?.rank ?? Number.MAX_VALUE) - (b.finding?.rank ?? Number.MAX_VALUE));
 
-  const renderLamp = ({ item: { device, finding } }: { item: (typeof lamps)[number] }): ReactElement => {
-    const result = run?.results.get(device.hwId);
-    const fresh = result?.status === "ok";
-    return (
-      <Card testID={`finding-${device.hwId}`}>
+  const renderLamp = ({ item: { device, finding } }: { item: (typeof lamps)[number] }): ReactElement => (
+    <LampCard
+      testID={`finding-${device.hwId}`}
+      onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back })}
+      runId={run?.id}
+      progress={run?.lamps.get(device.hwId)}
+      retryName={device.name}
+    >
+      <HorizontalStack wrap spread>
         <ThemedText kind="row">{device.name}</ThemedText>
-        {run && result && (
-          <LampProgressRow runId={run.id} result={result} retryName={device.name}>
-            {fresh && finding && <StatusLabel {...finding} />}
-          </LampProgressRow>
-        )}
-        {finding && <Hint>{(fresh ? "" : `Latest: ${finding.word} · `) + dateTime(finding.at)}</Hint>}
-      </Card>
-    );
-  };
+        {finding && <StatusLabel {...finding} />}
+      </HorizontalStack>
+      <Hint>{finding ? dateTime(finding.at) : "No finding yet"}</Hint>
+    </LampCard>
+  );
 
   return (
     <PageList data={lamps} renderItem={renderLamp}>

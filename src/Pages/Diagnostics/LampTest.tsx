@@ -1,112 +1,130 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
-import type { TestSample } from "../../Bluetooth/Protocol/Replies";
+import type { LiveSample } from "../../Commands/LampServer";
 import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Operations/TestLamp";
+import { isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, StatusCard } from "../../Components/Cards";
-import { ThemedText } from "../../Components/ThemedText";
 import { Card, HorizontalStack } from "../../Components/Layout";
-import { StatusLabel, VERDICT_LABELS } from "../../Components/StatusLabels";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
+import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { SECOND } from "../../Time/Clock";
+import { StatusLabel, VERDICT_LABELS } from "../../Components/StatusLabels";
+import { ThemedText } from "../../Components/ThemedText";
 import type { TestResult } from "../../Lamps/Records";
-import { dateTimeToSecond } from "../../Wording/Phrases";
+import { findingsOf, membersOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useNameOf, useNow, useRunOf, useSite } from "../../Providers/EngineState";
+import { useSite, useTicking } from "../../Providers/EngineState";
+import { usePageRun } from "../../Providers/RunState";
+import { useWhileShown } from "../../Providers/useWhileShown";
+import { SECOND } from "../../Time/Clock";
+import { dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
-import { GroupResults, type Finding } from "./GroupResults";
+import { GroupResults, type ShownFinding } from "./GroupResults";
 
+const TITLE = "Test";
 const RULE = `The test lights a lamp for ${LIT_SECONDS} s. It passes if it draws more than ${PASS_ABOVE_A} A within ${VERDICT_SECONDS} s.`;
-const WORST_FIRST: TestResult["verdict"][] = ["fail", "timeout", "pass"];
 const LIVE_MS = 2 * SECOND;
 
-function findingOf({ verdict, peakCurrentA, startedAt }: TestResult): Finding {
+function findingOf({ verdict, peakCurrentA, startedAt }: Omit<TestResult, "id">): ShownFinding {
   const label = VERDICT_LABELS[verdict];
-  const word = verdict === "timeout" ? label.word : `${label.word} · ${peakCurrentA.toFixed(2)} A`;
-  return { ...label, word, rank: WORST_FIRST.indexOf(verdict), at: startedAt };
+  const word = verdict === "timeout" ? label.word : `${label.word} · ${figure(peakCurrentA, 2, "A")}`;
+  return { ...label, word, rank: verdict === "fail" ? 0 : 1, at: startedAt };
 }
 
-function LiveState({ sample, at }: { sample: TestSample; at: number }): ReactElement {
-  const live = useNow() - at < LIVE_MS;
+function LiveState({ sample, takenAt }: LiveSample): ReactElement {
+  const { clock } = useEngine();
+  const isLive = useTicking(() => clock.monotonicMs()) - takenAt < LIVE_MS;
   return (
     <FactCard
-      title={live ? "Live state" : "Last state"}
-      greyed={!live}
+      title={isLive ? "Live state" : "Last state"}
+      greyed={!isLive}
       facts={[
         ["Lamp", sample.lit ? "On" : "Off"],
-        ["Current", `${sample.currentA.toFixed(2)} A`],
-        ["Voltage", `${sample.voltageV.toFixed(2)} V`],
+        ["Current", figure(sample.currentA, 2, "A")],
+        ["Voltage", volts(sample.voltageV)],
       ]}
     />
   );
 }
 
+/** Counts each member's last measured verdict, from whichever run. */
+function GroupTest({ groupId, run }: { groupId: string; run: Run | undefined }): ReactElement {
+  const site = useSite();
+  const verdicts = membersOf(site, groupId).map(({ id }) => findingsOf(site, id).test?.verdict);
+  const [lit = 0, dark = 0, untested = 0] = ["pass", "fail", undefined].map(
+    (kind) => verdicts.filter((verdict) => verdict === kind).length,
+  );
+  return (
+    <GroupResults
+      groupId={groupId}
+      back={TITLE}
+      run={run}
+      findingOf={({ id }) => {
+        const { test } = findingsOf(site, id);
+        return test && findingOf(test);
+      }}
+    >
+      <Hint centred>{RULE}</Hint>
+      {lit + dark > 0 && (
+        <StatusCard
+          {...VERDICT_LABELS[dark > 0 ? "fail" : untested > 0 ? "timeout" : "pass"]}
+          word={`${lit} lit, ${dark} dark${untested > 0 ? `, ${untested} not tested` : ""}`}
+        />
+      )}
+    </GroupResults>
+  );
+}
+
+function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefined }): ReactElement {
+  const live = useWhileShown(useEngine().liveSample, (latest) =>
+    latest?.runId === run?.id ? latest : undefined,
+  );
+  const history = useSite().testResults.get(deviceId) ?? [];
+  const [progress] = run?.lamps.values() ?? [];
+  const verdict = resultOf(progress)?.found?.verdict;
+  return (
+    <PageScroll>
+      <Hint centred>{RULE}</Hint>
+      {verdict && <StatusCard testID="verdict" {...VERDICT_LABELS[verdict]} />}
+      {live && <LiveState {...live} />}
+      {run && <RunCard run={run} />}
+      <ThemedText kind="section">History</ThemedText>
+      {history.length === 0 && <Hint>This lamp has not been tested yet.</Hint>}
+      {history.map((result) => (
+        <Card key={result.id} testID="test-result" accessible>
+          <HorizontalStack wrap spread>
+            <StatusLabel {...findingOf(result)} />
+            <Hint>{dateTimeToSecond(result.startedAt)}</Hint>
+          </HorizontalStack>
+        </Card>
+      ))}
+    </PageScroll>
+  );
+}
+
 export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
-  const { owner } = route.params;
-  const { clock, queue, lampActions } = useEngine();
-  const { testResults } = useSite();
-  const run = useRunOf(owner, ["test"]);
-  const [live, setLive] = useState<{ sample: TestSample; at: number }>();
-  // One lamp's test is a live view, which ends with the page. A group's goes on.
-  const watchedRunId = owner.type === "device" ? run?.id : undefined;
-  useEffect(
-    () => (watchedRunId === undefined ? undefined : () => queue.stop(watchedRunId)),
-    [queue, watchedRunId],
-  );
-
-  const start = (): void => {
-    if (owner.type === "group") return void lampActions.test(owner);
-    setLive(undefined);
-    lampActions.test(owner, (sample) => setLive({ sample, at: clock.now() }));
-  };
-
-  const verdicts = [...(run?.results.values() ?? [])].flatMap(({ status, lamp }) =>
-    status === "ok" ? (testResults.get(lamp.id ?? "")?.[0]?.verdict ?? []) : [],
-  );
-  const failed = verdicts.filter((verdict) => verdict === "fail").length;
-  const history = testResults.get(owner.id) ?? [];
+  const { target } = route.params;
+  const { lampActions } = useEngine();
+  const run = usePageRun(target, ["test"]);
   return (
     <Page
-      header={<PageHeader back={useNameOf(owner)} title="Test" />}
+      header={<TargetPageHeader target={target} title={TITLE} />}
       shownRunId={run?.id}
-      footer={<Button look="main" icon="play" label="Start" disabled={run?.running} onPress={start} />}
+      footer={
+        <Button
+          look="main"
+          icon="play"
+          label="Start"
+          disabled={run && isRunning(run)}
+          onPress={() => lampActions.test(target)}
+        />
+      }
     >
-      {owner.type === "group" ? (
-        <GroupResults
-          groupId={owner.id}
-          run={run}
-          findingOf={({ id }) => {
-            const latest = testResults.get(id)?.[0];
-            return latest && findingOf(latest);
-          }}
-        >
-          <Hint centred>{RULE}</Hint>
-          {verdicts.length > 0 && (
-            <StatusCard
-              {...VERDICT_LABELS[failed > 0 ? "fail" : "pass"]}
-              word={`${verdicts.length - failed} lit, ${failed} dark`}
-            />
-          )}
-        </GroupResults>
+      {target.kind === "group" ? (
+        <GroupTest groupId={target.id} run={run} />
       ) : (
-        <PageScroll>
-          <Hint centred>{RULE}</Hint>
-          {verdicts[0] && <StatusCard testID="verdict" {...VERDICT_LABELS[verdicts[0]]} />}
-          {live && <LiveState {...live} />}
-          {run && <RunCard run={run} />}
-          <ThemedText kind="section">History</ThemedText>
-          {history.length === 0 && <Hint>This lamp has not been tested yet.</Hint>}
-          {history.map((result) => (
-            <Card key={result.id} testID="test-result" accessible>
-              <HorizontalStack wrap spread>
-                <StatusLabel {...findingOf(result)} />
-                <Hint>{dateTimeToSecond(result.startedAt)}</Hint>
-              </HorizontalStack>
-            </Card>
-          ))}
-        </PageScroll>
+        <SingleLampTest deviceId={target.id} run={run} />
       )}
     </Page>
   );

@@ -1,56 +1,77 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { z } from "zod";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/LampResult";
-import { succeeded } from "../../Commands/RunView";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
+import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { readParameters } from "../../Edits/HistoryEdits";
+import { HEALTH_ICONS } from "../../Components/StatusLabels";
+import { isBatteryLow } from "../../Lamps/LampHealth";
 import type { Device, Reading } from "../../Lamps/Records";
-import type { Owner } from "../../Lamps/Site";
-import { dateTimeToSecond } from "../../Wording/Phrases";
+import { findingsOf, membersOf, type Site } from "../../Lamps/Site";
+import type { GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useNameOf, useObstacle, useRunOf, useSite } from "../../Providers/EngineState";
+import { useObstacle, useSite } from "../../Providers/EngineState";
+import { usePageRun } from "../../Providers/RunState";
+import { dateTimeToSecond, figure, HEALTH_FAULT_NAMES, volts } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
-import { GroupResults, type Finding } from "./GroupResults";
+import { GroupResults, type ShownFinding } from "./GroupResults";
 
-function findingOf({ batteryV, loadW, takenAt }: Reading): Finding {
-  return {
-    word: `${batteryV.toFixed(2)} V · ${loadW.toFixed(1)} W`,
-    icon: "battery-outline",
-    rank: batteryV,
-    at: takenAt,
-  };
+const TITLE = "Read Data";
+
+function findingOf(site: Site, { id }: Device): ShownFinding | undefined {
+  const findings = findingsOf(site, id);
+  const { battery } = findings;
+  const reading = site.readings.get(id)?.[0];
+  if (battery && isBatteryLow(findings)) {
+    const word = `${HEALTH_FAULT_NAMES.lowBattery}, ${volts(battery.volts)}`;
+    return { word, icon: HEALTH_ICONS.lowBattery, tone: "bad", rank: battery.volts - 1000, at: battery.at };
+  }
+  return (
+    reading && {
+      word: `${volts(reading.batteryV)} · ${figure(reading.loadW, 1, "W")}`,
+      icon: "battery-outline",
+      rank: reading.batteryV ?? Number.MAX_VALUE,
+      at: reading.takenAt,
+    }
+  );
 }
 
-function factsOf({ batteryV, loadW, energyKWh, co2Kg, co2Estimated, panelV, takenAt }: Reading): Fact[] {
-  const panel: Fact[] = panelV === null ? [] : [["Panel", `${panelV.toFixed(2)} V`]];
+function factsOf(
+  { batteryV, loadW, energyKWh, co2Kg, co2Estimated, panelV, takenAt }: Reading,
+  isLow: boolean,
+): Fact[] {
+  const panel: Fact[] = panelV === null ? [] : [["Panel", volts(panelV)]];
   return [
-    ["Battery", `${batteryV.toFixed(2)} V`],
-    ["Load", `${loadW.toFixed(1)} W`],
-    ["Energy used", `${energyKWh.toFixed(2)} kWh`],
-    ["CO₂ reduced", `${co2Kg.toFixed(2)} kg${co2Estimated ? ", estimated" : ""}`],
+    ["Battery", volts(batteryV), isLow ? "bad" : undefined],
+    ["Load", figure(loadW, 1, "W")],
+    ["Energy used", figure(energyKWh, 2, "kWh")],
+    ["CO₂ reduced", figure(co2Kg, 2, "kg") + (co2Estimated ? ", estimated" : "")],
     ...panel,
     ["Read at", dateTimeToSecond(takenAt)],
   ];
 }
 
+function parametersOf(json: string): Fact[] {
+  return Object.entries(z.record(z.string(), z.string()).parse(JSON.parse(json)));
+}
+
 interface ReadingPageProps {
-  owner: Owner;
+  target: GroupOrLamp;
   runId: number | undefined;
   canRefresh: boolean;
   children: ReactNode;
 }
 
-function ReadingPage({ owner, runId, canRefresh, children }: ReadingPageProps): ReactElement {
+function ReadingPage({ target, runId, canRefresh, children }: ReadingPageProps): ReactElement {
   const { lampActions } = useEngine();
   return (
     <Page
-      header={<PageHeader back={useNameOf(owner)} title="Read Data" />}
+      header={<TargetPageHeader target={target} title={TITLE} />}
       shownRunId={runId}
       footer={
         <Button
@@ -58,7 +79,7 @@ function ReadingPage({ owner, runId, canRefresh, children }: ReadingPageProps): 
           icon="refresh"
           label="Refresh"
           disabled={!canRefresh}
-          onPress={() => lampActions.readData(owner)}
+          onPress={() => lampActions.readData(target)}
         />
       }
     >
@@ -67,59 +88,71 @@ function ReadingPage({ owner, runId, canRefresh, children }: ReadingPageProps): 
   );
 }
 
-function GroupData({ owner }: { owner: Owner }): ReactElement {
-  const { queue, lampActions } = useEngine();
-  const { readings } = useSite();
+function GroupData({ target }: { target: GroupOrLamp }): ReactElement {
+  const { lampActions } = useEngine();
+  const site = useSite();
   const obstacle = useObstacle();
-  const run = useRunOf(owner, ["readData"]);
-  useEffect(() => {
-    if (!queue.isRunning(owner, ["readData"])) lampActions.readData(owner);
-  }, [queue, lampActions, owner]);
-
-  const lastFinding = ({ id }: Device): Finding | undefined => {
-    const reading = readings.get(id)?.[0];
-    return reading && findingOf(reading);
-  };
+  // A group that has findings opens with them: most of its lamps are out of range from any one place.
+  const hasFindings = membersOf(site, target.id).some(({ id }) => site.readings.has(id));
+  const run = usePageRun(target, ["readData"], hasFindings ? undefined : () => lampActions.readData(target));
   return (
-    <ReadingPage owner={owner} runId={run?.id} canRefresh={!obstacle}>
-      <GroupResults groupId={owner.id} run={run} findingOf={lastFinding}>
-        <Hint centred>Battery and load, lowest battery first.</Hint>
+    <ReadingPage target={target} runId={run?.id} canRefresh={!obstacle}>
+      <GroupResults
+        groupId={target.id}
+        back={TITLE}
+        run={run}
+        findingOf={(device) => findingOf(site, device)}
+      >
+        <Hint centred>The last battery and load readings, lowest battery first.</Hint>
       </GroupResults>
     </ReadingPage>
   );
 }
 
-function LampData({ owner, device: { id, hwId, firmware } }: { owner: Owner; device: Device }): ReactElement {
-  const { scan, clock, queue, lampActions } = useEngine();
+function LampData({
+  target,
+  device: { id, hwId, firmware },
+}: {
+  target: GroupOrLamp;
+  device: Device;
+}): ReactElement {
+  const { scan, clock, isLinked, lampActions } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
-  const run = useRunOf(owner, ["readData"]);
+  const run = usePageRun(target, ["readData"]);
   const [presence, setPresence] = useState<Presence>("unknown");
   const online = presence === "heard" && !obstacle;
   useEffect(
-    () => watchPresence(scan, clock, { hwId, isLinked: () => queue.isLinked(hwId) }, setPresence),
-    [scan, clock, queue, hwId],
+    () => watchPresence(scan, clock, { hwId, isLinked: () => isLinked(hwId) }, setPresence),
+    [scan, clock, isLinked, hwId],
   );
 
   const hasRead = useRef(false);
   useEffect(() => {
     if (!online || hasRead.current) return;
     hasRead.current = true;
-    lampActions.readData(owner);
-  }, [online, lampActions, owner]);
+    lampActions.readData(target);
+  }, [online, lampActions, target]);
 
   const reading = site.readings.get(id)?.[0];
   const defaults = site.defaults.get(id);
-  const greyed = !online || !succeeded(run);
+  // Whatever was there at opening, or while the lamp was offline, stays grey until it is read again.
+  const [stale, setStale] = useState({ reading, defaults });
+  if (!online && (stale.reading !== reading || stale.defaults !== defaults)) setStale({ reading, defaults });
+  const greyed = reading === stale.reading;
   return (
-    <ReadingPage owner={owner} runId={run?.id} canRefresh={online}>
+    <ReadingPage target={target} runId={run?.id} canRefresh={online}>
       <PageScroll>
         {obstacle && <ObstacleNotice obstacle={obstacle} />}
         {!obstacle && presence === "absent" && (
-          <Notice title="Offline" text={`${NOT_HEARD}. Refresh comes back when the lamp is heard.`} />
+          <Notice title="Offline" text={`${NOT_HEARD.reason}. Refresh comes back when the lamp is heard.`} />
         )}
         {reading ? (
-          <FactCard title={greyed ? "Last reading" : "Reading"} facts={factsOf(reading)} greyed={greyed} />
+          <FactCard
+            title={greyed ? "Last reading" : "Reading"}
+            facts={factsOf(reading, isBatteryLow(findingsOf(site, id)))}
+            greyed={greyed}
+          />
         ) : (
           <Hint centred>
             {presence === "unknown" && !obstacle ? "Listening for the lamp…" : "No reading yet."}
@@ -127,10 +160,10 @@ function LampData({ owner, device: { id, hwId, firmware } }: { owner: Owner; dev
         )}
         <FactCard
           title="Default parameters"
-          greyed={greyed}
+          greyed={defaults === stale.defaults}
           facts={[
             ["Firmware", firmware ?? "Unknown"],
-            ...(defaults ? readParameters(defaults.json) : []),
+            ...(defaults ? parametersOf(defaults.json) : []),
             ["Read at", defaults ? dateTimeToSecond(defaults.readAt) : "Never"],
           ]}
         />
@@ -141,11 +174,11 @@ function LampData({ owner, device: { id, hwId, firmware } }: { owner: Owner; dev
 }
 
 export function ReadData({ route }: PageProps<"ReadData">): ReactElement | undefined {
-  const { owner } = route.params;
-  const device = useSite().devices.get(owner.id);
-  return owner.type === "group" ? (
-    <GroupData owner={owner} />
+  const { target } = route.params;
+  const device = useSite().devices.get(target.id);
+  return target.kind === "group" ? (
+    <GroupData target={target} />
   ) : (
-    device && <LampData owner={owner} device={device} />
+    device && <LampData target={target} device={device} />
   );
 }

@@ -10,6 +10,7 @@ import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { groupOf } from "../../Lamps/Site";
+import { groupTarget } from "../../Lamps/Target";
 import { counted } from "../../Wording/Phrases";
 import { useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
@@ -18,7 +19,7 @@ import { useJoin } from "./useJoin";
 export function AddMembers({ navigation, route }: PageProps<"AddMembers">): ReactElement {
   const { groupId } = route.params;
   const site = useSite();
-  const join = useJoin({ type: "group", id: groupId });
+  const join = useJoin(groupTarget(groupId));
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
   const outsiders = sortByName([...site.devices.values()].filter((device) => device.groupId !== groupId));
   const ungrouped = outsiders.filter((device) => device.groupId === null);

@@ -4,15 +4,14 @@ import { Hint } from "../../Components/Cards";
 import { LogCard } from "../../Components/LogCard";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
-import { logOf } from "../../Edits/HistoryEdits";
-import { membersOf } from "../../Lamps/Site";
+import { logOfGroup } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 
 export function CommandLog({ route }: PageProps<"CommandLog">): ReactElement {
   const { groupId } = route.params;
   const site = useSite();
-  const entries = logOf(site, new Set(membersOf(site, groupId).map(({ id }) => id)));
+  const entries = logOfGroup(site, groupId);
   return (
     <Page header={<PageHeader back={site.groups.get(groupId)?.name ?? ""} title="Command log" />}>
       <PageList

@@ -1,42 +1,44 @@
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
-import { StyleSheet, View, type FlatList } from "react-native";
+import { useCallback, useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import type { RunKind } from "../../Commands/Operation";
-import { Button } from "../../Components/Buttons";
+import type { OperationType } from "../../Commands/Operation";
+import { isRunFor, isRunning } from "../../Commands/Run";
+import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
-import { ThemedText } from "../../Components/ThemedText";
-import { Card, HorizontalStack } from "../../Components/Layout";
-import { NightChart } from "../../Components/NightChart";
+import { Card, HorizontalStack, layout } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
-import { ActionRow } from "../../Components/Rows";
-import { RunCard } from "../../Components/Runs/RunCard";
-import { addToTally, EMPTY_TALLY, rosterOf, type Member } from "../../Lamps/LampStatus";
-import { wantedSchedule } from "../../Lamps/Schedule";
-import type { Owner } from "../../Lamps/Site";
-import { useEngine } from "../../Providers/EngineProvider";
-import { useRunOf, useSite, useUtcOffset } from "../../Providers/EngineState";
-import { ControlRows } from "../Control/ControlRows";
+import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
+import { ThemedText } from "../../Components/ThemedText";
+import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
+import { openRoundOf } from "../../Lamps/Round";
+import { notesOf } from "../../Lamps/Site";
+import { groupTarget } from "../../Lamps/Target";
+import { useLampSummaries, useSite } from "../../Providers/EngineState";
+import { useActiveWalk, useCurrentRun } from "../../Providers/RunState";
+import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
-import { GroupBadges, tallyLabel } from "./GroupLabels";
+import { NeedsVisitRow } from "../Walk/NeedsVisit";
+import { RoundStatus } from "../Walk/RoundStatus";
+import { useWalkActions } from "../Walk/useWalkActions";
+import { tallyLabel } from "./GroupLabels";
+import { GroupOverview } from "./GroupOverview";
 import { MemberRow } from "./MemberRow";
-import { explainMember } from "../../Wording/StatusText";
 
-const SHOWN_RUNS: RunKind[] = ["schedule", "powerMode", "catchUp", "walk"];
+const SHOWN_RUNS: OperationType[] = ["writeSchedule", "writePowerMode", "catchUp", "check"];
 
 export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): ReactElement | null {
   const { groupId } = route.params;
-  const owner = useMemo((): Owner => ({ type: "group", id: groupId }), [groupId]);
-  const { lampActions } = useEngine();
+  const target = useMemo(() => groupTarget(groupId), [groupId]);
+  const { updateAsIWalk, sendToTheRest, checkAsIWalk, shareReport } = useWalkActions();
   const site = useSite();
-  const utcOffsetMin = useUtcOffset();
-  const group = site.groups.get(groupId);
-  const run = useRunOf(owner, SHOWN_RUNS);
-  const walking = useRunOf(owner, ["walk"])?.running ?? false;
-  const members = useMemo(
-    () => (group ? rosterOf(site, group, utcOffsetMin) : []),
-    [site, group, utcOffsetMin],
+  const lamps = useLampSummaries(target);
+  const rows = useMemo(() => [...lamps].sort(byNeedForAttention), [lamps]);
+  const run = useCurrentRun(
+    (each) => isRunFor(each, target, SHOWN_RUNS) && lamps.some(({ device }) => each.lamps.has(device.hwId)),
   );
+  const walk = useActiveWalk();
+  const group = site.groups.get(groupId);
   const back = group?.name ?? "";
   const openLamp = useCallback(
     (deviceId: string) => navigation.navigate("DeviceDetail", { deviceId, back }),
@@ -46,24 +48,30 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
     () => navigation.navigate("MeshSetting", { groupId, back }),
     [navigation, groupId, back],
   );
-  const list = useRef<FlatList<Member>>(null);
-
-  const topHeight = useRef(0);
-  const runId = run?.id;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [runId]);
   if (!group) return null;
 
-  const tally = members.reduce(addToTally, EMPTY_TALLY);
-  const schedule = wantedSchedule(site, group);
-  const renderMember = ({ item }: { item: Member }): ReactElement => {
-    const result = run?.results.get(item.device.hwId);
-    const explanation = explainMember(item, result && "error" in result ? result.error : undefined);
+  const tally = tallyLamps(lamps);
+  const openRound = openRoundOf(site);
+  const round = openRound?.targets.some(({ kind, id }) => kind === "site" || id === groupId)
+    ? openRound
+    : undefined;
+  const isWalking = walk !== undefined && isRunFor(walk, target, SHOWN_RUNS);
+  const isChecking = isWalking && walk.operation.type === "check" && round !== undefined;
+  const isCheck = run?.operation.type === "check";
+  const canUpdate = tally.needUpdate > 0 && !isWalking;
+  // After a Save for several groups, the walk is for all of them.
+  const toUpdate = run?.operation.type === "writeSchedule" ? run.targets : [target];
+
+  const renderMember = ({ item }: { item: LampSummary }): ReactElement => {
+    const { id, hwId, name } = item.device;
     return (
       <MemberRow
-        device={item.device}
-        word={item.status.word}
-        {...{ explanation, result }}
-        runId={runId}
+        lamp={item}
+        notes={notesOf(site, id)}
+        findings={site.findings.get(id)}
+        runId={run?.id}
+        progress={run?.lamps.get(hwId)}
+        retryName={isCheck ? undefined : name}
         onOpen={openLamp}
       />
     );
@@ -79,54 +87,61 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
           </View>
         </>
       }
-      shownRunId={runId}
+      shownRunId={run?.id}
+      footer={
+        lamps.length > 0 && !isChecking ? (
+          <ButtonPair
+            first={{
+              label: "Check as I walk",
+              icon: "clipboard-check-outline",
+              look: isWalking || (canUpdate && !round) ? "plain" : "main",
+              onPress: () => checkAsIWalk(target),
+            }}
+            second={
+              canUpdate
+                ? {
+                    label: "Update as I walk",
+                    icon: "walk",
+                    look: round ? "plain" : "main",
+                    onPress: () => updateAsIWalk(toUpdate),
+                  }
+                : undefined
+            }
+          />
+        ) : undefined
+      }
     >
-      <PageList
-        ref={list}
-        onTopLayout={({ nativeEvent }) => (topHeight.current = nativeEvent.layout.height)}
-        data={members}
-        keyExtractor={({ device }) => device.id}
-        renderItem={renderMember}
-      >
-        <HorizontalStack wrap centred>
-          <GroupBadges site={site} group={group} />
-        </HorizontalStack>
-        {schedule && (
+      <PageList data={rows} keyExtractor={({ device }) => device.id} renderItem={renderMember}>
+        <GroupOverview site={site} group={group} lamps={lamps} tally={tally} />
+        <ActionGrid target={target} navigation={navigation} onMesh={openMesh} />
+        {round && (
           <Card>
-            <NightChart schedule={schedule} />
+            <RoundStatus progress={round} />
           </Card>
         )}
-        {run && (
-          <RunCard
-            run={run}
-            onShowLamps={() => list.current?.scrollToOffset({ offset: topHeight.current })}
+        {run && (isCheck && isRunning(run) ? <PausedRunNotice run={run} /> : <RunCard run={run} />)}
+        {tally.needVisit > 0 && (
+          <NeedsVisitRow
+            testID="needs-visit"
+            count={tally.needVisit}
+            onPress={() => navigation.navigate("NeedsVisit", { target, back })}
           />
         )}
-        {tally.owed > 0 && !walking && (
-          <HorizontalStack wrap>
-            <Button
-              look="main"
-              icon="walk"
-              label="Update as I walk"
-              style={styles.catchUp}
-              onPress={() => lampActions.updateAsIWalk(groupId)}
-            />
-            <Button
-              icon="send-outline"
-              label="Send to the rest"
-              style={styles.catchUp}
-              onPress={() => lampActions.sendToTheRest(groupId)}
-            />
-          </HorizontalStack>
-        )}
-        <ControlRows owner={owner} navigation={navigation} onMesh={openMesh} />
-        <ActionRow
-          icon="history"
-          label="Command log"
-          onPress={() => navigation.navigate("CommandLog", { groupId })}
-        />
-        <ThemedText kind="section">Lamps</ThemedText>
-        {members.length === 0 && (
+        <HorizontalStack wrap style={styles.listHeading}>
+          <ThemedText kind="section" style={layout.grow}>
+            Lamps
+          </ThemedText>
+          {canUpdate && (
+            <Button look="link" isCompact label="Send to the rest" onPress={() => sendToTheRest([target])} />
+          )}
+          <IconButton icon="share-variant-outline" label="Share report" onPress={() => shareReport(target)} />
+          <IconButton
+            icon="history"
+            label="Command log"
+            onPress={() => navigation.navigate("CommandLog", { groupId })}
+          />
+        </HorizontalStack>
+        {lamps.length === 0 && (
           <Hint>No lamps in this group yet. Add bound ones under Mesh Setting, or scan for new ones.</Hint>
         )}
       </PageList>
@@ -136,5 +151,5 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
 
 const styles = StyleSheet.create({
   status: { paddingBottom: 8 },
-  catchUp: { flexGrow: 1, marginVertical: 2 },
+  listHeading: { columnGap: 0, marginVertical: -10 },
 });

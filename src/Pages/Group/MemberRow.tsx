@@ -1,51 +1,49 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import type { LampResult } from "../../Commands/RunView";
+import { failureOf } from "../../Commands/Run";
 import { Hint } from "../../Components/Cards";
-import { Icon, ThemedText } from "../../Components/ThemedText";
-import { Card, layout, HorizontalStack, VerticalStack } from "../../Components/Layout";
-import { StatusLabel, STATUS_LABELS } from "../../Components/StatusLabels";
-import { Row } from "../../Components/Rows";
-import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
-import type { StatusWord } from "../../Lamps/LampStatus";
-import type { Device } from "../../Lamps/Records";
-import { SIZE, usePalette } from "../../Providers/Theme";
+import { HealthFaults } from "../../Components/HealthFaults";
+import { HorizontalStack } from "../../Components/Layout";
+import { LampCard, type LampInRun } from "../../Components/Runs/LampCard";
+import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
+import { ThemedText } from "../../Components/ThemedText";
+import type { LampSummary } from "../../Lamps/LampSummary";
+import type { Findings, LampNotes } from "../../Lamps/Records";
+import { explainStatus } from "../../Wording/StatusText";
 
-interface MemberRowProps {
-  device: Device;
-  word: StatusWord;
-  explanation: string;
-  runId: number | undefined;
-  result: LampResult | undefined;
+interface MemberRowProps extends LampInRun {
+  lamp: LampSummary;
+  notes: LampNotes;
+  findings: Findings | undefined;
   onOpen: (deviceId: string) => void;
 }
 
-/** A member's standing and, under it, its part in the run that the page shows. */
-export const MemberRow = memo(function MemberRow(props: MemberRowProps): ReactElement {
-  const { device, word, explanation, runId, result, onOpen } = props;
-  const palette = usePalette();
+function MemberRowBody({ lamp, notes, findings, onOpen, ...inRun }: MemberRowProps): ReactElement {
+  const { device, status, faults } = lamp;
+  const explanation = explainStatus(status, notes, failureOf(inRun.progress)?.reason);
   return (
-    <Card testID={`member-${device.hwId}`} style={layout.bare}>
-      <Row onPress={() => onOpen(device.id)}>
-        <VerticalStack>
-          <HorizontalStack wrap spread>
-            <ThemedText kind="row">{device.name}</ThemedText>
-            <StatusLabel {...STATUS_LABELS[word]} />
-          </HorizontalStack>
-          <Hint>{explanation}</Hint>
-        </VerticalStack>
-        <Icon name="chevron-right" />
-      </Row>
-      {result && runId !== undefined && (
-        <View style={[styles.result, { borderTopColor: palette.page }]}>
-          <LampProgressRow runId={runId} result={result} retryName={device.name} />
-        </View>
-      )}
-    </Card>
+    <LampCard testID={`member-${device.hwId}`} onPress={() => onOpen(device.id)} {...inRun}>
+      <HorizontalStack wrap spread>
+        <ThemedText kind="row">{device.name}</ThemedText>
+        <StatusLabel {...lampStatusLabel(lamp)} />
+      </HorizontalStack>
+      <HealthFaults faults={faults} findings={findings} />
+      {explanation !== "" && <Hint>{explanation}</Hint>}
+    </LampCard>
   );
-});
+}
 
-const styles = StyleSheet.create({
-  result: { paddingHorizontal: SIZE.margin, paddingVertical: 6, borderTopWidth: 1 },
-});
+/** Summaries are made anew at every change of the site, so they are compared by value. */
+function showsTheSame(
+  { lamp: lampBefore, ...before }: MemberRowProps,
+  { lamp, ...after }: MemberRowProps,
+): boolean {
+  return (
+    (Object.keys(after) as (keyof typeof after)[]).every((key) => before[key] === after[key]) &&
+    lampBefore.device === lamp.device &&
+    JSON.stringify(lampBefore.status) === JSON.stringify(lamp.status)
+  );
+}
+
+/** A member's status and health and, under them, its part in the run that the page shows. */
+export const MemberRow = memo(MemberRowBody, showsTheSame);

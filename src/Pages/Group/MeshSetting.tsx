@@ -1,91 +1,99 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
-import { isMissed, isRunOf, type RunView } from "../../Commands/RunView";
+import { failureOf, isRunFor, resultOf, type Run } from "../../Commands/Run";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { ThemedText } from "../../Components/ThemedText";
 import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
-import { RunCard } from "../../Components/Runs/RunCard";
+import { PausedRunNotice, RunSummary } from "../../Components/Runs/RunCard";
+import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
-import { notesOf, type Owner, type Site } from "../../Lamps/Site";
+import { membersOf, notesOf, type Site } from "../../Lamps/Site";
+import { groupTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useRunOf, useRuns, useSite } from "../../Providers/EngineState";
+import { useObstacle, useSite } from "../../Providers/EngineState";
+import { currentRunAmong, useRuns } from "../../Providers/RunState";
+import { describeMeshPlace } from "../../Wording/StatusText";
 import type { PageProps } from "../Routes";
 
-const MESH_RUNS = ["join", "leave"] as const;
-
-function placeInMesh(site: Site, device: Device, groupId: string): string {
-  if (device.groupId !== groupId) return "Left the group";
-  if (device.meshAddress === null) return "Has not joined yet";
-  return `Mesh address ${device.meshAddress}${notesOf(site, device.id).doubts.mesh ? ", unsure" : ""}`;
-}
-
 interface MeshRowProps {
+  site: Site;
   device: Device;
-  owner: Owner;
-  place: string;
-  run: RunView | undefined;
+  isMember: boolean;
+  /** Its latest join or leave. */
+  run: Run | undefined;
 }
 
-function MeshRow({ device, owner, place, run }: MeshRowProps): ReactElement {
+function MeshRow({ site, device, isMember, run }: MeshRowProps): ReactElement {
   const { siteActions } = useEngine();
+  const obstacle = useObstacle();
+  const leave = useAction(() => siteActions.leave(device));
   const removeAnyway = useAction(() => siteActions.removeAnyway(device.id));
-  const result = run?.results.get(device.hwId);
+  const progress = run?.lamps.get(device.hwId);
+  const { isLeaving, mesh } = notesOf(site, device.id);
+  const isLeave = run?.operation.type === "leave";
+  const isDoneSince = isLeave
+    ? !isMember && !site.owedLeaves.has(device.hwId)
+    : device.meshAddress !== null && !mesh.doubt;
+  const isPending = progress !== undefined && progress.stage !== "ended";
+  const isStuck = isPending
+    ? isLeave && obstacle !== undefined
+    : isLeaving || (isLeave && failureOf(progress) !== undefined);
   return (
     <Card testID={`mesh-${device.hwId}`}>
       <HorizontalStack>
         <VerticalStack>
           <ThemedText kind="row">{device.name}</ThemedText>
-          <Hint>{place}</Hint>
+          <Hint>{isMember ? describeMeshPlace(site, device) : "Left the group"}</Hint>
         </VerticalStack>
-        {device.groupId === owner.id && (
-          <IconButton
-            icon="close"
-            label={`Remove ${device.name}`}
-            onPress={() => siteActions.leave(device, owner)}
-          />
-        )}
+        {isMember && <IconButton icon="close" label={`Remove ${device.name}`} onPress={leave} />}
       </HorizontalStack>
-      {run && result && <LampProgressRow runId={run.id} result={result} retryName={device.name} />}
-      {run?.kind === "leave" && result && isMissed(result) && (
-        <Button look="link" tone="bad" label="Remove anyway" onPress={removeAnyway} />
+      {run && progress && !(failureOf(progress) && isDoneSince) && (
+        <LampProgressRow runId={run.id} progress={progress} retryName={device.name} />
       )}
+      {isMember && isStuck && <Button look="link" tone="bad" label="Remove anyway" onPress={removeAnyway} />}
     </Card>
   );
 }
 
 export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): ReactElement {
   const { groupId, back } = route.params;
-  const owner: Owner = { type: "group", id: groupId };
   const site = useSite();
-  const runs = useRuns().filter((run) => isRunOf(run, owner, MESH_RUNS));
-  const shownRun = useRunOf(owner, MESH_RUNS);
-  const lamps = sortByName(
-    [...site.devices.values()].filter(
-      (device) => device.groupId === groupId || shownRun?.results.has(device.hwId),
-    ),
-  );
+  const [runsBefore] = useState(useEngine().runs.getState());
+  const allRuns = useRuns();
+  const runOf = ({ hwId }: Device): Run | undefined =>
+    allRuns.find(
+      (run) =>
+        run.lamps.has(hwId) &&
+        (run.operation.type === "leave" || isRunFor(run, groupTarget(groupId), ["join"])),
+    );
+  // A lamp that leaves keeps its row while the page is open, so that no other moves under a finger.
+  const leftJustNow = membersOf(site, null).filter((device) => {
+    const run = runOf(device);
+    return run && !runsBefore.includes(run) && resultOf(run.lamps.get(device.hwId));
+  });
+  const lamps = sortByName([...membersOf(site, groupId), ...leftJustNow]);
+  const ownRuns = new Set(lamps.map(runOf));
+  const shownRun = currentRunAmong(allRuns.filter((run) => ownRuns.has(run) && !runsBefore.includes(run)));
   return (
-    <Page header={<PageHeader back={back} title="Mesh Setting" />} shownRunId={shownRun?.id}>
+    <Page
+      header={<PageHeader back={back} title="Mesh Setting" />}
+      shownRunId={shownRun?.id}
+      footer={shownRun && <RunSummary run={shownRun} showsLamp={false} />}
+    >
       <PageList
         data={lamps}
         renderItem={({ item }) => (
-          <MeshRow
-            device={item}
-            owner={owner}
-            place={placeInMesh(site, item, groupId)}
-            run={runs.find((run) => run.results.has(item.hwId))}
-          />
+          <MeshRow site={site} device={item} isMember={item.groupId === groupId} run={runOf(item)} />
         )}
       >
+        <PausedRunNotice run={shownRun} />
         <AddRow label="Add lamps" onPress={() => navigation.navigate("AddMembers", { groupId })} />
-        {shownRun && <RunCard run={shownRun} />}
         {lamps.length === 0 && <Hint centred>This group has no lamps yet.</Hint>}
       </PageList>
     </Page>

@@ -1,88 +1,104 @@
-import { useMemo, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { Icon, ThemedText } from "../../Components/ThemedText";
-import { HorizontalStack, VerticalStack } from "../../Components/Layout";
-import { StatusLabel } from "../../Components/StatusLabels";
+import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
-import { ActionRow, Row } from "../../Components/Rows";
-import { EMPTY_TALLY, tallyGroups, type GroupTally } from "../../Lamps/LampStatus";
-import { sortByName } from "../../Lamps/Names";
-import type { Device, Group } from "../../Lamps/Records";
-import { membersOf, orderedGroups, type Site } from "../../Lamps/Site";
-import { counted, dateTime } from "../../Wording/Phrases";
-import { useSite, useUtcOffset } from "../../Providers/EngineState";
+import { SearchField } from "../../Components/SearchField";
+import { ThemedText } from "../../Components/ThemedText";
+import { needsUpdate } from "../../Lamps/LampStatus";
+import { tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
+import type { Group } from "../../Lamps/Records";
+import { createSiteSearch } from "../../Lamps/Search";
+import { orderedGroups } from "../../Lamps/Site";
+import { WHOLE_SITE } from "../../Lamps/Target";
+import { useLampSummaries, useSite } from "../../Providers/EngineState";
+import { useRunFor } from "../../Providers/RunState";
 import { SIZE } from "../../Providers/Theme";
-import { GroupBadges, tallyLabel } from "../Group/GroupLabels";
 import type { PageProps } from "../Routes";
+import { DamageNotice } from "./DamageNotice";
+import { GroupRow, LampRow } from "./HomeRows";
+import { SiteStatus } from "./SiteStatus";
 import { StreetScene } from "./StreetScene";
 
-type Item = string | { group: Group; tally: GroupTally } | Device;
-
-function itemsOf(site: Site, utcOffsetMin: number): Item[] {
-  const tallies = tallyGroups(site, utcOffsetMin);
-  const groups = orderedGroups(site).map((group) => ({ group, tally: tallies.get(group.id) ?? EMPTY_TALLY }));
-  const section = (title: string, items: Item[]): Item[] => (items.length > 0 ? [title, ...items] : []);
-  return [...section("Groups", groups), ...section("Ungrouped lamps", sortByName(membersOf(site, null)))];
-}
+type Item = string | Group | LampSummary;
 
 function keyOf(item: Item): string {
   if (typeof item === "string") return item;
-  return "group" in item ? `group-${item.group.id}` : `device-${item.hwId}`;
+  return "device" in item ? `device-${item.device.hwId}` : `group-${item.id}`;
+}
+
+function section(title: string, items: Item[]): Item[] {
+  return items.length > 0 ? [title, ...items] : [];
+}
+
+function byGroupId(lamps: LampSummary[]): Map<string | null, LampSummary[]> {
+  const grouped = new Map<string | null, LampSummary[]>();
+  for (const lamp of lamps)
+    if (!grouped.get(lamp.device.groupId)?.push(lamp)) grouped.set(lamp.device.groupId, [lamp]);
+  return grouped;
 }
 
 export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const site = useSite();
-  const utcOffsetMin = useUtcOffset();
-  const items = useMemo(() => itemsOf(site, utcOffsetMin), [site, utcOffsetMin]);
+  const lamps = useLampSummaries(WHOLE_SITE);
+  const run = useRunFor(WHOLE_SITE, ["catchUp", "check"]);
+  const [typed, setTyped] = useState("");
+  const isSearching = typed.trim() !== "";
+  const members = useMemo(() => byGroupId(lamps), [lamps]);
+  const search = useMemo(
+    () => (isSearching ? createSiteSearch(orderedGroups(site), lamps) : undefined),
+    [isSearching, site, lamps],
+  );
+  const found = search?.(typed);
+  const items = found
+    ? [...section("Groups", found.groups), ...section("Lamps", found.lamps)]
+    : [...section("Groups", orderedGroups(site)), ...section("Ungrouped lamps", members.get(null) ?? [])];
 
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     if (typeof item === "string") return <ThemedText kind="section">{item}</ThemedText>;
-    if (!("group" in item)) {
-      return (
-        <ActionRow
-          testID={keyOf(item)}
-          icon="lightbulb-outline"
-          label={item.name}
-          detail={`Firmware ${item.firmware ?? "unknown"}`}
-          onPress={() => navigation.navigate("DeviceDetail", { deviceId: item.id, back: "Home" })}
-        />
-      );
+    if ("device" in item) {
+      const open = (): void =>
+        navigation.navigate("DeviceDetail", { deviceId: item.device.id, back: "Home" });
+      return <LampRow testID={keyOf(item)} site={site} lamp={item} isFound={isSearching} onPress={open} />;
     }
-    const { group, tally } = item;
+    const open = (): void => navigation.navigate("GroupDetail", { groupId: item.id });
     return (
-      <Row testID={keyOf(item)} onPress={() => navigation.navigate("GroupDetail", { groupId: group.id })}>
-        <VerticalStack style={styles.group}>
-          <ThemedText kind="row">{group.name}</ThemedText>
-          <HorizontalStack wrap>
-            <GroupBadges site={site} group={group} />
-          </HorizontalStack>
-          <StatusLabel {...tallyLabel(tally)} />
-          <Hint>{`${counted(tally.members, "lamp")} · ${tally.lastSyncAt ? `Last sync ${dateTime(tally.lastSyncAt)}` : "Never synced"}`}</Hint>
-        </VerticalStack>
-        <Icon name="chevron-right" />
-      </Row>
+      <GroupRow
+        testID={keyOf(item)}
+        site={site}
+        group={item}
+        tally={tallyLamps(members.get(item.id) ?? [])}
+        onPress={open}
+      />
     );
   };
 
   return (
     <Page
       header={
-        <HorizontalStack spread style={styles.header}>
-          <ThemedText kind="title">Lamps</ThemedText>
-          <IconButton
-            label="Settings"
-            icon="cog-outline"
-            size={28}
-            onPress={() => navigation.navigate("Settings")}
-          />
-        </HorizontalStack>
+        <>
+          <HorizontalStack spread style={styles.header}>
+            <ThemedText kind="title">Lamps</ThemedText>
+            <IconButton
+              label="Settings"
+              icon="cog-outline"
+              size={28}
+              onPress={() => navigation.navigate("Settings")}
+            />
+          </HorizontalStack>
+          {(lamps.length > 0 || isSearching) && (
+            <View style={styles.search}>
+              <SearchField placeholder="Find a group or lamp" value={typed} onChange={setTyped} />
+            </View>
+          )}
+        </>
       }
+      shownRunId={isSearching ? undefined : run?.id}
       floating={
         <Button
-          look="main"
+          look={lamps.some(({ status }) => needsUpdate(status)) ? "plain" : "main"}
           label="Scan"
           icon="radar"
           style={styles.scan}
@@ -91,7 +107,12 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       }
     >
       <PageList data={items} keyExtractor={keyOf} renderItem={renderItem}>
-        {site.devices.size === 0 && (
+        <DamageNotice navigation={navigation} />
+        {isSearching && items.length === 0 && (
+          <Hint centred>No group or lamp has that in its name or id.</Hint>
+        )}
+        {!isSearching && lamps.length > 0 && <SiteStatus lamps={lamps} run={run} navigation={navigation} />}
+        {!isSearching && lamps.length === 0 && (
           <View style={[styles.empty, items.length === 0 && styles.alone]}>
             <StreetScene />
             <ThemedText kind="row" centred>
@@ -106,7 +127,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SIZE.margin, paddingRight: 6, paddingTop: 10 },
-  group: { gap: 6, paddingVertical: 2 },
+  search: { paddingHorizontal: SIZE.margin, paddingTop: 4, paddingBottom: 9 },
   scan: {
     alignSelf: "flex-end",
     minHeight: 58,

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
+import { isRunning, resultOf } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
@@ -11,30 +12,34 @@ import { AddRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
-import type { LampDefaults } from "../../Edits/HistoryEdits";
-import { fallbackLampName, groupNameProblem, lampNameProblem, suggestBinding } from "../../Lamps/Names";
+import {
+  fallbackLampName,
+  groupNameProblem,
+  lampNameProblem,
+  lampNameWarning,
+  suggestBinding,
+} from "../../Lamps/Names";
+import { controllerTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useObstacle, useRunOf } from "../../Providers/EngineState";
+import { useObstacle } from "../../Providers/EngineState";
+import { usePageRun, useRuns } from "../../Providers/RunState";
 import { GroupChoices } from "../Group/GroupChoices";
 import type { PageProps } from "../Routes";
+import { identifyProgressOf, IdentifyStatus } from "./IdentifyStatus";
 
 export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactElement {
   const { hwId } = route.params;
-  const { store, queue, lampActions, siteActions } = useEngine();
+  const { store, lampActions, siteActions } = useEngine();
   const [suggested] = useState(() => suggestBinding(store.site));
   const [name, setName] = useState(suggested.name);
   const [groupId, setGroupId] = useState(suggested.groupId);
   const [newName, setNewName] = useState<string>();
-  const [defaults, setDefaults] = useState<LampDefaults>();
   const [errors, setErrors] = useState<{ name?: string; group?: string; save?: string }>({});
-  const inspection = useRunOf({ type: "device", id: hwId }, ["inspect"]);
+  const inspection = usePageRun(controllerTarget(hwId), ["inspect"], () => lampActions.inspect(hwId));
+  const defaults = resultOf(inspection?.lamps.get(hwId))?.found?.defaults;
+  const identifying = identifyProgressOf(useRuns(), hwId);
   const obstacle = useObstacle();
   const leave = useLeaveGuard(name !== suggested.name || Boolean(newName));
-
-  useEffect(() => {
-    const runId = lampActions.inspect(hwId, setDefaults);
-    return () => queue.stop(runId);
-  }, [lampActions, queue, hwId]);
 
   const save = useAction(
     async () => {
@@ -51,13 +56,14 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
     (message) => setErrors({ save: message }),
   );
 
-  const stuck = !defaults && inspection && (!inspection.running || obstacle);
+  const stuck = !defaults && inspection && (!isRunning(inspection) || obstacle);
   return (
     <Page
       header={<PageHeader back="Scan" title="Add lamp" />}
       shownRunId={inspection?.id}
       footer={
         <>
+          {identifying && <IdentifyStatus progress={identifying} />}
           {errors.save !== undefined && <FieldError>{errors.save}</FieldError>}
           <HorizontalStack wrap spread>
             <Button icon="lightbulb-on-outline" label="Identify" onPress={() => lampActions.identify(hwId)} />
@@ -70,7 +76,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
         <FactCard
           facts={[
             ["Controller", hwId],
-            ["Firmware", defaults?.firmware ?? (stuck ? "Not read" : "Connecting…")],
+            ["Firmware", defaults ? defaults.firmware || "Unknown" : stuck ? "Not read" : "Connecting…"],
           ]}
         />
         {stuck && <RunCard run={inspection} />}
@@ -79,6 +85,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
           value={name}
           placeholder={fallbackLampName(hwId)}
           error={errors.name}
+          warning={newName === undefined ? lampNameWarning(store.site, name, groupId) : undefined}
           onChangeText={setName}
         />
         <ThemedText kind="section">Group</ThemedText>

@@ -29,8 +29,12 @@ export function GroupSettings(): ReactElement {
 
   const place = useAction((from: number, to: number) => siteActions.placeGroup(groups[from]?.id ?? "", to));
   const remove = useAction(async ({ id, name }: Group) => {
-    const lamps = counted(membersOf(store.site, id).length, "lamp");
-    const text = `“${name}” and its schedules are deleted. Its ${lamps} will be ungrouped, and go on lighting as before.`;
+    const lamps = membersOf(store.site, id).length;
+    const ungrouped =
+      lamps > 0
+        ? `Its ${counted(lamps, "lamp")} will be ungrouped, and go on lighting as before.`
+        : "It has no lamps.";
+    const text = `“${name}” and its schedules are deleted. ${ungrouped}`;
     if (await confirm({ title: "Delete this group?", text, yes: "Delete" }))
       await siteActions.deleteGroup(id);
   });
@@ -105,6 +109,5 @@ export function GroupSettings(): ReactElement {
 
 const styles = StyleSheet.create({
   // The drag list measures rows, so the space between them is part of each.
-
   row: { borderWidth: 1.5, padding: 4, paddingVertical: 0, gap: 0, marginBottom: SIZE.gap },
 });

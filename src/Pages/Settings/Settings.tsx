@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from "react";
 
 import { version } from "../../../package.json";
-import type { ImportPlan } from "../../Commands/SiteActions";
 import { FactCard, Notice, type NoticeProps } from "../../Components/Cards";
 import type { IconName } from "../../Components/ThemedText";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import { useAction } from "../../Components/useAction";
-import { counted } from "../../Wording/Phrases";
+import { phoneNotesOf } from "../../Lamps/Site";
 import { pickFile, shareFile } from "../../Platform/Files";
 import { useEngine } from "../../Providers/EngineProvider";
+import { useSite } from "../../Providers/EngineState";
+import type { ConflictChoice, ImportPlan } from "../../Transfer/ImportPlan";
+import { counted, dateTime } from "../../Wording/Phrases";
 import type { DocumentName, PageProps } from "../Routes";
 import { ConflictDialog } from "./ConflictDialog";
 
@@ -21,21 +23,25 @@ const DOCUMENTS: [DocumentName, IconName][] = [
 ];
 
 export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
-  const { siteActions } = useEngine();
+  const { fileActions } = useEngine();
+  const { exportedAt } = phoneNotesOf(useSite());
   const [undecided, setUndecided] = useState<ImportPlan>();
   const [report, setReport] = useState<NoticeProps>();
   const refuse = (text: string): void => setReport({ tone: "bad", title: "Nothing was imported", text });
 
-  const apply = useAction(async (plan: ImportPlan, replace: ReadonlySet<string>) => {
+  const apply = useAction(async (plan: ImportPlan, choices: ReadonlyMap<string, ConflictChoice>) => {
     setUndecided(undefined);
-    const { groups, devices } = await siteActions.applyImport(plan, replace);
+    const { groupIds, devices } = await fileActions.applyImport(plan, choices);
     setReport({
       icon: "check",
       tone: "good",
-      title: `Imported ${counted(groups.length, "group")} and ${counted(devices.length, "lamp")}`,
+      title:
+        groupIds.length + devices.length > 0
+          ? `Imported ${counted(groupIds.length, "group")} and ${counted(devices.length, "lamp")}`
+          : "Nothing was taken from the file",
       text:
         devices.length > 0
-          ? "A file can be older than its lamps, so none counts as confirmed until it answers this phone."
+          ? "A file can be older than its lamps, so what it says of a lamp reads Unsure until the lamp answers this phone."
           : undefined,
     });
   }, refuse);
@@ -44,12 +50,15 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
     setReport(undefined);
     const bytes = await pickFile();
     if (!bytes) return;
-    const plan = siteActions.planImport(bytes);
+    const plan = fileActions.planImport(bytes);
     if (plan.conflicts.length > 0) setUndecided(plan);
-    else apply(plan, new Set());
+    else apply(plan, new Map());
   }, refuse);
 
-  const exportConfig = useAction(() => shareFile(siteActions.exportFile()));
+  const exportConfig = useAction(async () => {
+    await shareFile(fileActions.exportFile());
+    await fileActions.noteExported();
+  });
 
   return (
     <Page header={<PageHeader back="Home" title="Settings" />}>
@@ -62,6 +71,7 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
         <ActionRow
           icon="export-variant"
           label="Export config"
+          detail={exportedAt ? `Last file made ${dateTime(exportedAt)}` : "Never exported from this phone"}
           endIcon="dots-horizontal"
           onPress={exportConfig}
         />
@@ -80,7 +90,7 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
       {undecided && (
         <ConflictDialog
           conflicts={undecided.conflicts}
-          onDecided={(replace) => apply(undecided, replace)}
+          onDecided={(choices) => apply(undecided, choices)}
           onCancel={() => setUndecided(undefined)}
         />
       )}

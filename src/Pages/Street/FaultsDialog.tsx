@@ -7,7 +7,7 @@ import { Dialog } from "../../Components/Dialog";
 import { ThemedText } from "../../Components/ThemedText";
 import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { ActionRow, ChoiceRow } from "../../Components/Rows";
-import { FAULTS, type Fault } from "../../Simulator/SimulatedLamp";
+import { FAULTS, FLAT_BATTERY_V, type Fault, type LampMemory } from "../../Simulator/SimulatedLamp";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
 
 const FAULT_NAMES: Record<Fault, string> = {
@@ -17,7 +17,19 @@ const FAULT_NAMES: Record<Fault, string> = {
   lostAck: "Obeys without answering",
   lateAck: "Answers after 4 s",
   corrupt: "Garbles its answers",
+  forget: "Acknowledges and keeps nothing",
 };
+
+const CHARGED_BATTERY_V = 12.6;
+
+function describeMemory({ mode, powerMode, meshAddress }: LampMemory): string {
+  const held = [
+    mode && `${mode} schedule`,
+    powerMode && `${powerMode} power`,
+    meshAddress !== null && "a mesh place",
+  ];
+  return `Holds ${held.filter(Boolean).join(", ") || "nothing"}`;
+}
 
 function Switch({ label, on, onFlip }: { label: string; on: boolean; onFlip: () => void }): ReactElement {
   return <ChoiceRow role="checkbox" label={label} chosen={on} filled={false} onPress={onFlip} />;
@@ -36,6 +48,7 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
             <HorizontalStack>
               <IconButton
                 icon="chevron-left"
+                isRepeatable
                 label="Previous lamp"
                 disabled={place === 0}
                 onPress={() => setPlace(place - 1)}
@@ -46,6 +59,7 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
               </VerticalStack>
               <IconButton
                 icon="chevron-right"
+                isRepeatable
                 label="Next lamp"
                 disabled={place === lamps.length - 1}
                 onPress={() => setPlace(place + 1)}
@@ -61,7 +75,34 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
               on={!lamp.zeroCurrent}
               onFlip={() => street.set(lamp.hwId, { zeroCurrent: !lamp.zeroCurrent })}
             />
+            <Switch
+              label="Battery charged"
+              on={lamp.batteryV > FLAT_BATTERY_V}
+              onFlip={() =>
+                street.set(lamp.hwId, {
+                  batteryV: lamp.batteryV > FLAT_BATTERY_V ? FLAT_BATTERY_V : CHARGED_BATTERY_V,
+                })
+              }
+            />
             <ActionRow
+              label="Factory reset"
+              detail={describeMemory(lamp.memory)}
+              endIcon="backup-restore"
+              onPress={() => street.reset(lamp.hwId)}
+            />
+            <ActionRow
+              label="Change from another phone"
+              endIcon="cellphone-wireless"
+              onPress={() =>
+                street.alter(lamp.hwId, {
+                  mode: "time",
+                  time: [{ startMinute: 20 * 60, durationMin: 240, brightness: 40 }],
+                  powerMode: "low",
+                })
+              }
+            />
+            <ActionRow
+              isRepeatable
               label="Radio fault"
               detail={lamp.fault ? FAULT_NAMES[lamp.fault] : "None"}
               endIcon="sync"

@@ -26,6 +26,7 @@ function Road({ street }: { street: Street }): ReactElement {
       <HorizontalStack>
         <IconButton
           icon="chevron-double-left"
+          isRepeatable
           label="Walk to the previous pole"
           onPress={() => moveTo(positionM - POLE_GAP_M)}
         />
@@ -40,6 +41,7 @@ function Road({ street }: { street: Street }): ReactElement {
         </View>
         <IconButton
           icon="chevron-double-right"
+          isRepeatable
           label="Walk to the next pole"
           onPress={() => moveTo(positionM + POLE_GAP_M)}
         />

@@ -1,0 +1,75 @@
+// How one lamp's progress moves on. Every `now` is on the scan's listening clock.
+
+import { LONGEST_DIAL_MS } from "../Bluetooth/LampTransport";
+import { MINUTE, SECOND } from "../Time/Clock";
+import { ACK_MS, ATTEMPTS } from "./LampConnection";
+import { NO_CONNECTION, NOT_HEARD, STOPPED, type Failure, type LampResult } from "./LampResult";
+import type { LampProgress, LampReference, UnfinishedLamp } from "./Run";
+
+const LISTEN_MS = ATTEMPTS * ACK_MS;
+/** Under a dial's time limit, so that a lamp which let a dial time out must be heard again. */
+const FRESH_MS = 2.5 * SECOND;
+/** On Android a failed dial can hold up the next for seconds, so the last one gets longer. */
+const DIAL_LIMITS_MS = [3 * SECOND, 3 * SECOND, LONGEST_DIAL_MS];
+const DIAL_PAUSE_MS = 500;
+const FIRST_REST_MS = 5 * SECOND;
+const LONGEST_REST_MS = MINUTE;
+export const WALK_IDLE_MS = 10 * MINUTE;
+
+export function waitingFrom({ id, hwId }: LampReference, now: number): UnfinishedLamp {
+  return { lamp: { id, hwId }, stage: "waiting", readyAt: now, failedDials: 0, misses: 0 };
+}
+
+export function endedWith({ lamp }: LampProgress, result: LampResult): LampProgress {
+  return { lamp, stage: "ended", result };
+}
+
+export function isFresh(heardAt: number, now: number): boolean {
+  return now - heardAt <= FRESH_MS;
+}
+
+export function isReadyToDial(
+  progress: LampProgress | undefined,
+  heardAt: number,
+): progress is UnfinishedLamp {
+  return progress?.stage === "waiting" && heardAt >= progress.readyAt;
+}
+
+export function dialLimitMs({ failedDials }: UnfinishedLamp): number {
+  return DIAL_LIMITS_MS[failedDials] ?? LONGEST_DIAL_MS;
+}
+
+export function hasBeenSilentTooLong(
+  { readyAt }: UnfinishedLamp,
+  heardAt: number | undefined,
+  now: number,
+): boolean {
+  return now - Math.max(readyAt, heardAt ?? 0) >= LISTEN_MS;
+}
+
+/** Why a lamp that is still waiting gets no more time. */
+export function reasonToGiveUp(progress: UnfinishedLamp, heardAt: number | undefined, now: number): Failure {
+  return progress.lastMiss ?? (hasBeenSilentTooLong(progress, heardAt, now) ? NOT_HEARD : STOPPED);
+}
+
+/** Back in the queue, with no try used up. */
+export function waitingAgain(progress: UnfinishedLamp, now: number): UnfinishedLamp {
+  return { ...progress, stage: "waiting", readyAt: now };
+}
+
+/** The next try after a pause, or the failure once the tries are used up. */
+export function afterFailedDial(progress: UnfinishedLamp, now: number): UnfinishedLamp | Failure {
+  const failedDials = progress.failedDials + 1;
+  if (failedDials >= DIAL_LIMITS_MS.length) return NO_CONNECTION;
+  return { ...waitingAgain(progress, now + failedDials * DIAL_PAUSE_MS), failedDials };
+}
+
+/** A walk tries a missed lamp again after a pause that doubles each time. */
+export function restingAfterMiss(
+  { lamp, misses }: UnfinishedLamp,
+  lastMiss: Failure,
+  now: number,
+): UnfinishedLamp {
+  const restMs = Math.min(LONGEST_REST_MS, FIRST_REST_MS * 2 ** misses);
+  return { ...waitingFrom(lamp, now + restMs), misses: misses + 1, lastMiss };
+}

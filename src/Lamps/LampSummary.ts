@@ -1,0 +1,57 @@
+import type { PhoneTime } from "../Time/Clock";
+import { healthFaultsOf, type HealthFault } from "./LampHealth";
+import { lampStatus, needsUpdate, type LampStatus, type OwedReason } from "./LampStatus";
+import type { Device } from "./Records";
+import type { Site } from "./Site";
+
+/** A lamp with its settings' status and its health. */
+export interface LampSummary {
+  device: Device;
+  status: LampStatus;
+  faults: HealthFault[];
+}
+
+export function summarizeLamp(site: Site, device: Device, time: PhoneTime): LampSummary {
+  return { device, status: lampStatus(site, device, time), faults: healthFaultsOf(site, device.id) };
+}
+
+/** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */
+export function byNeedForAttention(a: LampSummary, b: LampSummary): number {
+  const rank = ({ status, faults }: LampSummary): number =>
+    needsUpdate(status) ? 0 : faults.length > 0 ? 1 : status.word === "Custom" ? 2 : 3;
+  return rank(a) - rank(b);
+}
+
+export interface LampTally {
+  lamps: number;
+  confirmed: number;
+  needUpdate: number;
+  needVisit: number;
+  reportedDone: number;
+  /** The oldest of those reports. */
+  reportedDoneAt?: string;
+  /** The most common reason for which lamps are owed something, and how many have it. */
+  mainReason?: { reason: OwedReason; lamps: number };
+  lastSyncAt?: string;
+}
+
+export function tallyLamps(lamps: readonly LampSummary[]): LampTally {
+  const count = (counts: (lamp: LampSummary) => boolean): number => lamps.filter(counts).length;
+  const reports = lamps.flatMap(({ status }) => status.reportedDoneAt ?? []).sort();
+  const [mainReason] = [...new Set(lamps.flatMap(({ status }) => status.reason ?? []))]
+    .map((reason) => ({ reason, lamps: count(({ status }) => status.reason === reason) }))
+    .sort((a, b) => b.lamps - a.lamps);
+  return {
+    lamps: lamps.length,
+    confirmed: count(({ status }) => status.word === "Confirmed"),
+    needUpdate: count(({ status }) => needsUpdate(status)),
+    needVisit: count(({ faults }) => faults.length > 0),
+    reportedDone: reports.length,
+    reportedDoneAt: reports[0],
+    mainReason,
+    lastSyncAt: lamps
+      .flatMap(({ device }) => device.lastSyncAt ?? [])
+      .sort()
+      .at(-1),
+  };
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from "react";
+
+import { ActionRow, ChoiceRow } from "../../Components/Rows";
+import { wantedSchedule } from "../../Lamps/LightingValues";
+import { orderedGroups } from "../../Lamps/Site";
+import { useSite } from "../../Providers/EngineState";
+import { MODE_NAMES, someNames } from "../../Wording/Phrases";
+import { scheduleHours } from "../../Wording/ScheduleText";
+
+interface AlsoApplyToProps {
+  ownGroupId: string;
+  chosenIds: string[];
+  onChange: (chosenIds: string[]) => void;
+}
+
+/** The other groups that are to get the same schedule. */
+export function AlsoApplyTo({ ownGroupId, chosenIds, onChange }: AlsoApplyToProps): ReactElement | null {
+  const site = useSite();
+  const [isOpen, setOpen] = useState(false);
+  const others = orderedGroups(site).filter(({ id }) => id !== ownGroupId);
+  if (others.length === 0) return null;
+
+  const chosen = others.filter(({ id }) => chosenIds.includes(id));
+  const hasAll = chosen.length === others.length;
+  return (
+    <>
+      <ActionRow
+        icon="checkbox-multiple-marked-outline"
+        label="Also apply to"
+        detail={chosen.length > 0 ? someNames(chosen) : undefined}
+        aria-expanded={isOpen}
+        endIcon={isOpen ? "chevron-up" : "chevron-down"}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && others.length > 1 && (
+        <ChoiceRow
+          role="checkbox"
+          filled={false}
+          label="All other groups"
+          chosen={hasAll}
+          onPress={() => onChange(hasAll ? [] : others.map(({ id }) => id))}
+        />
+      )}
+      {isOpen &&
+        others.map((group) => {
+          const schedule = wantedSchedule(site, group);
+          const isChosen = chosenIds.includes(group.id);
+          return (
+            <ChoiceRow
+              key={group.id}
+              role="checkbox"
+              label={group.name}
+              detail={
+                schedule ? `Now ${MODE_NAMES[schedule.mode]}, ${scheduleHours(schedule)}` : "No schedule yet"
+              }
+              chosen={isChosen}
+              onPress={() =>
+                onChange(isChosen ? chosenIds.filter((id) => id !== group.id) : [...chosenIds, group.id])
+              }
+            />
+          );
+        })}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from "react";
+
+import type { OperationType } from "../Commands/Operation";
+import { isActiveWalk, isRunFor, isRunning, type Run } from "../Commands/Run";
+import type { Target } from "../Lamps/Target";
+import { useEngine } from "./EngineProvider";
+import { useWhileShown } from "./useWhileShown";
+
+/** The newest that is going, or else the one that ended last. */
+export function currentRunAmong(runs: Run[]): Run | undefined {
+  return runs.find(isRunning) ?? runs[0];
+}
+
+export function useRuns(): Run[] {
+  return useWhileShown(useEngine().runs, (runs) => runs);
+}
+
+export function useCurrentRun(isOfInterest: (run: Run) => boolean): Run | undefined {
+  return useWhileShown(useEngine().runs, (runs) => currentRunAmong(runs.filter(isOfInterest)));
+}
+
+export function useRunFor(target: Target, types: readonly OperationType[]): Run | undefined {
+  return useCurrentRun((run) => isRunFor(run, target, types));
+}
+
+export function useActiveWalk(): Run | undefined {
+  return useCurrentRun(isActiveWalk);
+}
+
+/** A group's runs and a clock's sync go on without their page. The rest are of no use once it is gone. */
+function endsWithItsPage({ targets, operation }: Run): boolean {
+  return (
+    targets.every(({ kind }) => kind === "lamp" || kind === "controller") && operation.type !== "syncClock"
+  );
+}
+
+/** The run that a page is there for. `startOnOpening` is called unless one is going already. */
+export function usePageRun(
+  target: Target,
+  types: readonly OperationType[],
+  startOnOpening?: () => unknown,
+): Run | undefined {
+  const { runs, queue } = useEngine();
+  const ownRuns = useEffectEvent(() => runs.getState().filter((run) => isRunFor(run, target, types)));
+  const start = useEffectEvent(() => startOnOpening?.());
+  useEffect(() => {
+    if (!ownRuns().some(isRunning)) start();
+    return () =>
+      ownRuns()
+        .filter(endsWithItsPage)
+        .forEach(({ id }) => queue.stop(id));
+  }, [queue]);
+  return useRunFor(target, types);
+}

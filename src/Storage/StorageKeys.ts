@@ -1,0 +1,59 @@
+import type { Collection } from "../Lamps/Site";
+
+export const STORAGE_VERSION = 2;
+
+/** The part of AsyncStorage that the app uses. Only a single key's write or removal is taken to be atomic. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** By key. iOS can list a key that has no value. */
+export type StoredValues = Map<string, string | null>;
+
+export async function readValues(
+  storage: KeyValueStore,
+  isWanted: (key: string) => boolean,
+): Promise<StoredValues> {
+  const keys = (await storage.getAllKeys()).filter(isWanted);
+  return new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
+}
+
+/** The names of one site's keys. Sites with different prefixes share nothing. */
+export class StorageKeys {
+  readonly journalRange: string;
+
+  constructor(readonly prefix: string) {
+    this.journalRange = `${prefix}:v${STORAGE_VERSION}:journalRange`;
+  }
+
+  collection(collection: Collection): string {
+    return `${this.prefix}:v${STORAGE_VERSION}:${collection}`;
+  }
+
+  journalEntry(entry: number): string {
+    return `${this.prefix}:v${STORAGE_VERSION}:journal:${entry}`;
+  }
+
+  /** The checksum keeps a second damage to the same key from overwriting the first one's copy. */
+  damagedCopy(key: string, checksum: number): string {
+    return `${this.prefix}:damaged:${checksum}${key.slice(this.prefix.length)}`;
+  }
+
+  owns(key: string): boolean {
+    return key.startsWith(`${this.prefix}:`);
+  }
+
+  /** `undefined` for a key that holds no current data of this site. */
+  versionOf(key: string): number | undefined {
+    const version = this.owns(key) ? /^:v(\d+):/.exec(key.slice(this.prefix.length))?.[1] : undefined;
+    return version === undefined ? undefined : Number(version);
+  }
+
+  journalEntryOf(key: string): number | undefined {
+    const entry = Number(key.slice(key.lastIndexOf(":") + 1));
+    return key === this.journalEntry(entry) ? entry : undefined;
+  }
+}

@@ -1,0 +1,36 @@
+import { MAX_NIGHT_MIN, PHOTO_RUN_TIMES } from "../Lamps/Limits";
+import type { LightingValue, Mode, Schedule } from "../Lamps/Records";
+import { eveningSegments, fitsTheNight, minutesOf, totalMinutesOf } from "../Lamps/Schedule";
+import { duration, MODE_NAMES, POWER_MODE_NAMES, timeOfDay } from "./Phrases";
+
+export function segmentTitle(mode: Mode, index: number): string {
+  if (mode === "time") return `Time ${index + 1}`;
+  return index < PHOTO_RUN_TIMES ? `Run time ${index + 1}` : "Morning lighting";
+}
+
+/** "18:00–06:00", or "dusk + 8 h, dawn − 1 h" */
+export function scheduleHours(schedule: Schedule): string {
+  const total = totalMinutesOf(schedule);
+  if (schedule.mode === "time")
+    return `${timeOfDay(schedule.startMinute)}–${timeOfDay(schedule.startMinute + total)}`;
+  const morning = minutesOf(schedule.segments) - total;
+  return `dusk + ${duration(total)}${morning > 0 ? `, dawn − ${duration(morning)}` : ""}`;
+}
+
+/** In full, so that two values that differ never read alike. */
+export function describeValue(value: LightingValue | undefined): string {
+  if (typeof value !== "object") return value ? POWER_MODE_NAMES[value] : "None";
+  const evening = eveningSegments(value).length;
+  const parts = value.segments.map(
+    ({ durationMin, brightness }, index) =>
+      `${index < evening ? "" : "morning "}${duration(durationMin)} at ${brightness}%`,
+  );
+  const start = value.mode === "time" ? timeOfDay(value.startMinute) : "dusk";
+  return `${MODE_NAMES[value.mode]} from ${start}: ${parts.join(", ")}`;
+}
+
+export function totalProblem(schedule: Schedule): string | undefined {
+  if (fitsTheNight(schedule)) return undefined;
+  const total = totalMinutesOf(schedule);
+  return `The total duration is ${duration(total)}, or ${total} min; the limit is ${MAX_NIGHT_MIN} min (${duration(MAX_NIGHT_MIN)}).`;
+}

@@ -1,0 +1,80 @@
+import { readFileSync } from "node:fs";
+
+import { phoneNotesOf } from "../../src/Lamps/Site";
+import { MemoryStorage } from "../support/MemoryStorage";
+import { DUSK, EVENING, range } from "../support/samples";
+import { World } from "../support/World";
+
+const QUIET_MS = 5000;
+const fixture = (name: string) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, "utf8"));
+const version1 = () => new MemoryStorage(Object.entries<string>(fixture("stored-v1")));
+
+/** An hour after the data was stored. */
+async function open(storage: MemoryStorage) {
+  const world = new World({ storage, idPrefix: "22222222" });
+  world.street.load(range(4).map((n) => ({ hwId: world.hwId(n) })));
+  await world.clock.advance(3_600_000);
+  await world.restart();
+  return world;
+}
+
+function expectWhole(world: World) {
+  const { groups, ...file } = fixture("export-v1");
+  for (const group of groups) delete group.lastMeshAddress;
+  expect(JSON.parse(world.export())).toMatchObject({ ...file, groups, exportedAt: expect.any(String) });
+  expect(world.words()).toEqual(["Confirmed", "Custom", "Unsure", "Waiting"]);
+  expect(world.site.readings.get(world.device(1).id)).toMatchObject([{ batteryV: 12.6 }]);
+  expect(world.site.testResults.get(world.device(1).id)).toMatchObject([{ verdict: "pass" }]);
+  expect(world.site.defaults.get(world.device(1).id)!.json).toContain("Rated power");
+  expect(world.site.findings.get(world.device(1).id)).toMatchObject({
+    test: { verdict: "pass" },
+    batteryCutOffV: 10.8,
+  });
+  expect(world.log(4)[0]).toMatchObject({ command: "timeSchedule", status: "timeout" });
+  expect(phoneNotesOf(world.site).damagedParts).toBeUndefined();
+}
+
+test("stored data of format 1 opens whole, and its owed writes still go out", async () => {
+  const world = await open(version1());
+  expectWhole(world);
+  for (const n of range(4)) world.alterSchedule(n, DUSK);
+  await world.catchUp();
+  expect(range(4).map((n) => world.holds(n))).toEqual([DUSK, DUSK, EVENING, EVENING]);
+});
+
+test.each(["fails", "is the app's last"])(
+  "its migration loses nothing when any one write %s",
+  async (fault) => {
+    const writes = 13 + version1().values.size;
+    for (const doomed of range(writes + 1)) {
+      const world = await open(version1());
+      let count = 0;
+      world.storage.beforeWrite = () =>
+        ++count === doomed &&
+        (fault === "fails" ? Promise.reject(new Error("disk full")) : new Promise(() => {}));
+      await world.clock.advance(QUIET_MS);
+      expect(count).toBe(Math.min(doomed, writes));
+      await world.restart();
+      expectWhole(world);
+      await world.clock.advance(QUIET_MS);
+      expect([...world.storage.values.keys()].filter((key) => key.includes(":v1:"))).toEqual([]);
+      await world.restart();
+      expectWhole(world);
+    }
+  },
+);
+
+test.each([
+  ["commandLog", "cut", ["Confirmed", "Custom", "Unsure", "Waiting"]],
+  ["lampNotes", "removed", ["Unsure", "Custom", "Unsure", "Unsure"]],
+  ["timeSegments", "removed", Array(4).fill("Unsure")],
+  ["journal:75:0", "removed", Array(4).fill("Unsure")],
+])("format 1 with its %s %s opens with a notice", async (name, damage, words) => {
+  const storage = version1();
+  const key = `site:v1:${name}`;
+  if (damage === "cut") storage.values.set(key, storage.values.get(key)!.slice(0, -9));
+  else storage.values.delete(key);
+  const world = await open(storage);
+  await world.restart();
+  expect([world.words(), phoneNotesOf(world.site).damagedParts![0]]).toEqual([words, name.split(":")[0]]);
+});
