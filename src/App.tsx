@@ -40,7 +40,7 @@ function Shell(): ReactElement | null {
         <StatusBar style="auto" />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaView style={styles.fill}>
-            {startup.banner}
+            {startup.Banner && <startup.Banner engine={"engine" in startup ? startup.engine : undefined} />}
             {"engine" in startup ? (
               <EngineProvider engine={startup.engine} shareStoredData={startup.shareStoredData}>
                 <ConfirmHost>

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import type { ComponentType } from "react";
 
 import type { LampTransport } from "../Bluetooth/LampTransport";
+import type { Engine } from "../Commands/Engine";
 import type { LampProtocol } from "../Protocol/LampProtocol";
 
 /** What differs between a build for real lamps and a simulated one. */
@@ -10,5 +11,5 @@ export interface LampEnvironment {
   /** Keeps simulated lamps' records apart from real ones'. */
   storagePrefix: string;
   /** Shown above every screen. */
-  banner?: ReactElement;
+  Banner?: ComponentType<{ engine: Engine | undefined }>;
 }

@@ -13,7 +13,7 @@ import { datedFileName } from "../Transfer/ExportFile";
 import { openLampEnvironment } from "./LampEnvironment";
 import type { LampEnvironment } from "./LampEnvironmentType";
 
-type Startup = Pick<LampEnvironment, "banner"> & { shareStoredData: () => Promise<void> } & (
+type Startup = Pick<LampEnvironment, "Banner"> & { shareStoredData: () => Promise<void> } & (
     { engine: Engine } | { failure: StartupFailure }
   );
 
@@ -21,7 +21,7 @@ type Startup = Pick<LampEnvironment, "banner"> & { shareStoredData: () => Promis
 export const processStartup = createStore<Startup | "starting" | undefined>(() => undefined);
 
 async function start(environment: LampEnvironment): Promise<void> {
-  const { transport, protocol, banner } = environment;
+  const { transport, protocol, Banner } = environment;
   const keys = new StorageKeys(environment.storagePrefix);
   const shareStoredData = async (): Promise<void> => {
     const values = Object.fromEntries(await readValues(AsyncStorage, (key) => keys.owns(key)));
@@ -37,10 +37,10 @@ async function start(environment: LampEnvironment): Promise<void> {
       clock: systemClock,
       newId: randomUUID,
     });
-    processStartup.setState({ banner, shareStoredData, engine }, true);
+    processStartup.setState({ Banner, shareStoredData, engine }, true);
   } catch (error) {
     const failure = { cause: messageOf(error), tryAgain: () => start(environment) };
-    processStartup.setState({ banner, shareStoredData, failure }, true);
+    processStartup.setState({ Banner, shareStoredData, failure }, true);
   }
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import type { GroupOrLamp } from "../Lamps/Target";
@@ -12,8 +12,10 @@ import { HorizontalStack } from "./Layout";
 import { PressableSurface } from "./PressableSurface";
 
 const LONG_TITLE = 14;
-/** Up to this length, a name fits the Back button of a narrow phone. */
-const SHORT_NAME = 7;
+const BACK_SHARE = 0.4;
+const BACK_ICON_WIDTH = 40;
+/** On the wide side, for the Back button's type. */
+const LETTER_WIDTH = 9.5;
 
 function RadioIndicator(): ReactElement | null {
   const status = useStore(useEngine().scan.status);
@@ -75,12 +77,15 @@ export function PageHeader({
 /** For a page about one group or lamp, whose name the Back button may have to cut short. */
 export function TargetPageHeader({ target, title }: { target: GroupOrLamp; title: string }): ReactElement {
   const name = useNameOf(target);
-  return <PageHeader back={name} title={title} subtitle={name.length > SHORT_NAME ? name : undefined} />;
+  const { width, fontScale } = useWindowDimensions();
+  const fits =
+    name.length * LETTER_WIDTH * fontScale <= Math.min(width, SIZE.column) * BACK_SHARE - BACK_ICON_WIDTH;
+  return <PageHeader back={name} title={title} subtitle={fits ? undefined : name} />;
 }
 
 const styles = StyleSheet.create({
   header: { paddingLeft: 6, paddingRight: SIZE.margin, paddingVertical: 6, columnGap: 0 },
-  back: { flexDirection: "row", alignItems: "center", paddingRight: 6, maxWidth: "40%" },
+  back: { flexDirection: "row", alignItems: "center", paddingRight: 6, maxWidth: `${BACK_SHARE * 100}%` },
   titles: { flex: 1, marginLeft: 4 },
   title: { textAlign: "right" },
 });

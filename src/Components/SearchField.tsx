@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
 import { SIZE, TYPE, usePalette } from "../Providers/Theme";
@@ -14,8 +14,14 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactElement {
   const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
   return (
-    <HorizontalStack style={[styles.pill, { backgroundColor: palette.card }]}>
+    <HorizontalStack
+      style={[
+        styles.pill,
+        { backgroundColor: palette.card, borderColor: isFocused ? palette.accent : palette.card },
+      ]}
+    >
       <Icon name="magnify" />
       <TextInput
         aria-label="Search"
@@ -27,6 +33,8 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         placeholderTextColor={palette.faint}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={[styles.input, { color: palette.text }]}
       />
       {value !== "" && <IconButton icon="close" label="Clear" onPress={() => onChange("")} />}
@@ -35,6 +43,13 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: SIZE.touch / 2, paddingLeft: SIZE.margin, overflow: "hidden" },
-  input: { ...TYPE.body, flex: 1, minWidth: 0, minHeight: SIZE.touch, outlineWidth: 0 },
+  pill: { borderRadius: SIZE.touch / 2, borderWidth: 1, paddingLeft: SIZE.margin, overflow: "hidden" },
+  input: {
+    ...TYPE.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.touch,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 });

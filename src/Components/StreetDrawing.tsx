@@ -39,11 +39,12 @@ const WIDTH = 330;
 /** More would be too small to tell apart by shape. */
 const MOST_SHAPES = 100;
 
-/** Whole poles while they fit in two rows, and their heads alone after that. */
-function layOut(count: number): { perRow: number; rowHeight: number; hasPoles: boolean } {
-  if (count <= 14) return { perRow: count, rowHeight: 56, hasPoles: true };
-  if (count <= 40) return { perRow: Math.ceil(count / 2), rowHeight: 34, hasPoles: true };
-  return { perRow: 25, rowHeight: 16, hasPoles: false };
+/** Poles with their arms, then plain posts in one or two rows, and after that their heads alone. */
+function layOut(count: number): { perRow: number; rowHeight: number; post: "withArm" | "plain" | "none" } {
+  if (count <= 8) return { perRow: count, rowHeight: 56, post: "withArm" };
+  if (count <= 16) return { perRow: count, rowHeight: 46, post: "plain" };
+  if (count <= 40) return { perRow: Math.ceil(count / 2), rowHeight: 32, post: "plain" };
+  return { perRow: 25, rowHeight: 16, post: "none" };
 }
 
 function StatePath({ state, d, radius }: { state: PoleState; d: string; radius: number }): ReactElement {
@@ -68,19 +69,22 @@ function StreetDrawingBody({ poles }: { poles: PoleState[] }): ReactElement {
     const stretch = poles.slice(place * polesPerShape, (place + 1) * polesPerShape);
     return STATES.find((state) => stretch.includes(state)) ?? "confirmed";
   });
-  const { perRow, rowHeight, hasPoles } = layOut(shown.length);
+  const { perRow, rowHeight, post } = layOut(shown.length);
   const cell = Math.min(64, WIDTH / perRow);
-  const radius = Math.min(8, cell * (hasPoles ? 0.26 : 0.32));
-  const reach = hasPoles ? Math.min(14, cell * 0.46) : 0;
+  const radius = Math.min(8, cell * 0.32);
+  const reach = post === "withArm" ? 18 : 0;
   const heads = shown.map((state, place) => {
     const top = Math.floor(place / perRow) * rowHeight;
-    const x = (WIDTH - perRow * cell) / 2 + ((place % perRow) + 0.5) * cell + reach / 3;
-    return { state, x, top, y: hasPoles ? top + radius + 8 : top + rowHeight / 2 };
+    const x = (WIDTH - perRow * cell) / 2 + ((place % perRow) + 0.5) * cell + reach / 2.5;
+    return { state, x, top, y: top + { withArm: radius + 8, plain: radius + 2, none: rowHeight / 2 }[post] };
   });
   const rows = Math.ceil(shown.length / perRow);
-  const posts = heads.map(
-    ({ x, top }) => `M${x - reach} ${top + rowHeight - 3}V${top + 8}q0 -6 ${reach / 2} -6t${reach / 2} 4`,
-  );
+  const posts = heads.map(({ x, y, top }) => {
+    const foot = `M${x - reach} ${top + rowHeight - 3}`;
+    return post === "withArm"
+      ? `${foot}V${top + 8}q0 -6 ${reach / 2} -6t${reach / 2} 5`
+      : `${foot}V${y + radius + 1}`;
+  });
   const roads = Array.from({ length: rows }, (_, row) => `M0 ${(row + 1) * rowHeight - 3}H${WIDTH}`);
   const present = STATES.filter((state) => poles.includes(state));
   const counts = present.map((state) => `${poles.filter((each) => each === state).length} ${state}`);
@@ -95,7 +99,7 @@ function StreetDrawingBody({ poles }: { poles: PoleState[] }): ReactElement {
     >
       <View style={{ aspectRatio: WIDTH / (rows * rowHeight) }}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${rows * rowHeight}`}>
-          {hasPoles && (
+          {post !== "none" && (
             <Path
               d={[...posts, ...roads].join("")}
               fill="none"

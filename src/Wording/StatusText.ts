@@ -26,7 +26,7 @@ import { scheduleHours } from "./ScheduleText";
 const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   wasReset: "Was reset",
   clockNotSet: CLOCK_NOT_SET,
-  clockDrifted: "Its clock has drifted",
+  clockDrifted: "Clock drifted",
   summerTimeBegan: "Summer time began",
   summerTimeEnded: "Summer time ended",
   timeZoneChanged: "The phone's time zone changed",
@@ -96,9 +96,9 @@ export function explainStatus(status: LampStatus, notes: LampNotes, shownError?:
   return [describeStatus(status, notes), last].filter(Boolean).join("\n");
 }
 
-/** "Low battery, 10.40 V · 6 Jan 2027, 21:15" */
-export function describeHealthFault({ kind, foundAt }: HealthFault, { battery }: Findings): string {
-  return `${HEALTH_FAULT_NAMES[kind]}${kind === "lowBattery" && battery ? `, ${volts(battery.volts)}` : ""} · ${dateTime(foundAt)}`;
+/** "Dark", "Low battery, 10.40 V" */
+export function describeHealthFault(kind: HealthFault["kind"], { battery }: Findings): string {
+  return HEALTH_FAULT_NAMES[kind] + (kind === "lowBattery" && battery ? `, ${volts(battery.volts)}` : "");
 }
 
 /** "Summer time began", "5 of 6 reported done, 6 Jan", or nothing. */

@@ -1,11 +1,14 @@
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
+import { setTimeout } from "node:timers/promises";
 
-import { expect, type Page } from "@playwright/test";
+import { expect, test, type Locator, type Page } from "@playwright/test";
 
 import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
-import type { Street } from "../../src/Simulator/Street";
+import type { LampState, Street } from "../../src/Simulator/Street";
 
 declare const street: Street;
+
+let pickedFiles = 0;
 
 /** The MAC of the demo's lamp at pole `n`. */
 export const pole = (n: number) => `C4:7F:51:00:00:${String(n).padStart(2, "0")}`;
@@ -13,6 +16,9 @@ export const pole = (n: number) => `C4:7F:51:00:00:${String(n).padStart(2, "0")}
 /** Someone using the demo. Earlier pages stay in the DOM, so only what is visible counts. */
 export class Installer {
   readonly complaints: string[] = [];
+  /** If set, every tap is two, this far apart and on the same spot, whatever has arrived there. */
+  doubleTapGapMs?: number;
+  taps = 0;
 
   private constructor(readonly page: Page) {}
 
@@ -41,14 +47,40 @@ export class Installer {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
+  async press(control: Locator) {
+    this.taps++;
+    if (this.doubleTapGapMs === undefined) return control.click();
+    await control.click({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const session = await this.page.context().newCDPSession(this.page);
+    const tap = () => [
+      session.send("Input.dispatchTouchEvent", {
+        type: "touchStart",
+        touchPoints: [{ x: x + width / 2, y: y + height / 2 }],
+      }),
+      session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
+    ];
+    // The second does not wait for the page to have dealt with the first, as a finger would not.
+    const first = tap();
+    await setTimeout(this.doubleTapGapMs);
+    await Promise.all([...first, ...tap()]);
+    await session.detach();
+  }
+
   async tap(...names: string[]) {
-    for (const name of names) await this.control(name).click();
+    for (const name of names) await this.press(this.control(name));
+  }
+
+  openMember(n: number) {
+    return this.press(
+      this.byId(`member-${pole(n)}`)
+        .getByRole("button")
+        .first(),
+    );
   }
 
   openGroup(name: string) {
-    return this.byId(/^group-/)
-      .filter({ hasText: name })
-      .click();
+    return this.press(this.byId(/^group-/).filter({ hasText: name }));
   }
 
   async bind(n: number, newGroup?: string) {
@@ -64,17 +96,27 @@ export class Installer {
     await expect(this.control("Stop")).toBeHidden();
   }
 
-  async importFile(text: string) {
-    const chooser = this.page.waitForEvent("filechooser");
-    await this.tap("Import config");
-    await (
-      await chooser
-    ).setFiles({ name: "site.bin", mimeType: "application/octet-stream", buffer: Buffer.from(text) });
+  /** Opens the picker, and gives the function that picks this file in it. */
+  async offerFile(text: string) {
+    const path = test.info().outputPath(`picked-${++pickedFiles}.bin`);
+    await writeFile(path, text);
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tap("Import config")]);
+    return () => chooser.setFiles(path);
   }
 
-  async exportFile() {
+  async importFile(text: string) {
+    await (
+      await this.offerFile(text)
+    )();
+  }
+
+  exportFile() {
+    return this.download("Export config");
+  }
+
+  async download(control: string) {
     const download = this.page.waitForEvent("download");
-    await this.tap("Export config");
+    await this.tap(control);
     return readFile(await (await download).path(), "utf8");
   }
 
@@ -84,6 +126,21 @@ export class Installer {
 
   setLamp(n: number, change: Partial<LampSetup>) {
     return this.page.evaluate((given) => street.set(given.hwId, given.change), { hwId: pole(n), change });
+  }
+
+  alterLamp(n: number, change: Partial<LampState>) {
+    return this.page.evaluate((given) => street.alter(given.hwId, given.change), { hwId: pole(n), change });
+  }
+
+  resetLamp(n: number) {
+    return this.page.evaluate((hwId) => street.reset(hwId), pole(n));
+  }
+
+  framesTo(n: number) {
+    return this.page.evaluate(
+      (to) => street.frames().flatMap(({ hwId, command }) => (hwId === to ? command : [])),
+      pole(n),
+    );
   }
 
   setPhone(change: Parameters<Street["setPhone"]>[0]) {

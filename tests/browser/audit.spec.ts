@@ -6,6 +6,7 @@ import { tour } from "./tour";
 
 for (const [colorScheme, width, height] of [
   ["light", 320, 568],
+  ["dark", 320, 568],
   ["dark", 390, 844],
 ] as const) {
   test(`every screen is accessible and fits, ${colorScheme} at ${width} wide, and no request leaves the page`, async ({

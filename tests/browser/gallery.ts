@@ -7,12 +7,12 @@ import { tour } from "./tour";
 
 /** Each picture is a strip of screens. */
 const STRIPS = {
-  overview: ["home", "time", "group", "members"],
+  overview: ["home", "group", "round", "needs-visit"],
   binding: ["empty", "scan", "add-lamp", "denied"],
-  schedules: ["photo", "invalid", "power", "walk"],
+  schedules: ["time", "also-apply", "power", "walk"],
   groups: ["group-clocks", "group-data", "group-test", "mesh"],
   lamp: ["lamp", "clock", "test", "data"],
-  settings: ["settings", "groups", "conflict", "guide"],
+  settings: ["search", "settings", "conflict", "damage"],
 };
 
 for (const colorScheme of ["dark", "light"] as const) {

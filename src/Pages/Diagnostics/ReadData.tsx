@@ -17,7 +17,8 @@ import type { GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import { usePageRun } from "../../Providers/RunState";
-import { dateTimeToSecond, figure, HEALTH_FAULT_NAMES, volts } from "../../Wording/Phrases";
+import { dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
+import { describeHealthFault } from "../../Wording/StatusText";
 import type { PageProps } from "../Routes";
 import { GroupResults, type ShownFinding } from "./GroupResults";
 
@@ -28,7 +29,7 @@ function findingOf(site: Site, { id }: Device): ShownFinding | undefined {
   const { battery } = findings;
   const reading = site.readings.get(id)?.[0];
   if (battery && isBatteryLow(findings)) {
-    const word = `${HEALTH_FAULT_NAMES.lowBattery}, ${volts(battery.volts)}`;
+    const word = describeHealthFault("lowBattery", findings);
     return { word, icon: HEALTH_ICONS.lowBattery, tone: "bad", rank: battery.volts - 1000, at: battery.at };
   }
   return (

@@ -113,12 +113,12 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
     >
       <PageList data={rows} keyExtractor={({ device }) => device.id} renderItem={renderMember}>
         <GroupOverview site={site} group={group} lamps={lamps} tally={tally} />
-        <ActionGrid target={target} navigation={navigation} onMesh={openMesh} />
         {round && (
           <Card>
             <RoundStatus progress={round} />
           </Card>
         )}
+        <ActionGrid target={target} navigation={navigation} onMesh={openMesh} />
         {run && (isCheck && isRunning(run) ? <PausedRunNotice run={run} /> : <RunCard run={run} />)}
         {tally.needVisit > 0 && (
           <NeedsVisitRow

@@ -15,7 +15,7 @@ import { orderedGroups } from "../../Lamps/Site";
 import { WHOLE_SITE } from "../../Lamps/Target";
 import { useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useRunFor } from "../../Providers/RunState";
-import { SIZE } from "../../Providers/Theme";
+import { SIZE, usePalette } from "../../Providers/Theme";
 import type { PageProps } from "../Routes";
 import { DamageNotice } from "./DamageNotice";
 import { GroupRow, LampRow } from "./HomeRows";
@@ -41,6 +41,7 @@ function byGroupId(lamps: LampSummary[]): Map<string | null, LampSummary[]> {
 }
 
 export function Home({ navigation }: PageProps<"Home">): ReactElement {
+  const palette = usePalette();
   const site = useSite();
   const lamps = useLampSummaries(WHOLE_SITE);
   const run = useRunFor(WHOLE_SITE, ["catchUp", "check"]);
@@ -101,7 +102,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
           look={lamps.some(({ status }) => needsUpdate(status)) ? "plain" : "main"}
           label="Scan"
           icon="radar"
-          style={styles.scan}
+          style={[styles.scan, { borderColor: palette.lamplight }]}
           onPress={() => navigation.navigate("Scan")}
         />
       }
@@ -133,6 +134,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     paddingHorizontal: 28,
     borderRadius: 29,
+    borderWidth: 1.5,
     boxShadow: "0 2px 10px #00000055",
   },
   empty: { gap: 20, paddingHorizontal: 20 },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, ButtonPair } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Dialog } from "../../Components/Dialog";
-import { Card } from "../../Components/Layout";
+import { Card, HorizontalStack, layout } from "../../Components/Layout";
 import { ChoiceRow } from "../../Components/Rows";
 import { ThemedText } from "../../Components/ThemedText";
 import { usePalette } from "../../Providers/Theme";
@@ -26,7 +26,7 @@ function SideOfDifference({ difference, side }: { difference: Difference; side: 
       : ["The file", difference.inFile, difference.inFileAt];
   const isNewer = difference.newer === side;
   return (
-    <View>
+    <View style={layout.fill}>
       <ThemedText kind="detail" tone={isNewer ? "accent" : "faint"}>
         {[name, at && dateTime(at), isNewer && "newer"].filter(Boolean).join(" · ")}
       </ThemedText>
@@ -79,8 +79,10 @@ export function ConflictDialog({ conflicts, onDecided, onCancel }: ConflictDialo
           style={[styles.difference, { backgroundColor: palette.page }]}
         >
           <ThemedText kind="label">{difference.label}</ThemedText>
-          <SideOfDifference difference={difference} side="phone" />
-          <SideOfDifference difference={difference} side="file" />
+          <HorizontalStack style={styles.sides}>
+            <SideOfDifference difference={difference} side="phone" />
+            <SideOfDifference difference={difference} side="file" />
+          </HorizontalStack>
         </Card>
       ))}
       {!conflict.canTakeNewer && <Hint centred>The dates do not tell which side is newer.</Hint>}
@@ -105,4 +107,7 @@ export function ConflictDialog({ conflicts, onDecided, onCancel }: ConflictDialo
   );
 }
 
-const styles = StyleSheet.create({ difference: { padding: 10, paddingVertical: 8, gap: 4 } });
+const styles = StyleSheet.create({
+  difference: { padding: 10, paddingVertical: 8, gap: 2 },
+  sides: { alignItems: "flex-start" },
+});

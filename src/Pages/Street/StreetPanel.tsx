@@ -2,17 +2,40 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
+import type { Engine } from "../../Commands/Engine";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { layout, HorizontalStack } from "../../Components/Layout";
 import { LevelSlider } from "../../Components/LevelSlider";
 import { PressableSurface } from "../../Components/PressableSurface";
+import { useAction } from "../../Components/useAction";
 import { SIZE, usePalette } from "../../Providers/Theme";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
+import { streetAsFile } from "../../Simulator/StreetAsFile";
 import { FaultsDialog } from "./FaultsDialog";
 
-function Road({ street }: { street: Street }): ReactElement {
+interface StreetPanelProps {
+  street: Street;
+  engine: Engine | undefined;
+}
+
+/** Spares a newcomer a dozen bindings: it imports the street, dead lamp and all, into an empty app. */
+function AddAllLamps({
+  street,
+  engine: { store, fileActions },
+}: {
+  street: Street;
+  engine: Engine;
+}): ReactElement | null {
+  const isEmpty = useStore(store.state, ({ devices }) => devices.size === 0);
+  const addAll = useAction(() =>
+    fileActions.applyImport(fileActions.planImport(streetAsFile(street)), new Map()),
+  );
+  return isEmpty ? <Button look="link" icon="playlist-plus" label="Add all lamps" onPress={addAll} /> : null;
+}
+
+function Road({ street, engine }: StreetPanelProps): ReactElement {
   useStore(street.revision);
   const [showFaults, setShowFaults] = useState(false);
   const lamps = [...street.lamps.values()];
@@ -50,13 +73,14 @@ function Road({ street }: { street: Street }): ReactElement {
         <Hint>{`At pole ${Math.round(positionM / POLE_GAP_M) + 1}, ${heard} of ${lamps.length} in range`}</Hint>
         <Button look="link" label="Faults" onPress={() => setShowFaults(true)} />
       </HorizontalStack>
+      {engine && <AddAllLamps street={street} engine={engine} />}
       {showFaults && <FaultsDialog street={street} onClose={() => setShowFaults(false)} />}
     </View>
   );
 }
 
 /** Says on every screen that no real lamp is involved, and opens the controls of the street. */
-export function StreetPanel({ street }: { street: Street }): ReactElement {
+export function StreetPanel({ street, engine }: StreetPanelProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <View style={{ backgroundColor: usePalette().inset }}>
@@ -72,7 +96,7 @@ export function StreetPanel({ street }: { street: Street }): ReactElement {
         </ThemedText>
         <Icon name={open ? "chevron-up" : "chevron-down"} tone="accent" size={18} />
       </PressableSurface>
-      {open && <Road street={street} />}
+      {open && <Road street={street} engine={engine} />}
     </View>
   );
 }

@@ -1,0 +1,121 @@
+import { expect, test } from "@playwright/test";
+
+import { Installer, pole, streetFile } from "./Installer";
+
+const poles = (count: number) => Array.from({ length: count }, (_, place) => place + 1);
+
+async function openStreet(user: Installer, lamps: number, isSpreadOut: boolean) {
+  await user.loadStreet(
+    poles(lamps).map((n) => ({ hwId: pole(n), positionM: isSpreadOut ? (n - 1) * 30 : null })),
+  );
+  await user.tap("Settings");
+  await user.importFile(streetFile(lamps));
+  await user.tap("Back");
+  await user.openGroup("Harbour Road");
+}
+
+test("save once, see the lamps without scrolling, walk forty poles, and end at 40 of 40", async ({
+  page,
+}) => {
+  const user = await Installer.arrive(page);
+  await openStreet(user, 40, true);
+  await user.tap("Lamp Control", "Photo", "Save");
+  await expect(user.byId("run-summary")).toHaveText("5 ok · 35 timeout");
+  await expect(user.byId("street-drawing")).toBeInViewport({ ratio: 1 });
+  await expect(user.byId(/^member-/).first()).toBeInViewport({ ratio: 1 });
+  const fills = await page
+    .getByRole("button")
+    .filter({ visible: true })
+    .evaluateAll((buttons) => buttons.map((button) => getComputedStyle(button).backgroundColor));
+  expect(fills.filter((fill) => fill === "rgb(255, 204, 0)")).toHaveLength(1);
+
+  await user.tap("Update as I walk", "Simulated street");
+  for (let confirmed = 5; confirmed <= 40; confirmed += 5) {
+    await expect(user.byId("group-status")).toContainText(`${confirmed} of 40 confirmed`);
+    await user.tap(...Array(5).fill("Walk to the next pole"));
+  }
+  await expect(user.byId("run-summary")).toHaveText("35 ok");
+  for (const n of poles(40)) expect(await user.lamp(n)).toMatchObject({ mode: "photo", powerMode: "medium" });
+  expect(user.complaints).toEqual([]);
+});
+
+test("the list stays put when a write ends during a walk", async ({ page }) => {
+  const user = await Installer.arrive(page);
+  await openStreet(user, 20, true);
+  await user.tap("Update as I walk", "Power Mode", "Low");
+  await user.byId(`member-${pole(14)}`).scrollIntoViewIfNeeded();
+  await expect(user.text("and 1 more")).toBeHidden();
+  await expect(user.byId("street-drawing")).not.toBeInViewport();
+});
+
+test("of six confirmed lamps, two changed by another phone read Custom and one that was reset is restored", async ({
+  page,
+}) => {
+  const user = await Installer.arrive(page);
+  await openStreet(user, 6, false);
+  await user.tap("Lamp Control", "Save");
+  await expect(user.byId("group-status")).toContainText("6 of 6 confirmed");
+  await expect(user.control("Stop")).toBeHidden();
+  await user.alterLamp(2, { powerMode: "low" });
+  await user.alterLamp(3, { mode: "time", time: [{ startMinute: 1200, durationMin: 60, brightness: 10 }] });
+  await user.resetLamp(5);
+
+  await user.tap("Read Data");
+  await expect(user.byId("run-summary")).toHaveText("6 ok");
+  await user.tap("Back");
+  await expect(user.byId("group-status")).toContainText("3 of 6 confirmed");
+  await expect(user.byId(`member-${pole(5)}`)).toContainText(/Waiting.*Was reset/);
+  await user.tap("Send to the rest");
+  await expect(user.byId("group-status")).toContainText("4 of 6 confirmed");
+  for (const n of [2, 3])
+    await expect(user.byId(`member-${pole(n)}`)).toContainText(/Custom.*Changed elsewhere/);
+  expect(await Promise.all([2, 3, 5].map((n) => user.lamp(n)))).toMatchObject([
+    { powerMode: "low" },
+    { time: [{ brightness: 10 }] },
+    {
+      powerMode: "medium",
+      time: [{ startMinute: 1080, durationMin: 720 }],
+      clockOffsetS: expect.closeTo(0, -1),
+    },
+  ]);
+});
+
+test("the README's round finds the demo's three faults, across a reload, and gives a report", async ({
+  page,
+}) => {
+  const user = await Installer.arrive(page);
+  await user.tap("Simulated street", "Add all lamps", "Check as I walk");
+  await expect(user.text("5 of 12 checked")).toBeVisible();
+  await page.reload();
+  await user.tap("Check as I walk", "Simulated street");
+  for (const checked of [9, 11]) {
+    await user.tap(...Array(5).fill("Walk to the next pole"));
+    await expect(user.text(`${checked} of 12 checked`)).toBeVisible();
+  }
+  await user.tap("Finish", "3 need a visit");
+  await expect(user.byId(/^visit-/)).toHaveText([
+    /Pole 5.*Low battery, 10\.40 V/,
+    /Pole 7.*Dark/,
+    /Pole 10.*Not answering/,
+  ]);
+  const rows = (await user.download("Share report")).trimEnd().split("\r\n");
+  expect([rows.length, rows[7], user.complaints]).toEqual([
+    13,
+    expect.stringMatching(/^Pole 7,.*,Dark,.*,Fail,/),
+    [],
+  ]);
+});
+
+test("the form of Lamp Control stays usable on a small phone whose permission is denied", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const user = await Installer.arrive(page);
+  await openStreet(user, 1, false);
+  await user.setPhone({ permission: "denied" });
+  await user.openMember(1);
+  await user.tap("Lamp Control", "Photo", "Save");
+  await expect(user.control("Open settings")).toBeAttached();
+  await user.control("Run time 1 hours").click();
+  await expect(user.control("Run time 1 hours")).toBeFocused();
+});
