@@ -5,7 +5,7 @@ const sirv = require("sirv");
 
 const LOOPBACK = "127.0.0.1";
 
-const server = createServer(sirv("dist", { dev: true }));
+const server = createServer(sirv("dist", { dev: true, etag: true }));
 server.on("error", (error) => {
   console.error(`The demo could not be served: ${error.message}`);
   process.exitCode = 1;

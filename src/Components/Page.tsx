@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { memo, type ReactElement, type ReactNode, type Ref } from "react";
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "react-native";
 
 import { useEngine } from "../Providers/EngineProvider";
@@ -65,9 +65,12 @@ type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtra
 };
 
 /** A list measures its separators but not a flex gap, and would misplace far rows. */
-function Gap(): ReactElement {
-  return <View style={styles.gap} />;
-}
+const Gap = memo(
+  function Gap(): ReactElement {
+    return <View style={styles.gap} />;
+  },
+  () => true,
+);
 
 export function PageList<T>({ children, ...props }: PageListProps<T>): ReactElement {
   return (

@@ -8,6 +8,20 @@ interface Source<State> {
   subscribe: (onChange: () => void) => Cancel;
 }
 
+const toNotify = new Set<() => void>();
+let frame: number | undefined;
+
+/** All in one callback, so that React renders once however many stores have changed. */
+function notifyAtNextFrame(onChange: () => void): void {
+  toNotify.add(onChange);
+  if (frame !== undefined) cancelAnimationFrame(frame);
+  frame = requestAnimationFrame(() => {
+    const listeners = [...toNotify];
+    toNotify.clear();
+    for (const listener of listeners) listener();
+  });
+}
+
 /**
  * Follows a store on the page in view, at most once per frame: one lamp's turn makes several changes in a row.
  * Pages under the top one stay mounted, and catch up when they come back.
@@ -17,16 +31,10 @@ export function useWhileShown<State, Part>(store: Source<State>, select: (state:
   const subscribe = useCallback(
     (onChange: () => void): Cancel => {
       if (!isShown) return () => undefined;
-      let frame: number | undefined;
-      const unsubscribe = store.subscribe(() => {
-        frame ??= requestAnimationFrame(() => {
-          frame = undefined;
-          onChange();
-        });
-      });
+      const unsubscribe = store.subscribe(() => notifyAtNextFrame(onChange));
       return () => {
         unsubscribe();
-        if (frame !== undefined) cancelAnimationFrame(frame);
+        toNotify.delete(onChange);
       };
     },
     [store, isShown],
