@@ -1,6 +1,8 @@
 import { unfinishedLamps } from "../../src/Commands/Run";
+import { wantPowerMode } from "../../src/Edits/GroupEdits";
+import { MODBUS } from "../support/modbus/ModbusControllers";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
-import { World } from "../support/World";
+import { STAND_IN, World } from "../support/World";
 
 const HOUR = 3_600_000;
 
@@ -30,26 +32,31 @@ describe("a command", () => {
     expect([times, world.got(1)]).toEqual([[0, 3000, 6000], Array(3).fill("timeSchedule")]);
   });
 
-  test("never takes a late answer to an earlier one of its kind for its own", async () => {
-    const world = await World.withGroup(1);
-    world.set(1, { fault: "lateAck" });
-    await world.lamps.setPowerMode(world.group, "low");
-    await world.clock.until(() => world.got(1).length === 2);
-    world.set(1, { fault: null });
-    // The second value follows on the same link, with the late answer to the first still on its way.
-    await world.engine.store.change((draft) => {
-      draft.editGroup(world.group.id, { powerMode: "high" });
-    });
-    await world.clock.until(() => world.got(1).includes("readSettings"));
-    world.set(1, { fault: "silent" });
-    await world.clock.until(() => world.isIdle);
-    expect(world.writesTo(1)).toHaveLength(5);
-    expect([world.lamp(1).powerMode, world.device(1).powerMode, world.status(1).word]).toEqual([
-      "low",
-      "low",
-      "Unsure",
-    ]);
-  });
+  test.each([
+    ["with", STAND_IN],
+    ["without", MODBUS],
+  ])(
+    "never takes a late answer to an earlier one of its kind for its own, %s sequence numbers",
+    async (_, controllers) => {
+      const world = await World.withGroup(1, { controllers });
+      await world.lamps.setPowerMode(world.group, "low");
+      await world.clock.until(() => world.got(1).length === (controllers === MODBUS ? 1 : 0));
+      world.set(1, { fault: "lateAck" });
+      await world.clock.until(() => world.writesTo(1).length === 2);
+      world.set(1, { fault: null });
+      // The second value follows on the same link, with the late answer to the first one's repeat still on its way.
+      await world.engine.store.change((draft) => wantPowerMode(draft, world.group.id, "high"));
+      await world.clock.until(() => world.got(1).at(-1)!.startsWith("read"));
+      world.set(1, { fault: "silent" });
+      await world.clock.until(() => world.isIdle);
+      expect(world.writesTo(1)).toHaveLength(5);
+      expect([world.lamp(1).powerMode, world.device(1).powerMode, world.status(1).word]).toEqual([
+        "low",
+        "low",
+        "Unsure",
+      ]);
+    },
+  );
 
   test("sets the clock to the time of the attempt that got through", async () => {
     const world = await World.withGroup(1);
