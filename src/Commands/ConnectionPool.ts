@@ -1,6 +1,6 @@
 import { LampConnection, type ConnectionSetup } from "./LampConnection";
 import { LampFailed, NO_CONNECTION, PausedByPhone } from "./LampResult";
-import { LinkBudget } from "./LinkBudget";
+import { LinkBudget, MAX_LINKS } from "./LinkBudget";
 
 /** `noRoom`: the phone refused a dial while other links were open, which need not be the lamp's fault. */
 export type DialEnding = "connected" | "failed" | "noRoom";
@@ -18,7 +18,12 @@ export class ConnectionPool {
   constructor(private readonly setup: Omit<ConnectionSetup, "nextSequence">) {}
 
   get hasRoom(): boolean {
-    return !this.dialling && this.connections.size < this.budget.links;
+    return !this.dialling && this.connections.size < MAX_LINKS && this.linksInUse < this.budget.links;
+  }
+
+  /** A link that is closing has gone by the time that a new dial is through. */
+  private get linksInUse(): number {
+    return [...this.connections.values()].filter(({ cutBy }) => !cutBy).length;
   }
 
   /** The lamps that have answered their dial. */
@@ -48,7 +53,9 @@ export class ConnectionPool {
     try {
       await work(connection, await this.dial(connection, dialLimitMs));
     } finally {
-      await connection.close();
+      const closed = connection.close();
+      this.onRoom();
+      await closed;
       this.connections.delete(hwId);
       if (this.dialling === connection) this.dialling = undefined;
       this.onRoom();
@@ -56,7 +63,7 @@ export class ConnectionPool {
   }
 
   private async dial(connection: LampConnection, limitMs: number): Promise<DialEnding> {
-    const otherLinks = this.connections.size;
+    const otherLinks = this.linksInUse;
     this.connections.set(connection.hwId, connection);
     this.dialling = connection;
     try {
@@ -70,7 +77,7 @@ export class ConnectionPool {
       const wasRefused =
         error instanceof LampFailed && error.failure !== NO_CONNECTION && !connection.isCancelled;
       if (!wasRefused || this.dialling !== connection || otherLinks === 0) return "failed";
-      this.budget.dialWasRefused(this.connections.size - 1);
+      this.budget.dialWasRefused(this.linksInUse);
       return "noRoom";
     }
   }

@@ -18,7 +18,7 @@ import {
   waitingAgain,
   waitingFrom,
 } from "./ProgressRules";
-import { unfinishedLamps, type LampProgress, type Run, type UnfinishedLamp } from "./Run";
+import type { LampProgress, Run, UnfinishedLamp } from "./Run";
 import type { RunList } from "./RunList";
 
 interface ServerSetup extends Omit<ConnectedLampSetup, "onSample"> {
@@ -116,7 +116,8 @@ export class LampServer {
     const run = this.runServing(runId, progress);
     if (!run) return;
     const now = this.setup.scan.listenedMs();
-    const wasServed = result.status === "ok" || result.isFinal || result.found?.verdict === "fail";
+    const wasServed =
+      result.status === "ok" || result.isFinal || (result.found?.verdict ?? "timeout") !== "timeout";
     const { site } = this.setup.store;
     const time = phoneTimeOf(this.setup.clock);
     if (
@@ -129,9 +130,8 @@ export class LampServer {
       return this.setProgress(runId, restingAfterMiss(progress, result, now));
 
     const ended = endedWith(progress, result.status === "stopped" ? (progress.lastMiss ?? result) : result);
-    // What the last lamp told may have made another due, such as by an address clash, and then the walk is not over.
-    const isLast = run.walks && unfinishedLamps(run).length === 1;
-    const stillToDo = isLast
+    // What it told may have made a finished lamp due again, such as by an address clash, and then the walk is not over.
+    const stillToDo = run.walks
       ? newlyDueOnWalk(site, { ...run, lamps: new Map(run.lamps).set(ended.lamp.hwId, ended) }, time)
       : [];
     this.setup.runs.update(runId, {

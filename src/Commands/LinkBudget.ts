@@ -1,4 +1,4 @@
-const MAX_LINKS = 3;
+export const MAX_LINKS = 3;
 const LONGEST_PROBE_GAP = 64;
 
 /**

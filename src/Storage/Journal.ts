@@ -49,11 +49,11 @@ export class Journal {
     private readonly state: JournalState,
   ) {}
 
-  /** Folding waits for the journal to reach half of what it would rewrite, which keeps its cost per change flat. */
+  /** Folding waits for the journal to reach a quarter of what it would rewrite, which keeps its cost per change flat. */
   get isFoldDue(): boolean {
     const { behind, collectionLengths, journalLength, isFoldOverdue } = this.state;
     const toRewrite = [...behind].reduce((sum, name) => sum + (collectionLengths.get(name) ?? 0), 0);
-    return isFoldOverdue || journalLength >= Math.max(SHORTEST_JOURNAL_TO_FOLD, toRewrite / 2);
+    return isFoldOverdue || journalLength >= Math.max(SHORTEST_JOURNAL_TO_FOLD, toRewrite / 4);
   }
 
   /** `site` is the one that the changes apply to. */

@@ -65,6 +65,7 @@ test("of six confirmed lamps, two changed by another phone read Custom and one t
   await user.tap("Back");
   await expect(user.byId("group-status")).toContainText("3 of 6 confirmed");
   await expect(user.byId(`member-${pole(5)}`)).toContainText(/Waiting.*Was reset/);
+  await expect(user.byId(`result-${pole(5)}`)).toBeHidden();
   await user.tap("Send to the rest");
   await expect(user.byId("group-status")).toContainText("4 of 6 confirmed");
   for (const n of [2, 3])

@@ -200,6 +200,19 @@ describe("Check as I walk", () => {
     expect([listOf(world), world.holds(3), world.lamp(3).lit]).toEqual([{ 2: "notAnswering" }, DUSK, false]);
   });
 
+  test("that widens an update also checks the lamps that the update has left or is serving", async () => {
+    const world = await owedGroup(3);
+    world.set(1, { fault: "refuse" });
+    for (const n of [2, 3]) world.set(n, { reachable: false });
+    world.walks.updateAsIWalk([world.group]);
+    await world.clock.advance(5000);
+    world.set(2, { reachable: true });
+    await world.clock.until(() => world.got(2).length > 0);
+    await world.walks.checkAsIWalk(world.group);
+    await world.clock.advance(10_000);
+    expect(openRoundOf(world.site)!.unchecked.map(({ name }) => name)).toEqual(["Pole 3"]);
+  });
+
   test("does not list a lamp that is answering as Finish is tapped", async () => {
     const world = await World.withGroup(1);
     await world.walks.checkAsIWalk(WHOLE_SITE);

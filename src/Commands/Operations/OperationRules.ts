@@ -45,12 +45,13 @@ export function isDue(
   }
 }
 
-/** The lamps that a walk should take in, or take in again. It leaves one that has refused. */
+/** The lamps that a walk should take in, or take in again. It leaves one that has refused, but for its check. */
 export function newlyDueOnWalk(site: Site, run: Run, time: PhoneTime): Device[] {
   return (run.walks ? lampsOf(site, run.targets) : []).filter((device) => {
     const progress = run.lamps.get(device.hwId);
+    if (progress && progress.stage !== "ended") return false;
     const isLeftAlone =
-      progress !== undefined && (progress.stage !== "ended" || failureOf(progress)?.isFinal);
+      failureOf(progress)?.isFinal && !(run.operation.type === "check" && awaitsCheck(site, device));
     return !isLeftAlone && isDue(site, run, device, time);
   });
 }

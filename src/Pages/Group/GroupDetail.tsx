@@ -1,8 +1,8 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { OperationType } from "../../Commands/Operation";
-import { isRunFor, isRunning } from "../../Commands/Run";
+import { settingWrittenBy, type OperationType } from "../../Commands/Operation";
+import { isRunFor, isRunning, resultOf, type LampProgress, type Run } from "../../Commands/Run";
 import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
 import { Card, HorizontalStack, layout } from "../../Components/Layout";
@@ -10,9 +10,10 @@ import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
 import { ThemedText } from "../../Components/ThemedText";
+import { needsUpdate } from "../../Lamps/LampStatus";
 import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { openRoundOf } from "../../Lamps/Round";
-import { notesOf } from "../../Lamps/Site";
+import { notesOf, type Site } from "../../Lamps/Site";
 import { groupTarget } from "../../Lamps/Target";
 import { useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useActiveWalk, useCurrentRun } from "../../Providers/RunState";
@@ -26,6 +27,19 @@ import { GroupOverview } from "./GroupOverview";
 import { MemberRow } from "./MemberRow";
 
 const SHOWN_RUNS: OperationType[] = ["writeSchedule", "writePowerMode", "catchUp", "check"];
+
+/** An ok is not shown beside a lamp that has since been found reset, or on another value than the run wrote. */
+function progressStillTrue(
+  site: Site,
+  { operation: { type }, lamps }: Run,
+  { device, status }: LampSummary,
+): LampProgress | undefined {
+  const progress = lamps.get(device.hwId);
+  const isWrite = type === "writeSchedule" || type === "writePowerMode";
+  const isOverturned =
+    needsUpdate(status) || (isWrite && notesOf(site, device.id)[settingWrittenBy(type)].own);
+  return resultOf(progress)?.status === "ok" && isOverturned ? undefined : progress;
+}
 
 export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): ReactElement | null {
   const { groupId } = route.params;
@@ -63,14 +77,14 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   const toUpdate = run?.operation.type === "writeSchedule" ? run.targets : [target];
 
   const renderMember = ({ item }: { item: LampSummary }): ReactElement => {
-    const { id, hwId, name } = item.device;
+    const { id, name } = item.device;
     return (
       <MemberRow
         lamp={item}
         notes={notesOf(site, id)}
         findings={site.findings.get(id)}
         runId={run?.id}
-        progress={run?.lamps.get(hwId)}
+        progress={run && progressStillTrue(site, run, item)}
         retryName={isCheck ? undefined : name}
         onOpen={openLamp}
       />

@@ -11,6 +11,7 @@ import { tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { openRoundOf } from "../../Lamps/Round";
 import { WHOLE_SITE } from "../../Lamps/Target";
 import { useSite } from "../../Providers/EngineState";
+import { useActiveWalk } from "../../Providers/RunState";
 import { counted } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
 import type { Navigator } from "../Routes";
@@ -42,8 +43,9 @@ export function SiteStatus({ lamps, run, navigation }: SiteStatusProps): ReactEl
   const waiting = lamps.filter(({ status }) => needsUpdate(status));
   const explanation = explainTally(tally);
   const isWalking = run !== undefined && isRunning(run);
-  // A paused round goes on as it was, not widened to the whole site.
-  const check = (): void => checkAsIWalk(round?.targets[0] ?? WHOLE_SITE);
+  // A paused round goes on as it was. One that is running is widened to every lamp.
+  const isChecking = useActiveWalk()?.operation.type === "check";
+  const check = (): void => checkAsIWalk((!isChecking && round?.targets[0]) || WHOLE_SITE);
   return (
     <>
       {(waiting.length > 0 || round) && (
@@ -80,7 +82,7 @@ export function SiteStatus({ lamps, run, navigation }: SiteStatusProps): ReactEl
         first={{
           icon: "clipboard-check-outline",
           label: "Check as I walk",
-          disabled: isWalking && run.operation.type === "check",
+          disabled: isChecking && round?.targets[0]?.kind === "site",
           onPress: check,
         }}
         second={{
