@@ -4,7 +4,7 @@ import { lampsOf, mergeTargets, type Target } from "../Lamps/Target";
 import type { SiteStore } from "../Storage/SiteStore";
 import { phoneTimeOf, type Cancel, type Clock } from "../Time/Clock";
 import type { ConnectionPool } from "./ConnectionPool";
-import type { LampServer } from "./LampServer";
+import type { OperationRunner } from "./OperationRunner";
 import { NOT_HEARD } from "./LampResult";
 import type { Operation } from "./Operation";
 import { isDue, newlyDueOnWalk, recordUnreached } from "./Operations/OperationRules";
@@ -32,7 +32,7 @@ const TICK_MS = 250;
 interface QueueSetup {
   runs: RunList;
   pool: ConnectionPool;
-  server: LampServer;
+  runner: OperationRunner;
   scan: SharedScan;
   store: SiteStore;
   clock: Clock;
@@ -84,7 +84,7 @@ export class CommandQueue {
     const missed = [...run.lamps.values()].flatMap((progress) =>
       failureOf(progress) && (onlyHwId ?? progress.lamp.hwId) === progress.lamp.hwId ? progress.lamp : [],
     );
-    this.setup.server.endLiveTest();
+    this.setup.runner.endLiveTest();
     this.setup.runs.update(runId, {
       set: missed.flatMap((lamp) => (this.isDue(run, lamp) ? waitingFrom(lamp, this.now) : [])),
       drop: missed.flatMap((lamp) => (this.isDue(run, lamp) ? [] : lamp.hwId)),
@@ -95,7 +95,7 @@ export class CommandQueue {
 
   /** No further frame goes out, but the answer to one in the air still counts. */
   stop(runId: number): void {
-    this.setup.server.endLiveTest(runId);
+    this.setup.runner.endLiveTest(runId);
     const run = this.setup.runs.find(runId);
     const unfinished = run ? unfinishedLamps(run) : [];
     if (!run || unfinished.length === 0) return;
@@ -146,7 +146,7 @@ export class CommandQueue {
       lastServedAt: this.now,
       lamps: new Map(due.map((lamp) => [lamp.hwId, waitingFrom(lamp, this.now)])),
     });
-    this.setup.server.endLiveTest();
+    this.setup.runner.endLiveTest();
     this.advance();
     return run.id;
   }
@@ -181,13 +181,13 @@ export class CommandQueue {
 
   /** The user's latest request goes first, and a walk last. */
   private serveNext(): void {
-    const { runs, scan, pool, server } = this.setup;
+    const { runs, scan, pool, runner } = this.setup;
     if (!scan.isListening || !pool.hasRoom) return;
     for (const run of runs.running.sort((a, b) => Number(a.walks) - Number(b.walks))) {
       for (const [hwId, heardAt] of this.heardAt) {
         const progress = run.lamps.get(hwId);
         if (!isReadyToDial(progress, heardAt) || !isFresh(heardAt, this.now) || pool.has(hwId)) continue;
-        if (this.isDue(run, progress.lamp)) return void server.serve(run.id, progress);
+        if (this.isDue(run, progress.lamp)) return void runner.serve(run.id, progress);
         runs.update(run.id, { drop: [hwId] });
       }
     }

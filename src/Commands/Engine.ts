@@ -15,7 +15,7 @@ import { SiteActions } from "./Actions/SiteActions";
 import { WalkActions } from "./Actions/WalkActions";
 import { CommandQueue } from "./CommandQueue";
 import { ConnectionPool } from "./ConnectionPool";
-import { LampServer, type LiveSample } from "./LampServer";
+import { OperationRunner, type LiveSample } from "./OperationRunner";
 import type { Run } from "./Run";
 import { RunList } from "./RunList";
 
@@ -59,8 +59,8 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
   const scan = new SharedScan(transport, clock);
   const runs = new RunList();
   const pool = new ConnectionPool({ transport, protocol, clock });
-  const server = new LampServer({ runs, pool, scan, store, protocol, clock });
-  const queue = new CommandQueue({ runs, pool, server, scan, store, clock });
+  const runner = new OperationRunner({ runs, pool, scan, store, protocol, clock });
+  const queue = new CommandQueue({ runs, pool, runner, scan, store, clock });
   return {
     clock,
     protocol,
@@ -68,7 +68,7 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
     scan,
     queue,
     runs: runs.state,
-    liveSample: server.liveSample,
+    liveSample: runner.liveSample,
     lampActions: new LampActions(store, queue),
     walkActions: new WalkActions({ store, queue, runs, protocol, clock }),
     siteActions: new SiteActions(store, queue),

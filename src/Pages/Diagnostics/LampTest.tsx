@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { LiveSample } from "../../Commands/LampServer";
+import type { LiveSample } from "../../Commands/OperationRunner";
 import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Operations/TestLamp";
 import { isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";

@@ -21,7 +21,7 @@ import {
 import type { LampProgress, Run, UnfinishedLamp } from "./Run";
 import type { RunList } from "./RunList";
 
-interface ServerSetup extends Omit<ConnectedLampSetup, "onSample"> {
+interface RunnerSetup extends Omit<ConnectedLampSetup, "onSample"> {
   runs: RunList;
   pool: ConnectionPool;
   scan: SharedScan;
@@ -35,12 +35,12 @@ export interface LiveSample {
 }
 
 /** Takes one lamp of a run from its dial to its result. */
-export class LampServer {
+export class OperationRunner {
   /** The last sample of a live test. */
   readonly liveSample = createStore<LiveSample | undefined>(() => undefined);
   private liveTest?: { runId: number; connection: LampConnection };
 
-  constructor(private readonly setup: ServerSetup) {}
+  constructor(private readonly setup: RunnerSetup) {}
 
   /** Ends the live view that follows a test's verdict: any, or only this run's. */
   endLiveTest(runId = this.liveTest?.runId): void {
