@@ -115,6 +115,7 @@ describe("a group's findings", () => {
     await phone.tap("Test", "Start");
     await phone.wait(8000);
     expect(screen.getByTestId("run-summary")).toHaveTextContent("1 ok · 1 failed");
+    expect(screen.getByTestId("run-summary")).toHaveStyle({ color: RED });
     await phone.tapText("Pole 2");
     await phone.tap("Test", "Start");
     await phone.wait(8000);

@@ -15,7 +15,7 @@ import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { OBSTACLE_TEXTS } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
 import { showToast } from "../Toasts";
-import { namesNotOk, OPERATION_TITLES, progressOf, summaryOf } from "./RunText";
+import { hasFailedLamp, namesNotOk, OPERATION_TITLES, progressOf, summaryOf } from "./RunText";
 
 function RunningBar({ run, others }: { run: Run; others: number }): ReactElement {
   const { queue } = useEngine();
@@ -62,6 +62,7 @@ function announceEnd(run: Run, site: Site): void {
     ]
       .filter(Boolean)
       .join(". "),
+    ...(hasFailedLamp(run) && { tone: "bad" }),
     ...(succeeded(run) && { icon: "check", tone: "good" }),
   });
 }

@@ -9,7 +9,7 @@ import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { ObstacleNotice } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
 import { LampProgressRow } from "./LampProgressRow";
-import { namesNotOk, OPERATION_TITLES, summaryOf } from "./RunText";
+import { hasFailedLamp, namesNotOk, OPERATION_TITLES, summaryOf } from "./RunText";
 
 interface RunCardProps {
   run: Run;
@@ -41,7 +41,7 @@ export function RunSummary({ run, onRetry, showsLamp }: RunCardProps & { showsLa
           <Hint>{`${OPERATION_TITLES[run.operation.type]}:`}</Hint>
           <ThemedText
             kind={single ? "detail" : "label"}
-            tone={single ? "faint" : "text"}
+            tone={hasFailedLamp(run) && !running ? "bad" : single ? "faint" : "text"}
             testID={running ? undefined : "run-summary"}
           >
             {running ? (obstacle ? "Paused" : "Under way…") : summaryOf(run)}

@@ -30,6 +30,11 @@ export function summaryOf(run: Run): string {
     .join(" · ");
 }
 
+/** As opposed to lamps that were only not reached. */
+export function hasFailedLamp(run: Run): boolean {
+  return [...run.lamps.values()].some((progress) => resultOf(progress)?.status === "failed");
+}
+
 export function progressOf(run: Run): { done: number; total: number } {
   return { done: run.lamps.size - unfinishedLamps(run).length, total: run.lamps.size };
 }
