@@ -78,3 +78,22 @@ test.each([
   await world.restart();
   expect([world.words(), phoneNotesOf(world.site).damagedParts![0]]).toEqual([words, name.split(":")[0]]);
 });
+
+test("stored data of format 2 opens whole, and so does its export", async () => {
+  const world = await open(new MemoryStorage(Object.entries<string>(fixture("stored-v2"))));
+  const file = { ...fixture("export-v1-from-stored-v2"), exportedAt: expect.any(String) };
+  expect([JSON.parse(world.export()), phoneNotesOf(world.site).damagedParts]).toEqual([file, undefined]);
+  expect(range(6).map((n) => world.status(n).word)).toEqual([
+    "Confirmed",
+    "Custom",
+    "Unsure",
+    "Waiting",
+    "Unsure",
+    "Waiting",
+  ]);
+  expect(world.site.testResults.get(world.device(1).id)).toMatchObject([{ verdict: "pass" }]);
+
+  const second = await world.secondPhone();
+  await second.import(JSON.stringify(fixture("export-v1-from-stored-v2")));
+  expect(JSON.parse(second.export())).toEqual(file);
+});
