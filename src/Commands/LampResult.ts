@@ -26,7 +26,7 @@ export type LampResult = ({ status: "ok" } | Failure) & { found?: Found };
 export const NOT_HEARD: Failure = { status: "timeout", reason: "Not in range or powered off" };
 export const NO_CONNECTION: Failure = { status: "timeout", reason: "Heard, but it would not connect" };
 export const NO_ANSWER: Failure = { status: "timeout", reason: "No answer from the lamp" };
-export const CONNECTION_LOST: Failure = { status: "failed", reason: "Connection lost — retry" };
+const CONNECTION_LOST: Failure = { status: "failed", reason: "Connection lost — retry" };
 export const STOPPED: Failure = { status: "stopped", reason: "Not done before Stop" };
 
 export function finalFailure(reason: string): Failure {

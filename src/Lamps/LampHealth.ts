@@ -3,7 +3,7 @@ import { findingsOf, type Site } from "./Site";
 
 const LOW_BATTERY_MARGIN = 1.05;
 
-export const HEALTH_FAULTS = ["dark", "notAnswering", "lowBattery", "wontKeepSettings"] as const;
+const HEALTH_FAULTS = ["dark", "notAnswering", "lowBattery", "wontKeepSettings"] as const;
 
 /** A reason to send somebody to the pole. */
 export interface HealthFault {

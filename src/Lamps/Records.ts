@@ -28,7 +28,7 @@ export type LightingSetting = (typeof LIGHTING_SETTINGS)[number];
 export const SETTINGS = [...LIGHTING_SETTINGS, "clock", "mesh"] as const;
 export type Setting = (typeof SETTINGS)[number];
 
-export const COMMANDS = [
+const COMMANDS = [
   "timeSchedule",
   "photoSchedule",
   "powerMode",
@@ -104,10 +104,10 @@ const timeScheduleSchema = z.object({
 const photoScheduleSchema = z.object({ mode: z.literal("photo"), segments: photoSegments(segmentSchema) });
 
 export const scheduleSchema = z.discriminatedUnion("mode", [timeScheduleSchema, photoScheduleSchema]);
-export const storedTimeScheduleSchema = timeScheduleSchema.extend({
+const storedTimeScheduleSchema = timeScheduleSchema.extend({
   segments: timeSegments(storedSegmentSchema),
 });
-export const storedPhotoScheduleSchema = photoScheduleSchema.extend({
+const storedPhotoScheduleSchema = photoScheduleSchema.extend({
   segments: photoSegments(storedSegmentSchema),
 });
 
@@ -122,7 +122,6 @@ export type LightingValue = Schedule | PowerMode;
 
 /** Sent to this lamp alone, or changed by somebody else. */
 export const ownOriginSchema = z.enum(["alone", "elsewhere"]);
-export type OwnOrigin = z.infer<typeof ownOriginSchema>;
 
 const settingNotesSchema = z
   .object({
@@ -144,7 +143,7 @@ export type SettingNotes = z.infer<typeof settingNotesSchema>;
 export type Doubt = NonNullable<SettingNotes["doubt"]>;
 
 /** What this phone knows of a lamp's settings, besides their values. */
-export const lampNotesSchema = z.object({
+const lampNotesSchema = z.object({
   schedule: settingNotesSchema,
   powerMode: settingNotesSchema,
   clock: settingNotesSchema,
@@ -172,7 +171,7 @@ const owedLeaveSchema = z.object({
 export type OwedLeave = z.infer<typeof owedLeaveSchema>;
 
 /** A figure is `null` where the lamp did not measure it. */
-export const readingSchema = z.object({
+const readingSchema = z.object({
   id: z.string(),
   takenAt: isoTime,
   batteryV: z.number().nullable(),
