@@ -31,7 +31,7 @@ export function LevelSlider({ label, value, max, step, onChange }: LevelSliderPr
         if (undecided.current) undecided.current.value = target.valueAsNumber;
         else onChange(target.valueAsNumber);
       }}
-      style={{ height: SIZE.touch, width: "100%", margin: 0, accentColor: usePalette().lamplight }}
+      style={{ height: SIZE.touch, width: "100%", margin: 0, accentColor: usePalette().accent }}
     />
   );
 }
