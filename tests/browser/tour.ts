@@ -62,6 +62,8 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await user.tap("Also apply to", "Old Town");
   await look("also-apply");
   await user.control("Start time").fill("18:00");
+  await user.control("Start time").blur();
+  await user.text("Time 1").first().scrollIntoViewIfNeeded();
   await look("time");
   await user.setLamp(3, { reachable: false });
   await user.tap("Save");
