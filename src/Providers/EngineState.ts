@@ -33,7 +33,7 @@ function watchPhoneClock(onChange: () => void): Cancel {
 }
 
 /** Rounded up to the minute, so that nothing just recorded lies in its future. */
-function usePhoneTime(): PhoneTime {
+export function usePhoneTime(): PhoneTime {
   const { clock } = useEngine();
   const now = useSyncExternalStore(watchPhoneClock, () => Math.ceil(clock.now() / MINUTE) * MINUTE);
   const utcOffsetMin = useSyncExternalStore(watchPhoneClock, () => clock.utcOffsetMin());

@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 
 import type { OperationType } from "../Commands/Operation";
-import { isActiveWalk, isRunFor, isRunning, type Run } from "../Commands/Run";
+import { progressStillTrue } from "../Commands/ProgressStillTrue";
+import { isActiveWalk, isRunFor, isRunning, type LampProgress, type Run } from "../Commands/Run";
+import type { Device } from "../Lamps/Records";
 import type { Target } from "../Lamps/Target";
 import { useEngine } from "./EngineProvider";
+import { usePhoneTime, useSite } from "./EngineState";
 import { useWhileShown } from "./useWhileShown";
 
 /** The newest that is going, or else the one that ended last. */
@@ -25,6 +28,13 @@ export function useRunFor(target: Target, types: readonly OperationType[]): Run 
 
 export function useActiveWalk(): Run | undefined {
   return useCurrentRun(isActiveWalk);
+}
+
+/** Gives what a page may show of a lamp's part in a run, which can have ended long ago. */
+export function useShownProgress(): (run: Run | undefined, device: Device) => LampProgress | undefined {
+  const site = useSite();
+  const time = usePhoneTime();
+  return (run, device) => run && progressStillTrue(site, run, device, time);
 }
 
 /** A group's runs and a clock's sync go on without their page. The rest are of no use once it is gone. */

@@ -228,3 +228,80 @@ test("a damaged log costs the log alone, with a notice, and data from a newer ap
   await phone.tap("Try again");
   expect(phone.control("Scan")).toBeOnTheScreen();
 });
+
+describe("an ok is gone once its lamp has said otherwise", () => {
+  const findReset = async () => {
+    await act(async () => phone.street.reset(mac(1)));
+    await phone.tap("Read Data");
+    await phone.wait(3500);
+    await phone.tap("Back");
+  };
+
+  test.each([
+    ["its own power mode", ["Power Mode", "High"]],
+    ["its group's settings", ["Use the group's settings"]],
+  ])("on the lamp's page, after %s", async (_, taps) => {
+    await phone.installGroup(1);
+    await phone.tap("Power Mode", "Low", "Stop");
+    await phone.tapText("Pole 1");
+    await phone.tap(...taps);
+    await phone.wait(2500);
+    expect(screen.getByTestId(`result-${mac(1)}`)).toHaveTextContent(/ok/);
+    await findReset();
+    expect(screen.getByText(/Was reset/)).toBeOnTheScreen();
+    expect([screen.queryByTestId(`result-${mac(1)}`), phone.lamp(1).powerMode]).toEqual([null, null]);
+  });
+
+  test("in Mesh Setting, after a join", async () => {
+    await phone.installGroup(1);
+    await phone.tap("Mesh Setting", "Remove Pole 1");
+    await phone.wait(2500);
+    await phone.tap("Add lamps", "All ungrouped", "Add 1 lamp");
+    await phone.wait(2500);
+    expect(screen.getByTestId(`result-${mac(1)}`)).toHaveTextContent(/ok/);
+    await phone.tap("Back");
+    await findReset();
+    await phone.tap("Mesh Setting");
+    expect(screen.getByText("Has not joined yet")).toBeOnTheScreen();
+    expect([screen.queryByTestId(`result-${mac(1)}`), phone.lamp(1).meshAddress]).toEqual([null, null]);
+  });
+
+  test("in a group's Clock Sync", async () => {
+    await phone.installGroup(1);
+    await phone.tap("Clock Sync", "Sync");
+    await phone.wait(3500);
+    expect(screen.getByTestId(`result-${mac(1)}`)).toHaveTextContent(/ok/);
+    await phone.tap("Back");
+    await findReset();
+    await phone.tap("Clock Sync");
+    expect(screen.getByText("Clock not set")).toBeOnTheScreen();
+    expect(screen.queryByTestId(`result-${mac(1)}`)).toBeNull();
+  });
+
+  test("in a group's Test and in the lamp's, when the other has found it dark", async () => {
+    const testIt = async (zeroCurrent: boolean) => {
+      await phone.set(1, { zeroCurrent });
+      await phone.tap("Start");
+      await phone.wait(8000);
+      expect(screen.getByTestId(`result-${mac(1)}`)).toHaveTextContent(zeroCurrent ? /failed/ : /ok/);
+    };
+    await phone.installGroup(1);
+    await phone.tap("Test");
+    await testIt(false);
+    await phone.tapText("Pole 1");
+    await phone.tap("Test");
+    await testIt(true);
+    await phone.tap("Back", "Back");
+    expect(screen.getByText("Fail · 0.00 A")).toBeOnTheScreen();
+    expect(screen.queryByTestId(`result-${mac(1)}`)).toBeNull();
+
+    await phone.tapText("Pole 1");
+    await phone.tap("Test");
+    await testIt(false);
+    await phone.tap("Back", "Back");
+    await testIt(true);
+    await phone.tapText("Pole 1");
+    await phone.tap("Test");
+    expect([screen.queryByTestId("verdict"), screen.queryByTestId(`result-${mac(1)}`)]).toEqual([null, null]);
+  });
+});

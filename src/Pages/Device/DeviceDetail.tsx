@@ -21,7 +21,7 @@ import { logOfLamp } from "../../Lamps/Site";
 import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampSummaries, useObstacle, useSite } from "../../Providers/EngineState";
-import { useCurrentRun } from "../../Providers/RunState";
+import { useCurrentRun, useShownProgress } from "../../Providers/RunState";
 import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
 import { LampFacts } from "./LampFacts";
@@ -77,6 +77,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
       isRunFor(each, target, SHOWN_RUNS) &&
       (!endedBefore.includes(each) || (LEAVES.includes(each.operation.type) && hasFailures(each))),
   );
+  const shownProgress = useShownProgress();
   const scroll = useRef<ScrollView>(null);
   const runId = run?.id;
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);
@@ -96,7 +97,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
     <Page header={<PageHeader back={back} title={name} />} shownRunId={runId}>
       <PageScroll ref={scroll}>
         <LampStanding site={site} lamp={lamp} />
-        {run && (
+        {run && shownProgress(run, device) && (
           <RunCard run={run}>
             <GoAheadAnyway device={device} run={run} />
           </RunCard>

@@ -14,6 +14,7 @@ import type { Device } from "../../Lamps/Records";
 import { membersOf } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
 import { dateTime } from "../../Wording/Phrases";
+import { useShownProgress } from "../../Providers/RunState";
 import type { Navigator } from "../Routes";
 
 /** What a lamp last answered. */
@@ -35,6 +36,7 @@ interface GroupResultsProps {
 /** A group's lamps, each with its last finding and date whether or not the run has reached it. */
 export function GroupResults({ groupId, back, run, findingOf, children }: GroupResultsProps): ReactElement {
   const navigation = useNavigation<Navigator>();
+  const shownProgress = useShownProgress();
   const lamps = sortByName(membersOf(useSite(), groupId))
     .map((device) => ({ id: device.id, device, finding: findingOf(device) }))
     .sort((a, b) => (a.finding?.rank ?? Number.MAX_VALUE) - (b.finding?.rank ?? Number.MAX_VALUE));
@@ -44,7 +46,7 @@ export function GroupResults({ groupId, back, run, findingOf, children }: GroupR
       testID={`finding-${device.hwId}`}
       onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back })}
       runId={run?.id}
-      progress={run?.lamps.get(device.hwId)}
+      progress={shownProgress(run, device)}
       retryName={device.name}
     >
       <HorizontalStack wrap spread>

@@ -15,7 +15,7 @@ import type { TestResult } from "../../Lamps/Records";
 import { findingsOf, membersOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite, useTicking } from "../../Providers/EngineState";
-import { usePageRun } from "../../Providers/RunState";
+import { usePageRun, useShownProgress } from "../../Providers/RunState";
 import { useWhileShown } from "../../Providers/useWhileShown";
 import { SECOND } from "../../Time/Clock";
 import { dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
@@ -80,15 +80,18 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
   const live = useWhileShown(useEngine().liveSample, (latest) =>
     latest?.runId === run?.id ? latest : undefined,
   );
-  const history = useSite().testResults.get(deviceId) ?? [];
-  const [progress] = run?.lamps.values() ?? [];
+  const site = useSite();
+  const shownProgress = useShownProgress();
+  const history = site.testResults.get(deviceId) ?? [];
+  const device = site.devices.get(deviceId);
+  const progress = device && shownProgress(run, device);
   const verdict = resultOf(progress)?.found?.verdict;
   return (
     <PageScroll>
       <Hint centred>{RULE}</Hint>
       {verdict && <StatusCard testID="verdict" {...VERDICT_LABELS[verdict]} />}
-      {live && <LiveState {...live} />}
-      {run && <RunCard run={run} />}
+      {live && progress && <LiveState {...live} />}
+      {run && progress && <RunCard run={run} />}
       <ThemedText kind="section">History</ThemedText>
       {history.length === 0 && <Hint>This lamp has not been tested yet.</Hint>}
       {history.map((result) => (

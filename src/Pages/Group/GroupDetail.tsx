@@ -1,8 +1,8 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { settingWrittenBy, type OperationType } from "../../Commands/Operation";
-import { isRunFor, isRunning, resultOf, type LampProgress, type Run } from "../../Commands/Run";
+import type { OperationType } from "../../Commands/Operation";
+import { isRunFor, isRunning } from "../../Commands/Run";
 import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
 import { Card, HorizontalStack, layout } from "../../Components/Layout";
@@ -10,13 +10,12 @@ import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
 import { ThemedText } from "../../Components/ThemedText";
-import { needsUpdate } from "../../Lamps/LampStatus";
 import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { openRoundOf } from "../../Lamps/Round";
-import { notesOf, type Site } from "../../Lamps/Site";
+import { notesOf } from "../../Lamps/Site";
 import { groupTarget } from "../../Lamps/Target";
 import { useLampSummaries, useSite } from "../../Providers/EngineState";
-import { useActiveWalk, useCurrentRun } from "../../Providers/RunState";
+import { useActiveWalk, useCurrentRun, useShownProgress } from "../../Providers/RunState";
 import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
 import { NeedsVisitRow } from "../Walk/NeedsVisit";
@@ -28,19 +27,6 @@ import { MemberRow } from "./MemberRow";
 
 const SHOWN_RUNS: OperationType[] = ["writeSchedule", "writePowerMode", "catchUp", "check"];
 
-/** An ok is not shown beside a lamp that has since been found reset, or on another value than the run wrote. */
-function progressStillTrue(
-  site: Site,
-  { operation: { type }, lamps }: Run,
-  { device, status }: LampSummary,
-): LampProgress | undefined {
-  const progress = lamps.get(device.hwId);
-  const isWrite = type === "writeSchedule" || type === "writePowerMode";
-  const isOverturned =
-    needsUpdate(status) || (isWrite && notesOf(site, device.id)[settingWrittenBy(type)].own);
-  return resultOf(progress)?.status === "ok" && isOverturned ? undefined : progress;
-}
-
 export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): ReactElement | null {
   const { groupId } = route.params;
   const target = useMemo(() => groupTarget(groupId), [groupId]);
@@ -51,6 +37,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   const run = useCurrentRun(
     (each) => isRunFor(each, target, SHOWN_RUNS) && lamps.some(({ device }) => each.lamps.has(device.hwId)),
   );
+  const shownProgress = useShownProgress();
   const walk = useActiveWalk();
   const group = site.groups.get(groupId);
   const back = group?.name ?? "";
@@ -84,7 +71,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
         notes={notesOf(site, id)}
         findings={site.findings.get(id)}
         runId={run?.id}
-        progress={run && progressStillTrue(site, run, item)}
+        progress={shownProgress(run, item.device)}
         retryName={isCheck ? undefined : name}
         onOpen={openLamp}
       />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { failureOf, isRunFor, resultOf, type Run } from "../../Commands/Run";
+import { failureOf, isRunFor, resultOf, type LampProgress, type Run } from "../../Commands/Run";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
@@ -17,7 +17,7 @@ import { membersOf, notesOf, type Site } from "../../Lamps/Site";
 import { groupTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
-import { currentRunAmong, useRuns } from "../../Providers/RunState";
+import { currentRunAmong, useRuns, useShownProgress } from "../../Providers/RunState";
 import { describeMeshPlace } from "../../Wording/StatusText";
 import type { PageProps } from "../Routes";
 
@@ -27,14 +27,14 @@ interface MeshRowProps {
   isMember: boolean;
   /** Its latest join or leave. */
   run: Run | undefined;
+  progress: LampProgress | undefined;
 }
 
-function MeshRow({ site, device, isMember, run }: MeshRowProps): ReactElement {
+function MeshRow({ site, device, isMember, run, progress }: MeshRowProps): ReactElement {
   const { siteActions } = useEngine();
   const obstacle = useObstacle();
   const leave = useAction(() => siteActions.leave(device));
   const removeAnyway = useAction(() => siteActions.removeAnyway(device.id));
-  const progress = run?.lamps.get(device.hwId);
   const { isLeaving, mesh } = notesOf(site, device.id);
   const isLeave = run?.operation.type === "leave";
   const isDoneSince = isLeave
@@ -66,6 +66,7 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
   const site = useSite();
   const [runsBefore] = useState(useEngine().runs.getState());
   const allRuns = useRuns();
+  const shownProgress = useShownProgress();
   const runOf = ({ hwId }: Device): Run | undefined =>
     allRuns.find(
       (run) =>
@@ -80,18 +81,25 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
   const lamps = sortByName([...membersOf(site, groupId), ...leftJustNow]);
   const ownRuns = new Set(lamps.map(runOf));
   const shownRun = currentRunAmong(allRuns.filter((run) => ownRuns.has(run) && !runsBefore.includes(run)));
+  const renderLamp = ({ item }: { item: Device }): ReactElement => {
+    const run = runOf(item);
+    return (
+      <MeshRow
+        site={site}
+        device={item}
+        isMember={item.groupId === groupId}
+        run={run}
+        progress={shownProgress(run, item)}
+      />
+    );
+  };
   return (
     <Page
       header={<PageHeader back={back} title="Mesh Setting" />}
       shownRunId={shownRun?.id}
       footer={shownRun && <RunSummary run={shownRun} showsLamp={false} />}
     >
-      <PageList
-        data={lamps}
-        renderItem={({ item }) => (
-          <MeshRow site={site} device={item} isMember={item.groupId === groupId} run={runOf(item)} />
-        )}
-      >
+      <PageList data={lamps} renderItem={renderLamp}>
         <PausedRunNotice run={shownRun} />
         <AddRow label="Add lamps" onPress={() => navigation.navigate("AddMembers", { groupId })} />
         {lamps.length === 0 && <Hint centred>This group has no lamps yet.</Hint>}
