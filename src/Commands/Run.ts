@@ -79,6 +79,10 @@ export function succeeded(run: Run | undefined): boolean {
   return run !== undefined && !isRunning(run) && !hasFailures(run);
 }
 
+export function isForOneLamp({ targets }: Run): boolean {
+  return targets.every(({ kind }) => kind === "lamp" || kind === "controller");
+}
+
 /** A run for the whole site is also one for each group. */
 export function isRunFor(run: Run, target: Target, types: readonly OperationType[]): boolean {
   const covers = (each: Target): boolean =>

@@ -14,17 +14,13 @@ export function HealthFaults({
   findings,
 }: {
   faults: HealthFault[];
-  findings: Findings | undefined;
+  findings: Findings;
 }): ReactElement {
   return (
     <>
       {faults.map(({ kind, foundAt }) => (
         <HorizontalStack key={kind} wrap style={{ rowGap: 0 }}>
-          <StatusLabel
-            tone="bad"
-            icon={HEALTH_ICONS[kind]}
-            word={describeHealthFault(kind, findings ?? {})}
-          />
+          <StatusLabel tone="bad" icon={HEALTH_ICONS[kind]} word={describeHealthFault(kind, findings)} />
           <Hint>{dateTime(foundAt)}</Hint>
         </HorizontalStack>
       ))}

@@ -1,5 +1,5 @@
 import { isInFuture, type PhoneTime } from "../Time/Clock";
-import { asSchedule, heldValue, sameValue, wantedValue } from "./LightingValues";
+import { asSchedule, heldValue, intendedValue, sameValue, wantedValue } from "./LightingValues";
 import { MAX_DRIFT_S } from "./Limits";
 import {
   SETTINGS,
@@ -58,7 +58,7 @@ export function wasSyncedInFuture(device: Device, notes: LampNotes, now: number)
 
 function compareLighting(site: Site, device: Device, notes: LampNotes, setting: LightingSetting): Comparison {
   const { own } = notes[setting];
-  const intended = own?.value ?? wantedValue(site, groupOf(site, device), setting);
+  const intended = intendedValue(site, device, setting);
   const matters = intended !== undefined;
   return {
     matters,

@@ -19,6 +19,8 @@ export type RecordOf<C extends Collection> = z.infer<(typeof COLLECTION_SCHEMAS)
 export type Site = { readonly [C in Collection]: ReadonlyMap<string, RecordOf<C>> };
 
 export const BLANK_NOTES: LampNotes = { schedule: {}, powerMode: {}, clock: {}, mesh: {} };
+/** One object, so that a row of a lamp without findings sees no change. */
+const NO_FINDINGS: Findings = {};
 export const PHONE_NOTES_KEY = "phone";
 
 export function notesOf(site: Site, deviceId: string): LampNotes {
@@ -26,7 +28,7 @@ export function notesOf(site: Site, deviceId: string): LampNotes {
 }
 
 export function findingsOf(site: Site, deviceId: string): Findings {
-  return site.findings.get(deviceId) ?? {};
+  return site.findings.get(deviceId) ?? NO_FINDINGS;
 }
 
 export function phoneNotesOf(site: Site): PhoneNotes {
@@ -43,6 +45,10 @@ export function membersOf(site: Site, groupId: string | null): Device[] {
 
 export function devicesByHwId(site: Site): Map<string, Device> {
   return new Map([...site.devices.values()].map((device) => [device.hwId, device]));
+}
+
+export function byHwId(a: { hwId: string }, b: { hwId: string }): number {
+  return a.hwId < b.hwId ? -1 : 1;
 }
 
 export function orderedGroups(site: Pick<Site, "groups">): Group[] {

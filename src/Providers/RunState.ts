@@ -2,7 +2,14 @@ import { useEffect, useEffectEvent } from "react";
 
 import type { OperationType } from "../Commands/Operation";
 import { progressStillTrue } from "../Commands/ProgressStillTrue";
-import { isActiveWalk, isRunFor, isRunning, type LampProgress, type Run } from "../Commands/Run";
+import {
+  isActiveWalk,
+  isForOneLamp,
+  isRunFor,
+  isRunning,
+  type LampProgress,
+  type Run,
+} from "../Commands/Run";
 import type { Device } from "../Lamps/Records";
 import type { Target } from "../Lamps/Target";
 import { useEngine } from "./EngineProvider";
@@ -38,10 +45,8 @@ export function useShownProgress(): (run: Run | undefined, device: Device) => La
 }
 
 /** A group's runs and a clock's sync go on without their page. The rest are of no use once it is gone. */
-function endsWithItsPage({ targets, operation }: Run): boolean {
-  return (
-    targets.every(({ kind }) => kind === "lamp" || kind === "controller") && operation.type !== "syncClock"
-  );
+function endsWithItsPage(run: Run): boolean {
+  return isForOneLamp(run) && run.operation.type !== "syncClock";
 }
 
 /** The run that a page is there for. `startOnOpening` is called unless one is going already. */

@@ -12,7 +12,7 @@ import {
   type SettingNotes,
 } from "../Lamps/Records";
 import { startOfSegment, storedSchedule, type ScheduleOwner } from "../Lamps/Schedule";
-import { notesOf, orderedGroups, type Site } from "../Lamps/Site";
+import { byHwId, notesOf, orderedGroups, type Site } from "../Lamps/Site";
 import type { PhoneTime } from "../Time/Clock";
 import { FILE_FORMAT, FILE_VERSION, type FileSegment, type NamedFile } from "./FileFormat";
 
@@ -21,10 +21,6 @@ export const FILE_NAME_PREFIX = "street-lamps-";
 
 export function datedFileName(stem: string, now: number, type: NamedFile["type"]): string {
   return `${FILE_NAME_PREFIX}${stem}${format(now, "yyyy-MM-dd-HHmm")}.${type}`;
-}
-
-function byHwId(a: { hwId: string }, b: { hwId: string }): number {
-  return a.hwId < b.hwId ? -1 : 1;
 }
 
 function segmentsOf(site: Site, owner: ScheduleOwner, mode: Mode): FileSegment[] {

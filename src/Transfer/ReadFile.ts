@@ -12,6 +12,7 @@ import { fallbackLampName } from "../Lamps/Names";
 import { Problem } from "../Lamps/Problem";
 import type { Group, Mode, StoredSchedule } from "../Lamps/Records";
 import { scheduleKey, startOfSegment } from "../Lamps/Schedule";
+import { byHwId } from "../Lamps/Site";
 import { MODE_NAMES, timeOfDay } from "../Wording/Phrases";
 import { totalProblem } from "../Wording/ScheduleText";
 import {
@@ -198,7 +199,7 @@ export function readExportFile(bytes: Uint8Array, hwIdFormat: HwIdFormat): Check
     for (const { id, name } of owners) ownerNames.set(scheduleKey({ type, id }), `${type} ${quote(name)}`);
   return {
     groups,
-    devices: devices.sort((a, b) => (a.hwId < b.hwId ? -1 : 1)),
+    devices: devices.sort(byHwId),
     schedules: {
       time: readSchedules(file, "time", ownerNames),
       photo: readSchedules(file, "photo", ownerNames),

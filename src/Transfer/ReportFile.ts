@@ -1,6 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { unparse } from "papaparse";
 
+import { needsUpdate } from "../Lamps/LampStatus";
 import { summarizeLamp } from "../Lamps/LampSummary";
 import { sortByName } from "../Lamps/Names";
 import type { Device } from "../Lamps/Records";
@@ -49,7 +50,7 @@ function rowOf(site: Site, device: Device, time: PhoneTime): (string | number | 
     device.hwId,
     statusWordOf(device, status),
     describeStatus(status, notes),
-    localDate(status.word === "Confirmed" || status.word === "Custom" ? status.asOf : status.reportedDoneAt),
+    localDate(needsUpdate(status) ? status.reportedDoneAt : status.asOf),
     faults.map(({ kind }) => HEALTH_FAULT_NAMES[kind]).join("; "),
     faults.map(({ foundAt }) => localDate(foundAt)).join("; "),
     test && VERDICT_NAMES[test.verdict],

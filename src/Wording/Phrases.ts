@@ -133,8 +133,7 @@ const DRIFT_UNITS: [seconds: number, say: (count: number) => string][] = [
 ];
 
 /** In its two largest units: "5 min 2 s behind", "27 years 6 days behind". */
-export function driftText(seconds: number | null): string {
-  if (seconds === null) return CLOCK_NOT_SET;
+export function driftText(seconds: number): string {
   if (seconds === 0) return "0 s";
   let left = Math.abs(seconds);
   const largest = DRIFT_UNITS.findIndex(([size]) => left >= size);

@@ -1,5 +1,5 @@
 import type { HealthFault } from "../Lamps/LampHealth";
-import type { LampStatus, OwedReason, StatusWord } from "../Lamps/LampStatus";
+import { needsUpdate, type LampStatus, type OwedReason, type StatusWord } from "../Lamps/LampStatus";
 import type { LampTally } from "../Lamps/LampSummary";
 import {
   LIGHTING_SETTINGS,
@@ -35,8 +35,8 @@ const OWED_REASON_TEXTS: Record<OwedReason, string> = {
 };
 
 /** An ungrouped lamp has no group's wishes to be Confirmed in or to differ from. */
-export function statusWordOf({ groupId }: Device, { word }: LampStatus): StatusWord | "In no group" {
-  return groupId === null && (word === "Confirmed" || word === "Custom") ? "In no group" : word;
+export function statusWordOf({ groupId }: Device, status: LampStatus): StatusWord | "In no group" {
+  return groupId === null && !needsUpdate(status) ? "In no group" : status.word;
 }
 
 function describeDoubts({ unsure, isOwedLeave, reportedDoneAt }: LampStatus): string | undefined {
@@ -89,10 +89,9 @@ export function describeStatus(status: LampStatus, notes: LampNotes): string {
 
 /** With the date of the evidence, or the last error unless that is `shownError` and stands beside it already. */
 export function explainStatus(status: LampStatus, notes: LampNotes, shownError?: string): string {
-  const isSettled = status.word === "Confirmed" || status.word === "Custom";
-  const last = isSettled
-    ? status.asOf && `As of ${dateTime(status.asOf)}`
-    : notes.lastError !== shownError && notes.lastError;
+  const last = needsUpdate(status)
+    ? notes.lastError !== shownError && notes.lastError
+    : status.asOf && `As of ${dateTime(status.asOf)}`;
   return [describeStatus(status, notes), last].filter(Boolean).join("\n");
 }
 

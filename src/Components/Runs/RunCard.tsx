@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { hasFailures, isRunning, type Run } from "../../Commands/Run";
+import { hasFailures, isForOneLamp, isRunning, type Run } from "../../Commands/Run";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import { Button } from "../Buttons";
@@ -56,12 +56,11 @@ export function RunSummary({ run, onRetry, showsLamp }: RunCardProps & { showsLa
 }
 
 export function RunCard({ run, onRetry, children }: RunCardProps): ReactElement {
-  const isForOneLamp = run.targets.every(({ kind }) => kind === "lamp" || kind === "controller");
   return (
     <>
       <PausedRunNotice run={run} />
       <Card style={{ paddingVertical: 8 }}>
-        <RunSummary run={run} onRetry={onRetry} showsLamp={isForOneLamp} />
+        <RunSummary run={run} onRetry={onRetry} showsLamp={isForOneLamp(run)} />
         {children}
       </Card>
     </>

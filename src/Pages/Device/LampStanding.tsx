@@ -12,7 +12,7 @@ import type { LampSummary } from "../../Lamps/LampSummary";
 import { heldSchedule } from "../../Lamps/LightingValues";
 import { lampNameWarning } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
-import { notesOf, type Site } from "../../Lamps/Site";
+import { findingsOf, notesOf, type Site } from "../../Lamps/Site";
 import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { explainStatus } from "../../Wording/StatusText";
@@ -32,7 +32,7 @@ export function LampStanding({ site, lamp }: { site: Site; lamp: LampSummary }):
       {explanation !== "" && <Hint centred>{explanation}</Hint>}
       {faults.length > 0 && (
         <Notice tone="bad" icon="wrench-outline" title="Needs a visit">
-          <HealthFaults faults={faults} findings={site.findings.get(device.id)} />
+          <HealthFaults faults={faults} findings={findingsOf(site, device.id)} />
         </Notice>
       )}
       {nameWarning !== undefined && <Notice title={nameWarning} />}

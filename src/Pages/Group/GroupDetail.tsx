@@ -12,7 +12,7 @@ import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
 import { ThemedText } from "../../Components/ThemedText";
 import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { openRoundOf } from "../../Lamps/Round";
-import { notesOf } from "../../Lamps/Site";
+import { findingsOf, notesOf } from "../../Lamps/Site";
 import { groupTarget } from "../../Lamps/Target";
 import { useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useActiveWalk, useCurrentRun, useShownProgress } from "../../Providers/RunState";
@@ -69,7 +69,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
       <MemberRow
         lamp={item}
         notes={notesOf(site, id)}
-        findings={site.findings.get(id)}
+        findings={findingsOf(site, id)}
         runId={run?.id}
         progress={shownProgress(run, item.device)}
         retryName={isCheck ? undefined : name}

@@ -14,7 +14,7 @@ import { explainStatus } from "../../Wording/StatusText";
 interface MemberRowProps extends LampInRun {
   lamp: LampSummary;
   notes: LampNotes;
-  findings: Findings | undefined;
+  findings: Findings;
   onOpen: (deviceId: string) => void;
 }
 

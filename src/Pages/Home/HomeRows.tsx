@@ -10,7 +10,7 @@ import { Icon, ThemedText } from "../../Components/ThemedText";
 import { needsUpdate } from "../../Lamps/LampStatus";
 import type { LampSummary, LampTally } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
-import { groupOf, type Site } from "../../Lamps/Site";
+import { findingsOf, groupOf, type Site } from "../../Lamps/Site";
 import { counted, dateTime } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
 import { GroupBadges, tallyLabel } from "../Group/GroupLabels";
@@ -66,7 +66,7 @@ export function LampRow({
           <ThemedText kind="row">{device.name}</ThemedText>
           {(group || needsUpdate(status)) && <StatusLabel {...lampStatusLabel(lamp)} />}
         </HorizontalStack>
-        <HealthFaults faults={faults} findings={site.findings.get(device.id)} />
+        <HealthFaults faults={faults} findings={findingsOf(site, device.id)} />
         <Hint>
           {isFound
             ? `${group?.name ?? "In no group"} · ${device.hwId}`

@@ -10,7 +10,7 @@ import { LampCard } from "../../Components/Runs/LampCard";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { layout } from "../../Components/Layout";
 import type { LampSummary } from "../../Lamps/LampSummary";
-import { groupOf } from "../../Lamps/Site";
+import { findingsOf, groupOf } from "../../Lamps/Site";
 import { useLampSummaries, useSite } from "../../Providers/EngineState";
 import { nameOfTarget, needVisitText } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
@@ -51,7 +51,7 @@ export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): Reac
       onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back: TITLE })}
     >
       <ThemedText kind="row">{device.name}</ThemedText>
-      <HealthFaults faults={faults} findings={site.findings.get(device.id)} />
+      <HealthFaults faults={faults} findings={findingsOf(site, device.id)} />
       <Hint>{`${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}`}</Hint>
     </LampCard>
   );
