@@ -74,6 +74,8 @@ function mainCommandOf({ site, clock }: SiteDraft, device: Device, operation: Op
   const isWrite = operation.type === "writeSchedule" || operation.type === "writePowerMode";
   const value = isWrite ? operation.valueForLampAlone : undefined;
   const setting = isWrite ? settingWrittenBy(operation.type) : owed[0];
+  // Finding the join an address would go through the whole group, for each of its lamps.
+  if (setting === "mesh") return "meshAdd";
   const write = value
     ? { setting: settingOf(value), value }
     : setting && intendedWrite(site, device, setting);
