@@ -4,6 +4,7 @@ import type { Obstacle } from "../Bluetooth/LampTransport";
 import type { Command } from "../Lamps/Records";
 import { MINUTE, SECOND, type Clock } from "../Time/Clock";
 import type { Firmware } from "./Firmware";
+import { RoadIndex, signalAt, type PlacedLamp } from "./Signal";
 import {
   blankMemory,
   factoryLamp,
@@ -13,8 +14,6 @@ import {
 } from "./SimulatedLamp";
 
 export const POLE_GAP_M = 30;
-const RANGE_M = 75;
-const FADE_DB_PER_M = 0.5;
 const SAVED_FRAMES = 2000;
 
 export interface Phone {
@@ -47,6 +46,8 @@ export class Street {
   lamps = new Map<string, SimulatedLamp>();
   phone: Phone = { bluetooth: "on", permission: "granted", positionM: 2 * POLE_GAP_M };
   private received: ReceivedFrame[] = [];
+  /** Made when it is first needed after a lamp has moved. */
+  private index?: RoadIndex;
 
   constructor(
     private readonly clock: Clock,
@@ -63,6 +64,7 @@ export class Street {
 
   set(hwId: string, change: Partial<LampSetup>): void {
     this.apply(this.find(hwId), change);
+    if (change.positionM !== undefined) this.index = undefined;
     this.changed();
   }
 
@@ -95,6 +97,10 @@ export class Street {
     return [...this.received];
   }
 
+  get poles(): SimulatedLamp[] {
+    return [...this.lamps.values()].filter(({ isSpare }) => !isSpare);
+  }
+
   get obstacle(): Obstacle | undefined {
     if (this.phone.permission === "denied") return "permissionDenied";
     return this.phone.bluetooth === "off" ? "bluetoothOff" : undefined;
@@ -103,22 +109,27 @@ export class Street {
   /** The lamp's signal at the phone, or `undefined` if it has none there. */
   rssiOf(lamp: SimulatedLamp): number | undefined {
     const distance = Math.abs((lamp.positionM ?? this.phone.positionM) - this.phone.positionM);
-    const audible = lamp.reachable && distance <= RANGE_M && this.lamps.get(lamp.hwId) === lamp;
-    return audible ? Math.round(lamp.rssi - distance * FADE_DB_PER_M) : undefined;
+    return lamp.reachable && this.lamps.get(lamp.hwId) === lamp ? signalAt(distance, lamp.rssi) : undefined;
+  }
+
+  lampsInRange(): PlacedLamp[] {
+    this.index ??= new RoadIndex([...this.lamps.values()]);
+    return this.index.around(this.phone.positionM).filter(({ lamp }) => this.rssiOf(lamp) !== undefined);
   }
 
   /** Hands the lamp a packet, and returns its reply, if it gives one. */
   deliver(lamp: SimulatedLamp, packet: Uint8Array): Uint8Array | undefined {
     const { fault } = lamp;
     const now = this.clock.now();
-    const keepsIt = fault !== "silent" && fault !== "drop" && fault !== "forget";
-    const obeying = keepsIt ? lamp : { ...lamp, memory: { ...lamp.memory } };
+    const hearsIt = fault !== "silent" && fault !== "drop";
+    const obeying = { ...lamp, memory: { ...lamp.memory } };
     const { command, reply } = this.firmware.receive(obeying, packet, now) ?? {};
     if (!command) return undefined;
-    if (fault === "forget") lamp.litUntil = obeying.litUntil;
+    if (hearsIt) lamp.litUntil = obeying.litUntil;
+    if (hearsIt && fault !== "forget") this.keep(lamp, obeying, packet, now);
     this.received.push({ hwId: lamp.hwId, command, at: now });
     this.changed();
-    if (fault === "silent" || fault === "drop" || fault === "lostAck") return undefined;
+    if (!hearsIt || fault === "lostAck") return undefined;
     return fault === "corrupt"
       ? reply?.map((byte, place) => (place === reply.length - 1 ? ~byte : byte))
       : reply;
@@ -133,6 +144,7 @@ export class Street {
     this.lamps = new Map(
       lamps.map((lamp, place) => [lamp.hwId, { ...factoryLamp(lamp.hwId, place, 0), ...lamp }]),
     );
+    this.index = undefined;
     this.phone = phone;
     this.received = frames;
     this.changed();
@@ -140,6 +152,19 @@ export class Street {
 
   private get zoneMs(): number {
     return this.clock.utcOffsetMin() * MINUTE;
+  }
+
+  /** A slow lamp obeys again later, on top of earlier writes, and as of `sentAt`, so that its clock loses nothing. */
+  private keep(lamp: SimulatedLamp, obeyed: SimulatedLamp, packet: Uint8Array, sentAt: number): void {
+    const hold = ({ memory, aheadOfUtcMs }: SimulatedLamp): void =>
+      void Object.assign(lamp, { memory, aheadOfUtcMs });
+    if (lamp.applyDelayMs === 0) return hold(obeyed);
+    this.clock.after(lamp.applyDelayMs, () => {
+      const later = { ...obeyed, memory: { ...lamp.memory }, aheadOfUtcMs: lamp.aheadOfUtcMs };
+      this.firmware.receive(later, packet, sentAt);
+      hold(later);
+      this.changed();
+    });
   }
 
   private find(hwId: string): SimulatedLamp {

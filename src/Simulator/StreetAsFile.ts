@@ -15,7 +15,7 @@ export function streetAsFile(street: Street): Uint8Array {
     format: FILE_FORMAT,
     version: FILE_VERSION,
     groups: [group],
-    devices: [...street.lamps.keys()].map((hwId, place) => ({
+    devices: street.poles.map(({ hwId }, place) => ({
       id: `simulated-${place + 1}`,
       hwId,
       name: `Pole ${place + 1}`,

@@ -54,7 +54,9 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
                 onPress={() => setPlace(place - 1)}
               />
               <VerticalStack>
-                <ThemedText kind="row" centred>{`Lamp at pole ${place + 1}`}</ThemedText>
+                <ThemedText kind="row" centred>
+                  {lamp.isSpare ? "Spare controller" : `Lamp at pole ${place + 1}`}
+                </ThemedText>
                 <Hint centred>{lamp.hwId + (street.lamp(lamp.hwId).lit ? ", lit" : "")}</Hint>
               </VerticalStack>
               <IconButton
@@ -81,6 +83,15 @@ export function FaultsDialog({ street, onClose }: { street: Street; onClose: () 
               onFlip={() =>
                 street.set(lamp.hwId, {
                   batteryV: lamp.batteryV > FLAT_BATTERY_V ? FLAT_BATTERY_V : CHARGED_BATTERY_V,
+                })
+              }
+            />
+            <Switch
+              label="Battery sags when lit"
+              on={lamp.loadedBatteryV !== null}
+              onFlip={() =>
+                street.set(lamp.hwId, {
+                  loadedBatteryV: lamp.loadedBatteryV === null ? FLAT_BATTERY_V : null,
                 })
               }
             />

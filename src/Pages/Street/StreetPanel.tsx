@@ -38,7 +38,7 @@ function AddAllLamps({
 function Road({ street, engine }: StreetPanelProps): ReactElement {
   useStore(street.revision);
   const [showFaults, setShowFaults] = useState(false);
-  const lamps = [...street.lamps.values()];
+  const lamps = street.poles;
   const roadM = Math.max(POLE_GAP_M, ...lamps.map((lamp) => lamp.positionM ?? 0));
   const { positionM } = street.phone;
   const moveTo = (metres: number): void =>
