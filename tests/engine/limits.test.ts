@@ -1,0 +1,133 @@
+// Rules at the edge of what other tests reach, judged by a lamp's status word, what it holds and what it was sent.
+
+import { readFileSync } from "node:fs";
+
+import { MemoryStorage } from "../support/MemoryStorage";
+import { DUSK, EVENING, range, SHORT } from "../support/samples";
+import { World } from "../support/World";
+
+const HOUR_S = 3600;
+
+async function confirmedLamp() {
+  const world = await World.withGroup(1);
+  await world.save(EVENING);
+  world.forgetFrames();
+  return world;
+}
+
+test.each([
+  [59, "Confirmed", []],
+  [-59, "Confirmed", []],
+  [62, "Waiting", ["setClock"]],
+  [-62, "Waiting", ["setClock"]],
+])("a Time lamp whose clock is %i s off reads %s", async (clockOffsetS, word, writes) => {
+  const world = await confirmedLamp();
+  world.set(1, { clockOffsetS });
+  await world.ended(world.lamps.readClock(world.group));
+  expect(world.words()).toEqual([word]);
+  await world.catchUp();
+  expect([world.writesTo(1), world.words()]).toEqual([writes, ["Confirmed"]]);
+});
+
+test.each([
+  [35.9, "only set right", DUSK],
+  [-35.9, "only set right", DUSK],
+  [36.1, "taken for a reset", EVENING],
+  [-36.1, "taken for a reset", EVENING],
+])("the clock of a lamp without read-back that is %d h off is %s", async (hours, _, schedule) => {
+  const world = await World.open(1);
+  world.set(1, { readsBack: false });
+  world.group = { kind: "group", id: await world.edits.createGroup("Main Street") };
+  await world.bind(1);
+  await world.save(EVENING);
+  world.alterSchedule(1, DUSK);
+  world.set(1, { clockOffsetS: hours * HOUR_S });
+  await world.ended(world.lamps.readClock(world.group));
+  await world.catchUp();
+  expect(world.holds(1)).toEqual(schedule);
+  expect(Math.abs(world.lamp(1).clockOffsetS)).toBeLessThanOrEqual(1);
+});
+
+test("an import that replaces this phone's schedule ends its order, so a lamp changed elsewhere is left", async () => {
+  const installer = await confirmedLamp();
+  const office = await installer.secondPhone();
+  await office.import(installer.export());
+  installer.set(1, { reachable: false });
+  await installer.save(SHORT);
+  await installer.clock.advance(60_000);
+  await office.save(DUSK);
+  await installer.import(office.export(), "newer");
+
+  const strangers = { ...SHORT, startMinute: 21 * 60 };
+  installer.alterSchedule(1, strangers);
+  installer.set(1, { reachable: true });
+  await installer.catchUp();
+  expect([installer.holds(1), installer.words()]).toEqual([strangers, ["Custom"]]);
+});
+
+test.each([
+  ["removed", (world: World) => world.edits.removeAnyway(world.device(1).id)],
+  ["unbound", (world: World) => world.edits.unbindAnyway(world.device(1))],
+])("a new lamp avoids the mesh address of one that was %s without an answer", async (_, takeOffList) => {
+  const usualAddress = (await World.withGroup(2)).lamp(2).meshAddress;
+  const world = await World.withGroup(1);
+  world.street.alter(world.hwId(1), { meshAddress: usualAddress });
+  await world.check();
+  world.set(1, { reachable: false });
+  await takeOffList(world);
+
+  world.street.load([{ hwId: world.hwId(2) }]);
+  await world.bind(2);
+  expect([null, usualAddress]).not.toContain(world.lamp(2).meshAddress);
+  // A second join would mean that the two shared an address for a while.
+  expect(world.writesTo(2)).toEqual(["meshAdd"]);
+});
+
+test("a lamp that answers a check but gives it no verdict needs a visit, until it gives one", async () => {
+  const world = await confirmedLamp();
+  const checked = world.walks.checkAsIWalk(world.group);
+  await world.clock.until(() => world.got(1).includes("readData"));
+  world.set(1, { fault: "refuse" });
+  await world.ended(checked);
+  expect([world.lamp(1).lit, world.faults(1)]).toEqual([false, ["notAnswering"]]);
+  world.set(1, { fault: null });
+  await world.check();
+  expect(world.faults(1)).toEqual([]);
+});
+
+describe("stored data of format 1", () => {
+  /** The fixture, with one more journal entry that changes Pole 1, which is Confirmed in it. */
+  async function openWithPole1(device: object, notes: object) {
+    const stored: Record<string, string> = JSON.parse(readFileSync("tests/fixtures/stored-v1.json", "utf8"));
+    const changes = Object.entries({ devices: device, lampNotes: notes }).map(([collection, change]) => {
+      const [id, record] = JSON.parse(stored[`site:v1:${collection}`]!).records[0];
+      return [collection, id, { ...record, ...change }];
+    });
+    stored["site:v1:journal:79:0"] = JSON.stringify({ version: 1, parts: 1, changes });
+    const world = new World({ storage: new MemoryStorage(Object.entries(stored)), idPrefix: "22222222" });
+    world.street.load(range(4).map((n) => ({ hwId: world.hwId(n) })));
+    world.alterSchedule(1, EVENING);
+    world.street.alter(world.hwId(1), { powerMode: "medium", meshId: 7, meshAddress: 3 });
+    await world.clock.advance(3_600_000);
+    await world.restart();
+    return world;
+  }
+
+  test.each([
+    ["its address", { meshAddress: 3 }, { leaveOwed: false }],
+    ["a note", { meshAddress: null }, { leaveOwed: true }],
+  ])("keeps a leave that is owed by %s", async (_, device, notes) => {
+    const world = await openWithPole1({ groupId: null, ...device }, notes);
+    expect(world.status(1).word).toBe("Waiting");
+    await world.catchUp();
+    expect([world.writesTo(1), world.lamp(1).meshAddress]).toEqual([["meshLeave"], null]);
+  });
+
+  test("keeps a file's doubt a doubt, and makes no order of it", async () => {
+    const world = await openWithPole1({}, { doubts: { schedule: "file" } });
+    expect(world.status(1).word).toBe("Unsure");
+    world.alterSchedule(1, DUSK);
+    await world.catchUp();
+    expect([world.holds(1), world.status(1).word]).toEqual([DUSK, "Custom"]);
+  });
+});
