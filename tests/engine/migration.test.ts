@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { openRoundOf } from "../../src/Lamps/Round";
 import { phoneNotesOf } from "../../src/Lamps/Site";
 import { MemoryStorage } from "../support/MemoryStorage";
 import { DUSK, EVENING, range } from "../support/samples";
@@ -96,4 +97,45 @@ test("stored data of format 2 opens whole, and so does its export", async () => 
   const second = await world.secondPhone();
   await second.import(JSON.stringify(fixture("export-v1-from-stored-v2")));
   expect(JSON.parse(second.export())).toEqual(file);
+});
+
+test("stored data of format 2 with a paused round opens whole, and so does its export", async () => {
+  const world = await open(new MemoryStorage(Object.entries<string>(fixture("stored-v2-round"))));
+  const controllers = range(22).filter((n) => world.device(n));
+  expect(controllers.map((n) => [n, world.status(n).word, ...world.faults(n)].join(" "))).toEqual([
+    // Main Street follows its Time schedule, and also stores a Photo schedule and a power mode.
+    "1 Confirmed", // healthy
+    "2 Confirmed dark", // gave no current
+    "3 Confirmed lowBattery", // at 10.4 V
+    "4 Confirmed notAnswering", // missed by an earlier round, which was finished
+    "5 Waiting wontKeepSettings", // acknowledged a clock sync and dropped it
+    "6 Custom", // its schedule was changed elsewhere
+    "7 Custom", // moved elsewhere, into a stranger's mesh
+    "8 Custom", // has its own schedule
+    "9 Waiting", // was reset, and has only been read since
+    "10 Unsure", // a schedule for it alone went unanswered
+    "11 Unsure", // a leave went unanswered
+    "12 Unsure", // known only from another phone's file
+    "14 Confirmed", // keeps the mesh address that 15 also has
+    "15 Waiting", // must give up that address
+    "16 Waiting wontKeepSettings", // refused a clock sync
+    // Harbour Road follows a Photo schedule.
+    "17 Confirmed", // holds the latest Save
+    "18 Waiting", // was out of range for that Save, so its order is pending
+    // Church Car Park was renamed, and has no schedule.
+    "19 Confirmed", // in its mesh
+    "20 Confirmed", // in no group
+    "22 Confirmed", // Pole 13 of Main Street, in place of controller 13
+  ]);
+  // Controller 13 was replaced and 21 was unbound, both out of range.
+  expect([...world.site.owedLeaves.keys()]).toEqual([world.hwId(13), world.hwId(21)]);
+  // The round covers the whole site, and has checked 1, 2, 3, 6, 7 and 8.
+  expect(openRoundOf(world.site)).toMatchObject({ total: 20, unchecked: { length: 14 } });
+
+  const exported = fixture("export-v1-from-stored-v2-round");
+  const file = { ...exported, exportedAt: expect.any(String) };
+  expect([JSON.parse(world.export()), phoneNotesOf(world.site).damagedParts]).toEqual([file, undefined]);
+  const second = await world.secondPhone("cccccccc");
+  await second.import(JSON.stringify(exported));
+  expect(controllers.map((n) => second.device(n).name)).toEqual(controllers.map((n) => world.device(n).name));
 });
