@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
@@ -6,6 +5,7 @@ import { useStore } from "zustand";
 import { isObstacle } from "../Bluetooth/LampTransport";
 import type { Engine } from "../Commands/Engine";
 import { isRunning } from "../Commands/Run";
+import { ScreenAwake } from "../Platform/ScreenAwake";
 
 interface EngineAccess {
   engine: Engine;
@@ -19,11 +19,6 @@ export function useEngine(): Engine & Omit<EngineAccess, "engine"> {
   const engine = useContext(EngineContext);
   if (!engine) throw new Error("useEngine needs an EngineProvider above it");
   return engine;
-}
-
-function Awake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 export function EngineProvider({
@@ -45,7 +40,7 @@ export function EngineProvider({
 
   return (
     <EngineContext value={access}>
-      {running && !paused && <Awake />}
+      {running && !paused && <ScreenAwake />}
       {children}
     </EngineContext>
   );

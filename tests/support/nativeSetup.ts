@@ -16,7 +16,14 @@ console.warn = (...args) => !String(args[0]).includes("scrollable node handle") 
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
-jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+jest.mock(
+  "../../node_modules/expo-keep-awake/src/ExpoKeepAwake",
+  () => jest.requireActual("./fakeKeepAwake").keepAwake,
+);
+jest.mock("expo-keep-awake", () => {
+  const library = jest.requireActual("expo-keep-awake");
+  return { ...library, useKeepAwake: jest.fn(library.useKeepAwake) };
+});
 jest.mock("expo-file-system", () => jest.requireActual("./fakeFiles").fileSystem);
 jest.mock("expo-sharing", () => jest.requireActual("./fakeFiles").sharing);
 jest.mock("expo-document-picker", () => jest.requireActual("./fakeFiles").picker);
