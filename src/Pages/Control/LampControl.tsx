@@ -19,6 +19,7 @@ import { openingForms, readForm, sameForm, type ScheduleForms } from "../../Form
 import { MAX_NIGHT_MIN } from "../../Lamps/Limits";
 import { MODES, type Mode } from "../../Lamps/Records";
 import { totalMinutesOf } from "../../Lamps/Schedule";
+import { useKeyboardShown } from "../../Platform/useKeyboardShown";
 import { useEngine } from "../../Providers/EngineProvider";
 import { usePageRun } from "../../Providers/RunState";
 import { SIZE } from "../../Providers/Theme";
@@ -28,7 +29,7 @@ import { AlsoApplyTo } from "./AlsoApplyTo";
 import { ModeTabs } from "./ModeTabs";
 import { ScheduleEditor } from "./ScheduleEditor";
 
-/** From this window height the chart stays in view, and the keyboard still leaves room for a row. */
+/** From this window height the chart stays in view, unless the keyboard needs its room. */
 const PINNED_CHART_HEIGHT = 780;
 
 export function LampControl({ navigation, route }: PageProps<"LampControl">): ReactElement {
@@ -42,6 +43,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
   const [submitted, setSubmitted] = useState(false);
   const [sent, setSent] = useState<{ runId: number; mode: Mode; forms: ScheduleForms }>();
   const { height, fontScale } = useWindowDimensions();
+  const isTyping = useKeyboardShown();
   const edited = MODES.filter((each) => !sameForm(forms[each], opening.forms[each]));
   const reading = readForm(forms[mode]);
 
@@ -81,7 +83,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
     else setSent({ runId, mode, forms });
   });
 
-  const pinned = height / fontScale >= PINNED_CHART_HEIGHT;
+  const pinned = !isTyping && height / fontScale >= PINNED_CHART_HEIGHT;
   const overview = (
     <View style={[styles.overview, pinned && styles.pinned]}>
       <ModeTabs mode={mode} onChange={setMode} />
