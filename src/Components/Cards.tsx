@@ -5,6 +5,7 @@ import { usePalette, type Tone } from "../Providers/Theme";
 import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { Card, HorizontalStack, VerticalStack } from "./Layout";
 import type { StatusLabelProps } from "./StatusLabels";
+import { useAnnouncement } from "./useAnnouncement";
 
 export type Fact = [label: string, value: string, tone?: Tone];
 
@@ -36,15 +37,16 @@ export function FactCard({
   );
 }
 
-/** The small card under a page's title. */
+/** The small card under a page's title. As a `timer`, a browser does not announce its every change. */
 export function StatusCard({
   word,
   icon,
   tone,
   testID,
-}: StatusLabelProps & { testID?: string }): ReactElement {
+  role = "status",
+}: StatusLabelProps & { testID?: string; role?: "status" | "timer" }): ReactElement {
   return (
-    <Card testID={testID} style={styles.status} aria-live="polite">
+    <Card testID={testID} style={styles.status} role={role}>
       <HorizontalStack>
         <ThemedText kind="row">{word}</ThemedText>
         <Icon name={icon} tone={tone} />
@@ -61,6 +63,10 @@ export interface NoticeProps {
   children?: ReactNode;
 }
 
+export function spokenNotice({ title, text }: NoticeProps): string {
+  return text === undefined ? title : `${title}. ${text}`;
+}
+
 /** A message with a coloured left edge, in a page or as a toast. */
 export function Notice({
   title,
@@ -69,6 +75,7 @@ export function Notice({
   tone = "amber",
   children,
 }: NoticeProps): ReactElement {
+  useAnnouncement(spokenNotice({ title, text }));
   return (
     <Card role="alert" style={[styles.notice, { borderLeftColor: usePalette()[tone] }]}>
       <HorizontalStack>

@@ -1,11 +1,13 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { SIZE, TYPE, usePalette } from "../Providers/Theme";
 import { ThemedText } from "./ThemedText";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface FieldProps extends Omit<TextInputProps, "style"> {
   label: string;
+  ref?: Ref<TextInput>;
   error?: string;
   /** Something to know about a value that is allowed. */
   warning?: string;
@@ -13,9 +15,16 @@ interface FieldProps extends Omit<TextInputProps, "style"> {
   invalid?: boolean;
 }
 
-export function FieldError({ children }: { children: string }): ReactElement {
+export function FieldError({
+  children,
+  tone = "bad",
+}: {
+  children: string;
+  tone?: "bad" | "amber";
+}): ReactElement {
+  useAnnouncement(children);
   return (
-    <ThemedText kind="label" tone="bad" role="alert">
+    <ThemedText kind="label" tone={tone} role="alert">
       {children}
     </ThemedText>
   );
@@ -48,11 +57,7 @@ export function Field({
         style={[styles.input, colours]}
       />
       {error !== undefined && <FieldError>{error}</FieldError>}
-      {warning !== undefined && (
-        <ThemedText kind="label" tone="amber" role="alert">
-          {warning}
-        </ThemedText>
-      )}
+      {warning !== undefined && <FieldError tone="amber">{warning}</FieldError>}
     </View>
   );
 }

@@ -4,13 +4,15 @@ import { StyleSheet } from "react-native";
 import { failureOf, isRunning, succeeded, type Run } from "../../Commands/Run";
 import { openRoundOf } from "../../Lamps/Round";
 import type { Site } from "../../Lamps/Site";
+import { announce } from "../../Platform/ScreenReader";
+import { useKeyboardShown } from "../../Platform/useKeyboardShown";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import { nameOfTargets } from "../../Wording/Phrases";
 import { Button } from "../Buttons";
-import { ProgressBar } from "../Cards";
+import { ProgressBar, spokenNotice, type NoticeProps } from "../Cards";
 import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { OBSTACLE_TEXTS } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
@@ -46,14 +48,14 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
   );
 }
 
-/** One lamp that did as it was told, or that the user stopped, is no news. */
-function announceEnd(run: Run, site: Site): void {
+/** A toast speaks for itself. One lamp that did as it was told, or that the user stopped, needs none. */
+function tellEnd(run: Run, site: Site, isShown: boolean): void {
   const [first] = run.lamps.values();
   const failure = run.lamps.size === 1 ? failureOf(first) : undefined;
-  if (run.lamps.size === 1 && (!failure || failure.status === "stopped")) return;
+  const isNews = run.lamps.size !== 1 || (failure !== undefined && failure.status !== "stopped");
   const names = namesNotOk(site, run);
   const left = run.operation.type === "unbind" ? "It is still bound" : names && `Not ok: ${names}`;
-  showToast({
+  const notice: NoticeProps = {
     title: `${nameOfTargets(site, run.targets)}: ${summaryOf(run)}`,
     text: [
       OPERATION_TITLES[run.operation.type],
@@ -64,26 +66,30 @@ function announceEnd(run: Run, site: Site): void {
       .join(". "),
     ...(hasFailedLamp(run) && { tone: "bad" }),
     ...(succeeded(run) && { icon: "check", tone: "good" }),
-  });
+  };
+  if (isNews && !isShown) showToast(notice);
+  else announce(spokenNotice(notice));
 }
 
-/** One bar and one Stop for all that is under way. It also tells the end of a run that the page does not show. */
+/** One bar and one Stop for all that is under way. It also tells the end of each run, once. */
 export function ActivityBar({ shownRunId }: { shownRunId?: number }): ReactElement | undefined {
   const { runs, store } = useEngine();
   const running = useRuns().filter(isRunning);
+  const isTyping = useKeyboardShown();
 
   useEffect(
     () =>
       runs.subscribe(([run], before) => {
         // A run that has just ended comes first.
         const wasRunning = before.some((old) => old.id === run?.id && isRunning(old));
-        if (run && wasRunning && !isRunning(run) && run.id !== shownRunId) announceEnd(run, store.site);
+        if (run && wasRunning && !isRunning(run)) tellEnd(run, store.site, run.id === shownRunId);
       }),
     [runs, store, shownRunId],
   );
 
   const shown = running.find(({ walks }) => walks) ?? running[0];
-  return shown && <RunningBar run={shown} others={running.length - 1} />;
+  // Above a keyboard the bar would cover the field that is being typed in.
+  return shown && !isTyping ? <RunningBar run={shown} others={running.length - 1} /> : undefined;
 }
 
 const styles = StyleSheet.create({

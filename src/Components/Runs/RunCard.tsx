@@ -36,7 +36,7 @@ export function RunSummary({ run, onRetry, showsLamp }: RunCardProps & { showsLa
   const canRetry = !running && hasFailures(run) && run.operation.type !== "check";
   return (
     <HorizontalStack>
-      <VerticalStack aria-live="polite">
+      <VerticalStack role="status">
         <HorizontalStack wrap>
           <Hint>{`${OPERATION_TITLES[run.operation.type]}:`}</Hint>
           <ThemedText

@@ -11,6 +11,7 @@ import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel, VERDICT_LABELS } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
+import { useAnnouncement } from "../../Components/useAnnouncement";
 import type { TestResult } from "../../Lamps/Records";
 import { findingsOf, membersOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
@@ -86,6 +87,7 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
   const device = site.devices.get(deviceId);
   const progress = device && shownProgress(run, device);
   const verdict = resultOf(progress)?.found?.verdict;
+  useAnnouncement(verdict && VERDICT_LABELS[verdict].word);
   return (
     <PageScroll>
       <Hint centred>{RULE}</Hint>

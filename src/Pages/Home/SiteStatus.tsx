@@ -52,7 +52,7 @@ export function SiteStatus({ lamps, run, navigation }: SiteStatusProps): ReactEl
         <Card testID="site-status">
           {waiting.length > 0 && (
             <>
-              <HorizontalStack aria-live="polite">
+              <HorizontalStack role="status">
                 <Icon name="timer-sand" tone="amber" />
                 <ThemedText kind="row">{waitingText(waiting)}</ThemedText>
               </HorizontalStack>

@@ -12,6 +12,7 @@ import { Page, PageList } from "../../Components/Page";
 import { Row } from "../../Components/Rows";
 import { StatusLabel } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
+import { useAnnouncement } from "../../Components/useAnnouncement";
 import type { Device } from "../../Lamps/Records";
 import { devicesByHwId } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
@@ -94,6 +95,8 @@ export function ControllerList({
     setRound(round + 1);
   };
   const searching = secondsLeft > 0;
+  const outcome = `${counted(found.length, "controller")} found`;
+  useAnnouncement(searching || obstacle ? undefined : outcome);
 
   return (
     <Page
@@ -120,13 +123,10 @@ export function ControllerList({
         ) : (
           <>
             <StatusCard
+              role={searching ? "timer" : "status"}
               icon={searching ? "radar" : "check"}
               tone={searching ? "accent" : "faint"}
-              word={
-                searching
-                  ? `Listening, ${secondsLeft} s left`
-                  : `${counted(found.length, "controller")} found`
-              }
+              word={searching ? `Listening, ${secondsLeft} s left` : outcome}
             />
             <Hint centred>
               {searching || found.length > 0

@@ -26,7 +26,7 @@ export function RoundStatus({
   return (
     <>
       <HorizontalStack testID="round-status">
-        <VerticalStack aria-live="polite">
+        <VerticalStack role="status">
           <ThemedText kind="row">{`${done} of ${total} checked`}</ThemedText>
           <Hint>{`${nameOfTargets(site, targets)}${isChecking ? "" : " · paused"}`}</Hint>
         </VerticalStack>
