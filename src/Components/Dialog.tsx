@@ -9,10 +9,10 @@ import { Card, layout } from "./Layout";
 import { Overlay, type OverlayProps } from "./Overlay";
 
 /** Android dims the page instead of blurring it. */
-export function Dialog({ title, text, onClose, children }: OverlayProps & { text?: string }): ReactElement {
+export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: string }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay {...overlay}>
       <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: usePalette().scrim }]}>
         <ScrollView
@@ -24,7 +24,7 @@ export function Dialog({ title, text, onClose, children }: OverlayProps & { text
         >
           <Card style={styles.dialog}>
             <ThemedText kind="heading" centred>
-              {title}
+              {overlay.title}
             </ThemedText>
             {text !== undefined && <ThemedText centred>{text}</ThemedText>}
             {children}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
+import type { TextInput } from "react-native";
 
 import { Button } from "./Buttons";
 import { Dialog } from "./Dialog";
@@ -17,12 +18,13 @@ interface NameDialogProps {
 export function NameDialog({ title, name = "", warningFor, onSave, onClose }: NameDialogProps): ReactElement {
   const [typed, setTyped] = useState(name);
   const [error, setError] = useState<string>();
+  const field = useRef<TextInput>(null);
   const save = useAction(() => onSave(typed).then(onClose), setError);
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={onClose} onShow={() => field.current?.focus()}>
       <Field
         label="Name"
-        autoFocus
+        ref={field}
         value={typed}
         error={error}
         warning={warningFor?.(typed)}

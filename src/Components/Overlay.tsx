@@ -6,11 +6,13 @@ import { DoubleTapGuard } from "./DoubleTapGuard";
 export interface OverlayProps {
   title: string;
   onClose: () => void;
+  /** From here on a field can take the focus. On Android `autoFocus` comes before the window can. */
+  onShow?: () => void;
   children: ReactNode;
 }
 
 /** Covers the screen for as long as it is mounted. It keeps focus inside, and Android's Back key closes it. */
-export function Overlay({ title, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ title, onClose, onShow, children }: OverlayProps): ReactElement {
   return (
     <Modal
       transparent
@@ -18,6 +20,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       {children}
       <DoubleTapGuard />

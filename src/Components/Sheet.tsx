@@ -23,7 +23,7 @@ function Handle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: usePalette().outline }]} />;
 }
 
-export function Sheet({ title, onClose, children }: OverlayProps): ReactElement {
+export function Sheet({ title, onClose, children }: Omit<OverlayProps, "onShow">): ReactElement {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
