@@ -1,17 +1,27 @@
+import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { MINUTE } from "../Time/Clock";
 import { FILE_NAME_PREFIX } from "../Transfer/ExportFile";
 import { FILE_TYPES, type NamedFile } from "../Transfer/FileFormat";
 import { checkFileSize } from "../Transfer/ParseJson";
 
+/** Android shares a link to the file, which a messenger with no signal may not read for hours. */
+const KEPT_MS = 24 * 60 * MINUTE;
+
+function deleteOldShares(): void {
+  const shares = Paths.cache.list().filter(({ name }) => name.startsWith(FILE_NAME_PREFIX));
+  for (const share of shares) if (Date.now() - (share.info().modificationTime ?? 0) > KEPT_MS) share.delete();
+}
+
 /** Resolves when the share sheet closes, whether or not the file went anywhere. */
 export async function shareFile({ name, text, type }: NamedFile): Promise<void> {
-  // The latest file stays, since the app that it was shared with may not have read it yet.
-  for (const earlier of Paths.cache.list()) if (earlier.name.startsWith(FILE_NAME_PREFIX)) earlier.delete();
-  const file = new File(Paths.cache, name);
-  file.create();
+  deleteOldShares();
+  // A folder of its own, since two files of one minute can have one name.
+  const file = new File(Paths.cache, `${FILE_NAME_PREFIX}${randomUUID()}`, name);
+  file.create({ intermediates: true });
   file.write(text);
   await shareAsync(file.uri, FILE_TYPES[type]);
 }

@@ -2,12 +2,17 @@
 
 export const phoneFiles = {
   disk: new Map<string, Uint8Array>(),
+  /** When each file or folder was last written. */
+  modifiedAt: new Map<string, number>(),
   shared: [] as string[],
   /** What the user picks next. It came through a messenger, so a filter on JSON would grey it out. */
   toPick: undefined as Uint8Array | undefined,
   reads: 0,
 };
 
+const CACHE = "file:///cache";
+
+/** Also stands for a folder that `list` gives. */
 class File {
   readonly uri: string;
 
@@ -23,13 +28,20 @@ class File {
     return phoneFiles.disk.get(this.uri)?.length ?? 0;
   }
 
-  create({ overwrite = false } = {}) {
+  info() {
+    return { modificationTime: phoneFiles.modifiedAt.get(this.uri) };
+  }
+
+  create({ overwrite = false, intermediates = false } = {}) {
+    const folder = this.uri.slice(0, this.uri.lastIndexOf("/"));
+    if (folder !== CACHE && !intermediates) throw new Error("No such folder");
+    for (const uri of [folder, this.uri]) phoneFiles.modifiedAt.set(uri, Date.now());
     if (phoneFiles.disk.has(this.uri) && !overwrite) throw new Error("The file exists");
     phoneFiles.disk.set(this.uri, new Uint8Array());
   }
 
-  write(text: string) {
-    phoneFiles.disk.set(this.uri, Buffer.from(text));
+  write(content: string | Uint8Array) {
+    phoneFiles.disk.set(this.uri, Buffer.from(content));
   }
 
   async bytes() {
@@ -38,13 +50,18 @@ class File {
   }
 
   delete() {
-    if (!phoneFiles.disk.delete(this.uri)) throw new Error("No such file");
+    const held = [...phoneFiles.disk.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
+    if (held.length === 0) throw new Error("No such file");
+    for (const uri of held) phoneFiles.disk.delete(uri);
   }
 }
 
 const cache = {
-  toString: () => "file:///cache",
-  list: () => [...phoneFiles.disk.keys()].map((uri) => new File(uri)),
+  toString: () => CACHE,
+  list: () =>
+    [...new Set([...phoneFiles.disk.keys()].map((uri) => uri.slice(CACHE.length).split("/")[1]))].map(
+      (name) => new File(CACHE, name),
+    ),
 };
 
 export const fileSystem = { File, Paths: { cache } };
