@@ -1,8 +1,19 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Modal } from "react-native";
+import { act, fireEvent, isHiddenFromAccessibility, render, screen } from "@testing-library/react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  Dimensions,
+  Modal,
+  TextInput,
+} from "react-native";
 
 import { App } from "../../src/App";
+import { PageScroll } from "../../src/Components/Page";
+import { LampControl } from "../../src/Pages/Control/LampControl";
+import { ModeTabs } from "../../src/Pages/Control/ModeTabs";
 import { phoneFiles } from "../support/fakeFiles";
+import { android } from "../support/fakeKeepAwake";
 import { phone } from "../support/Phone";
 
 jest.useFakeTimers();
@@ -57,27 +68,133 @@ test("a walk goes on, on the one engine, when Android mounts the app anew", asyn
   expect(screen.getByTestId(/^group-/)).toHaveTextContent(/1 of 1 confirmed/);
 });
 
-test("only the latest file stays in the cache, and Settings says when it was made", async () => {
+test("the screen stays on in mid-walk when Android replaces the activity, and sleeps after Stop", async () => {
+  await phone.installGroup(1);
+  await phone.set(1, { reachable: false });
+  await phone.tap("Power Mode", "Low", "Stop", "Update as I walk");
+  expect(android.activity).toEqual({ keepsScreenOn: true });
+  android.activity = undefined;
+  screen.unmount();
+  android.activity = { keepsScreenOn: false };
+  render(<App />);
+  await phone.wait(500);
+  expect(android.activity).toEqual({ keepsScreenOn: true });
+  await phone.tap("Stop");
+  expect(android.activity).toEqual({ keepsScreenOn: false });
+});
+
+test("a shared file outlasts later shares for a day, and Settings says when the last was made", async () => {
   await phone.install(0);
   phoneFiles.disk.set("file:///cache/another-library's", new Uint8Array());
   await phone.tap("Settings");
   expect(screen.getByText("Never exported from this phone")).toBeOnTheScreen();
-  for (const ms of [61_000, 0, 0]) await phone.exportFile().then(() => phone.wait(ms));
-  expect([...phoneFiles.disk.keys()]).toEqual([
-    expect.stringContaining("another"),
-    expect.stringMatching(/street-lamps-.*json$/),
-  ]);
+  const cacheAfterShare = async (hoursLater: number) => {
+    for (const [uri, at] of phoneFiles.modifiedAt)
+      phoneFiles.modifiedAt.set(uri, at - hoursLater * 3_600_000);
+    await phone.exportFile();
+    return [...phoneFiles.disk.keys()];
+  };
+  await cacheAfterShare(0);
+  const [foreign, first, second] = await cacheAfterShare(0);
+  const ownFile = expect.stringMatching(/\/street-lamps-[\d-]+\.json$/);
+  expect([foreign, first, second]).toEqual([expect.stringContaining("another"), ownFile, ownFile]);
+  const later = await cacheAfterShare(23);
+  expect(later).toEqual([foreign, first, second, ownFile]);
+  expect(await cacheAfterShare(2)).toEqual([foreign, later[3], ownFile]);
   expect(screen.getByText(/^Last file made/)).toBeOnTheScreen();
 });
 
-test("the slider has a name that the native side takes, and answers a tap on iOS", async () => {
+test("the slider is hidden from screen readers beside a named field, and answers a tap on iOS", async () => {
   await phone.installGroup(1);
   await phone.tap("Lamp Control");
-  expect(phone.control("Time 1 dimmer").props).toMatchObject({
-    accessibilityLabel: "Time 1 dimmer",
-    tapToSeek: true,
-  });
+  const slider = screen.UNSAFE_root.findAll(({ type }) => String(type) === "RNCSlider")[0]!;
+  expect([slider.props.tapToSeek, isHiddenFromAccessibility(slider)]).toEqual([true, true]);
+  expect(phone.control("Time 1 brightness")).toBeOnTheScreen();
   expect(
     screen.UNSAFE_root.findAll(({ props }) => props.fullScreenSwipeEnabled === false).length,
   ).toBeGreaterThan(0);
+});
+
+test("the keyboard unpins Lamp Control's chart and hides the activity bar until it goes", async () => {
+  const window = { width: 375, height: 812, scale: 3, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+  const keyboard = (event: string) =>
+    act(async () => void DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 476, height: 336 } }));
+  const layout = () => ({
+    overviewScrolls:
+      screen.UNSAFE_getByType(LampControl).findByType(PageScroll).findAllByType(ModeTabs).length > 0,
+    hasBar: screen.queryByLabelText("Stop") !== null,
+  });
+  await phone.installGroup(1);
+  await phone.set(1, { reachable: false });
+  await phone.tap("Power Mode", "Low", "Lamp Control");
+  const field = phone.control("Start time");
+  expect(layout()).toEqual({ overviewScrolls: false, hasBar: true });
+  await keyboard("keyboardDidShow");
+  expect(layout()).toEqual({ overviewScrolls: true, hasBar: false });
+  // A field that was mounted anew would have lost the focus.
+  expect(phone.control("Start time") === field).toBe(true);
+  await keyboard("keyboardDidHide");
+  expect(layout()).toEqual({ overviewScrolls: false, hasBar: true });
+});
+
+test("a dialog's field takes the focus once its window is shown, and not before", async () => {
+  await phone.installLamp();
+  await phone.tap("Rename");
+  const focus = jest.mocked(screen.UNSAFE_getAllByType(TextInput)[0]!.instance.focus).mockClear();
+  expect(phone.control("Name").props.autoFocus).toBeUndefined();
+  fireEvent(screen.UNSAFE_getByType(Modal), "show");
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+describe("a screen reader", () => {
+  const said = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+
+  /** What is said during `steps` and the 20 s after them. */
+  async function heard(steps: () => Promise<unknown>) {
+    said.mockClear();
+    await steps();
+    await phone.wait(20_000);
+    // Android would say these a second time.
+    expect(screen.UNSAFE_root.findAll(({ props }) => props["aria-live"])).toHaveLength(0);
+    return said.mock.calls.map(([text]) => text);
+  }
+
+  test("hears a run's end once, on its page or as a toast, and not again on coming back", async () => {
+    await phone.installGroup(2);
+    expect(await heard(() => phone.tap("Power Mode", "Low"))).toEqual([
+      "Main Street: 2 ok. Power mode write",
+    ]);
+    await phone.set(2, { reachable: false });
+    expect(await heard(() => phone.tap("Power Mode", "High", "Back"))).toEqual([
+      "Main Street: 1 ok · 1 timeout. Power mode write. Not ok: Pole 2",
+    ]);
+    expect(await heard(() => phone.tapText("Main Street"))).toEqual([]);
+  });
+
+  test("hears one lamp's saved schedule, and its test's verdict", async () => {
+    await phone.installLamp();
+    expect(await heard(() => phone.tap("Lamp Control", "Save"))).toEqual(["Pole 1: 1 ok. Schedule write"]);
+    expect(await heard(() => phone.tap("Test", "Start"))).toEqual(["Pole 1: 1 ok. Lamp test", "Pass"]);
+  });
+
+  test("hears a field's error and a refused file", async () => {
+    await phone.install(0);
+    await phone.tap("Settings");
+    expect(await heard(() => phone.importFile("no JSON"))).toEqual([
+      expect.stringMatching(/^Nothing was imported\. \w/),
+    ]);
+    await phone.tap("Group settings", "New group");
+    const [error, ...more] = await heard(() => phone.tap("Save"));
+    expect(screen.getByText(error!)).toHaveProp("role", "alert");
+    expect(more).toEqual([]);
+  });
+
+  test("hears what a scan found or what stops it, and no countdown", async () => {
+    await phone.install(2);
+    expect(await heard(() => phone.tap("Scan"))).toEqual(["2 controllers found"]);
+    await act(async () => phone.street.setPhone({ bluetooth: "off" }));
+    await phone.tap("Back");
+    expect(await heard(() => phone.tap("Scan"))).toEqual([expect.stringMatching(/^Bluetooth is off\. /)]);
+  });
 });
