@@ -93,6 +93,7 @@ export class ConnectedLamp {
         if (!chosen) return undefined;
         this.connection.throwIfUnusable();
         const request = requestFor(chosen);
+        this.connection.checkEncodable(request);
         const logId = addLogEntry(draft, device, {
           command: request.command,
           status: "pending",
@@ -153,7 +154,7 @@ export class ConnectedLamp {
     options?: { isRepeated: boolean },
   ): Promise<Replies[C] | undefined> {
     const answer = await this.ask({ command }, options);
-    if (!answer.isRefusal) return this.setup.protocol.decodeReply(command, answer.acknowledgements);
+    if (!answer.isRefusal) return this.connection.decodeReply(command, answer.acknowledgements);
     this.fail(finalFailure(answer.text));
     return undefined;
   }
@@ -167,8 +168,8 @@ export class ConnectedLamp {
     if (answer.isRefusal) return this.hasWritten ? undefined : this.fail(finalFailure(answer.text));
 
     const report =
-      answer === settings ? protocol.decodeReply("readSettings", answer.acknowledgements) : undefined;
-    const { localTime } = report ?? protocol.decodeReply("readClock", answer.acknowledgements);
+      answer === settings ? this.connection.decodeReply("readSettings", answer.acknowledgements) : undefined;
+    const { localTime } = report ?? this.connection.decodeReply("readClock", answer.acknowledgements);
     const driftS = localTime === null ? null : driftOf(localTime, localTimeOf(clock), answer.tookMs);
     const written = this.unverifiedWrites.filter(
       ({ setting }) => setting !== "clock" || !this.hasClockJumpedSinceSet(),

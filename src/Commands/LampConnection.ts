@@ -1,8 +1,23 @@
 import { RadioError, type LampTransport } from "../Bluetooth/LampTransport";
 import { cleanLampText } from "../Lamps/LampReports";
-import type { FrameAnswer, LampProtocol, Request } from "../Protocol/LampProtocol";
+import { messageOf } from "../Lamps/Problem";
+import type {
+  FrameAnswer,
+  LampProtocol,
+  LinkProtocol,
+  ReadCommand,
+  Replies,
+  Request,
+} from "../Protocol/LampProtocol";
 import { localTimeOf, SECOND, sleep, within, type Clock } from "../Time/Clock";
-import { fromTransportError, LampFailed, NO_ANSWER, NO_CONNECTION, STOPPED } from "./LampResult";
+import {
+  finalFailure,
+  fromTransportError,
+  LampFailed,
+  NO_ANSWER,
+  NO_CONNECTION,
+  STOPPED,
+} from "./LampResult";
 
 export const ACK_MS = 3 * SECOND;
 export const ATTEMPTS = 3;
@@ -24,11 +39,16 @@ export type CommandAnswer =
 
 type FrameExchange = FrameAnswer & { frame: string; attempts: number };
 
+function refusalText(text: string): string {
+  return cleanLampText(text) || "Refused by the lamp";
+}
+
 /** One connection to one lamp, with the time limits of every stage and one command open at a time. */
 export class LampConnection {
   /** Why the link can no longer be used. */
   cutBy?: Error;
   isCancelled = false;
+  private linkProtocol: LinkProtocol;
   private readonly whenCut: Promise<never>;
   private reject: (reason: Error) => void = () => undefined;
   /** Set while a command is open. */
@@ -40,6 +60,7 @@ export class LampConnection {
     private readonly setup: ConnectionSetup,
     readonly hwId: string,
   ) {
+    this.linkProtocol = setup.protocol;
     this.whenCut = new Promise((_, reject) => (this.reject = reject));
     this.whenCut.catch(() => undefined);
   }
@@ -65,20 +86,50 @@ export class LampConnection {
     await this.unlessCut(connected.catch(failed)).finally(() => cancelTimer());
   }
 
+  /** Comes first on every link. A refusal cuts the link, since the lamp would take no command. */
+  async logIn(): Promise<void> {
+    const { protocol } = this.setup;
+    if (!protocol.logIn) return;
+    this.linkProtocol = await protocol.logIn(async (frameOf) => {
+      await this.letLateRepliesPass();
+      this.throwIfUnusable();
+      const answer = await this.exchangeFrame(frameOf).finally(() => (this.onFrame = undefined));
+      if (!answer.isRefusal) return answer.frame;
+      this.cut(new LampFailed(finalFailure(`Login refused: ${refusalText(answer.text)}`)));
+      return this.whenCut;
+    });
+  }
+
+  /** To be called before anything is put on record about sending `request`. */
+  checkEncodable(request: Request): void {
+    try {
+      this.framesOf(request, 0);
+    } catch (error) {
+      throw new LampFailed(finalFailure(`This controller cannot take that value: ${messageOf(error)}`));
+    }
+  }
+
+  decodeReply<C extends ReadCommand>(command: C, acknowledgements: string[]): Replies[C] {
+    return this.linkProtocol.decodeReply(command, acknowledgements);
+  }
+
   /** Sends each of the command's frames. A timeout cuts the link, since it ends the work on this lamp. */
   async send(request: Request, onAttempt?: () => unknown): Promise<CommandAnswer> {
-    const { clock, protocol } = this.setup;
+    const { clock } = this.setup;
     await this.letLateRepliesPass();
     this.throwIfUnusable();
     const startedAt = clock.monotonicMs();
-    const frameCount = protocol.framesOf(request, 0, localTimeOf(clock)).length;
+    const frameCount = this.framesOf(request, 0).length;
     const acknowledgements: string[] = [];
     try {
       for (let index = 0; index < frameCount; index++) {
         if (index > 0) await this.letLateRepliesPass();
-        const answer = await this.exchangeFrame(request, index, onAttempt);
+        const answer = await this.exchangeFrame(
+          (sequence) => this.framesOf(request, sequence)[index] ?? "",
+          onAttempt,
+        );
         if (answer.isRefusal) {
-          const text = cleanLampText(answer.text) || "Refused by the lamp";
+          const text = refusalText(answer.text);
           return { isRefusal: true, text, changedNothing: index === 0 && answer.attempts === 1 };
         }
         acknowledgements.push(answer.frame);
@@ -117,10 +168,13 @@ export class LampConnection {
     await this.closing;
   }
 
+  private framesOf(request: Request, sequence: number): string[] {
+    return this.linkProtocol.framesOf(request, sequence, localTimeOf(this.setup.clock));
+  }
+
   /** Every attempt carries the same sequence number, so a late answer to an earlier one counts. */
   private async exchangeFrame(
-    request: Request,
-    index: number,
+    frameOf: (sequence: number) => string,
     onAttempt?: () => unknown,
   ): Promise<FrameExchange> {
     const { clock, protocol, nextSequence } = this.setup;
@@ -128,7 +182,7 @@ export class LampConnection {
     const sent: string[] = [];
     const answered = new Promise<FrameExchange>((resolve) => {
       this.onFrame = (frame) => {
-        const answer = sent.map((each) => protocol.answerTo(each, frame)).find(Boolean);
+        const answer = sent.map((each) => this.linkProtocol.answerTo(each, frame)).find(Boolean);
         if (answer) resolve({ ...answer, frame, attempts: sent.length });
       };
     });
@@ -137,7 +191,7 @@ export class LampConnection {
       if (sent.length > 0 || this.cutBy) this.throwIfUnusable();
       const sentAt = clock.monotonicMs();
       // Made anew, so that a repeated clock frame carries the time of the repeat.
-      const frame = protocol.framesOf(request, sequence, localTimeOf(clock))[index] ?? "";
+      const frame = frameOf(sequence);
       sent.push(frame);
       onAttempt?.();
       this.write(frame);

@@ -17,6 +17,7 @@ export interface Measurements {
 export interface LampDefaults {
   firmware: string;
   batteryCutOffV: number | null;
+  batteryChargeLimitV?: number | null;
   /** Label and value with its unit, since each kind of controller has parameters of its own. */
   parameters: Record<string, string>;
 }

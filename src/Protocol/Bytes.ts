@@ -6,8 +6,10 @@ export function fromHex(hex: string): Uint8Array {
   return Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16));
 }
 
-/** An unsigned number as `size` bytes, most significant first. */
+/** An unsigned number as `size` bytes, most significant first. Throws a `RangeError` if it does not fit. */
 export function uint(size: number, value: number): number[] {
+  if (!Number.isInteger(value) || value < 0 || value >= 256 ** size)
+    throw new RangeError(`${value} is not a whole number from 0 to ${256 ** size - 1}`);
   return Array.from({ length: size }, (_, index) => Math.floor(value / 256 ** (size - 1 - index)) % 256);
 }
 

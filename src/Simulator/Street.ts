@@ -92,7 +92,7 @@ export class Street {
     return { ...memory, clockOffsetS, lit: this.clock.now() < litUntil };
   }
 
-  /** Every request that reached a lamp, oldest first. */
+  /** Every request that reached a lamp, oldest first, without the steps of a login. */
   frames(): ReceivedFrame[] {
     return [...this.received];
   }
@@ -127,7 +127,7 @@ export class Street {
     if (!command) return undefined;
     if (hearsIt) lamp.litUntil = obeying.litUntil;
     if (hearsIt && fault !== "forget") this.keep(lamp, obeying, packet, now);
-    this.received.push({ hwId: lamp.hwId, command, at: now });
+    if (command !== "logIn") this.received.push({ hwId: lamp.hwId, command, at: now });
     this.changed();
     if (!hearsIt || fault === "lostAck") return undefined;
     return fault === "corrupt"

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 import { ScanMode, State, type BleManager, type Device } from "react-native-ble-plx";
 
-import type { LampProtocol } from "../../Protocol/LampProtocol";
+import type { AdvertisedData, LampProtocol } from "../../Protocol/LampProtocol";
 import { SECOND, sleep, within, type Clock } from "../../Time/Clock";
 import { obstacleOf, RadioError, type Obstacle, type ScanListener } from "../LampTransport";
 import { fromBase64 } from "./Base64";
@@ -13,6 +13,19 @@ const STARTS_WINDOW_MS = 31 * SECOND;
 /** A refused start resolves all the same, and its error follows as an event. */
 const REFUSAL_WAIT_MS = 250;
 const WEAKEST_RSSI = -127;
+
+function advertisedDataOf(device: Device): AdvertisedData {
+  const serviceData = Object.entries(device.serviceData ?? {});
+  return {
+    manufacturerData: fromBase64(device.manufacturerData),
+    name: device.localName ?? device.name,
+    serviceData: Object.fromEntries(serviceData.map(([uuid, data]) => [uuid, fromBase64(data)])),
+    serviceUuids: device.serviceUUIDs ?? [],
+    // On iOS the library puts JSON in their place.
+    rawBytes: Platform.OS === "android" ? fromBase64(device.rawScanRecord) : undefined,
+    systemId: device.id,
+  };
+}
 
 /** Scans, and remembers the id by which this phone's OS knows each controller. */
 export class BleScanner {
@@ -97,12 +110,12 @@ export class BleScanner {
   }
 
   private hear(device: Device, listener: ScanListener): void {
-    const name = device.localName ?? device.name;
-    const hwId = this.protocol.hwIdOf({ manufacturerData: fromBase64(device.manufacturerData), name });
+    const advertised = advertisedDataOf(device);
+    const hwId = this.protocol.hwIdOf(advertised);
     if (!hwId) return;
     this.osIds.set(hwId, device.id);
     // iOS gives 127 for a signal that it could not measure.
     const rssi = device.rssi !== null && device.rssi < 0 ? device.rssi : WEAKEST_RSSI;
-    listener.onHeard({ hwId, name, rssi });
+    listener.onHeard({ hwId, name: advertised.name, rssi });
   }
 }

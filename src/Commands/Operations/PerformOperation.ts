@@ -59,6 +59,7 @@ export async function performOperation(
 ): Promise<LampResult | undefined> {
   const { found } = lamp;
   try {
+    await lamp.connection.logIn();
     await doWhatItIsFor(lamp, operation);
   } catch (error) {
     if (error instanceof PausedByPhone) return undefined;
