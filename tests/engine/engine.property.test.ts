@@ -49,7 +49,9 @@ const ACTIONS: Moves = {
         : [];
     for (const each of target ? [target, ...alsoGroupIds.map(groupTarget)] : [])
       for (const n of polesOf(world, each)) judge.noteUsersSay(world, n, ["schedule"]);
-    return target && world.lamps.saveSchedule(target, pick([EVENING, DUSK, SHORT]), { alsoGroupIds });
+    const typed = pick([EVENING, DUSK, SHORT]);
+    const schedule = world.controllers.protocol.keptSchedule?.(typed) ?? typed;
+    return target && world.lamps.saveSchedule(target, schedule, { alsoGroupIds });
   },
   setPowerMode({ world, judge, target, pick }) {
     for (const n of target ? polesOf(world, target) : []) judge.noteUsersSay(world, n, ["powerMode"]);

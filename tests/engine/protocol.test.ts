@@ -82,6 +82,7 @@ test("the replies mean what the document says", () => {
   expect(decodeLast("readDefaults")).toEqual({
     firmware: "2.4.1",
     batteryCutOffV: 10.8,
+    batteryChargeLimitV: 14.4,
     parameters: {
       "Rated power": "30 W",
       "Battery cut-off": "10.8 V",

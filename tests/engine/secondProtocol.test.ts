@@ -1,8 +1,9 @@
 import { WHOLE_SITE } from "../../src/Lamps/Target";
 import { MODBUS } from "../support/modbus/ModbusControllers";
-import { DUSK, EVENING, range, SHORT } from "../support/samples";
+import { DUSK as TYPED_DUSK, EVENING, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
 
+const DUSK = MODBUS.protocol.keptSchedule!(TYPED_DUSK);
 const withGroup = (lamps: number) => World.withGroup(lamps, { controllers: MODBUS });
 
 test("a controller is read, bound and written, and a walk finishes the street", async () => {

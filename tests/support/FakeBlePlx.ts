@@ -166,7 +166,7 @@ export class FakeBlePlx {
       if (refusal) return void this.clock.after(5, () => emit("ScanEvent", [refusal.message, null]));
       this.scanStarts.push(this.clock.now());
       const reported = new Set<string>();
-      this.stopScan = this.radio.listen(({ address: hwId, name, rssi, manufacturerData: data }) => {
+      this.stopScan = this.radio.listen(({ address: hwId, name, rssi, manufacturerData: data, ...rest }) => {
         if (
           this.state !== "PoweredOn" ||
           (this.os === "ios" && !options.allowDuplicates && reported.has(hwId))
@@ -176,9 +176,15 @@ export class FakeBlePlx {
         this.knownIds.set(this.idOf(hwId), hwId);
         // iOS is known to append a byte.
         const manufacturerData = Buffer.from([...data, ...(this.os === "ios" ? [0] : [])]).toString("base64");
+        const serviceData = Object.fromEntries(
+          Object.entries(rest.serviceData ?? {}).map(([uuid, bytes]) => [
+            uuid,
+            Buffer.from(bytes).toString("base64"),
+          ]),
+        );
         emit("ScanEvent", [
           null,
-          { id: this.idOf(hwId), name: null, localName: name, rssi, manufacturerData },
+          { id: this.idOf(hwId), name: null, localName: name, rssi, manufacturerData, serviceData },
         ]);
       });
     },

@@ -1,6 +1,8 @@
+// The lamp's side of the second protocol. It shares no code or table with the app's side.
+
 import type { Command } from "../../../src/Lamps/Records";
 import type { Firmware } from "../../../src/Simulator/Firmware";
-import type { SimulatedLamp } from "../../../src/Simulator/SimulatedLamp";
+import { batteryVoltsOf, isDrawingCurrent, type SimulatedLamp } from "../../../src/Simulator/SimulatedLamp";
 import type { Controllers } from "../World";
 import { modbusProtocol } from "./ModbusProtocol";
 
@@ -23,17 +25,18 @@ function writeRegisters(
 ): Command {
   const { memory } = lamp;
   const place = (register & 0xff) / 2;
+  const brightness = b + 5 - ((b + 5) % 10);
   const replaced = <T>(list: T[], item: T) => Object.assign([...list], { [place]: item });
   if (register >> 8 === 0xe1) {
     memory.time = replaced(memory.time, {
       startMinute: memory.time[place]?.startMinute ?? 0,
       durationMin: a,
-      brightness: b,
+      brightness,
     });
     return "timeSchedule";
   }
   if (register >> 8 === 0xe2) {
-    memory.photo = replaced(memory.photo, { durationMin: a, brightness: b });
+    memory.photo = replaced(memory.photo, { durationMin: a, brightness });
     return "photoSchedule";
   }
   switch (register) {
@@ -67,50 +70,88 @@ function writeRegisters(
   }
 }
 
+/** Models with a full meter count hundredths of a volt, and the others tenths. */
+const stepsPerVolt = (lamp: SimulatedLamp) => (lamp.fullMeter ? 100 : 10);
+
+/** There are always four time slots and five photo slots, and those not in use read as zeros. */
+function settingsBlock({ memory }: SimulatedLamp) {
+  const inUse = memory.mode ? memory[memory.mode] : [];
+  return [
+    { high: 100, medium: 70, low: 40, intelligent: 255, none: 0 }[memory.powerMode ?? "none"],
+    memory.meshId ?? 0,
+    memory.meshAddress ?? 0,
+    [null, "time", "photo"].indexOf(memory.mode),
+    memory.time[0]?.startMinute ?? 0,
+    ...[0, 1, 2, 3, 4].flatMap((slot) => [inUse[slot]?.durationMin ?? 0, inUse[slot]?.brightness ?? 0]),
+  ];
+}
+
 function readRegisters(lamp: SimulatedLamp, register: number, now: number): [Command, number[]] {
-  const volts = Math.round(lamp.batteryV * 10);
-  const isLit = now < lamp.litUntil;
-  const isDrawing = isLit && !lamp.zeroCurrent;
+  const steps = (volts: number | null) => (volts === null ? 0xffff : Math.round(volts * stepsPerVolt(lamp)));
+  const battery = steps(batteryVoltsOf(lamp, now));
+  const isDrawing = isDrawingCurrent(lamp, now);
   const seconds = lamp.aheadOfUtcMs === null ? 0 : Math.round((now + lamp.aheadOfUtcMs) / 1000);
+  const clock = [Math.floor(seconds / 0x10000), seconds % 0x10000];
   const text = Buffer.from(lamp.firmware.padEnd(20, "\0"));
   const registers: Record<number, [Command, number[]]> = {
-    0x020c: ["readClock", [Math.floor(seconds / 0x10000), seconds % 0x10000]],
-    0x0101: ["readData", [volts, isDrawing ? 30 : 0, 1246]],
-    0x0104: ["readTest", [Number(isLit), isDrawing ? 240 : 0, volts]],
-    0xe00d: ["readDefaults", [108]],
+    0x020c: ["readClock", clock],
+    0x0101: ["readData", [battery, isDrawing ? 30 : 0, 1246]],
+    0x0104: ["readTest", [Number(now < lamp.litUntil), isDrawing ? 240 : 0, battery]],
+    0xe00d: ["readDefaults", [steps(lamp.cutOffV), steps(14.4)]],
     0x000c: ["readDefaults", Array.from({ length: 10 }, (_, place) => text.readUInt16BE(2 * place))],
+    0xe400: ["readSettings", [...clock, ...settingsBlock(lamp)]],
   };
   return registers[register]!;
 }
 
 const firmware: Firmware = {
-  manufacturerDataOf: ({ hwId }) => Buffer.from(`\x01\x02${hwId}`),
+  manufacturerDataOf: () => new Uint8Array(),
+  otherAdvertisedDataOf: ({ hwId }) => ({
+    serviceData: { "0000ffd0-0000-1000-8000-00805f9b34fb": Buffer.from(`\x01${hwId}`) },
+  }),
 
   receive(lamp, packet, now) {
     if (crcOf(packet) !== 0) return undefined;
     const request = Buffer.from(packet);
-    const register = request.readUInt16BE(2);
-    const isRefusing = lamp.fault === "refuse";
-    const refusal = frameOf(1, request[1]! | 0x80, 4);
-    if (request[1] === 3) {
-      const [command, values] = readRegisters(lamp, register, now);
+    const [unit, code, register] = [request[0]!, request[1]!, request.readUInt16BE(2)];
+    const refusal = (reason: number) => frameOf(unit, code | 0x80, reason);
+    const data = (...values: number[]) =>
+      frameOf(unit, code, 2 * values.length, ...values.flatMap((value) => [value >> 8, value & 0xff]));
+
+    // Each link has a challenge and a unit address of its own.
+    const challenge = (lamp.linkNumber * 40503 + 977) & 0xffff;
+    const linkUnit = 2 + (lamp.linkNumber % 200);
+    if (register === 0xf000) return { command: "logIn", reply: data(challenge) };
+    if (code === 0x17) {
+      const expected = crcOf([challenge >> 8, challenge & 0xff, ...Buffer.from(lamp.password ?? "0000")]);
       return {
-        command,
-        reply: isRefusing
-          ? refusal
-          : frameOf(1, 3, 2 * values.length, ...values.flatMap((value) => [value >> 8, value & 0xff])),
+        command: "logIn",
+        reply: request.readUInt16LE(11) === expected ? data(linkUnit, stepsPerVolt(lamp)) : refusal(0x20),
       };
+    }
+
+    const lacksRegister = register === 0xe400 && !lamp.readsBack;
+    const reason = unit !== linkUnit ? 0x21 : lamp.fault === "refuse" ? 4 : lacksRegister ? 2 : 0;
+    if (code === 3) {
+      const [command, values] = readRegisters(lamp, register, now);
+      return { command, reply: reason ? refusal(reason) : data(...values) };
     }
     const values = Array.from({ length: request.readUInt16BE(4) }, (_, place) =>
       request.readUInt16BE(7 + 2 * place),
     );
-    const command = writeRegisters(isRefusing ? structuredClone(lamp) : lamp, register, values, now);
-    return { command, reply: isRefusing ? refusal : frameOf(...request.subarray(0, 6)) };
+    const command = writeRegisters(reason ? structuredClone(lamp) : lamp, register, values, now);
+    return { command, reply: reason ? refusal(reason) : frameOf(...request.subarray(0, 6)) };
   },
 };
 
-export const MODBUS: Controllers = {
+/** To give a lamp another password than the app's, set its `password`. */
+export const MODBUS_WITH_READ_BACK: Controllers = {
   protocol: modbusProtocol,
   firmware,
   hwIdOf: (n) => `SL-${String(n).padStart(5, "0")}`,
+};
+
+export const MODBUS: Controllers = {
+  ...MODBUS_WITH_READ_BACK,
+  protocol: { ...modbusProtocol, canReadSettings: false },
 };
