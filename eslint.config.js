@@ -19,6 +19,9 @@ const PLAIN_FOLDERS = [
 /** A folder may import only itself and those before it. */
 const LAYERS = [...PLAIN_FOLDERS, "Platform", "Providers", "Components", "Pages"];
 
+/** Held to the rules of src/Protocol, so that it can be copied there. */
+const SECOND_PROTOCOL = "tests/support/modbus/Modbus{Protocol,Frames}.ts";
+
 const zones = [
   ...LAYERS.map((folder, place) => ({
     target: `./src/${folder}`,
@@ -28,6 +31,7 @@ const zones = [
   { target: ["./src/Pages/!(Street)/**", "./src/{Providers,Components}/**"], from: "./src/Simulator" },
   { target: "./src/!(Assembly|Bluetooth)/**", from: "./src/Bluetooth/Ble" },
   { target: "./src/!(Assembly|Protocol)/**", from: "./src/Protocol/StandIn" },
+  { target: SECOND_PROTOCOL, from: LAYERS.slice(LAYERS.indexOf("Bluetooth")).map((name) => `./src/${name}`) },
 ];
 
 // Node and Chromium have these, so no test would notice. Newer built-ins are left out of tsconfig's lib.
@@ -55,7 +59,7 @@ module.exports = defineConfig([
   },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
   {
-    files: ["src/**/*.{ts,tsx}"],
+    files: ["src/**/*.{ts,tsx}", SECOND_PROTOCOL],
     rules: {
       "no-console": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
@@ -63,7 +67,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["src/**/*.{ts,tsx}"],
+    files: ["src/**/*.{ts,tsx}", SECOND_PROTOCOL],
     ignores: ["**/*.web.ts"],
     rules: {
       "no-restricted-globals": [
@@ -85,7 +89,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [`src/{${PLAIN_FOLDERS}}/**`],
+    files: [`src/{${PLAIN_FOLDERS}}/**`, SECOND_PROTOCOL],
     ignores: ["src/Bluetooth/Ble/**"],
     rules: {
       "no-restricted-imports": [
