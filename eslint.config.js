@@ -32,6 +32,7 @@ const zones = [
   { target: "./src/!(Assembly|Bluetooth)/**", from: "./src/Bluetooth/Ble" },
   { target: "./src/!(Assembly|Protocol)/**", from: "./src/Protocol/StandIn" },
   { target: SECOND_PROTOCOL, from: LAYERS.slice(LAYERS.indexOf("Bluetooth")).map((name) => `./src/${name}`) },
+  { target: "./src", from: "./tools" },
 ];
 
 // Node and Chromium have these, so no test would notice. Newer built-ins are left out of tsconfig's lib.
@@ -58,10 +59,10 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+  { files: ["src/**/*.{ts,tsx}", SECOND_PROTOCOL], rules: { "no-console": "error" } },
   {
-    files: ["src/**/*.{ts,tsx}", SECOND_PROTOCOL],
+    files: ["src/**/*.{ts,tsx}", SECOND_PROTOCOL, "tools/*/src/**/*.ts"],
     rules: {
-      "no-console": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-non-null-assertion": "error",
     },
@@ -101,5 +102,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // A tool's packages may not be installed. Its own type check finds a wrong import.
+  { files: ["tools/**"], rules: { "import/no-unresolved": "off" } },
   { files: ["*.js", "{scripts,Plugins}/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);
