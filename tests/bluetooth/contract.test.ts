@@ -101,6 +101,29 @@ describe.each(["simulator", "android", "ios"] as const)("LampTransport on %s", (
     expect([radio.links.size, link.onLost.mock.calls]).toEqual([0, []]);
   });
 
+  test("dials a lamp again as soon as it has hung up on it", async () => {
+    await connect();
+    radio.timings.disconnectMs = 1000;
+    await clock.finish(transport.disconnect(LAMP).then(() => transport.connect(LAMP, link)));
+    await clock.finish(transport.write(LAMP, frameOf({ command: "photoSchedule", schedule: DUSK })));
+    expect([street.lamp(LAMP).photo, radio.links.size, link.onLost.mock.calls]).toEqual([
+      DUSK.segments,
+      1,
+      [],
+    ]);
+  });
+
+  test("gives up a redial that waits for the last link's end, and leaves no link", async () => {
+    await connect();
+    radio.timings.disconnectMs = 1000;
+    await clock.finish(transport.disconnect(LAMP));
+    const connecting = transport.connect(LAMP, link).catch((error) => error.fault);
+    await clock.advance(200);
+    await clock.finish(transport.disconnect(LAMP));
+    await clock.advance(3000);
+    expect([await connecting, radio.links.size]).toEqual(["unreachable", 0]);
+  });
+
   test.each([100, 500])("gives up a connection %i ms in, and leaves no link", async (ms) => {
     await hearLamp();
     const connecting = transport.connect(LAMP, link).catch((error) => error.fault);

@@ -189,6 +189,15 @@ test("iOS has no limit on scan starts, so none is waited for", async () => {
 });
 
 describe("Android", () => {
+  test("takes 2 s to hang up, and the next command to that lamp waits and blames no lamp", async () => {
+    const phone = onPhone("android");
+    const world = await World.withGroup(1, phone);
+    world.radio.timings.disconnectMs = 2000;
+    const runIds = [world.lamps.readClock(world.group), world.lamps.setPowerMode(world.group, "low")];
+    for (const runId of runIds) expect(await world.ended(runId)).toEqual(["ok"]);
+    expect([await world.save(DUSK), world.holds(1), phone.native.abuses]).toEqual([["ok"], DUSK, []]);
+  });
+
   test("gets a last dial long enough to outlast a disconnect that holds up its queue for 10 s", async () => {
     const phone = onPhone("android");
     const world = await World.withGroup(1, phone);

@@ -61,6 +61,8 @@ export class FakeBlePlx {
   private stopScan?: () => void;
   private readonly knownIds = new Map<string, string>();
   private readonly connections = new Map<string, Connection>();
+  /** Cancelled links whose disconnect has not run yet. Android still calls them connected. */
+  private readonly closingIds = new Set<string>();
 
   constructor(
     private readonly os: OS,
@@ -239,14 +241,23 @@ export class FakeBlePlx {
     cancelDeviceConnection: async (id: string) => {
       if (!this.knownIds.has(id)) this.abuses.push(`A cancel for the foreign id ${id}`);
       const connection = this.connections.get(id);
-      if (!connection || (this.quirks.unstoppableDial && !connection.connected)) throw nativeError(205);
+      const wasConnected = connection?.connected;
+      if (!connection || (this.quirks.unstoppableDial && !wasConnected))
+        throw nativeError(this.os === "ios" ? 2 : 205);
       this.connections.delete(id);
-      const hungUp = this.radio.hangUp(connection).then(() => this.end(id, connection, nativeError(2)));
+      if (wasConnected) this.closingIds.add(id);
+      const hungUp = this.radio.hangUp(connection).then(() => {
+        if (wasConnected) this.closingIds.delete(id);
+        this.end(id, connection, nativeError(2));
+      });
       // Android resolves at once, while the real disconnect is still to come.
-      if (this.os === "ios") await hungUp;
+      if (this.os === "android") return { id };
+      await hungUp;
+      if (!wasConnected) throw nativeError(2);
       return { id };
     },
-    isDeviceConnected: async (id: string) => this.connections.get(id)?.connected ?? false,
+    isDeviceConnected: async (id: string) =>
+      this.connections.get(id)?.connected ?? (this.os === "android" && this.closingIds.has(id)),
 
     discoverAllServicesAndCharacteristicsForDevice: async (id: string) => {
       await this.radio.discover(this.connectionOf(id)).catch(() => Promise.reject(this.errorFor(201)));

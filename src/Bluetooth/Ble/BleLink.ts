@@ -1,9 +1,12 @@
-import type { BleManager, Subscription } from "react-native-ble-plx";
+import { BleError, BleErrorCode, type BleManager, type Subscription } from "react-native-ble-plx";
 
 import type { LampProtocol } from "../../Protocol/LampProtocol";
+import { sleep, type Clock } from "../../Time/Clock";
 import { LONGEST_DIAL_MS, RadioError, type LinkListener } from "../LampTransport";
 import { fromBase64, toBase64 } from "./Base64";
 import { toRadioError } from "./Faults";
+
+const REDIAL_MS = 50;
 
 /** One connection, from its dial to its close. Nothing that the OS says after the close reaches the listener. */
 export class BleLink {
@@ -13,6 +16,7 @@ export class BleLink {
   constructor(
     private readonly manager: BleManager,
     private readonly protocol: LampProtocol,
+    private readonly clock: Clock,
     private readonly osId: string,
     private readonly listener: LinkListener,
   ) {}
@@ -20,7 +24,7 @@ export class BleLink {
   /** `isSuperseded` tells whether a newer link to the same lamp exists, which a late cancel would break. */
   async open(isSuperseded: () => boolean): Promise<void> {
     try {
-      await this.manager.connectToDevice(this.osId, { timeout: LONGEST_DIAL_MS });
+      await this.dial();
       this.checkOpen();
       this.listener.onDialled();
       await this.manager.discoverAllServicesAndCharacteristicsForDevice(this.osId);
@@ -58,6 +62,22 @@ export class BleLink {
     for (const subscription of this.subscriptions.splice(0)) subscription.remove();
     // It rejects when the link is already down.
     await this.manager.cancelDeviceConnection(this.osId).catch(() => undefined);
+  }
+
+  /**
+   * Android calls a lamp connected until the last link's queued disconnect has run, and no event tells when.
+   * Until then ble-plx tries to cancel that link again, and fails the dial as "not connected".
+   */
+  private async dial(): Promise<void> {
+    for (;;) {
+      try {
+        return void (await this.manager.connectToDevice(this.osId, { timeout: LONGEST_DIAL_MS }));
+      } catch (error) {
+        if (!(error instanceof BleError && error.errorCode === BleErrorCode.DeviceNotConnected)) throw error;
+      }
+      await sleep(this.clock, REDIAL_MS);
+      this.checkOpen();
+    }
   }
 
   private checkOpen(): void {

@@ -28,7 +28,7 @@ export class BleTransport implements LampTransport {
     // An id that the OS did not give can crash it.
     const osId = this.scanner?.osIdOf(hwId);
     if (!this.scanner || !osId) throw new RadioError("unreachable");
-    const link = new BleLink(this.scanner.manager, this.protocol, osId, listener);
+    const link = new BleLink(this.scanner.manager, this.protocol, this.clock, osId, listener);
     this.links.set(hwId, link);
     await link.open(() => (this.links.get(hwId) ?? link) !== link);
   }
