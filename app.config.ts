@@ -5,6 +5,9 @@ import { version } from "./package.json";
 const NIGHT = "#141414";
 const APP_ID = "app.streetlampcontrol";
 
+/** A store takes an upload only with a higher number than the last. 1.2.3 gives 1002003. */
+const buildNumber = version.split(".").reduce((number, part) => number * 1000 + Number(part), 0);
+
 const config: ExpoConfig = {
   name: "Street Lamp Control",
   slug: "street-lamp-control",
@@ -12,9 +15,14 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/lamp.png", backgroundColor: NIGHT },
     blockedPermissions: [
@@ -26,6 +34,7 @@ const config: ExpoConfig = {
   },
   web: { favicon: "./assets/icon.png", output: "single" },
   plugins: [
+    "./Plugins/WithFreshBundle",
     // Before ble-plx, so that its changes to the manifest come after that plugin's.
     "./Plugins/WithOfflineAndroid",
     [

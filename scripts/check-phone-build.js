@@ -11,6 +11,8 @@ const { expo } = require("./expo");
 const HERMES_MAGIC = "c61fbc03c103191f";
 const REAL_TRANSPORT = "BlePlx";
 const SIMULATOR = "Simulated street";
+const TASK_REGISTRATION =
+  "node_modules/@react-native/gradle-plugin/react-native-gradle-plugin/src/main/kotlin/com/facebook/react/TaskConfiguration.kt";
 
 /** Each permission of a release, with the last API level that needs it. */
 const PERMISSIONS = {
@@ -124,6 +126,37 @@ async function checkAndroid() {
   );
 }
 
+/** Gradle needs the SDK, so the rule is checked against the task that React Native registers. */
+function checkAlwaysBundles() {
+  const rule = /^tasks\.withType\(([\w.]+)\)\.configureEach \{\s*outputs\.upToDateWhen \{ false \}/m;
+  const taskClass = rule.exec(read("android/app/build.gradle"))?.[1];
+  assert.ok(taskClass, "Gradle would keep the last build's bundle, which can hold the simulator");
+  const registration = fs.readFileSync(TASK_REGISTRATION, "utf8");
+  assert.ok(
+    registration.includes(`import ${taskClass}\n`) &&
+      registration.includes(`JsAndAssets", ${taskClass.split(".").at(-1)}::class`),
+    `React Native no longer bundles with ${taskClass}`,
+  );
+  assert.match(
+    read("ios/StreetLampControl.xcodeproj/project.pbxproj"),
+    /Bundle React Native code and images \*\/ = \{[^}]*alwaysOutOfDate = 1;/,
+    "Xcode would keep the last build's bundle",
+  );
+  console.log("ok android, ios: every release build makes its bundle anew");
+}
+
+function checkBuildNumbers() {
+  const { version } = require("../package.json");
+  assert.match(version, /^\d{1,3}(\.\d{1,3}){2}$/, "A build number needs a version such as 1.2.3");
+  const expected = Number(version.replace(/\.(\d+)/g, (_, part) => part.padStart(3, "0")));
+  assert.match(read("android/app/build.gradle"), new RegExp(`versionCode ${expected}\\s`));
+  assert.match(
+    read("ios/StreetLampControl/Info.plist"),
+    new RegExp(`<key>CFBundleVersion</key>\\s*<string>${expected}<`),
+  );
+  console.log(`ok android, ios: version ${version} is build ${expected}`);
+}
+
 function checkIos() {
   const plist = read("ios/StreetLampControl/Info.plist");
   assert.match(plist, /<key>NSBluetoothAlwaysUsageDescription<\/key>\s*<string>[^<]*street lamp/);
@@ -135,7 +168,9 @@ function checkIos() {
 async function main() {
   prebuild();
   await checkAndroid();
+  checkAlwaysBundles();
   checkIos();
+  checkBuildNumbers();
   bundle("android", { simulated: false });
   bundle("ios", { simulated: false });
   bundle("android", { simulated: true });
