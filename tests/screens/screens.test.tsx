@@ -44,6 +44,28 @@ describe("Scan & Add", () => {
     expect(phone.control("Main Street")).toBeChecked();
   });
 
+  test("marks the strongest, fades a silent one, and starts afresh on coming back", async () => {
+    await phone.install(3);
+    await phone.set(2, { rssi: -40 });
+    await phone.set(3, { rssi: -50 });
+    const rows = () => screen.getAllByTestId(/^found-/).map(({ props }) => props.testID);
+    await phone.tap("Scan");
+    await phone.wait(1500);
+    expect(screen.getByTestId(`found-${mac(2)}`)).toHaveTextContent(/Strongest/);
+    await phone.set(2, { reachable: false });
+    await phone.wait(4000);
+    expect(rows()).toEqual([2, 3, 1].map((n) => `found-${mac(n)}`));
+    expect(screen.getByTestId(`found-${mac(2)}`)).toHaveTextContent(/Silent/);
+    expect(screen.getByTestId(`found-${mac(3)}`)).toHaveTextContent(/Strongest/);
+    await phone.tap("Use strongest");
+    await phone.wait(3000);
+    expect(screen.getByText("Add lamp")).toBeOnTheScreen();
+    expect(new Set(phone.street.frames().map(({ hwId }) => hwId))).toEqual(new Set([mac(3)]));
+    await phone.tap("Back");
+    await phone.wait(1500);
+    expect(rows()).toEqual([3, 1].map((n) => `found-${mac(n)}`));
+  });
+
   test("does not bind a controller that gave no version", async () => {
     await phone.install(1);
     await phone.set(1, { fault: "drop" });

@@ -1,10 +1,15 @@
-import { memo, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useFocusEffect } from "@react-navigation/native";
+import { memo, useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import type { Advertisement } from "../../Bluetooth/LampTransport";
-import { SEARCH_START, searchForLamps } from "../../Commands/Discovery";
+import {
+  SEARCH_START,
+  searchForLamps,
+  type FoundController,
+  type SearchState,
+} from "../../Commands/Discovery";
 import type { LampProgress } from "../../Commands/Run";
-import { Button, IconButton } from "../../Components/Buttons";
+import { ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
 import { Card, HorizontalStack, layout, VerticalStack } from "../../Components/Layout";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
@@ -18,6 +23,8 @@ import { devicesByHwId } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import { useRuns } from "../../Providers/RunState";
+import { usePalette } from "../../Providers/Theme";
+import type { Cancel } from "../../Time/Clock";
 import { counted } from "../../Wording/Phrases";
 import { identifyProgressOf, IdentifyStatus } from "./IdentifyStatus";
 import { SignalBars } from "./SignalBars";
@@ -28,7 +35,8 @@ interface Choices {
   onChooseBound?: (deviceId: string) => void;
 }
 
-interface FoundRowProps extends Advertisement, Choices {
+interface FoundRowProps extends FoundController, Choices {
+  isStrongest: boolean;
   device: Device | undefined;
   identifying: LampProgress | undefined;
 }
@@ -37,30 +45,45 @@ const FoundRow = memo(function FoundRow({
   hwId,
   name,
   rssi,
+  isSilent,
+  isStrongest,
   device,
   identifying,
   onChooseNew,
   onChooseBound,
 }: FoundRowProps): ReactElement {
   const { lampActions } = useEngine();
+  const { accent } = usePalette();
   return (
-    <Card testID={`found-${hwId}`} style={layout.bare}>
+    <Card testID={`found-${hwId}`} style={[layout.bare, styles.card, isStrongest && { borderColor: accent }]}>
       <HorizontalStack style={styles.choices}>
         <Row
           style={layout.fill}
           disabled={device && !onChooseBound}
           onPress={() => (device ? onChooseBound?.(device.id) : onChooseNew(hwId))}
         >
-          <SignalBars rssi={rssi} />
+          <SignalBars rssi={isSilent ? undefined : rssi} />
           <VerticalStack>
-            <HorizontalStack wrap spread>
-              <ThemedText kind="row">{device?.name ?? name ?? "Lamp controller"}</ThemedText>
+            {/* An unbound controller's name keeps to one line, so that the mark moves no row. */}
+            <HorizontalStack wrap={device !== undefined} spread>
+              <ThemedText
+                kind="row"
+                tone={isSilent ? "faint" : "text"}
+                numberOfLines={device ? undefined : 1}
+              >
+                {device?.name ?? name ?? "Lamp controller"}
+              </ThemedText>
+              {isStrongest && (
+                <View>
+                  <StatusLabel icon="star" word="Strongest" tone="accent" />
+                </View>
+              )}
               {device && <StatusLabel icon="check" word="Added" tone="faint" />}
             </HorizontalStack>
             <Hint>{hwId}</Hint>
             {/* In one place, so that Identify moves no row. */}
             <HorizontalStack wrap spread style={styles.lastLine}>
-              <Hint>{`${rssi} dBm`}</Hint>
+              <Hint>{isSilent ? "Silent" : `${rssi} dBm`}</Hint>
               {identifying && <IdentifyStatus progress={identifying} />}
             </HorizontalStack>
           </VerticalStack>
@@ -75,25 +98,43 @@ const FoundRow = memo(function FoundRow({
   );
 });
 
+/** A search that starts afresh whenever the page comes into view, and the way to start another. */
+function useSearch(): [SearchState, () => void] {
+  const { scan, clock, store, isLinked } = useEngine();
+  const [search, setSearch] = useState(SEARCH_START);
+  const [lampsAtFirst] = useState(store.site.devices.size);
+  const stop = useRef<Cancel>(undefined);
+  const start = useCallback(() => {
+    const bound = devicesByHwId(store.site);
+    stop.current?.();
+    setSearch(SEARCH_START);
+    stop.current = searchForLamps(scan, clock, setSearch, {
+      isBound: (hwId) => bound.has(hwId),
+      isLinked,
+      // Back from binding a lamp, so the next pole is a walk away.
+      expectsWalk: bound.size > lampsAtFirst,
+    });
+  }, [scan, clock, store, isLinked, lampsAtFirst]);
+  useFocusEffect(
+    useCallback(() => {
+      start();
+      return () => stop.current?.();
+    }, [start]),
+  );
+  return [search, start];
+}
+
 /** A page that listens for controllers and lists them. */
 export function ControllerList({
   header,
   hint,
   ...choices
 }: Choices & { header: ReactNode; hint: string }): ReactElement {
-  const { scan, clock } = useEngine();
   const site = useSite();
   const runs = useRuns();
   const obstacle = useObstacle();
   const bound = useMemo(() => devicesByHwId(site), [site]);
-  const [round, setRound] = useState(0);
-  const [{ found, secondsLeft }, setSearch] = useState(SEARCH_START);
-  useEffect(() => searchForLamps(scan, clock, setSearch), [scan, clock, round]);
-
-  const scanAgain = (): void => {
-    setSearch(SEARCH_START);
-    setRound(round + 1);
-  };
+  const [{ found, strongestHwId, secondsLeft }, scanAgain] = useSearch();
   const searching = secondsLeft > 0;
   const outcome = `${counted(found.length, "controller")} found`;
   useAnnouncement(searching || obstacle ? undefined : outcome);
@@ -103,7 +144,27 @@ export function ControllerList({
       header={header}
       shownRunId={runs.find(({ operation }) => operation.type === "identify")?.id}
       footer={
-        <Button look={searching ? "plain" : "main"} icon="refresh" label="Scan again" onPress={scanAgain} />
+        <>
+          {/* After a long walk the marked row may lie below the fold. */}
+          {strongestHwId !== undefined && (
+            <StatusLabel icon="star" word={`Strongest: ${strongestHwId}`} tone="accent" />
+          )}
+          <ButtonPair
+            first={{
+              look: searching ? "plain" : "main",
+              icon: "refresh",
+              label: "Scan again",
+              onPress: scanAgain,
+            }}
+            second={{
+              look: searching ? "main" : "plain",
+              icon: "star",
+              label: "Use strongest",
+              disabled: strongestHwId === undefined,
+              onPress: () => strongestHwId && choices.onChooseNew(strongestHwId),
+            }}
+          />
+        </>
       }
     >
       <PageList
@@ -113,6 +174,7 @@ export function ControllerList({
           <FoundRow
             {...item}
             {...choices}
+            isStrongest={item.hwId === strongestHwId}
             device={bound.get(item.hwId)}
             identifying={identifyProgressOf(runs, item.hwId)}
           />
@@ -140,4 +202,8 @@ export function ControllerList({
   );
 }
 
-const styles = StyleSheet.create({ choices: { columnGap: 0, paddingRight: 6 }, lastLine: { minHeight: 20 } });
+const styles = StyleSheet.create({
+  card: { borderWidth: 2, borderColor: "transparent" },
+  choices: { columnGap: 0, paddingRight: 6 },
+  lastLine: { minHeight: 20 },
+});

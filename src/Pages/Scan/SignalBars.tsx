@@ -7,7 +7,8 @@ import { useTextColour } from "../../Components/ThemedText";
 /** The signal, in dBm, from which each bar is filled. */
 const STEPS = [-95, -85, -75, -63];
 
-export function SignalBars({ rssi }: { rssi: number }): ReactElement {
+/** Without a signal, no bar is filled. */
+export function SignalBars({ rssi = -Infinity }: { rssi: number | undefined }): ReactElement {
   const text = useTextColour("text");
   return (
     <View role="img" aria-label={`Signal ${STEPS.filter((step) => rssi >= step).length} of ${STEPS.length}`}>
