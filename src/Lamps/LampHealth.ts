@@ -1,33 +1,67 @@
-import type { Findings } from "./Records";
-import { findingsOf, type Site } from "./Site";
+import { latest } from "../Time/Dates";
+import type { Observation, Verdict } from "./Observations";
+import { SETTINGS, type Device } from "./Records";
+import { observationsOf, verdictsOf, type Site } from "./Site";
 
-const LOW_BATTERY_MARGIN = 1.05;
+const BATTERY_MARGIN = 1.05;
 
-const HEALTH_FAULTS = ["dark", "notAnswering", "lowBattery", "wontKeepSettings"] as const;
+/** Worst first. */
+const FINDING_KINDS = [
+  "dark",
+  "notAnswering",
+  "lowBattery",
+  "batteryTooHigh",
+  "wontKeepSettings",
+  "notCheckedYet",
+] as const;
+export type FindingKind = (typeof FINDING_KINDS)[number];
 
 /** A reason to send somebody to the pole. */
-export interface HealthFault {
-  kind: (typeof HEALTH_FAULTS)[number];
+export interface Finding {
+  kind: FindingKind;
   foundAt: string;
+  /** Known only from a file. */
+  isReported: boolean;
 }
 
-export function isBatteryLow({ battery, batteryCutOffV }: Findings): boolean {
-  if (!battery || batteryCutOffV === undefined) return false;
-  // In whole millivolts, so that a battery exactly at the limit is not under it by a rounding error.
-  return Math.round(battery.volts * 1000) < Math.round(batteryCutOffV * LOW_BATTERY_MARGIN * 1000);
+/** In whole millivolts, so that a battery exactly at the limit is not past it by a rounding error. */
+export function millivoltsOverLimit(volts: number, limitV: number): number {
+  return Math.round(volts * 1000) - Math.round(limitV * BATTERY_MARGIN * 1000);
+}
+
+function unkeptVerdict({ unkeptAt, heardAt, value }: Observation<unknown> = {}): Verdict | undefined {
+  if (unkeptAt === undefined) return undefined;
+  return { isFault: true, at: unkeptAt, isReported: value !== undefined && heardAt === undefined };
 }
 
 /** Worst first. */
-export function healthFaultsOf(site: Site, deviceId: string): HealthFault[] {
-  const findings = findingsOf(site, deviceId);
-  const dates: Record<HealthFault["kind"], string | undefined> = {
-    dark: findings.test?.verdict === "fail" ? findings.test.startedAt : undefined,
-    notAnswering: findings.notAnsweringAt,
-    lowBattery: isBatteryLow(findings) ? findings.battery?.at : undefined,
-    wontKeepSettings: Object.values(findings.unkept ?? {})
-      .map(({ at }) => at)
-      .sort()
-      .at(-1),
+export function findingsOf(site: Site, { hwId, formerHwIds, chosenAt }: Device): Finding[] {
+  const { light, batteryAtRest, batteryUnderLoad, batteryCharge, check, walkedPast } = verdictsOf(site, hwId);
+  const observations = observationsOf(site, hwId);
+  const missed = walkedPast && walkedPast.at > latest(check?.at) ? walkedPast : undefined;
+  const hasAnswered = missed !== undefined && latest(observations.answeredAt) > missed.at;
+  const replacedAt = formerHwIds?.length && !check && !missed ? chosenAt.hwId : undefined;
+  const evidence: Record<FindingKind, (Verdict | undefined)[]> = {
+    dark: [light],
+    notAnswering: hasAnswered ? [] : [missed],
+    lowBattery: [batteryAtRest, batteryUnderLoad],
+    batteryTooHigh: [batteryCharge],
+    wontKeepSettings: SETTINGS.map((setting) => unkeptVerdict(observations[setting])),
+    notCheckedYet: hasAnswered ? [missed] : replacedAt ? [{ isFault: true, at: replacedAt }] : [],
   };
-  return HEALTH_FAULTS.flatMap((kind) => (dates[kind] === undefined ? [] : { kind, foundAt: dates[kind] }));
+  return FINDING_KINDS.flatMap((kind) => {
+    const faults = evidence[kind].filter((verdict) => verdict?.isFault);
+    const foundAt = latest(...faults.map((fault) => fault?.at));
+    return faults.length > 0 ? { kind, foundAt, isReported: faults.every((fault) => fault?.isReported) } : [];
+  });
+}
+
+/** What the last whole check could not judge, for want of a figure or a limit. */
+export function unjudgedParts(site: Site, { hwId }: Device): ("light" | "battery")[] {
+  const { check, light, batteryAtRest } = verdictsOf(site, hwId);
+  const parts = [
+    ["light", light],
+    ["battery", batteryAtRest],
+  ] as const;
+  return parts.flatMap(([part, verdict]) => (check && latest(verdict?.at) < check.at ? part : []));
 }

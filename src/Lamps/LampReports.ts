@@ -62,6 +62,15 @@ export function plausibleMeasurements(measured: Measurements): Measurements {
   };
 }
 
+export function plausibleDefaults(defaults: LampDefaults): LampDefaults {
+  return {
+    firmware: cleanLampText(defaults.firmware),
+    batteryCutOffV: plausible(defaults.batteryCutOffV, "V"),
+    batteryChargeLimitV: plausible(defaults.batteryChargeLimitV ?? null, "V"),
+    parameters: defaults.parameters,
+  };
+}
+
 /** A schedule that no form could have made is as good as none. */
 export function usableSchedule(schedule: Schedule | null): Schedule | undefined {
   return schedule && scheduleSchema.safeParse(schedule).success && fitsTheNight(schedule)

@@ -1,143 +1,71 @@
-import { isInFuture, type PhoneTime } from "../Time/Clock";
-import { asSchedule, heldValue, intendedValue, sameValue, wantedValue } from "./LightingValues";
-import { MAX_DRIFT_S } from "./Limits";
-import {
-  SETTINGS,
-  type Device,
-  type Doubt,
-  type LampNotes,
-  type LightingSetting,
-  type Setting,
-} from "./Records";
-import { groupOf, notesOf, type Site } from "./Site";
+import { earliest, UNDATED } from "../Time/Dates";
+import { groupFollowedBy, keptValue, lightingOf, type LampContext } from "./Choices";
+import { isUnsure, lampNeeds, type LampNeeds, type Need, type OwedReason } from "./LampNeeds";
+import { LIGHTING_SETTINGS, SETTINGS, type Device, type LightingSetting, type Setting } from "./Records";
+import type { Site } from "./Site";
+import { sameValue } from "./Values";
 
-export type StatusWord = "Unsure" | "Waiting" | "Custom" | "Confirmed";
-
-/** Why a lamp is owed something, where the user did not bring that about. */
-export type OwedReason =
-  | "wasReset"
-  | "clockNotSet"
-  | "clockDrifted"
-  | "summerTimeBegan"
-  | "summerTimeEnded"
-  | "timeZoneChanged"
-  | "phoneClockSetBack"
-  | "addressClash";
+export type StatusWord = "Unsure" | "Waiting" | "Custom" | "No schedule" | "Confirmed";
 
 export interface LampStatus {
   word: StatusWord;
-  /** What catching up would send. */
+  needs: LampNeeds;
+  unsure: Setting[];
   owed: Setting[];
-  isOwedLeave: boolean;
+  elsewhere: Setting[];
+  /** Chosen for it alone, and not the same as its group's. */
+  own: LightingSetting[];
   reason?: OwedReason;
-  unsure: { setting: Setting; doubt: Doubt }[];
-  custom: Setting[];
-  /** The date of the oldest evidence for what the lamp is meant to have. */
+  /** The date of this phone's oldest evidence for what is chosen. */
   asOf?: string;
-  /** A file says that the lamp has all that its group wants, and nothing else is known. */
+  /** It is Unsure only because a file, and not the lamp, has told that it holds all that is chosen. */
   reportedDoneAt?: string;
 }
 
-interface Comparison {
-  /** Whether the lamp is meant to have any particular value. */
-  matters: boolean;
-  differs: boolean;
-  isCustom?: boolean;
-  reason?: OwedReason;
+function oldestOf(needs: Need<unknown>[], field: "at" | "heardAt"): string | undefined {
+  const [first = UNDATED, ...others] = needs.map(({ observed }) => observed[field] ?? UNDATED);
+  return earliest(first, ...others) || undefined;
 }
 
-/** `null` is a clock that is not set. */
-export function isClockWrong(driftS: number | null): boolean {
-  return driftS === null || Math.abs(driftS) > MAX_DRIFT_S;
-}
-
-/** The phone's clock was ahead when it last vouched for the lamp's, so the lamp's is ahead too. */
-export function wasSyncedInFuture(device: Device, notes: LampNotes, now: number): boolean {
-  return isInFuture(device.lastSyncAt, now) || isInFuture(notes.clock.checkedAt, now);
-}
-
-function compareLighting(site: Site, device: Device, notes: LampNotes, setting: LightingSetting): Comparison {
-  const { own } = notes[setting];
-  const intended = intendedValue(site, device, setting);
-  const matters = intended !== undefined;
-  return {
-    matters,
-    differs: matters && !sameValue(intended, heldValue(site, device, setting)),
-    isCustom: !!own,
-  };
-}
-
-function reasonToSync(device: Device, notes: LampNotes, time: PhoneTime): OwedReason | undefined {
-  const shiftMin = time.utcOffsetMin - (notes.clockUtcOffsetMin ?? time.utcOffsetMin);
-  if (shiftMin === 60) return "summerTimeBegan";
-  if (shiftMin === -60) return "summerTimeEnded";
-  if (shiftMin !== 0) return "timeZoneChanged";
-  if (wasSyncedInFuture(device, notes, time.now)) return "phoneClockSetBack";
-  return notes.drift && isClockWrong(notes.drift.seconds) ? "clockDrifted" : undefined;
-}
-
-export function followsClock(site: Site, device: Device): boolean {
-  const schedules = [
-    wantedValue(site, groupOf(site, device), "schedule"),
-    notesOf(site, device.id).schedule.own?.value,
+/** Derived by value from choices and observations; never stored. */
+export function lampStatus(site: Site, device: Device, context: LampContext): LampStatus {
+  const needs = lampNeeds(site, device, context);
+  const group = groupFollowedBy(site, device);
+  const unsure = SETTINGS.filter((setting) => isUnsure(needs[setting]));
+  const owed = SETTINGS.filter((setting) => needs[setting].state === "owed");
+  const elsewhere = SETTINGS.filter((setting) => needs[setting].state === "elsewhere");
+  const own = LIGHTING_SETTINGS.filter(
+    (setting) =>
+      lightingOf(site, device, setting).value &&
+      !sameValue(needs[setting].chosen.value, keptValue(lightingOf(site, group, setting).value, context)),
+  );
+  const { state, observed } = needs.schedule;
+  // A lamp that has left its group goes on with the schedule that was chosen for it there.
+  const hasNoSchedule = state === "free" && (group !== undefined || observed.heldChoiceAt === undefined);
+  const words: [StatusWord, boolean][] = [
+    ["Unsure", unsure.length > 0],
+    ["Waiting", owed.length > 0],
+    ["Custom", elsewhere.length + own.length > 0],
+    ["No schedule", hasNoSchedule],
   ];
-  return schedules.some((schedule) => asSchedule(schedule)?.mode === "time");
-}
-
-function compareClock(site: Site, device: Device, notes: LampNotes, time: PhoneTime): Comparison {
-  if (notes.drift?.seconds === null) return { matters: true, differs: true, reason: "clockNotSet" };
-  const isOrdered = notes.clock.isOrdered ?? false;
-  if (!followsClock(site, device)) return { matters: isOrdered, differs: isOrdered };
-  const reason = reasonToSync(device, notes, time);
-  const neverSynced =
-    device.lastSyncAt === null || (notes.clockUtcOffsetMin === undefined && !notes.clock.doubt);
-  return { matters: true, differs: isOrdered || neverSynced || reason !== undefined, reason };
-}
-
-function compareMesh(device: Device, { isInOtherMesh, hasAddressClash }: LampNotes): Comparison {
-  if (device.groupId === null) return { matters: false, differs: false };
-  if (hasAddressClash) return { matters: true, differs: true, reason: "addressClash" };
-  return { matters: true, differs: device.meshAddress === null, isCustom: isInOtherMesh };
-}
-
-/** Derived by value from what the lamp is meant to have and what it is known to hold; never stored. */
-export function lampStatus(site: Site, device: Device, time: PhoneTime): LampStatus {
-  const notes = notesOf(site, device.id);
-  const comparisons: Record<Setting, Comparison> = {
-    schedule: compareLighting(site, device, notes, "schedule"),
-    powerMode: compareLighting(site, device, notes, "powerMode"),
-    clock: compareClock(site, device, notes, time),
-    mesh: compareMesh(device, notes),
+  const reasons = owed.flatMap((setting) => needs[setting].reason ?? []);
+  const chosen = SETTINGS.map((setting) => needs[setting]).filter((need) => need.state !== "free");
+  const isReportedDone =
+    unsure.length > 0 &&
+    !hasNoSchedule &&
+    owed.length + elsewhere.length === 0 &&
+    unsure.every((setting) => !needs[setting].observed.doubt);
+  return {
+    word: words.find(([, fits]) => fits)?.[0] ?? "Confirmed",
+    needs,
+    unsure,
+    owed,
+    elsewhere,
+    own,
+    reason: reasons.includes("wasReset") ? "wasReset" : reasons[0],
+    asOf: oldestOf(chosen, "heardAt"),
+    reportedDoneAt: isReportedDone ? oldestOf(chosen, "at") : undefined,
   };
-  const isOwedLeave = notes.isLeaving || (device.groupId === null && site.owedLeaves.has(device.hwId));
-  const status: LampStatus = { word: "Confirmed", owed: [], isOwedLeave, unsure: [], custom: [] };
-  const evidence: (string | undefined)[] = [];
-
-  for (const setting of SETTINGS) {
-    const { matters, differs, isCustom, reason } = comparisons[setting];
-    const { doubt, isOrdered, wasReset, checkedAt } = notes[setting];
-    // A file's word on the clock counts for every member: a wrong one is how a reset shows without read-back.
-    const doubtMatters = matters || doubt !== "file" || (setting === "clock" && device.groupId !== null);
-    const mayBeSent = !notes.isLeaving && (isOrdered || !notes.isInOtherMesh);
-    if (doubt && doubtMatters) status.unsure.push({ setting, doubt });
-    if (isCustom) status.custom.push(setting);
-    if (matters) evidence.push(checkedAt);
-    if (matters && (differs || doubt) && mayBeSent) {
-      status.owed.push(setting);
-      status.reason = wasReset ? "wasReset" : (status.reason ?? reason);
-    }
-  }
-
-  if (status.unsure.length > 0) status.word = "Unsure";
-  else if (status.owed.length > 0 || isOwedLeave) status.word = "Waiting";
-  else if (status.custom.length > 0) status.word = "Custom";
-  if (!evidence.includes(undefined)) status.asOf = evidence.sort()[0];
-  const isDoneIfFileIsRight =
-    status.word === "Unsure" &&
-    status.unsure.every(({ doubt }) => doubt === "file") &&
-    SETTINGS.every((setting) => !comparisons[setting].differs && !comparisons[setting].isCustom);
-  if (isDoneIfFileIsRight) status.reportedDoneAt = notes.reportedDoneAt;
-  return status;
 }
 
 /** Whether reaching the lamp would settle something. */

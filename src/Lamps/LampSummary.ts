@@ -1,24 +1,25 @@
-import type { PhoneTime } from "../Time/Clock";
-import { healthFaultsOf, type HealthFault } from "./LampHealth";
-import { lampStatus, needsUpdate, type LampStatus, type OwedReason } from "./LampStatus";
+import type { LampContext } from "./Choices";
+import { findingsOf, type Finding } from "./LampHealth";
+import type { OwedReason } from "./LampNeeds";
+import { lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
 import type { Device } from "./Records";
-import type { Site } from "./Site";
+import { observationsOf, type Site } from "./Site";
 
 /** A lamp with its settings' status and its health. */
 export interface LampSummary {
   device: Device;
   status: LampStatus;
-  faults: HealthFault[];
+  findings: Finding[];
 }
 
-export function summarizeLamp(site: Site, device: Device, time: PhoneTime): LampSummary {
-  return { device, status: lampStatus(site, device, time), faults: healthFaultsOf(site, device.id) };
+export function summarizeLamp(site: Site, device: Device, context: LampContext): LampSummary {
+  return { device, status: lampStatus(site, device, context), findings: findingsOf(site, device) };
 }
 
 /** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */
 export function byNeedForAttention(a: LampSummary, b: LampSummary): number {
-  const rank = ({ status, faults }: LampSummary): number =>
-    needsUpdate(status) ? 0 : faults.length > 0 ? 1 : status.word === "Custom" ? 2 : 3;
+  const rank = ({ status, findings }: LampSummary): number =>
+    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : status.word === "Custom" ? 2 : 3;
   return rank(a) - rank(b);
 }
 
@@ -35,7 +36,7 @@ export interface LampTally {
   lastSyncAt?: string;
 }
 
-export function tallyLamps(lamps: readonly LampSummary[]): LampTally {
+export function tallyLamps(site: Site, lamps: readonly LampSummary[]): LampTally {
   const count = (counts: (lamp: LampSummary) => boolean): number => lamps.filter(counts).length;
   const reports = lamps.flatMap(({ status }) => status.reportedDoneAt ?? []).sort();
   const [mainReason] = [...new Set(lamps.flatMap(({ status }) => status.reason ?? []))]
@@ -45,12 +46,12 @@ export function tallyLamps(lamps: readonly LampSummary[]): LampTally {
     lamps: lamps.length,
     confirmed: count(({ status }) => status.word === "Confirmed"),
     needUpdate: count(({ status }) => needsUpdate(status)),
-    needVisit: count(({ faults }) => faults.length > 0),
+    needVisit: count(({ findings }) => findings.length > 0),
     reportedDone: reports.length,
     reportedDoneAt: reports[0],
     mainReason,
     lastSyncAt: lamps
-      .flatMap(({ device }) => device.lastSyncAt ?? [])
+      .flatMap(({ device }) => observationsOf(site, device.hwId).syncedAt ?? [])
       .sort()
       .at(-1),
   };

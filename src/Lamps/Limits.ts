@@ -20,4 +20,7 @@ export const KEPT_LOG_ENTRIES = 2000;
 export const KEPT_READINGS = 3;
 export const KEPT_TESTS = 10;
 export const KEPT_OWED_LEAVES = 2 * MAX_LAMPS;
+export const KEPT_REMOVALS = 2 * (MAX_LAMPS + MAX_GROUPS);
 export const KEPT_FORMER_HW_IDS = 3;
+export const KEPT_OLDER_CHOICES = 4;
+export const KEPT_EARLIER_SCHEDULES = 5;

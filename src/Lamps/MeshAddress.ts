@@ -2,7 +2,7 @@ import { str as crc32 } from "crc-32";
 
 import { MAX_MESH_ADDRESS } from "./Limits";
 import type { Device } from "./Records";
-import { membersOf, notesOf, type Site } from "./Site";
+import { devicesByHwId, indexOf, membersOf, observationsOf, type Site } from "./Site";
 
 /** Stored data and files of format 1 count addresses up from 1, and their lamps keep them. */
 const FIRST_DERIVED_ADDRESS = 0x1000;
@@ -13,42 +13,50 @@ function derivedAddress(hwId: string, attempt: number): number {
   return FIRST_DERIVED_ADDRESS + (hash % (MAX_MESH_ADDRESS - FIRST_DERIVED_ADDRESS));
 }
 
-/** The addresses of controllers that are off the group's list but have not yet left its mesh. */
-function addressesStillHeld(site: Site, groupId: string): Set<number> {
-  return new Set(
-    [...site.owedLeaves.values()].flatMap((leave) =>
-      (leave.groupId ?? groupId) === groupId ? (leave.meshAddress ?? []) : [],
-    ),
+/** The address that a member holds in its own group's mesh. */
+export function meshAddressOf(site: Site, { hwId, groupId }: Device): number | null {
+  const place = observationsOf(site, hwId).mesh?.value;
+  return place && groupId !== null && place.groupId === groupId ? place.address : null;
+}
+
+/** The other controllers, bound or not, that hold this address in the mesh of the lamp's group. */
+function rivalsFor(site: Site, { hwId, groupId }: Device, address: number): string[] {
+  const holders = indexOf(site.observations, () => {
+    const byAddress = new Map<number | null | undefined, string[]>();
+    site.observations.forEach(({ mesh }, holder) => {
+      if (!byAddress.get(mesh?.value?.address)?.push(holder)) byAddress.set(mesh?.value?.address, [holder]);
+    });
+    return byAddress;
+  });
+  return (holders.get(address) ?? []).filter(
+    (holder) => holder !== hwId && observationsOf(site, holder).mesh?.value?.groupId === groupId,
+  );
+}
+
+export function addressRivalsOf(site: Site, device: Device): string[] {
+  const address = meshAddressOf(site, device);
+  return address === null ? [] : rivalsFor(site, device, address);
+}
+
+/** Of two members with one address, the lower hwId keeps it. So does a controller that has yet to leave. */
+export function mustGiveUpAddress(site: Site, device: Device): boolean {
+  return addressRivalsOf(site, device).some(
+    (rival) => rival < device.hwId || devicesByHwId(site).get(rival)?.groupId !== device.groupId,
   );
 }
 
 /** The address to join with: the one that the member holds, unless it clashes, or else a free one. */
-export function meshAddressFor(site: Site, device: Device, groupId: string): number {
-  if (device.meshAddress !== null && !notesOf(site, device.id).hasAddressClash) return device.meshAddress;
-  const taken = addressesStillHeld(site, groupId);
-  for (const { hwId, meshAddress } of membersOf(site, groupId)) {
-    if (meshAddress !== null) taken.add(meshAddress);
-    // It may be joining at this moment, here or on another phone, and would win a clash.
-    else if (hwId < device.hwId) taken.add(derivedAddress(hwId, 0));
+export function addressToJoinWith(site: Site, device: Device): number {
+  const held = meshAddressOf(site, device);
+  if (held !== null && !mustGiveUpAddress(site, device)) return held;
+  // They may be joining at this moment, here or on another phone, and would win a clash.
+  const claimed = new Set(
+    membersOf(site, device.groupId)
+      .filter((member) => member.hwId < device.hwId && meshAddressOf(site, member) === null)
+      .map(({ hwId }) => derivedAddress(hwId, 0)),
+  );
+  for (let attempt = 0; ; attempt++) {
+    const address = derivedAddress(device.hwId, attempt);
+    if (!claimed.has(address) && rivalsFor(site, device, address).length === 0) return address;
   }
-  let attempt = 0;
-  while (taken.has(derivedAddress(device.hwId, attempt))) attempt++;
-  return derivedAddress(device.hwId, attempt);
-}
-
-/** The ids of the members that must give up their address. Of two with the same, the lower hwId keeps it. */
-export function losersOfAddressClashes(site: Site, groupId: string): Set<string> {
-  const stillHeld = addressesStillHeld(site, groupId);
-  const keepers = new Map<number, Device>();
-  const losers = new Set<string>();
-  for (const device of membersOf(site, groupId)) {
-    if (device.meshAddress === null) continue;
-    const rival = keepers.get(device.meshAddress);
-    if (stillHeld.has(device.meshAddress) || (rival && rival.hwId < device.hwId)) losers.add(device.id);
-    else {
-      if (rival) losers.add(rival.id);
-      keepers.set(device.meshAddress, device);
-    }
-  }
-  return losers;
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_GROUP_NAME, MAX_LAMP_NAME } from "./Limits";
 import { Problem } from "./Problem";
+import type { Device, Group } from "./Records";
 import { membersOf, type Site } from "./Site";
 
 function nameSchema(max: number): z.ZodString {
@@ -19,7 +20,7 @@ export function comparableName(name: string): string {
   return name
     .normalize("NFKC")
     .replace(/\s+/g, " ")
-    .replace(/[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu, "")
+    .replace(/[\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/gu, "")
     .trim()
     .toLowerCase();
 }
@@ -61,18 +62,33 @@ export function groupNameProblem(site: Site, typed: string, ownId?: string): str
   return twin ? `There is already a group named “${twin.name}”.` : problem;
 }
 
-/** For a name that did not come through a form: itself, or with a number if another group has it. */
-export function freeGroupName(site: Site, name: string, ownId: string): string {
-  const stem = comparableName(name) === "" ? "Unnamed group" : name;
-  const taken = new Set(
-    [...site.groups.values()].flatMap((group) => (group.id === ownId ? [] : comparableName(group.name))),
+/** By id. Of two groups that were given one name on two phones, the younger has a number. */
+export function distinctGroupNames(groups: Group[]): Map<string, string> {
+  const taken = new Set<string>();
+  const age = ({ createdAt, id }: Group): string => createdAt + id;
+  return new Map(
+    [...groups]
+      .sort((a, b) => (age(a) < age(b) ? -1 : 1))
+      .map(({ id, name, chosenName = name }) => {
+        let candidate = chosenName;
+        for (let number = 2; taken.has(comparableName(candidate)); number++) {
+          const ending = ` (${number})`;
+          candidate = [...chosenName].slice(0, MAX_GROUP_NAME - ending.length).join("") + ending;
+        }
+        taken.add(comparableName(candidate));
+        return [id, candidate];
+      }),
   );
-  let candidate = stem;
-  for (let number = 2; taken.has(comparableName(candidate)); number++) {
-    const ending = ` (${number})`;
-    candidate = [...stem].slice(0, MAX_GROUP_NAME - ending.length).join("") + ending;
+}
+
+/** The lamps that share their name with another of their group. */
+export function lampsWithNamesake(lamps: Iterable<Device>): Device[] {
+  const byName = new Map<string, Device[]>();
+  for (const device of lamps) {
+    const key = `${device.groupId} ${comparableName(device.name)}`;
+    if (!byName.get(key)?.push(device)) byName.set(key, [device]);
   }
-  return candidate;
+  return [...byName.values()].filter((alike) => alike.length > 1).flat();
 }
 
 function accepted(typed: string, problem: string | undefined): string {
@@ -90,18 +106,6 @@ export function checkedGroupName(site: Site, typed: string, ownId?: string): str
 
 export function fallbackLampName(hwId: string): string {
   return `Lamp ${hwId.slice(-5)}`;
-}
-
-/** What the installer most likely wants next: after Pole 7, Pole 8 in the same group. */
-export function suggestBinding(site: Site): { name: string; groupId: string | null } {
-  const devices = [...site.devices.values()];
-  const last = devices.at(-1);
-  const [, stem = "Pole ", digits = "0", tail = ""] = /^(.*?)(\d{1,9})(\D*)$/.exec(last?.name ?? "") ?? [];
-  const taken = new Set(devices.map((device) => device.name));
-  for (let number = Number(digits) + 1; ; number++) {
-    const name = stem + String(number).padStart(digits.length, "0") + tail;
-    if (!taken.has(name)) return { name, groupId: last?.groupId ?? null };
-  }
 }
 
 const collator = new Intl.Collator(undefined, { numeric: true });

@@ -44,136 +44,109 @@ const COMMANDS = [
 ] as const;
 export type Command = (typeof COMMANDS)[number];
 
-const isoTime = z.string();
+/** An ISO date, or `UNDATED`. */
+export const dateSchema = z.string();
 export const meshAddressSchema = wholeNumber(0, MAX_MESH_ADDRESS);
 export const startMinuteSchema = wholeNumber(0, MINUTES_PER_DAY - 1);
 
-/** What the group wants. */
-export const groupSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  sortOrder: z.int({ error: "must be a whole number" }),
-  mode: z.enum(MODES),
-  powerMode: z.enum(POWER_MODES),
-  createdAt: isoTime,
-  /** False while `powerMode` is a default that nobody picked, which is never sent. */
-  powerModeChosen: z.boolean(),
-  nameEditedAt: isoTime.optional(),
-  scheduleEditedAt: isoTime.optional(),
-  powerModeEditedAt: isoTime.optional(),
-});
-export type Group = z.infer<typeof groupSchema>;
-
-/** `meshAddress`, `lastSyncAt`, `mode` and `powerMode` are what the lamp acknowledged or reported. */
-export const deviceSchema = z.object({
-  id: z.string(),
-  hwId: z.string(),
-  name: z.string(),
-  groupId: z.string().nullable(),
-  firmware: z.string().nullable(),
-  meshAddress: meshAddressSchema.nullable(),
-  /** Its last answer. */
-  lastSeenAt: isoTime.nullable(),
-  lastSyncAt: isoTime.nullable(),
-  mode: z.enum(MODES).nullable(),
-  powerMode: z.enum(POWER_MODES).nullable(),
-  /** The pole's earlier controllers, by which another phone knows it for the same pole. */
-  formerHwIds: z.array(z.string()).optional(),
-});
-export type Device = z.infer<typeof deviceSchema>;
-
-const segmentSchema = z.object({
+/** It has an id only if a file gave it one, which the next export gives back. */
+export const segmentSchema = z.object({
+  id: z.string().optional(),
   durationMin: wholeNumber(0, MAX_NIGHT_MIN),
   brightness: wholeNumber(0, MAX_BRIGHTNESS),
 });
-export const storedSegmentSchema = z.object({ id: z.string(), ...segmentSchema.shape });
-
-const timeSegments = <T extends z.ZodType>(segment: T): z.ZodArray<T> =>
-  z.array(segment).min(1).max(MAX_TIME_SEGMENTS);
-const photoSegments = <T extends z.ZodType>(segment: T): z.ZodArray<T> =>
-  z.array(segment).length(PHOTO_RUN_TIMES + 1);
 
 /** Each segment starts where the one before ends, so only the first start is kept. */
 const timeScheduleSchema = z.object({
   mode: z.literal("time"),
   startMinute: startMinuteSchema,
-  segments: timeSegments(segmentSchema),
+  segments: z.array(segmentSchema).min(1).max(MAX_TIME_SEGMENTS),
 });
 
 /** Four run times from dusk, then the morning lighting. */
-const photoScheduleSchema = z.object({ mode: z.literal("photo"), segments: photoSegments(segmentSchema) });
+const photoScheduleSchema = z.object({
+  mode: z.literal("photo"),
+  segments: z.array(segmentSchema).length(PHOTO_RUN_TIMES + 1),
+});
 
 export const scheduleSchema = z.discriminatedUnion("mode", [timeScheduleSchema, photoScheduleSchema]);
-const storedTimeScheduleSchema = timeScheduleSchema.extend({
-  segments: timeSegments(storedSegmentSchema),
-});
-const storedPhotoScheduleSchema = photoScheduleSchema.extend({
-  segments: photoSegments(storedSegmentSchema),
-});
 
 export type Segment = z.infer<typeof segmentSchema>;
 export type TimeSchedule = z.infer<typeof timeScheduleSchema>;
 export type PhotoSchedule = z.infer<typeof photoScheduleSchema>;
 export type Schedule = TimeSchedule | PhotoSchedule;
-export type StoredSchedule = z.infer<typeof storedTimeScheduleSchema | typeof storedPhotoScheduleSchema>;
-
-const lightingValueSchema = z.union([z.enum(POWER_MODES), scheduleSchema]);
 export type LightingValue = Schedule | PowerMode;
 
-/** Sent to this lamp alone, or changed by somebody else. */
-export const ownOriginSchema = z.enum(["alone", "elsewhere"]);
+/** The Time and Photo schedules that are chosen for a group, or for one lamp. */
+export const schedulesSchema = z.object({ time: timeScheduleSchema, photo: photoScheduleSchema }).partial();
 
-const settingNotesSchema = z
+export const CHOICE_FIELDS = ["name", "groupId", "hwId", "mode", "time", "photo", "powerMode"] as const;
+export type ChoiceField = (typeof CHOICE_FIELDS)[number];
+
+/** `presence` dates the choice to have it at all, which outranks an older removal. */
+export const DATED_FIELDS = [...CHOICE_FIELDS, "presence"] as const;
+export type ChoiceDates = Partial<Record<(typeof DATED_FIELDS)[number], string>>;
+
+/** What a group and a lamp have alike. `null` is not chosen, and a lamp then follows its group. */
+const ownerSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  mode: z.enum(MODES).nullable(),
+  powerMode: z.enum(POWER_MODES).nullable(),
+  chosenAt: z.partialRecord(z.enum(DATED_FIELDS), dateSchema.optional()),
+  /** Checksums of values that were chosen before, which another phone may have written meanwhile. */
+  olderChoices: z.array(z.object({ checksum: z.int(), until: dateSchema })).optional(),
+});
+export type OlderChoice = NonNullable<z.infer<typeof ownerSchema>["olderChoices"]>[number];
+
+export const groupSchema = ownerSchema.extend({
+  sortOrder: z.int({ error: "must be a whole number" }),
+  createdAt: dateSchema,
+  /** Set while `name` carries a number, because an older group has this name. */
+  chosenName: z.string().optional(),
+});
+export type Group = z.infer<typeof groupSchema>;
+
+/** A pole, with the choices made for it alone. What its controller holds is among the observations. */
+export const deviceSchema = ownerSchema.extend({
+  hwId: z.string(),
+  groupId: z.string().nullable(),
+  /** The deleted group that it is in again if that is restored. */
+  deletedGroupId: z.string().optional(),
+  /** The pole's earlier controllers, by which another phone knows it for the same pole. */
+  formerHwIds: z.array(z.string()).optional(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const earlierSchedulesSchema = z.object({
+  /** Newest first. */
+  replaced: z.array(z.object({ schedule: scheduleSchema, from: dateSchema, until: dateSchema })),
+  /** The groups of one Save share its id. */
+  lastSave: z.object({ id: z.string(), before: scheduleSchema.optional(), after: scheduleSchema }).optional(),
+});
+export type EarlierSchedule = z.infer<typeof earlierSchedulesSchema>["replaced"][number];
+
+/** What a check on a walk came to, from the least to the most. `silent`: dialled, and it never answered. */
+export const WALK_OUTCOMES = ["heard", "silent", "answered", "checked"] as const;
+export type WalkOutcome = (typeof WALK_OUTCOMES)[number];
+
+/** The dealings of this phone with one controller, which no file carries. */
+export const lampNotesSchema = z
   .object({
-    /** When the lamp last acknowledged or reported this setting. */
-    checkedAt: isoTime,
-    /** Why the value on record may not be the lamp's. Only the lamp clears it. */
-    doubt: z.enum(["unanswered", "file", "damage"]),
-    /** The user has asked for it on this phone, so it is sent whatever the lamp holds by now. */
-    isOrdered: z.boolean(),
-    /** The lamp reported a blank where it had a value. */
-    wasReset: z.boolean(),
-    /** The lamp is meant to have this instead of its group's. */
-    own: z.object({ value: lightingValueSchema, origin: ownOriginSchema }),
-    /** A value that the lamp may report without anybody else having changed it. With an origin, it is then its own. */
-    alsoExpected: z.object({ value: lightingValueSchema, origin: ownOriginSchema.optional() }),
+    orderedAt: z.partialRecord(z.enum(SETTINGS), dateSchema.optional()),
+    /** A leave has gone out, and the lamp is taken off its group's list once that is known to have worked. */
+    leaveSentAt: dateSchema,
+    refusesReadBack: z.boolean(),
+    lastFailure: z.object({ reason: z.string(), at: dateSchema }),
+    walk: z.object({ outcome: z.enum(WALK_OUTCOMES), at: dateSchema }),
   })
   .partial();
-export type SettingNotes = z.infer<typeof settingNotesSchema>;
-export type Doubt = NonNullable<SettingNotes["doubt"]>;
-
-/** What this phone knows of a lamp's settings, besides their values. */
-const lampNotesSchema = z.object({
-  schedule: settingNotesSchema,
-  powerMode: settingNotesSchema,
-  clock: settingNotesSchema,
-  mesh: settingNotesSchema,
-  /** The phone's UTC offset when the lamp's clock was last known to be right. */
-  clockUtcOffsetMin: z.number().optional(),
-  /** `null` seconds: the clock is not set. */
-  drift: z.object({ seconds: z.number().nullable(), readAt: isoTime }).optional(),
-  isInOtherMesh: z.boolean().optional(),
-  hasAddressClash: z.boolean().optional(),
-  /** A leave has gone out, and the lamp is taken off its group's list once that is known to have worked. */
-  isLeaving: z.boolean().optional(),
-  refusesReadBack: z.boolean().optional(),
-  /** When the phone that made an imported file last confirmed the lamp. */
-  reportedDoneAt: isoTime.optional(),
-  lastError: z.string().optional(),
-});
 export type LampNotes = z.infer<typeof lampNotesSchema>;
 
-/** A mesh that a controller may still be in, although no list here has it there. `null`: not known. */
-const owedLeaveSchema = z.object({
-  groupId: z.string().nullable(),
-  meshAddress: meshAddressSchema.nullable(),
-});
-export type OwedLeave = z.infer<typeof owedLeaveSchema>;
-
 /** A figure is `null` where the lamp did not measure it. */
-const readingSchema = z.object({
+export const readingSchema = z.object({
   id: z.string(),
-  takenAt: isoTime,
+  takenAt: dateSchema,
   batteryV: z.number().nullable(),
   loadW: z.number().nullable(),
   energyKWh: z.number().nullable(),
@@ -184,71 +157,39 @@ const readingSchema = z.object({
 });
 export type Reading = z.infer<typeof readingSchema>;
 
-const testResultSchema = z.object({
+export const defaultsSchema = z.object({
+  json: z.string(),
+  readAt: dateSchema,
+  batteryCutOffV: z.number().nullish(),
+});
+
+export const testResultSchema = z.object({
   id: z.string(),
-  startedAt: isoTime,
+  startedAt: dateSchema,
   verdict: z.enum(["pass", "fail", "timeout"]),
   peakCurrentA: z.number(),
+  /** The lowest during the test. */
+  batteryV: z.number().optional(),
 });
 export type TestResult = z.infer<typeof testResultSchema>;
 
-/** The latest finding of each kind about a pole's present controller. */
-const findingsSchema = z
-  .object({
-    /** Never a timeout. */
-    test: testResultSchema.omit({ id: true }),
-    battery: z.object({ volts: z.number(), at: isoTime }),
-    batteryCutOffV: z.number(),
-    notAnsweringAt: isoTime,
-    unkept: z.partialRecord(z.enum(SETTINGS), z.object({ how: z.enum(["refused", "dropped"]), at: isoTime })),
-    checkedInRoundId: z.string(),
-    /** The user has had its clock read, by Clock Sync or a check. */
-    wasClockChecked: z.boolean(),
-  })
-  .partial();
-export type Findings = z.infer<typeof findingsSchema>;
-
-const logEntrySchema = z.object({
+export const logEntrySchema = z.object({
   id: z.string(),
   deviceId: z.string(),
   /** The lamp's group at the time. */
   groupId: z.string().optional(),
   command: z.enum(COMMANDS),
   status: z.enum(["pending", "ok", "failed", "timeout"]),
-  sentAt: isoTime,
+  sentAt: dateSchema,
   error: z.string().nullable(),
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
-/** A maintenance round. `groupIds` is `null` for every bound lamp. */
-const roundSchema = z.object({ id: z.string(), groupIds: z.array(z.string()).nullable() });
-export type Round = z.infer<typeof roundSchema>;
-
-const phoneNotesSchema = z
+export const phoneNotesSchema = z
   .object({
-    round: roundSchema,
-    exportedAt: isoTime,
+    exportedAt: dateSchema,
     /** The parts of the stored data that were found damaged, until the user has taken note. */
     damagedParts: z.array(z.string()),
   })
   .partial();
 export type PhoneNotes = z.infer<typeof phoneNotesSchema>;
-
-/**
- * Groups, devices and log entries are keyed by id, segments by owner, owed leaves by hwId, and the rest by
- * device id. `phoneNotes` has one record.
- */
-export const COLLECTION_SCHEMAS = {
-  groups: groupSchema,
-  devices: deviceSchema,
-  timeSegments: storedTimeScheduleSchema,
-  photoSegments: storedPhotoScheduleSchema,
-  lampNotes: lampNotesSchema,
-  owedLeaves: owedLeaveSchema,
-  findings: findingsSchema,
-  readings: z.array(readingSchema),
-  defaults: z.object({ json: z.string(), readAt: isoTime }),
-  testResults: z.array(testResultSchema),
-  commandLog: logEntrySchema,
-  phoneNotes: phoneNotesSchema,
-};

@@ -1,33 +1,56 @@
-import type { Device, Round } from "./Records";
-import { findingsOf, phoneNotesOf, type Site } from "./Site";
-import { groupTarget, includesLamp, lampsOf, WHOLE_SITE, type GroupOrSite } from "./Target";
+// A round is not stored: it is the lamps that a walk has checked lately, until a Finish covers them.
+
+import { isInFuture, MINUTE } from "../Time/Clock";
+import { earliest } from "../Time/Dates";
+import { sortByName } from "./Names";
+import type { Device, LampNotes } from "./Records";
+import { notesOf, type Site } from "./Site";
+
+const COUNTS_FOR_MS = 4 * 24 * 60 * MINUTE;
+/** A longer gap is more likely a stretch that the user left out. */
+const LONGEST_GAP_WALKED_PAST = 3;
 
 export interface RoundProgress {
-  round: Round;
-  targets: GroupOrSite[];
   total: number;
   unchecked: Device[];
+  /** The date of the first check, if there is one. */
+  since?: string;
 }
 
-function targetsOf({ groupIds }: Round): GroupOrSite[] {
-  return groupIds?.map(groupTarget) ?? [WHOLE_SITE];
+export function walkNoteOf(site: Site, hwId: string, now: number): LampNotes["walk"] {
+  const { walk } = notesOf(site, hwId);
+  return walk && now - Date.parse(walk.at) <= COUNTS_FOR_MS && !isInFuture(walk.at, now) ? walk : undefined;
 }
 
-function isChecked(site: Site, round: Round, device: Device): boolean {
-  return findingsOf(site, device.id).checkedInRoundId === round.id;
+export function countsAsChecked(site: Site, { hwId }: Device, now: number): boolean {
+  return walkNoteOf(site, hwId, now)?.outcome === "checked";
 }
 
-export function awaitsCheck(site: Site, device: Device): boolean {
-  const { round } = phoneNotesOf(site);
-  return round !== undefined && includesLamp(targetsOf(round), device) && !isChecked(site, round, device);
+export function roundOf(site: Site, lamps: Device[], now: number): RoundProgress {
+  const [first, ...later] = lamps.flatMap(({ hwId }) => {
+    const note = walkNoteOf(site, hwId, now);
+    return note?.outcome === "checked" ? note.at : [];
+  });
+  return {
+    total: lamps.length,
+    unchecked: lamps.filter((device) => !countsAsChecked(site, device, now)),
+    since: first && earliest(first, ...later),
+  };
 }
 
-/** The maintenance round, running or paused, if it has lamps left. */
-export function openRoundOf(site: Site): RoundProgress | undefined {
-  const { round } = phoneNotesOf(site);
-  if (!round) return undefined;
-  const targets = targetsOf(round);
-  const lamps = lampsOf(site, targets);
-  const unchecked = lamps.filter((device) => !isChecked(site, round, device));
-  return unchecked.length > 0 ? { round, targets, total: lamps.length, unchecked } : undefined;
+/** The lamps that were dialled and never answered, and a few unheard ones between two checked poles. */
+export function likelyWalkedPast(site: Site, lamps: Device[], now: number): Device[] {
+  const likely: Device[] = [];
+  const unheardSinceChecked = new Map<string | null, Device[]>();
+  for (const device of sortByName(lamps)) {
+    const outcome = walkNoteOf(site, device.hwId, now)?.outcome;
+    const gap = unheardSinceChecked.get(device.groupId);
+    if (outcome === "silent") likely.push(device);
+    else if (outcome === undefined) gap?.push(device);
+    else if (outcome === "checked") {
+      if (gap && gap.length <= LONGEST_GAP_WALKED_PAST) likely.push(...gap);
+      unheardSinceChecked.set(device.groupId, []);
+    }
+  }
+  return likely;
 }

@@ -1,12 +1,5 @@
-import { MAX_NIGHT_MIN, PHOTO_RUN_TIMES } from "./Limits";
-import type { Mode, Schedule, Segment, StoredSchedule, TimeSchedule } from "./Records";
-import type { Site } from "./Site";
-
-/** A group's schedules are what it wants, and a device's what it holds. */
-export interface ScheduleOwner {
-  type: "group" | "device";
-  id: string;
-}
+import { MAX_NIGHT_MIN, MINUTES_PER_DAY, PHOTO_RUN_TIMES } from "./Limits";
+import type { Schedule, Segment, TimeSchedule } from "./Records";
 
 export function minutesOf(segments: Segment[]): number {
   return segments.reduce((sum, segment) => sum + segment.durationMin, 0);
@@ -34,23 +27,28 @@ export function startOfSegment(schedule: TimeSchedule, index: number): number {
   return schedule.startMinute + minutesOf(schedule.segments.slice(0, index));
 }
 
-export function sameSchedule(a: Schedule | undefined, b: Schedule | undefined): boolean {
-  if (!a || !b) return a === b;
-  return (
-    a.mode === b.mode &&
-    (a.mode !== "time" || b.mode !== "time" || a.startMinute === b.startMinute) &&
-    a.segments.length === b.segments.length &&
-    a.segments.every(
-      ({ durationMin, brightness }, index) =>
-        durationMin === b.segments[index]?.durationMin && brightness === b.segments[index].brightness,
-    )
-  );
+export function withoutSegmentIds<S extends Schedule>(schedule: S): S {
+  const segments = schedule.segments.map(({ durationMin, brightness }) => ({ durationMin, brightness }));
+  return { ...schedule, segments };
 }
 
-export function scheduleKey(owner: ScheduleOwner): string {
-  return `${owner.type}:${owner.id}`;
-}
-
-export function storedSchedule(site: Site, owner: ScheduleOwner, mode: Mode): StoredSchedule | undefined {
-  return (mode === "time" ? site.timeSegments : site.photoSegments).get(scheduleKey(owner));
+/** Equal for two schedules that light alike, however their segments are cut. */
+export function lightPatternOf(schedule: Schedule): string {
+  const evening = eveningSegments(schedule);
+  const spans: [from: number, to: number, brightness: number][] = [];
+  let minute = schedule.mode === "time" ? schedule.startMinute : 0;
+  for (const { durationMin, brightness } of evening) {
+    const from = minute % MINUTES_PER_DAY;
+    const last = spans.at(-1);
+    minute += durationMin;
+    if (durationMin === 0 || brightness === 0) continue;
+    if (last?.[1] === from && last[2] === brightness) last[1] = minute % MINUTES_PER_DAY;
+    else spans.push([from, minute % MINUTES_PER_DAY, brightness]);
+  }
+  const morning = schedule.segments
+    .slice(evening.length)
+    .flatMap(({ durationMin, brightness }) =>
+      durationMin * brightness > 0 ? [durationMin, brightness] : [],
+    );
+  return JSON.stringify([schedule.mode, spans, morning]);
 }

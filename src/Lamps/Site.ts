@@ -1,14 +1,46 @@
-import type { z } from "zod";
+import { str as crc32 } from "crc-32";
+import { z } from "zod";
 
+import { observationsSchema, verdictsSchema, type Observations, type Verdicts } from "./Observations";
 import {
-  COLLECTION_SCHEMAS,
+  dateSchema,
+  defaultsSchema,
+  deviceSchema,
+  earlierSchedulesSchema,
+  groupSchema,
+  lampNotesSchema,
+  logEntrySchema,
+  phoneNotesSchema,
+  readingSchema,
+  schedulesSchema,
+  testResultSchema,
   type Device,
-  type Findings,
   type Group,
   type LampNotes,
   type LogEntry,
   type PhoneNotes,
 } from "./Records";
+
+export const COLLECTION_SCHEMAS = {
+  // By id.
+  groups: groupSchema,
+  devices: deviceSchema,
+  commandLog: logEntrySchema,
+  // By `segmentsKey`, `removalKey` and group id.
+  segments: schedulesSchema,
+  removals: z.object({ at: dateSchema }),
+  earlierSchedules: earlierSchedulesSchema,
+  // By hwId. An unbound controller has observations for as long as it is owed a leave.
+  observations: observationsSchema,
+  verdicts: verdictsSchema,
+  lampNotes: lampNotesSchema,
+  // By device id.
+  readings: z.array(readingSchema),
+  defaults: defaultsSchema,
+  testResults: z.array(testResultSchema),
+  // One record.
+  phoneNotes: phoneNotesSchema,
+};
 
 export type Collection = keyof typeof COLLECTION_SCHEMAS;
 export const COLLECTIONS = Object.keys(COLLECTION_SCHEMAS) as Collection[];
@@ -18,17 +50,55 @@ export type RecordOf<C extends Collection> = z.infer<(typeof COLLECTION_SCHEMAS)
 /** Everything that the app knows, as an immutable value. */
 export type Site = { readonly [C in Collection]: ReadonlyMap<string, RecordOf<C>> };
 
-export const BLANK_NOTES: LampNotes = { schedule: {}, powerMode: {}, clock: {}, mesh: {} };
-/** One object, so that a row of a lamp without findings sees no change. */
-const NO_FINDINGS: Findings = {};
-export const PHONE_NOTES_KEY = "phone";
+export type EditableSite = { [C in Collection]: Map<string, RecordOf<C>> };
 
-export function notesOf(site: Site, deviceId: string): LampNotes {
-  return site.lampNotes.get(deviceId) ?? BLANK_NOTES;
+export function emptySite(): EditableSite {
+  return Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()])) as EditableSite;
 }
 
-export function findingsOf(site: Site, deviceId: string): Findings {
-  return site.findings.get(deviceId) ?? NO_FINDINGS;
+export const PHONE_NOTES_KEY = "phone";
+
+/** What choices are made for. */
+export interface Owner {
+  kind: "group" | "lamp";
+  id: string;
+}
+
+export function segmentsKey({ kind, id }: Owner): string {
+  return `${kind}:${id}`;
+}
+
+/** A lamp goes by a checksum of its hwId, so that its removal does not name it. */
+export function removalKey(kind: Owner["kind"], groupIdOrHwId: string): string {
+  return `${kind}:${kind === "group" ? groupIdOrHwId : crc32(groupIdOrHwId) >>> 0}`;
+}
+
+const indexes = new WeakMap<object, unknown>();
+
+/** The one index of a collection, built once for each state of it. */
+export function indexOf<Index>(collection: ReadonlyMap<string, unknown>, build: () => Index): Index {
+  if (!indexes.has(collection)) indexes.set(collection, build());
+  return indexes.get(collection) as Index;
+}
+
+/** For a collection that is edited in place. */
+export function dropIndexOf(collection: ReadonlyMap<string, unknown>): void {
+  indexes.delete(collection);
+}
+
+/** One object, so that a row of a lamp without a record sees no change. */
+const NOTHING = {};
+
+export function observationsOf(site: Site, hwId: string): Observations {
+  return site.observations.get(hwId) ?? NOTHING;
+}
+
+export function verdictsOf(site: Site, hwId: string): Verdicts {
+  return site.verdicts.get(hwId) ?? NOTHING;
+}
+
+export function notesOf(site: Site, hwId: string): LampNotes {
+  return site.lampNotes.get(hwId) ?? NOTHING;
 }
 
 export function phoneNotesOf(site: Site): PhoneNotes {
@@ -43,8 +113,8 @@ export function membersOf(site: Site, groupId: string | null): Device[] {
   return [...site.devices.values()].filter((device) => device.groupId === groupId);
 }
 
-export function devicesByHwId(site: Site): Map<string, Device> {
-  return new Map([...site.devices.values()].map((device) => [device.hwId, device]));
+export function devicesByHwId({ devices }: Site): ReadonlyMap<string, Device> {
+  return indexOf(devices, () => new Map([...devices.values()].map((device) => [device.hwId, device])));
 }
 
 export function byHwId(a: { hwId: string }, b: { hwId: string }): number {

@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 
-import type { HealthFault } from "../Lamps/LampHealth";
+import type { FindingKind } from "../Lamps/LampHealth";
 import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
 import type { Command, LightingSetting, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
@@ -49,11 +49,13 @@ export const VERDICT_NAMES: Record<TestResult["verdict"], string> = {
   timeout: "Timeout",
 };
 
-export const HEALTH_FAULT_NAMES: Record<HealthFault["kind"], string> = {
+export const FINDING_NAMES: Record<FindingKind, string> = {
   dark: "Dark",
   notAnswering: "Not answering",
   lowBattery: "Low battery",
+  batteryTooHigh: "Battery too high",
   wontKeepSettings: "Won't keep settings",
+  notCheckedYet: "Not checked yet",
 };
 
 export const CLOCK_NOT_SET = "Clock not set";

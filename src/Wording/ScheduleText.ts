@@ -18,15 +18,14 @@ export function scheduleHours(schedule: Schedule): string {
 }
 
 /** In full, so that two values that differ never read alike. */
-export function describeValue(value: LightingValue | undefined): string {
-  if (typeof value !== "object") return value ? POWER_MODE_NAMES[value] : "None";
+export function describeValue(value: LightingValue | null | undefined): string {
+  if (!value || typeof value === "string") return value ? POWER_MODE_NAMES[value] : "None";
   const evening = eveningSegments(value).length;
-  const parts = value.segments.map(
-    ({ durationMin, brightness }, index) =>
-      `${index < evening ? "" : "morning "}${duration(durationMin)} at ${brightness}%`,
+  const parts = value.segments.flatMap(({ durationMin, brightness }, index) =>
+    durationMin === 0 ? [] : `${index < evening ? "" : "morning "}${duration(durationMin)} at ${brightness}%`,
   );
   const start = value.mode === "time" ? timeOfDay(value.startMinute) : "dusk";
-  return `${MODE_NAMES[value.mode]} from ${start}: ${parts.join(", ")}`;
+  return `${MODE_NAMES[value.mode]} schedule from ${start}: ${parts.join(", ") || "off"}`;
 }
 
 export function totalProblem(schedule: Schedule): string | undefined {

@@ -1,27 +1,26 @@
-import type { HealthFault } from "../Lamps/LampHealth";
-import { needsUpdate, type LampStatus, type OwedReason, type StatusWord } from "../Lamps/LampStatus";
+import type { Finding } from "../Lamps/LampHealth";
+import { doubtAbout, type OwedReason } from "../Lamps/LampNeeds";
+import { needsUpdate, type LampStatus, type StatusWord } from "../Lamps/LampStatus";
 import type { LampTally } from "../Lamps/LampSummary";
 import {
   LIGHTING_SETTINGS,
   type Device,
-  type Doubt,
-  type Findings,
-  type LampNotes,
+  type LightingSetting,
+  type LightingValue,
   type Setting,
 } from "../Lamps/Records";
-import { notesOf, type Site } from "../Lamps/Site";
+import { notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
+import { latest } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
   counted,
   dateTime,
   dayAndMonth,
-  HEALTH_FAULT_NAMES,
-  POWER_MODE_NAMES,
-  MODE_NAMES,
+  FINDING_NAMES,
   SETTING_NAMES,
   volts,
 } from "./Phrases";
-import { scheduleHours } from "./ScheduleText";
+import { describeValue } from "./ScheduleText";
 
 const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   wasReset: "Was reset",
@@ -34,70 +33,100 @@ const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   addressClash: "Shares its mesh address",
 };
 
-/** An ungrouped lamp has no group's wishes to be Confirmed in or to differ from. */
-export function statusWordOf({ groupId }: Device, status: LampStatus): StatusWord | "In no group" {
-  return groupId === null && !needsUpdate(status) ? "In no group" : status.word;
+/** An ungrouped lamp has no group's choices to be Confirmed in or to differ from. */
+export function statusWordOf({ groupId }: Device, { word }: LampStatus): StatusWord | "In no group" {
+  return groupId === null && (word === "Confirmed" || word === "Custom") ? "In no group" : word;
 }
 
-function describeDoubts({ unsure, isOwedLeave, reportedDoneAt }: LampStatus): string | undefined {
-  const has = (kind: Doubt): boolean => unsure.some(({ doubt }) => doubt === kind);
-  const unanswered = unsure.flatMap(({ setting, doubt }) =>
-    doubt !== "unanswered" ? [] : setting === "mesh" && isOwedLeave ? "mesh leave" : SETTING_NAMES[setting],
-  );
-  if (unanswered.length > 0) return `No answer yet to: ${unanswered.join(", ")}`;
-  if (has("damage")) return "Its stored record was damaged";
-  if (!has("file")) return undefined;
+function settingNames({ needs }: LampStatus, settings: Setting[]): string {
+  return settings
+    .map((setting) => (needs[setting].chosen.value === null ? "mesh leave" : SETTING_NAMES[setting]))
+    .join(", ");
+}
+
+function describeDoubts(status: LampStatus): string | undefined {
+  const { unsure, needs, reportedDoneAt } = status;
+  const unanswered = unsure.filter((setting) => needs[setting].observed.doubt === "unanswered");
+  if (unanswered.length > 0) return `No answer yet to: ${settingNames(status, unanswered)}`;
+  if (unsure.some((setting) => needs[setting].observed.doubt)) return "Its stored record was damaged";
+  if (unsure.length === 0) return undefined;
   return `Known only from a file${reportedDoneAt ? `, reported done ${dateTime(reportedDoneAt)}` : ""}`;
 }
 
-function describeOwed({ owed, isOwedLeave, unsure }: LampStatus): string | undefined {
-  const isCertain = (setting: Setting): boolean => !unsure.some((each) => each.setting === setting);
-  const names = [
-    ...owed.filter(isCertain).map((setting) => SETTING_NAMES[setting]),
-    ...(isOwedLeave && isCertain("mesh") ? ["mesh leave"] : []),
-  ];
-  return names.length > 0 ? `Owed: ${names.join(", ")}` : undefined;
+function describeLighting(setting: LightingSetting, value: LightingValue | null | undefined): string {
+  if (!value) return `no ${SETTING_NAMES[setting]}`;
+  return setting === "powerMode" ? `power mode ${describeValue(value)}` : describeValue(value);
 }
 
-function describeOwnSettings(notes: LampNotes, origin: "alone" | "elsewhere"): string | undefined {
-  const values = LIGHTING_SETTINGS.flatMap((setting) => {
-    const { own } = notes[setting];
-    if (own?.origin !== origin) return [];
-    const { value } = own;
-    return typeof value === "string"
-      ? `power mode ${POWER_MODE_NAMES[value]}`
-      : `${MODE_NAMES[value.mode]} schedule ${scheduleHours(value)}`;
-  });
-  return values.length > 0
-    ? `${origin === "alone" ? "Its own" : "Changed elsewhere"}: ${values.join("; ")}`
-    : undefined;
+function listLighting(
+  { needs }: LampStatus,
+  settings: readonly Setting[],
+  side: "chosen" | "observed",
+): string {
+  return LIGHTING_SETTINGS.filter((setting) => settings.includes(setting))
+    .map((setting) => describeLighting(setting, needs[setting][side].value))
+    .join("; ");
 }
 
-/** Why a lamp has its status, with each setting named once. Empty for a lamp that has all that is wanted. */
-export function describeStatus(status: LampStatus, notes: LampNotes): string {
+/** Why a lamp has its status, with each setting named once. Empty for a lamp that holds all that is chosen. */
+export function describeStatus(status: LampStatus): string {
+  const { reason, needs, owed, elsewhere, own, word } = status;
+  const certainlyOwed = owed.filter((setting) => needs[setting].observed.doubt !== "unanswered");
+  const changed = listLighting(status, elsewhere, "observed");
+  const held = needs.schedule.observed.value;
   return [
-    status.reason && OWED_REASON_TEXTS[status.reason],
+    reason && OWED_REASON_TEXTS[reason],
     describeDoubts(status),
-    describeOwed(status),
-    status.custom.includes("mesh") && "Moved elsewhere: it is in another group's mesh",
-    describeOwnSettings(notes, "elsewhere"),
-    describeOwnSettings(notes, "alone"),
+    certainlyOwed.length > 0 && `Owed: ${settingNames(status, certainlyOwed)}`,
+    elsewhere.includes("mesh") && "Moved elsewhere: it is in another group's mesh",
+    changed && `Changed elsewhere: ${changed}`,
+    own.length > 0 && `Its own: ${listLighting(status, own, "chosen")}`,
+    word === "No schedule" &&
+      held !== undefined &&
+      (held ? `It holds ${describeValue(held)}` : "It holds none"),
   ]
     .filter(Boolean)
     .join(" · ");
 }
 
-/** With the date of the evidence, or the last error unless that is `shownError` and stands beside it already. */
-export function explainStatus(status: LampStatus, notes: LampNotes, shownError?: string): string {
+/** With the date of the evidence, or the last failure unless that is `shownFailure` and stands beside it already. */
+export function explainStatus(
+  site: Site,
+  { hwId }: Device,
+  status: LampStatus,
+  shownFailure?: string,
+): string {
+  const { lastFailure } = notesOf(site, hwId);
+  const isNews = lastFailure && lastFailure.at >= latest(observationsOf(site, hwId).answeredAt);
   const last = needsUpdate(status)
-    ? notes.lastError !== shownError && notes.lastError
+    ? isNews && lastFailure.reason !== shownFailure && lastFailure.reason
     : status.asOf && `As of ${dateTime(status.asOf)}`;
-  return [describeStatus(status, notes), last].filter(Boolean).join("\n");
+  return [describeStatus(status), last].filter(Boolean).join("\n");
 }
 
-/** "Dark", "Low battery, 10.40 V" */
-export function describeHealthFault(kind: HealthFault["kind"], { battery }: Findings): string {
-  return HEALTH_FAULT_NAMES[kind] + (kind === "lowBattery" && battery ? `, ${volts(battery.volts)}` : "");
+function findingDetail(site: Site, { hwId }: Device, { kind }: Finding): string {
+  const { batteryAtRest, batteryUnderLoad, batteryCharge } = verdictsOf(site, hwId);
+  const observations = observationsOf(site, hwId);
+  if (kind === "batteryTooHigh")
+    return batteryCharge?.figure === undefined ? "" : volts(batteryCharge.figure);
+  if (kind === "lowBattery") {
+    const [atRest, underLoad] = [batteryAtRest?.figure, batteryUnderLoad?.figure];
+    if (underLoad === undefined || underLoad === atRest) return atRest === undefined ? "" : volts(atRest);
+    return `${atRest === undefined ? "" : `${volts(atRest)} at rest, `}${volts(underLoad)} under load`;
+  }
+  const unkept = LIGHTING_SETTINGS.flatMap((setting) => {
+    const { unkeptAt, value } = observations[setting] ?? {};
+    return kind === "wontKeepSettings" && unkeptAt && value !== undefined
+      ? describeLighting(setting, value)
+      : [];
+  });
+  return unkept.length > 0 ? `holds ${unkept.join("; ")}` : "";
+}
+
+/** "Dark", "Low battery, 13.80 V at rest, 10.20 V under load", "Dark, reported" */
+export function describeFinding(site: Site, device: Device, finding: Finding): string {
+  const detail = findingDetail(site, device, finding);
+  return [FINDING_NAMES[finding.kind], detail, finding.isReported && "reported"].filter(Boolean).join(", ");
 }
 
 /** "Summer time began", "5 of 6 reported done, 6 Jan", or nothing. */
@@ -117,13 +146,15 @@ export function explainTally({
     .join(" · ");
 }
 
-export function describeMeshPlace(site: Site, { id, hwId, groupId, meshAddress }: Device): string {
-  const { mesh, isLeaving, isInOtherMesh, hasAddressClash } = notesOf(site, id);
-  if (isLeaving) return mesh.doubt ? "No answer yet to: mesh leave" : "Leaves at next contact";
-  if (isInOtherMesh) return groupId === null ? "In another phone's mesh" : "Moved elsewhere";
-  if (groupId === null)
-    return site.owedLeaves.has(hwId) ? "Leaves at next contact" : mesh.checkedAt ? "None" : "Unknown";
-  if (meshAddress === null)
-    return mesh.doubt === "unanswered" ? "No answer yet to: mesh join" : "Has not joined yet";
-  return `Mesh address ${meshAddress}${mesh.doubt ? ", unsure" : hasAddressClash ? ", shared" : ""}`;
+export function describeMeshPlace({ needs: { mesh } }: LampStatus): string {
+  const { chosen, observed, state, reason } = mesh;
+  const isUnanswered = observed.doubt === "unanswered";
+  if (state === "elsewhere") return "Moved elsewhere";
+  if (state === "free")
+    return observed.value ? "In another phone's mesh" : observed.value === null ? "None" : "Unknown";
+  if (!chosen.value) return isUnanswered ? "No answer yet to: mesh leave" : "Leaves at next contact";
+  if (observed.value?.groupId !== chosen.value.groupId || observed.value.address === null)
+    return isUnanswered ? "No answer yet to: mesh join" : "Has not joined yet";
+  const remark = doubtAbout(observed) ? ", unsure" : reason === "addressClash" ? ", shared" : "";
+  return `Mesh address ${observed.value.address}${remark}`;
 }

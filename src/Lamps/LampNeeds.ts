@@ -1,0 +1,153 @@
+// The one answer to what a lamp needs now. Status, runs and contacts all follow from it.
+
+import { isInFuture } from "../Time/Clock";
+import { pastDate, UNDATED } from "../Time/Dates";
+import { chosenLighting, chosenMesh, keptValue, type Chosen, type LampContext } from "./Choices";
+import { MAX_DRIFT_S } from "./Limits";
+import { mustGiveUpAddress } from "./MeshAddress";
+import type { Observation, Observations } from "./Observations";
+import type { Device, LightingSetting, Setting } from "./Records";
+import { notesOf, observationsOf, type Site } from "./Site";
+import { sameValue, type SettingValues } from "./Values";
+
+/** Why a lamp is owed something, where the user did not bring that about. */
+export type OwedReason =
+  | "wasReset"
+  | "clockNotSet"
+  | "clockDrifted"
+  | "summerTimeBegan"
+  | "summerTimeEnded"
+  | "timeZoneChanged"
+  | "phoneClockSetBack"
+  | "addressClash";
+
+export interface Need<Value> {
+  /** As the controller keeps it. For the mesh, `null` is to be in none. */
+  chosen: Chosen<Value>;
+  observed: Observation<Value>;
+  /** `free`: any value will do. `elsewhere`: somebody else has changed it, and it is left. */
+  state: "free" | "held" | "owed" | "elsewhere";
+  isOrdered: boolean;
+  reason?: OwedReason;
+}
+
+export type LampNeeds = { [S in Setting]: Need<SettingValues[S]> };
+
+/** `null` is a clock that is not set. */
+export function isClockWrong(driftS: number | null): boolean {
+  return driftS === null || Math.abs(driftS) > MAX_DRIFT_S;
+}
+
+/** The phone's clock was ahead when it last vouched for the lamp's, so the lamp's is ahead too. */
+export function wasSyncedInFuture({ syncedAt, clock }: Observations, now: number): boolean {
+  return isInFuture(syncedAt, now) || isInFuture(clock?.heardAt, now);
+}
+
+export function wasGivenByChoice({ since = UNDATED, heldChoiceAt = UNDATED }: Observation<unknown>): boolean {
+  return since <= heldChoiceAt;
+}
+
+/** Whether a value that differs from the chosen one may be replaced with no order. */
+function isOutdated(observed: Observation<unknown>, choiceAt: string, now: number): boolean {
+  const { value, since = UNDATED, heldChoiceAt, unkeptAt } = observed;
+  if (value === undefined || value === null || unkeptAt !== undefined) return true;
+  const chosenAt = pastDate(choiceAt, now);
+  const hasHeldChoice = heldChoiceAt !== undefined && pastDate(heldChoiceAt, now) >= chosenAt;
+  return !hasHeldChoice && (since <= chosenAt || wasGivenByChoice(observed));
+}
+
+function meshNeed(site: Site, device: Device, now: number): LampNeeds["mesh"] {
+  const chosen = chosenMesh(site, device);
+  const observed = observationsOf(site, device.hwId).mesh ?? {};
+  const isOrdered = notesOf(site, device.hwId).orderedAt?.mesh !== undefined;
+  const need = { chosen, observed, isOrdered };
+  if (!chosen.value) {
+    // A mesh that no choice put it in is somebody else's.
+    const mayBeInOurs = observed.doubt === "unanswered" || (!!observed.value && wasGivenByChoice(observed));
+    return { ...need, state: mayBeInOurs ? "owed" : "free" };
+  }
+  if (!sameValue(observed.value, chosen.value)) {
+    const isOwed = isOrdered || isOutdated(observed, chosen.at, now);
+    return { ...need, state: isOwed ? "owed" : "elsewhere", reason: observed.lost && "wasReset" };
+  }
+  if (mustGiveUpAddress(site, device)) return { ...need, state: "owed", reason: "addressClash" };
+  return { ...need, state: isOrdered || observed.value?.address === null ? "owed" : "held" };
+}
+
+function lightingNeed<S extends LightingSetting>(
+  site: Site,
+  device: Device,
+  setting: S,
+  mesh: LampNeeds["mesh"],
+  context: LampContext,
+): Need<SettingValues[S]> {
+  const { value, at } = chosenLighting(site, device, setting);
+  const chosen = { value: keptValue(value, context), at };
+  const observed = (observationsOf(site, device.hwId)[setting] ?? {}) as Observation<SettingValues[S]>;
+  const isOrdered = notesOf(site, device.hwId).orderedAt?.[setting] !== undefined;
+  const need = { chosen, observed, isOrdered };
+  if (!value) return { ...need, state: "free" };
+  if (!isOrdered && sameValue(observed.value, chosen.value)) return { ...need, state: "held" };
+  const isNewOrReset = !!mesh.chosen.value && mesh.observed.value === null;
+  const isOwed =
+    isOrdered || (mesh.state !== "elsewhere" && (isNewOrReset || isOutdated(observed, at, context.now)));
+  const wasReset = observed.lost !== undefined && observed.at !== undefined;
+  return { ...need, state: isOwed ? "owed" : "elsewhere", reason: wasReset ? "wasReset" : undefined };
+}
+
+function reasonToSync(
+  observations: Observations,
+  { now, utcOffsetMin }: LampContext,
+): OwedReason | undefined {
+  const { value = utcOffsetMin } = observations.clock ?? {};
+  if (value === null) return observations.drift?.seconds === null ? "clockNotSet" : "clockDrifted";
+  if (value === utcOffsetMin) return wasSyncedInFuture(observations, now) ? "phoneClockSetBack" : undefined;
+  if (Math.abs(utcOffsetMin - value) !== 60) return "timeZoneChanged";
+  return utcOffsetMin > value ? "summerTimeBegan" : "summerTimeEnded";
+}
+
+function clockNeed(
+  site: Site,
+  { hwId }: Device,
+  followsClock: boolean,
+  context: LampContext,
+): LampNeeds["clock"] {
+  const observations = observationsOf(site, hwId);
+  const observed = observations.clock ?? {};
+  const isOrdered = notesOf(site, hwId).orderedAt?.clock !== undefined;
+  const reason = reasonToSync(observations, context);
+  const need = { chosen: { value: context.utcOffsetMin, at: UNDATED }, observed, isOrdered };
+  if (!followsClock && !isOrdered && reason !== "clockNotSet") return { ...need, state: "free" };
+  const wasNeverSynced = observations.syncedAt === undefined || observed.value === undefined;
+  return { ...need, state: isOrdered || wasNeverSynced || reason ? "owed" : "held", reason };
+}
+
+export function lampNeeds(site: Site, device: Device, context: LampContext): LampNeeds {
+  const mesh = meshNeed(site, device, context.now);
+  const schedule = lightingNeed(site, device, "schedule", mesh, context);
+  const followsClock = schedule.chosen.value?.mode === "time" && mesh.state !== "elsewhere";
+  return {
+    schedule,
+    powerMode: lightingNeed(site, device, "powerMode", mesh, context),
+    clock: clockNeed(site, device, followsClock, context),
+    mesh,
+  };
+}
+
+export type Doubt = NonNullable<Observation<unknown>["doubt"]> | "file";
+
+/** Why the value on record may not be the lamp's. */
+export function doubtAbout({ doubt, value, heardAt }: Observation<unknown>): Doubt | undefined {
+  return doubt ?? (value !== undefined && heardAt === undefined ? "file" : undefined);
+}
+
+/** A file's word on a setting for which any value will do leaves nothing to find out. */
+export function isUnsure({ observed, state }: Need<unknown>): boolean {
+  const doubt = doubtAbout(observed);
+  return doubt !== undefined && (doubt !== "file" || state !== "free");
+}
+
+/** Whether a contact would settle something. */
+export function isUnsettled(need: Need<unknown>): boolean {
+  return need.state === "owed" || isUnsure(need);
+}
