@@ -4,7 +4,6 @@ import { Problem } from "../Lamps/Problem";
 import { COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
 import { decodeList } from "./ChecksummedList";
 import { decodeJournalRange, type JournalRange, type JournalState } from "./Journal";
-import { readVersion1 } from "./ReadVersion1";
 import { SiteBuilder, type StoredPart } from "./SiteBuilder";
 import {
   readValues,
@@ -75,9 +74,7 @@ export async function loadSite(storage: KeyValueStore, keys: StorageKeys): Promi
     if (entries.length > 0) builder.noteDamage("journal", keys.journalRange);
   }
   if (range) behind = readCurrentVersion(values, keys, range, builder);
-  const site = range
-    ? builder.build((name) => keys.collection(name))
-    : readVersion1(values, keys.prefix, builder);
+  const site = builder.build((name) => keys.collection(name));
 
   const damagedParts = [...builder.damagedParts];
   const lengthOf = (key: string): number => values.get(key)?.length ?? 0;

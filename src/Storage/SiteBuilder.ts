@@ -1,5 +1,4 @@
-import { COLLECTION_SCHEMAS } from "../Lamps/Records";
-import { COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
+import { COLLECTION_SCHEMAS, COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
 import type { Change } from "./SiteDraft";
 
 /** A collection, or the recent changes to any of them. */

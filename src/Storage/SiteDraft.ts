@@ -1,21 +1,25 @@
+import type { LampContext } from "../Lamps/Choices";
+import type { Observations, Verdicts } from "../Lamps/Observations";
 import { Problem } from "../Lamps/Problem";
-import type { Device, Findings, Group, LampNotes, PhoneNotes, Setting, SettingNotes } from "../Lamps/Records";
+import type { Device, Group, LampNotes, PhoneNotes } from "../Lamps/Records";
 import {
-  findingsOf,
+  dropIndexOf,
   notesOf,
+  observationsOf,
   PHONE_NOTES_KEY,
   phoneNotesOf,
+  verdictsOf,
   type Collection,
   type RecordOf,
   type Site,
 } from "../Lamps/Site";
-import type { Clock } from "../Time/Clock";
+import { sameJson } from "../Lamps/Values";
 
 /** One record's new value, or `null` for its removal. */
 export type Change = [collection: Collection, key: string, value: unknown];
 
 function changesNothing<T extends object>(record: T, change: Partial<T>): boolean {
-  return (Object.keys(change) as (keyof T)[]).every((field) => change[field] === record[field]);
+  return (Object.keys(change) as (keyof T)[]).every((field) => sameJson(change[field], record[field]));
 }
 
 /** A change in the making. It copies a collection at its first edit, so the site it began from stays whole. */
@@ -26,10 +30,10 @@ export class SiteDraft {
 
   constructor(
     public site: Site,
-    readonly clock: Clock,
+    readonly context: LampContext,
     readonly newId: () => string,
   ) {
-    this.now = new Date(clock.now()).toISOString();
+    this.now = new Date(context.now).toISOString();
   }
 
   get changes(): Change[] {
@@ -75,17 +79,16 @@ export class SiteDraft {
     this.edit("devices", id, this.device(id), change);
   }
 
-  editNotes(deviceId: string, change: Partial<LampNotes>): void {
-    this.edit("lampNotes", deviceId, notesOf(this.site, deviceId), change);
+  editObservations(hwId: string, change: Observations): void {
+    this.edit("observations", hwId, observationsOf(this.site, hwId), change);
   }
 
-  editSettingNotes(deviceId: string, setting: Setting, change: SettingNotes): void {
-    const notes = notesOf(this.site, deviceId)[setting];
-    if (!changesNothing(notes, change)) this.editNotes(deviceId, { [setting]: { ...notes, ...change } });
+  editVerdicts(hwId: string, change: Verdicts): void {
+    this.edit("verdicts", hwId, verdictsOf(this.site, hwId), change);
   }
 
-  editFindings(deviceId: string, change: Findings): void {
-    this.edit("findings", deviceId, findingsOf(this.site, deviceId), change);
+  editNotes(hwId: string, change: LampNotes): void {
+    this.edit("lampNotes", hwId, notesOf(this.site, hwId), change);
   }
 
   editPhoneNotes(change: PhoneNotes): void {
@@ -108,6 +111,7 @@ export class SiteDraft {
       this.copies.set(collection, copy);
       this.site = { ...this.site, [collection]: copy };
     }
+    dropIndexOf(copy);
     return copy;
   }
 }

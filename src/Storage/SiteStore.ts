@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { LampContext } from "../Lamps/Choices";
 import { messageOf, Problem } from "../Lamps/Problem";
-import { COLLECTION_SCHEMAS } from "../Lamps/Records";
-import type { Site } from "../Lamps/Site";
-import { SECOND, type Cancel, type Clock } from "../Time/Clock";
+import { COLLECTION_SCHEMAS, type Site } from "../Lamps/Site";
+import { phoneTimeOf, SECOND, type Cancel, type Clock } from "../Time/Clock";
 import { Journal } from "./Journal";
 import type { LoadedSite } from "./LoadSite";
 import { SiteDraft, type Change } from "./SiteDraft";
@@ -16,6 +16,7 @@ export interface StoreSetup {
   keys: StorageKeys;
   clock: Clock;
   newId: () => string;
+  keptSchedule: LampContext["keptSchedule"];
 }
 
 function saveProblem(cause: string): Problem {
@@ -27,6 +28,8 @@ export class SiteStore {
   readonly state: StoreApi<Site>;
   /** Why something that `record` has shown is not stored yet. */
   readonly unsavedReason = createStore<string | undefined>(() => undefined);
+  /** Called with each edit's changes, once the site has them. */
+  onChanges: (changes: Change[]) => void = () => undefined;
   private readonly journal: Journal;
   private unsaved: Change[] = [];
   private lastTask: Promise<unknown> = Promise.resolve();
@@ -44,12 +47,16 @@ export class SiteStore {
     return this.state.getState();
   }
 
-  /** For what is wanted or about to be done. Nobody sees it until it is stored, and it rejects if that fails. */
+  get context(): LampContext {
+    return { ...phoneTimeOf(this.setup.clock), keptSchedule: this.setup.keptSchedule };
+  }
+
+  /** For what is chosen or about to be done. Nobody sees it until it is stored, and it rejects if that fails. */
   change<T>(edit: (draft: SiteDraft) => T): Promise<T> {
     return this.inTurn(async () => {
       const { result, site, changes } = this.applyToDraft(edit);
       if (changes.length > 0) await this.save(changes);
-      this.state.setState(site, true);
+      this.publish(site, changes);
       return result;
     });
   }
@@ -59,10 +66,15 @@ export class SiteStore {
     return this.inTurn(async () => {
       const { result, site, changes } = this.applyToDraft(edit);
       this.unsaved = this.unsaved.concat(changes);
-      this.state.setState(site, true);
+      this.publish(site, changes);
       await this.saveRecorded();
       return result;
     });
+  }
+
+  private publish(site: Site, changes: Change[]): void {
+    this.state.setState(site, true);
+    this.onChanges(changes);
   }
 
   private inTurn<T>(task: () => Promise<T>): Promise<T> {
@@ -72,7 +84,7 @@ export class SiteStore {
   }
 
   private applyToDraft<T>(edit: (draft: SiteDraft) => T): { result: T; site: Site; changes: Change[] } {
-    const draft = new SiteDraft(this.site, this.setup.clock, this.setup.newId);
+    const draft = new SiteDraft(this.site, this.context, this.setup.newId);
     const result = edit(draft);
     const { site, changes } = draft;
     for (const [collection, , record] of changes) {

@@ -1,6 +1,6 @@
 import type { Collection } from "../Lamps/Site";
 
-export const STORAGE_VERSION = 2;
+export const STORAGE_VERSION = 3;
 
 /** The part of AsyncStorage that the app uses. Only a single key's write or removal is taken to be atomic. */
 export interface KeyValueStore {
