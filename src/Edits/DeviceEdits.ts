@@ -1,18 +1,26 @@
-import { bareValue, heldValue, intendedValue, wantedValue } from "../Lamps/LightingValues";
+import { chosenLighting } from "../Lamps/Choices";
+import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { KEPT_FORMER_HW_IDS, KEPT_OWED_LEAVES, MAX_LAMPS } from "../Lamps/Limits";
-import { checkedLampName, fallbackLampName } from "../Lamps/Names";
+import { checkedLampName } from "../Lamps/Names";
+import { overrideOf, valuesOfGroup } from "../Lamps/Overrides";
 import { Problem } from "../Lamps/Problem";
-import { LIGHTING_SETTINGS, type Device, type OwedLeave } from "../Lamps/Records";
-import { BLANK_NOTES, devicesByHwId, groupOf, notesOf, type Site } from "../Lamps/Site";
+import { LIGHTING_SETTINGS, type Device } from "../Lamps/Records";
+import { devicesByHwId, observationsOf, removalKey, segmentsKey, type Site } from "../Lamps/Site";
+import { settingOf } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { orderEverythingAgain, orderGroupValue, orderMeshJoin } from "./Orders";
-import { removeSchedules } from "./ScheduleEdits";
-
-const NOTHING_KNOWN = { firmware: null, meshAddress: null, lastSyncAt: null, mode: null, powerMode: null };
+import { choicesFor, choose } from "./ChoiceEdits";
+import { noteRemoval } from "./GroupEdits";
+import { followGroup } from "./LightingEdits";
+import { orderEverything, orderJoin } from "./Orders";
 
 function checkUnbound(site: Site, hwId: string): void {
   const twin = devicesByHwId(site).get(hwId);
   if (twin) throw new Problem(`This controller is already added, as “${twin.name}”.`);
+}
+
+/** The present one comes last. */
+export function controllersOf({ formerHwIds = [], hwId }: Device): string[] {
+  return [...formerHwIds, hwId];
 }
 
 export function bindDevice(draft: SiteDraft, hwId: string, typedName: string): string {
@@ -20,102 +28,97 @@ export function bindDevice(draft: SiteDraft, hwId: string, typedName: string): s
   if (draft.site.devices.size >= MAX_LAMPS) {
     throw new Problem(`This phone holds ${MAX_LAMPS} lamps, which is the limit. Unbind one first.`);
   }
-  const id = draft.newId();
-  const name = checkedLampName(typedName.trim() || fallbackLampName(hwId));
-  draft.put("devices", id, { id, hwId, name, groupId: null, lastSeenAt: draft.now, ...NOTHING_KNOWN });
-  draft.put("lampNotes", id, BLANK_NOTES);
+  const [id, name, at] = [draft.newId(), checkedLampName(typedName), draft.now];
+  const chosenAt = { presence: at, name: at, hwId: at };
+  draft.put("devices", id, { id, name, mode: null, powerMode: null, chosenAt, hwId, groupId: null });
+  draft.remove("removals", removalKey("lamp", hwId));
   return id;
 }
 
-export function oweLeave(draft: SiteDraft, hwId: string, leave: OwedLeave): void {
-  draft.put("owedLeaves", hwId, leave);
-  draft.keepNewest("owedLeaves", KEPT_OWED_LEAVES);
+/** With `keepsOwn`, a lamp keeps its own settings, and one in another mesh is not moved. */
+export function moveDevice(
+  draft: SiteDraft,
+  deviceId: string,
+  groupId: string | null,
+  keepsOwn = false,
+): void {
+  const device = draft.device(deviceId);
+  if (device.groupId === groupId) return;
+  const values = valuesOfGroup(draft.site, groupId === null ? undefined : draft.group(groupId));
+  const kept = keepsOwn ? overrideOf(draft.site, device, values, draft.context) : undefined;
+  if (kept?.isMovedElsewhere) return;
+  choose(draft, device, { groupId });
+  for (const setting of values.map(settingOf)) {
+    const own = kept?.ownValues.find((value) => settingOf(value) === setting);
+    if (own) choose(draft, device, choicesFor(own));
+    else followGroup(draft, device, setting);
+  }
+  orderJoin(draft, deviceId);
 }
 
-/** Remembers the mesh that a member may still be in, as it is taken off its group's list. */
-export function oweLeaveOfGroup(draft: SiteDraft, { id, hwId, groupId, meshAddress }: Device): void {
-  if (groupId === null || (meshAddress === null && !notesOf(draft.site, id).mesh.doubt)) return;
-  const earlier = draft.site.owedLeaves.get(hwId);
-  // After a join without an answer, it is in one of two meshes.
-  const isCertain = !earlier || earlier.groupId === groupId;
-  oweLeave(draft, hwId, {
-    groupId: isCertain ? groupId : null,
-    meshAddress: meshAddress ?? earlier?.meshAddress ?? null,
-  });
+/** "Use the group's settings". */
+export function returnToGroup(draft: SiteDraft, deviceId: string): void {
+  for (const setting of LIGHTING_SETTINGS) followGroup(draft, draft.device(deviceId), setting);
+  orderEverything(draft, draft.device(deviceId));
+}
+
+/** Drops all that is known of a pole's controller, but for a place in our mesh that it has yet to leave. */
+export function forgetController(draft: SiteDraft, { id, hwId, groupId }: Device): void {
+  const { mesh = {} } = observationsOf(draft.site, hwId);
+  const mayHaveJoined = mesh.doubt === "unanswered" && groupId !== null;
+  for (const collection of ["observations", "verdicts", "lampNotes"] as const) draft.remove(collection, hwId);
+  draft.remove("defaults", id);
+  if (mesh.value && wasGivenByChoice(mesh)) draft.put("observations", hwId, { mesh });
+  else if (mayHaveJoined) draft.put("observations", hwId, { mesh: { value: { groupId, address: null } } });
+}
+
+/** Keeps the newest owed leaves. */
+export function limitUnboundControllers(draft: SiteDraft): void {
+  const bound = devicesByHwId(draft.site);
+  const unbound = [...draft.site.observations.keys()].filter((hwId) => !bound.has(hwId));
+  for (const hwId of unbound.slice(0, -KEPT_OWED_LEAVES)) draft.remove("observations", hwId);
 }
 
 /** Deletes all that is stored under the lamps' ids. */
 export function removeLampRecords(draft: SiteDraft, deviceIds: ReadonlySet<string>): void {
   for (const id of deviceIds) {
-    removeSchedules(draft, { type: "device", id });
-    for (const collection of [
-      "devices",
-      "lampNotes",
-      "findings",
-      "readings",
-      "defaults",
-      "testResults",
-    ] as const)
+    draft.remove("segments", segmentsKey({ kind: "lamp", id }));
+    for (const collection of ["devices", "readings", "defaults", "testResults"] as const)
       draft.remove(collection, id);
   }
   for (const entry of [...draft.site.commandLog.values()]) {
     if (deviceIds.has(entry.deviceId)) draft.remove("commandLog", entry.id);
   }
+  limitUnboundControllers(draft);
 }
 
-export function unbindDevice(draft: SiteDraft, deviceId: string): void {
-  oweLeaveOfGroup(draft, draft.device(deviceId));
-  removeLampRecords(draft, new Set([deviceId]));
+export function unbindDevices(draft: SiteDraft, devices: Device[]): void {
+  for (const device of devices) {
+    forgetController(draft, device);
+    for (const hwId of controllersOf(device)) noteRemoval(draft, removalKey("lamp", hwId), draft.now);
+  }
+  removeLampRecords(draft, new Set(devices.map(({ id }) => id)));
 }
 
-/** Changes the list alone: the lamp's own mesh place is then owed a change. */
-export function changeGroupOnList(draft: SiteDraft, deviceId: string, groupId: string | null): void {
-  oweLeaveOfGroup(draft, draft.device(deviceId));
-  draft.editDevice(deviceId, { groupId, meshAddress: null });
-  draft.editNotes(deviceId, { isLeaving: undefined, hasAddressClash: undefined, reportedDoneAt: undefined });
-  for (const setting of [...LIGHTING_SETTINGS, "mesh"] as const)
-    draft.editSettingNotes(deviceId, setting, { isOrdered: undefined });
+export function formerControllersAfter(device: Device, hwId: string): string[] {
+  return controllersOf(device)
+    .filter((each) => each !== hwId)
+    .slice(-KEPT_FORMER_HW_IDS);
 }
 
-/** The user's move. It replaces those of the lamp's own settings that the new group has chosen. */
-export function setMembership(draft: SiteDraft, deviceId: string, groupId: string | null): void {
-  if (draft.device(deviceId).groupId === groupId) return;
-  changeGroupOnList(draft, deviceId, groupId === null ? null : draft.group(groupId).id);
-  const device = draft.device(deviceId);
-  const group = groupOf(draft.site, device);
-  if (!group) return;
-  for (const setting of LIGHTING_SETTINGS)
-    if (wantedValue(draft.site, group, setting)) orderGroupValue(draft, device, setting);
-  orderMeshJoin(draft, deviceId);
-}
-
-/** Drops what was known of a pole's controller. The pole's history stays. */
-export function forgetController(draft: SiteDraft, device: Device): void {
-  oweLeaveOfGroup(draft, device);
-  removeSchedules(draft, { type: "device", id: device.id });
-  draft.put("lampNotes", device.id, BLANK_NOTES);
-  draft.remove("findings", device.id);
-  draft.remove("defaults", device.id);
-}
-
-/** The new controller is owed all that the pole was meant to have, or else what the old one held. */
+/** The new controller is owed all that is chosen for the pole, or else what the old one held. */
 export function replaceController(draft: SiteDraft, deviceId: string, hwId: string): void {
   checkUnbound(draft.site, hwId);
   const old = draft.device(deviceId);
-  const ownSettings = LIGHTING_SETTINGS.map((setting) => {
-    const inherited = intendedValue(draft.site, old, setting)
-      ? undefined
-      : heldValue(draft.site, old, setting);
-    const own = inherited
-      ? { value: bareValue(inherited), origin: "alone" as const }
-      : notesOf(draft.site, deviceId)[setting].own;
-    return [setting, own] as const;
-  });
+  const observations = observationsOf(draft.site, old.hwId);
   forgetController(draft, old);
-  const formerHwIds = [...(old.formerHwIds ?? []), old.hwId]
-    .filter((each) => each !== hwId)
-    .slice(-KEPT_FORMER_HW_IDS);
-  draft.editDevice(deviceId, { hwId, formerHwIds, lastSeenAt: null, ...NOTHING_KNOWN });
-  for (const [setting, own] of ownSettings) draft.editSettingNotes(deviceId, setting, { own });
-  orderEverythingAgain(draft, draft.device(deviceId));
+  choose(draft, old, { hwId });
+  draft.editDevice(deviceId, { formerHwIds: formerControllersAfter(old, hwId) });
+  for (const setting of LIGHTING_SETTINGS) {
+    const lost = observations[setting]?.lost ?? observations[setting]?.value;
+    if (lost && !chosenLighting(draft.site, draft.device(deviceId), setting).value)
+      draft.editObservations(hwId, { [setting]: { lost } });
+  }
+  orderEverything(draft, draft.device(deviceId));
+  limitUnboundControllers(draft);
 }

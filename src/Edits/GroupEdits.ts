@@ -1,12 +1,12 @@
-import { MAX_GROUPS } from "../Lamps/Limits";
-import { checkedGroupName } from "../Lamps/Names";
+import { choicesOf, ownerOf } from "../Lamps/Choices";
+import { KEPT_REMOVALS, MAX_GROUPS } from "../Lamps/Limits";
+import { checkedGroupName, distinctGroupNames } from "../Lamps/Names";
 import { Problem } from "../Lamps/Problem";
-import type { Device, Group, PowerMode, Schedule } from "../Lamps/Records";
-import { membersOf, orderedGroups } from "../Lamps/Site";
+import type { Group } from "../Lamps/Records";
+import { membersOf, orderedGroups, removalKey, segmentsKey } from "../Lamps/Site";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { setMembership } from "./DeviceEdits";
-import { orderGroupValue } from "./Orders";
-import { removeSchedules, saveSchedule } from "./ScheduleEdits";
+import { choose, putChoices } from "./ChoiceEdits";
+import { orderJoin } from "./Orders";
 
 function renumber(draft: SiteDraft, groups: Group[]): void {
   groups.forEach(({ id }, sortOrder) => draft.editGroup(id, { sortOrder }));
@@ -21,33 +21,43 @@ export function nextSortOrder(draft: SiteDraft): number {
   return groups.length;
 }
 
+export function tellGroupNamesApart(draft: SiteDraft): void {
+  for (const [id, name] of distinctGroupNames([...draft.site.groups.values()])) {
+    const chosenName = choicesOf(draft.site, draft.group(id)).name;
+    draft.editGroup(id, { name, chosenName: name === chosenName ? undefined : chosenName });
+  }
+}
+
 /** Adds a group that has chosen nothing yet. */
 export function addBlankGroup(draft: SiteDraft, id: string, name: string): void {
+  const sortOrder = nextSortOrder(draft);
   draft.put("groups", id, {
     id,
     name,
-    sortOrder: nextSortOrder(draft),
-    mode: "time",
-    powerMode: "high",
+    mode: null,
+    powerMode: null,
+    chosenAt: {},
+    sortOrder,
     createdAt: draft.now,
-    powerModeChosen: false,
   });
 }
 
-export function createGroup(draft: SiteDraft, typedName: string): string {
+/** It starts with the schedules and power mode of `model`. */
+export function createGroup(draft: SiteDraft, typedName: string, model?: Group): string {
   if (draft.site.groups.size >= MAX_GROUPS) {
     throw new Problem(`This phone holds ${MAX_GROUPS} groups, which is the limit. Delete one first.`);
   }
   const id = draft.newId();
-  addBlankGroup(draft, id, checkedGroupName(draft.site, typedName));
+  const name = checkedGroupName(draft.site, typedName);
+  addBlankGroup(draft, id, "");
+  choose(draft, draft.group(id), { ...(model && choicesOf(draft.site, model)), name });
   return id;
 }
 
 export function renameGroup(draft: SiteDraft, groupId: string, typedName: string): void {
-  draft.editGroup(groupId, {
-    name: checkedGroupName(draft.site, typedName, groupId),
-    nameEditedAt: draft.now,
-  });
+  const name = checkedGroupName(draft.site, typedName, groupId);
+  if (name !== draft.group(groupId).name) choose(draft, draft.group(groupId), { name });
+  tellGroupNamesApart(draft);
 }
 
 export function placeGroup(draft: SiteDraft, groupId: string, position: number): void {
@@ -56,25 +66,21 @@ export function placeGroup(draft: SiteDraft, groupId: string, position: number):
   renumber(draft, groups);
 }
 
-/** Returns its former members. */
-export function deleteGroup(draft: SiteDraft, groupId: string): Device[] {
-  const members = membersOf(draft.site, groupId);
-  for (const { id } of members) setMembership(draft, id, null);
-  removeSchedules(draft, { type: "group", id: groupId });
-  draft.remove("groups", groupId);
-  return members;
+export function noteRemoval(draft: SiteDraft, key: string, at: string): void {
+  draft.put("removals", key, { at });
+  draft.keepNewest("removals", KEPT_REMOVALS);
 }
 
-/** Makes `active` the group's mode and schedule. `spare`, of the other mode, is only stored. */
-export function wantSchedule(draft: SiteDraft, groupId: string, active: Schedule, spare?: Schedule): void {
-  draft.editGroup(groupId, { mode: active.mode, scheduleEditedAt: draft.now });
-  for (const schedule of spare ? [spare, active] : [active]) {
-    saveSchedule(draft, { type: "group", id: groupId }, schedule);
+/** No choice of its members is changed, so that it gets them back if it is restored. */
+export function deleteGroup(draft: SiteDraft, groupId: string): void {
+  for (const member of membersOf(draft.site, groupId)) {
+    putChoices(draft, ownerOf(member), { groupId: null }, {});
+    draft.editDevice(member.id, { deletedGroupId: groupId });
+    orderJoin(draft, member.id);
   }
-  for (const member of membersOf(draft.site, groupId)) orderGroupValue(draft, member, "schedule");
-}
-
-export function wantPowerMode(draft: SiteDraft, groupId: string, powerMode: PowerMode): void {
-  draft.editGroup(groupId, { powerMode, powerModeChosen: true, powerModeEditedAt: draft.now });
-  for (const member of membersOf(draft.site, groupId)) orderGroupValue(draft, member, "powerMode");
+  draft.remove("segments", segmentsKey({ kind: "group", id: groupId }));
+  draft.remove("earlierSchedules", groupId);
+  draft.remove("groups", groupId);
+  noteRemoval(draft, removalKey("group", groupId), draft.now);
+  tellGroupNamesApart(draft);
 }

@@ -1,6 +1,7 @@
 import type { LampDefaults, Measurements } from "../Lamps/LampReports";
 import { KEPT_LOG_ENTRIES, KEPT_READINGS, KEPT_TESTS } from "../Lamps/Limits";
 import type { Device, LogEntry, TestResult } from "../Lamps/Records";
+import { observationsOf } from "../Lamps/Site";
 import type { SiteDraft } from "../Storage/SiteDraft";
 
 export const INTERRUPTED = "Interrupted";
@@ -14,7 +15,7 @@ export function addLogEntry(
   entry: LogEnding & Pick<LogEntry, "command">,
 ): string {
   const id = draft.newId();
-  const groupId = device.groupId ?? draft.site.owedLeaves.get(device.hwId)?.groupId ?? undefined;
+  const groupId = device.groupId ?? observationsOf(draft.site, device.hwId).mesh?.value?.groupId ?? undefined;
   draft.put("commandLog", id, { id, deviceId: device.id, groupId, ...entry, sentAt: draft.now });
   draft.keepNewest("commandLog", KEPT_LOG_ENTRIES);
   return id;
@@ -33,7 +34,7 @@ export function closeInterruptedEntries(draft: SiteDraft): void {
 }
 
 export function addReading(draft: SiteDraft, deviceId: string, measured: Measurements): void {
-  const { batteryV, energyKWh, co2Kg } = measured;
+  const { energyKWh, co2Kg } = measured;
   const estimate = co2Kg === null && energyKWh !== null ? energyKWh * CO2_KG_PER_KWH : null;
   const reading = {
     id: draft.newId(),
@@ -44,7 +45,6 @@ export function addReading(draft: SiteDraft, deviceId: string, measured: Measure
   };
   const earlier = draft.site.readings.get(deviceId) ?? [];
   draft.put("readings", deviceId, [reading, ...earlier].slice(0, KEPT_READINGS));
-  if (batteryV !== null) draft.editFindings(deviceId, { battery: { volts: batteryV, at: draft.now } });
 }
 
 /** No number of timeouts pushes out the last verdict that was measured. */
@@ -53,12 +53,10 @@ export function addTestResult(draft: SiteDraft, deviceId: string, result: Omit<T
   const lastMeasured = history.findIndex(({ verdict }) => verdict !== "timeout");
   history.splice(lastMeasured === KEPT_TESTS ? KEPT_TESTS - 1 : KEPT_TESTS, 1);
   draft.put("testResults", deviceId, history);
-  if (result.verdict !== "timeout") draft.editFindings(deviceId, { test: result });
 }
 
-export function saveDefaults(draft: SiteDraft, deviceId: string, defaults: LampDefaults): void {
-  draft.editDevice(deviceId, { firmware: defaults.firmware || null });
-  draft.put("defaults", deviceId, { json: JSON.stringify(defaults.parameters), readAt: draft.now });
-  if (defaults.batteryCutOffV !== null)
-    draft.editFindings(deviceId, { batteryCutOffV: defaults.batteryCutOffV });
+export function saveDefaults(draft: SiteDraft, { id, hwId }: Device, defaults: LampDefaults): void {
+  const { firmware, parameters, batteryCutOffV } = defaults;
+  draft.editObservations(hwId, { firmware: firmware || undefined, answeredAt: draft.now });
+  draft.put("defaults", id, { json: JSON.stringify(parameters), readAt: draft.now, batteryCutOffV });
 }

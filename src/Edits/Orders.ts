@@ -1,61 +1,51 @@
-// An order is the user's say that a lamp gets a setting, whatever it has been given meanwhile.
+// An order is this phone's say that a lamp gets what is chosen, whatever it has been given meanwhile.
 
-import { followsClock, wasSyncedInFuture } from "../Lamps/LampStatus";
-import { intendedValue, wantedValue } from "../Lamps/LightingValues";
-import { LIGHTING_SETTINGS, type Device, type LightingSetting } from "../Lamps/Records";
-import { groupOf, notesOf } from "../Lamps/Site";
+import { doubtAbout, lampNeeds, wasSyncedInFuture } from "../Lamps/LampNeeds";
+import { LIGHTING_SETTINGS, type Device, type LightingSetting, type Setting } from "../Lamps/Records";
+import { notesOf, observationsOf } from "../Lamps/Site";
+import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { setHeldValue } from "./ScheduleEdits";
 
-/** Ends the lamp's own setting in favour of its group's. */
-export function orderGroupValue(draft: SiteDraft, device: Device, setting: LightingSetting): void {
-  const { alsoExpected } = notesOf(draft.site, device.id)[setting];
-  draft.editSettingNotes(device.id, setting, {
-    isOrdered: wantedValue(draft.site, groupOf(draft.site, device), setting) !== undefined,
-    own: undefined,
-    alsoExpected: alsoExpected && { value: alsoExpected.value },
-  });
+export function setOrder(draft: SiteDraft, hwId: string, setting: Setting, isOrdered: boolean): void {
+  const { orderedAt } = notesOf(draft.site, hwId);
+  if (isOrdered || orderedAt?.[setting] !== undefined)
+    draft.editNotes(hwId, { orderedAt: { ...orderedAt, [setting]: isOrdered ? draft.now : undefined } });
 }
 
-export function orderClockSync(draft: SiteDraft, deviceId: string): void {
-  draft.editSettingNotes(deviceId, "clock", { isOrdered: true });
+/** A lamp that is known to hold the value stays owed nothing. */
+export function orderUnlessHeld(draft: SiteDraft, deviceId: string, setting: LightingSetting): void {
+  const device = draft.device(deviceId);
+  const { chosen, observed } = lampNeeds(draft.site, device, draft.context)[setting];
+  const isHeld = !doubtAbout(observed) && sameValue(observed.value, chosen.value);
+  setOrder(draft, device.hwId, setting, chosen.value !== undefined && !isHeld);
 }
 
-export function orderMeshJoin(draft: SiteDraft, deviceId: string): void {
-  draft.editSettingNotes(deviceId, "mesh", { isOrdered: true });
-  draft.editNotes(deviceId, { isLeaving: undefined });
+/** While a join is ordered, so is any setting that its contact finds to differ. */
+export function orderJoin(draft: SiteDraft, deviceId: string): void {
+  const { hwId, groupId } = draft.device(deviceId);
+  draft.editNotes(hwId, { leaveSentAt: undefined });
+  setOrder(draft, hwId, "mesh", groupId !== null);
+  for (const setting of LIGHTING_SETTINGS) orderUnlessHeld(draft, deviceId, setting);
 }
 
-/** "Use the group's settings". */
-export function orderAllOfGroup(draft: SiteDraft, deviceId: string): void {
-  for (const setting of LIGHTING_SETTINGS) orderGroupValue(draft, draft.device(deviceId), setting);
-  orderMeshJoin(draft, deviceId);
-}
-
-/** For a lamp that cannot be asked what it holds. A doubted value that it is not meant to have is forgotten. */
-export function orderEverythingAgain(draft: SiteDraft, device: Device): void {
-  const notes = notesOf(draft.site, device.id);
-  for (const setting of LIGHTING_SETTINGS) {
-    if (intendedValue(draft.site, device, setting))
-      draft.editSettingNotes(device.id, setting, { isOrdered: true });
-    else if (notes[setting].doubt) {
-      setHeldValue(draft, device.id, setting, undefined);
-      draft.editNotes(device.id, { [setting]: {} });
-    }
+/** Also what it is known to hold. A doubted value that nobody has chosen is forgotten. */
+export function orderEverything(draft: SiteDraft, device: Device): void {
+  orderJoin(draft, device.id);
+  const needs = lampNeeds(draft.site, device, draft.context);
+  for (const setting of [...LIGHTING_SETTINGS, "mesh"] as const) {
+    const { state, chosen, observed } = needs[setting];
+    if (chosen.value) setOrder(draft, device.hwId, setting, true);
+    else if (state === "free" && observed.doubt)
+      draft.editObservations(device.hwId, { [setting]: undefined });
   }
-  draft.editSettingNotes(
-    device.id,
-    "mesh",
-    device.groupId === null ? { doubt: undefined } : { isOrdered: true },
-  );
 }
 
 /** Stored, because a sync lies in the future only until the corrected clock catches up with it. */
 export function orderSyncsAfterClockCorrection(draft: SiteDraft): void {
-  const { site } = draft;
-  const now = draft.clock.now();
+  const { site, context } = draft;
   for (const device of site.devices.values()) {
-    if (wasSyncedInFuture(device, notesOf(site, device.id), now) && followsClock(site, device))
-      orderClockSync(draft, device.id);
+    if (!wasSyncedInFuture(observationsOf(site, device.hwId), context.now)) continue;
+    const { state, isOrdered } = lampNeeds(site, device, context).clock;
+    if (state === "owed" && !isOrdered) setOrder(draft, device.hwId, "clock", true);
   }
 }

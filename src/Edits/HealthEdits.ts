@@ -1,0 +1,60 @@
+import { millivoltsOverLimit } from "../Lamps/LampHealth";
+import type { LampDefaults } from "../Lamps/LampReports";
+import type { VerdictKind } from "../Lamps/Observations";
+import { WALK_OUTCOMES, type Device, type TestResult, type WalkOutcome } from "../Lamps/Records";
+import { walkNoteOf } from "../Lamps/Round";
+import type { SiteDraft } from "../Storage/SiteDraft";
+
+function judge(draft: SiteDraft, hwId: string, kind: VerdictKind, isFault: boolean, figure?: number): void {
+  draft.editVerdicts(hwId, { [kind]: { isFault, at: draft.now, figure } });
+}
+
+/** Without a figure or a limit, nothing is raised and nothing cleared. */
+export function judgeBatteryAtRest(
+  draft: SiteDraft,
+  hwId: string,
+  volts: number | null,
+  { batteryCutOffV, batteryChargeLimitV }: LampDefaults,
+): void {
+  if (volts === null) return;
+  if (batteryCutOffV)
+    judge(draft, hwId, "batteryAtRest", millivoltsOverLimit(volts, batteryCutOffV) < 0, volts);
+  if (batteryChargeLimitV)
+    judge(draft, hwId, "batteryCharge", millivoltsOverLimit(volts, batteryChargeLimitV) > 0, volts);
+}
+
+export function judgeTest(
+  draft: SiteDraft,
+  { id, hwId }: Device,
+  test: Omit<TestResult, "id" | "startedAt">,
+): void {
+  const { verdict, peakCurrentA, batteryV } = test;
+  if (verdict !== "timeout") judge(draft, hwId, "light", verdict === "fail", peakCurrentA);
+  const cutOffV = draft.site.defaults.get(id)?.batteryCutOffV;
+  if (batteryV === undefined || !cutOffV) return;
+  const isLow = millivoltsOverLimit(batteryV, cutOffV) < 0;
+  // A dark lamp puts no load on its battery.
+  if (verdict !== "fail") judge(draft, hwId, "batteryUnderLoad", isLow, batteryV);
+  else if (isLow) judge(draft, hwId, "batteryAtRest", true, batteryV);
+}
+
+/** Dated by its start, so that each verdict that it gave is as late or later. */
+export function recordWholeCheck(draft: SiteDraft, hwId: string, startedAt: string): void {
+  draft.editVerdicts(hwId, { check: { isFault: false, at: startedAt }, walkedPast: undefined });
+}
+
+export function recordWalkedPast(draft: SiteDraft, hwId: string): void {
+  judge(draft, hwId, "walkedPast", true);
+}
+
+/** A lamp keeps the most that a round's walks have got from it. */
+export function noteWalkOutcome(draft: SiteDraft, hwId: string, outcome: WalkOutcome): void {
+  const before = walkNoteOf(draft.site, hwId, draft.context.now)?.outcome;
+  if (!before || WALK_OUTCOMES.indexOf(outcome) > WALK_OUTCOMES.indexOf(before))
+    draft.editNotes(hwId, { walk: { outcome, at: draft.now } });
+}
+
+/** Finish: none of the lamps counts as checked any more. */
+export function closeRound(draft: SiteDraft, lamps: Device[]): void {
+  for (const { hwId } of lamps) draft.editNotes(hwId, { walk: undefined });
+}
