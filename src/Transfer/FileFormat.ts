@@ -2,21 +2,28 @@ import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 import { cleanLampText } from "../Lamps/LampReports";
-import { KEPT_FORMER_HW_IDS, MAX_TEXT_FROM_LAMP, MAX_TIME_SEGMENTS, PHOTO_RUN_TIMES } from "../Lamps/Limits";
-import { comparableName, groupNameSchema, lampNameSchema } from "../Lamps/Names";
 import {
-  deviceSchema,
+  KEPT_FORMER_HW_IDS,
+  KEPT_OLDER_CHOICES,
+  MAX_TEXT_FROM_LAMP,
+  MAX_TIME_SEGMENTS,
+  PHOTO_RUN_TIMES,
+} from "../Lamps/Limits";
+import { comparableName, groupNameSchema, lampNameSchema } from "../Lamps/Names";
+import { VERDICT_KINDS, type Observation } from "../Lamps/Observations";
+import {
+  DATED_FIELDS,
   groupSchema,
   meshAddressSchema,
   MODES,
-  ownOriginSchema,
   POWER_MODES,
   scheduleSchema,
+  segmentSchema,
   startMinuteSchema,
-  storedSegmentSchema,
   wholeNumber,
 } from "../Lamps/Records";
-import { fitsTheNight } from "../Lamps/Schedule";
+import { fitsTheNight, withoutSegmentIds } from "../Lamps/Schedule";
+import { UNDATED } from "../Time/Dates";
 
 export const FILE_FORMAT = "street-lamp-control";
 export const FILE_VERSION = 1;
@@ -75,21 +82,50 @@ function added<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>>
 const flag = z.boolean({ error: "must be true or false" });
 const FIRMWARE_RULE = `must be text of at most ${MAX_TEXT_FROM_LAMP} characters`;
 
-export const fileGroupSchema = groupSchema.extend({
+/** An object with any of these keys. */
+function anyOf<Key extends string, T>(
+  keys: readonly Key[],
+  schema: z.ZodType<T>,
+): z.ZodType<Partial<Record<Key, T>>> {
+  const fields: z.ZodType = z.object(Object.fromEntries(keys.map((key) => [key, added(schema)])));
+  return fields as z.ZodType<Partial<Record<Key, T>>>;
+}
+
+const dateOrUndated = z.union([z.literal(UNDATED), isoTime]);
+const schedule = scheduleSchema.refine(fitsTheNight).transform(withoutSegmentIds);
+const powerMode = oneOf(POWER_MODES);
+const origin = z.enum(["alone", "elsewhere"]);
+
+const ownerFields = {
   id,
-  name: groupNameSchema,
+  chosenAt: added(anyOf(DATED_FIELDS, isoTime)),
+  olderChoices: added(z.array(z.object({ checksum: z.int(), until: isoTime })).max(KEPT_OLDER_CHOICES)),
+};
+
+export const fileGroupSchema = z.object({
+  ...ownerFields,
+  name: groupNameSchema.transform((name) => (comparableName(name) ? name : "Unnamed group")),
+  sortOrder: groupSchema.shape.sortOrder,
   mode: oneOf(MODES),
-  powerMode: oneOf(POWER_MODES),
+  powerMode,
   createdAt: isoTime,
   powerModeChosen: flag.default(true),
   nameEditedAt: added(isoTime),
   scheduleEditedAt: added(isoTime),
   powerModeEditedAt: added(isoTime),
+  chosenName: added(groupNameSchema),
 });
+export type FileGroup = z.infer<typeof fileGroupSchema>;
 
-/** Its ids are still as typed, since only the protocol can read them. */
-export const fileDeviceSchema = deviceSchema.extend({
-  id,
+function observation<Value>(value: z.ZodType<Value>): z.ZodType<Observation<Value> | undefined> {
+  const date = dateOrUndated.optional();
+  const fields = { value: value.nullish(), lost: value.optional() };
+  return added(z.object({ ...fields, at: date, since: date, heldChoiceAt: date, unkeptAt: date }));
+}
+
+/** Its hwIds are still as typed, since only the protocol can read them. */
+export const fileDeviceSchema = z.object({
+  ...ownerFields,
   hwId: text("must be text"),
   name: z.preprocess(
     (name) => (typeof name === "string" && name.length < 1000 && !comparableName(name) ? null : name),
@@ -101,34 +137,46 @@ export const fileDeviceSchema = deviceSchema.extend({
     .max(MAX_TEXT_FROM_LAMP, FIRMWARE_RULE)
     .transform(cleanLampText)
     .nullable(),
+  meshAddress: meshAddressSchema.nullable(),
   lastSeenAt: isoTime.nullable(),
   lastSyncAt: isoTime.nullable(),
   mode: oneOf(MODES).nullable().default(null),
-  powerMode: oneOf(POWER_MODES).nullable().default(null),
+  powerMode: powerMode.nullable().default(null),
   formerHwIds: added(
     z.array(text("must be text"), { error: "must be a list" }).max(KEPT_FORMER_HW_IDS, "is too long a list"),
   ),
+  deletedGroupId: added(id),
   customSchedule: flag.default(false),
   customPowerMode: flag.default(false),
-  ownSchedule: added(
+  ownSchedule: added(z.object({ value: schedule, origin })),
+  ownPowerMode: added(z.object({ value: powerMode, origin })),
+  spareSchedule: added(schedule),
+  observations: added(
     z.object({
-      value: scheduleSchema.refine(fitsTheNight, "must last at most 12 h"),
-      origin: ownOriginSchema,
+      schedule: observation(schedule).optional(),
+      powerMode: observation(powerMode).optional(),
+      clock: observation(z.number()).optional(),
+      mesh: observation(
+        z.object({ groupId: id.nullable(), address: meshAddressSchema.nullable() }),
+      ).optional(),
     }),
   ),
-  ownPowerMode: added(z.object({ value: oneOf(POWER_MODES), origin: ownOriginSchema })),
-  confirmedAt: added(isoTime),
+  verdicts: added(anyOf(VERDICT_KINDS, z.object({ isFault: flag, at: isoTime }))),
 });
-export type FileDevice = z.infer<typeof fileDeviceSchema> & { name: string };
+export type FileDevice = z.infer<typeof fileDeviceSchema>;
 
 export const fileOwedLeaveSchema = z.object({
   hwId: text("must be text"),
   groupId: id.nullable(),
   meshAddress: meshAddressSchema.nullable(),
 });
-export type FileOwedLeave = z.infer<typeof fileOwedLeaveSchema>;
 
-export const filePhotoSegmentSchema = storedSegmentSchema.extend({
+export const fileRemovalSchema = z.object({
+  of: text("must be text").regex(/^(group:[\w.:-]{1,64}|lamp:\d{1,10})$/, "must name a group or a lamp"),
+  at: isoTime,
+});
+
+export const filePhotoSegmentSchema = segmentSchema.extend({
   id,
   ownerType: oneOf(["group", "device"]),
   ownerId: id,

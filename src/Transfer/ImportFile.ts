@@ -1,81 +1,187 @@
-import { oweLeave } from "../Edits/DeviceEdits";
-import { markAddressClashes } from "../Edits/Evidence/MeshEvidence";
-import { sameValue, wantedValue } from "../Lamps/LightingValues";
-import { MAX_GROUPS, MAX_LAMPS } from "../Lamps/Limits";
+import { putChoices } from "../Edits/ChoiceEdits";
+import {
+  controllersOf,
+  forgetController,
+  formerControllersAfter,
+  limitUnboundControllers,
+  unbindDevices,
+} from "../Edits/DeviceEdits";
+import { deleteGroup, nextSortOrder, noteRemoval, tellGroupNamesApart } from "../Edits/GroupEdits";
+import { setOrder } from "../Edits/Orders";
+import { ownerOf } from "../Lamps/Choices";
+import { lampNeeds } from "../Lamps/LampNeeds";
+import { KEPT_FORMER_HW_IDS, MAX_GROUPS, MAX_LAMPS } from "../Lamps/Limits";
 import { Problem } from "../Lamps/Problem";
-import { LIGHTING_SETTINGS, type Device } from "../Lamps/Records";
-import { devicesByHwId, groupOf, notesOf, type Site } from "../Lamps/Site";
+import { SETTINGS, type Device, type Group } from "../Lamps/Records";
+import { devicesByHwId, notesOf, observationsOf, segmentsKey, type Site } from "../Lamps/Site";
+import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { schedulesInFile } from "./FileValues";
-import { importGroups } from "./ImportGroups";
-import { importLamp, skipLamp } from "./ImportLamps";
-import { lampConflictKey, planImport, type ConflictChoice, type ImportPlan } from "./ImportPlan";
-import { importSchedules, type SchedulesToStore } from "./ImportSchedules";
-import type { CheckedFile } from "./ReadFile";
+import { earliest, latest } from "../Time/Dates";
+import { planImport, removalKeysOf, type ImportPlan, type Match } from "./ImportPlan";
+import { choicesToTake, mergeChoices, type ConflictAnswer } from "./MergeChoices";
+import { mergeObservations } from "./MergeObservations";
 
-/** What was added, or changed in favour of the file. */
-export interface ImportOutcome {
-  groupIds: string[];
-  devices: Device[];
+export interface ImportAnswers {
+  /** By the conflict's key. One without an answer is skipped. */
+  conflicts: ReadonlyMap<string, ConflictAnswer>;
+  /** To remove what the file's phone has removed. */
+  removes?: boolean;
+  /** To bring back what this phone has removed. */
+  restores?: boolean;
 }
 
-export function checkRoom(site: Site, plan: ImportPlan): void {
-  const lamps = site.devices.size + plan.lamps.filter(({ onPhone }) => !onPhone).length;
-  const groups = site.groups.size + plan.groups.filter(({ onPhone }) => !onPhone).length;
+const isLamp = (record: Group | Device): record is Device => "hwId" in record;
+
+export function checkRoom(records: (Group | Device)[]): void {
+  const lamps = records.filter(isLamp).length;
+  const groups = records.length - lamps;
   if (lamps > MAX_LAMPS)
     throw new Problem(`This import would make ${lamps} lamps; the limit is ${MAX_LAMPS}.`);
   if (groups > MAX_GROUPS)
     throw new Problem(`This import would make ${groups} groups; the limit is ${MAX_GROUPS}.`);
 }
 
-/** The phone knows better about a lamp whose own record it kept. */
-function importOwedLeaves(draft: SiteDraft, file: CheckedFile, imported: Device[]): void {
-  const kept = devicesByHwId(draft.site);
-  for (const { hwId } of imported) kept.delete(hwId);
-  for (const { hwId, ...leave } of file.owedLeaves) if (!kept.has(hwId)) oweLeave(draft, hwId, leave);
-}
-
-/** A lamp's own setting ends when its group comes to want the same. */
-function endOwnSettingsThatGroupsWant(draft: SiteDraft): void {
-  for (const device of draft.site.devices.values()) {
-    for (const setting of LIGHTING_SETTINGS) {
-      const { own } = notesOf(draft.site, device.id)[setting];
-      if (own && sameValue(own.value, wantedValue(draft.site, groupOf(draft.site, device), setting)))
-        draft.editSettingNotes(device.id, setting, { own: undefined });
-    }
-  }
-}
-
-/** Merges the file into the site. A conflict without a choice is skipped. */
-export function importFile(
+/** A restored record is dated anew, so that its removal does not come back. */
+function addRecord(
   draft: SiteDraft,
-  file: CheckedFile,
-  choices: ReadonlyMap<string, ConflictChoice>,
-): ImportOutcome {
-  // Planned again, since lamps may have answered while the user was choosing.
-  const plan = planImport(draft.site, file, draft.clock.now());
-  checkRoom(draft.site, plan);
-  const schedules: SchedulesToStore = [];
-  const { idsOnPhone, changedIds } = importGroups(draft, plan, choices, schedules);
+  { file, removedOnPhone }: ImportPlan,
+  inFile: Group | Device,
+  sortOrder = 0,
+): void {
+  const id = isLamp(inFile) && draft.site.devices.has(inFile.id) ? draft.newId() : inFile.id;
+  const presence = removedOnPhone.includes(inFile) ? draft.now : inFile.chosenAt.presence;
+  const dates = Object.entries({ ...inFile.chosenAt, presence }).filter(([, date]) => date);
+  const record = { id, chosenAt: Object.fromEntries(dates) };
+  if (isLamp(inFile)) draft.put("devices", id, { ...inFile, ...record });
+  else draft.put("groups", id, { ...inFile, ...record, sortOrder });
+  const schedules = file.segments.get(segmentsKey(ownerOf(inFile)));
+  if (schedules) draft.put("segments", segmentsKey({ ...ownerOf(inFile), id }), schedules);
+  for (const key of removalKeysOf(inFile)) draft.remove("removals", key);
+}
 
-  const devices: Device[] = [];
-  for (const match of plan.lamps) {
-    const { inFile, onPhone, newer } = match;
-    const choice = choices.get(lampConflictKey(match));
-    if (onPhone && choice !== "replace" && !(choice === "newer" && newer === "file")) {
-      skipLamp(draft, file, inFile, onPhone.id);
-      continue;
-    }
-    const device = importLamp(draft, file, match, idsOnPhone.get(inFile.groupId ?? "") ?? null);
-    schedules.push([
-      { type: "device", id: device.id },
-      schedulesInFile(file, { type: "device", id: inFile.id }),
-    ]);
-    devices.push(device);
+/** A new group keeps its place among those that both sides have; otherwise it goes last. */
+function importGroups(
+  draft: SiteDraft,
+  plan: ImportPlan,
+  added: Group[],
+  { conflicts }: ImportAnswers,
+): void {
+  const matches = plan.matches.filter((match): match is Match<Group> => !isLamp(match.onPhone));
+  const places = new Set([...draft.site.groups.values()].map(({ sortOrder }) => sortOrder));
+  for (const group of added) {
+    const keepsItsPlace = (places.size === 0 || matches.length > 0) && !places.has(group.sortOrder);
+    addRecord(draft, plan, group, keepsItsPlace ? group.sortOrder : nextSortOrder(draft));
   }
-  importSchedules(draft, schedules);
-  importOwedLeaves(draft, file, devices);
-  endOwnSettingsThatGroupsWant(draft);
-  for (const groupId of draft.site.groups.keys()) markAddressClashes(draft, groupId);
-  return { groupIds: [...changedIds], devices };
+  for (const match of matches) {
+    mergeChoices(draft, match, choicesToTake(match, conflicts.get(match.key)));
+    draft.editGroup(match.onPhone.id, {
+      createdAt: earliest(match.onPhone.createdAt, match.inFile.createdAt),
+    });
+  }
+  tellGroupNamesApart(draft);
+}
+
+/** Gives the file's poles whose controller stays on another pole of this phone. */
+function importPoles(
+  draft: SiteDraft,
+  plan: ImportPlan,
+  added: Device[],
+  { conflicts }: ImportAnswers,
+): Device[] {
+  const matches = plan.matches
+    .filter((match): match is Match<Device> => isLamp(match.onPhone))
+    .map((match) => ({ match, taken: choicesToTake(match, conflicts.get(match.key)) }));
+  const swaps = new Set(
+    matches.filter(({ taken }) => taken.some(({ field, isSame }) => field === "hwId" && !isSame)),
+  );
+  const inUse = new Set(devicesByHwId(draft.site).keys());
+  for (const { match } of swaps) inUse.delete(match.onPhone.hwId);
+  const refused: Device[] = [];
+  // A pole that cannot have its new controller keeps the old one, which may be what another was to get.
+  for (let swap; (swap = [...swaps].find(({ match }) => inUse.has(match.inFile.hwId))); swaps.delete(swap)) {
+    swap.taken = swap.taken.filter(({ field }) => field !== "hwId");
+    inUse.add(swap.match.onPhone.hwId);
+    refused.push(swap.match.inFile);
+  }
+
+  for (const { match } of swaps) {
+    forgetController(draft, match.onPhone);
+    inUse.add(match.inFile.hwId);
+  }
+  for (const { match, taken } of matches) {
+    const { onPhone, inFile } = match;
+    mergeChoices(draft, match, taken);
+    if (draft.device(onPhone.id).hwId !== inFile.hwId) continue;
+    const former = new Set([
+      ...formerControllersAfter(onPhone, inFile.hwId),
+      ...controllersOf(inFile).slice(0, -1),
+    ]);
+    if (former.size > 0)
+      draft.editDevice(onPhone.id, { formerHwIds: [...former].slice(0, KEPT_FORMER_HW_IDS) });
+  }
+  for (const device of added) {
+    if (inUse.has(device.hwId)) refused.push(device);
+    else addRecord(draft, plan, device);
+  }
+  // Each lamp is in its group exactly if that group is here.
+  for (const device of [...draft.site.devices.values()]) {
+    const isMisplaced =
+      device.groupId === null
+        ? draft.site.groups.has(device.deletedGroupId ?? "")
+        : !draft.site.groups.has(device.groupId);
+    if (isMisplaced) putChoices(draft, ownerOf(device), {}, {});
+  }
+  return refused;
+}
+
+/** An order was for the phone's own choice, and is done once any phone has seen the lamp follow it. */
+function closeOrders(draft: SiteDraft, before: Site, device: Device): void {
+  const { hwId } = device;
+  const old = before.devices.get(device.id);
+  if (old?.groupId !== device.groupId) draft.editNotes(hwId, { leaveSentAt: undefined });
+  const { orderedAt } = notesOf(draft.site, hwId);
+  if (!orderedAt || !old) return;
+  const [was, is] = [lampNeeds(before, old, draft.context), lampNeeds(draft.site, device, draft.context)];
+  for (const setting of SETTINGS) {
+    const { chosen, observed } = is[setting];
+    const doneAt = setting === "clock" ? observationsOf(draft.site, hwId).syncedAt : observed.at;
+    const isDone =
+      sameValue(observed.value, chosen.value) &&
+      doneAt !== was[setting].observed.at &&
+      latest(doneAt) > latest(orderedAt[setting]);
+    if (isDone || !sameValue(was[setting].chosen.value, chosen.value)) setOrder(draft, hwId, setting, false);
+  }
+}
+
+/** Merges the file into the site. Gives the file's poles whose controller this phone has on another pole. */
+export function importFile(draft: SiteDraft, file: Site, answers: ImportAnswers): Device[] {
+  const before = draft.site;
+  // Planned again, since lamps may have answered while the user was choosing.
+  const plan = planImport(before, file, draft.context.now);
+  const removed = answers.removes ? plan.removedInFile : [];
+  unbindDevices(draft, removed.filter(isLamp));
+  for (const record of removed) if (!isLamp(record)) deleteGroup(draft, record.id);
+
+  const added = [...plan.added, ...(answers.restores ? plan.removedOnPhone : [])];
+  importGroups(
+    draft,
+    plan,
+    added.filter((record): record is Group => !isLamp(record)),
+    answers,
+  );
+  const refused = importPoles(draft, plan, added.filter(isLamp), answers);
+  const present = [...draft.site.groups.values(), ...draft.site.devices.values()];
+  checkRoom(present);
+
+  const presentKeys = new Set(present.flatMap(removalKeysOf));
+  for (const [key, { at }] of file.removals)
+    if (!presentKeys.has(key) && !draft.site.removals.has(key)) noteRemoval(draft, key, at);
+  const [bound, boundInFile] = [devicesByHwId(draft.site), devicesByHwId(file)];
+  for (const hwId of file.observations.keys()) {
+    const isNewOwedLeave = !boundInFile.has(hwId) && !draft.site.observations.has(hwId);
+    if (bound.has(hwId) || isNewOwedLeave) mergeObservations(draft, before, file, hwId);
+  }
+  limitUnboundControllers(draft);
+  for (const device of bound.values()) closeOrders(draft, before, device);
+  return refused;
 }

@@ -2,17 +2,16 @@ import type { z } from "zod";
 
 import {
   KEPT_OWED_LEAVES,
+  KEPT_REMOVALS,
   MAX_GROUPS,
   MAX_LAMPS,
   MAX_TIME_SEGMENTS,
   MINUTES_PER_DAY,
   PHOTO_RUN_TIMES,
 } from "../Lamps/Limits";
-import { fallbackLampName } from "../Lamps/Names";
 import { Problem } from "../Lamps/Problem";
-import type { Group, Mode, StoredSchedule } from "../Lamps/Records";
-import { scheduleKey, startOfSegment } from "../Lamps/Schedule";
-import { byHwId } from "../Lamps/Site";
+import type { Mode, Schedule } from "../Lamps/Records";
+import { startOfSegment } from "../Lamps/Schedule";
 import { MODE_NAMES, timeOfDay } from "../Wording/Phrases";
 import { totalProblem } from "../Wording/ScheduleText";
 import {
@@ -22,21 +21,23 @@ import {
   fileGroupSchema,
   fileOwedLeaveSchema,
   filePhotoSegmentSchema,
+  fileRemovalSchema,
   fileTimeSegmentSchema,
   type FileDevice,
-  type FileOwedLeave,
+  type FileGroup,
   type FileSegment,
   type HwIdFormat,
 } from "./FileFormat";
 import { parseJsonFile } from "./ParseJson";
 
-/** A file that passed every check. Its devices are in order of hwId, whatever order it had. */
+/** A file that passed every check. */
 export interface CheckedFile {
-  groups: Group[];
+  groups: FileGroup[];
   devices: FileDevice[];
-  /** By the owner's schedule key. */
-  schedules: Record<Mode, Map<string, StoredSchedule>>;
-  owedLeaves: FileOwedLeave[];
+  /** By `ownerType:ownerId`. */
+  schedules: Record<Mode, Map<string, Schedule>>;
+  owedLeaves: z.infer<typeof fileOwedLeaveSchema>[];
+  removals: z.infer<typeof fileRemovalSchema>[];
 }
 
 type Fields = Record<string, unknown>;
@@ -47,11 +48,12 @@ const LISTS = {
   devices: { noun: "Device", limit: MAX_LAMPS },
   timeSegments: { noun: "Time segment", limit: MAX_OWNERS * MAX_TIME_SEGMENTS },
   photoSegments: { noun: "Photo segment", limit: MAX_OWNERS * (PHOTO_RUN_TIMES + 1) },
-  owedLeaves: { noun: "Owed leave", limit: KEPT_OWED_LEAVES },
+  owedLeaves: { noun: "Owed leave", limit: KEPT_OWED_LEAVES + MAX_LAMPS },
+  removals: { noun: "Removal", limit: KEPT_REMOVALS },
 };
 type List = keyof typeof LISTS;
 
-/** "group “Main Street”", by schedule key. */
+/** "group “Main Street”", by `ownerType:ownerId`. */
 type OwnerNames = ReadonlyMap<string, string>;
 
 function isFields(value: unknown): value is Fields {
@@ -101,7 +103,7 @@ function readList<T>(records: unknown, list: List, schema: z.ZodType<T>, ownerNa
     if (!error) return data;
     const { path = [], message } = error.issues[0] ?? {};
     const field = String(path[0]);
-    const rule = field.startsWith("own") && isFields(record[field]) ? "is not a valid setting" : message;
+    const rule = path.length > 1 || isFields(record[field]) ? "is not valid" : message;
     const cause = field in record ? `${rule}; it is ${quote(record[field])}` : "is missing";
     throw new Problem(`${nameRecord(list, place, record, ownerNames)}: ${field} ${cause}.`);
   });
@@ -121,7 +123,7 @@ function checkUnique<T>(list: List, records: T[], field: keyof T & string, owner
   });
 }
 
-function joinSegments(mode: Mode, rows: FileSegment[], ownerName: string): StoredSchedule {
+function joinSegments(mode: Mode, rows: FileSegment[], ownerName: string): Schedule {
   const refuse = (cause: string): never => {
     throw new Problem(`The ${MODE_NAMES[mode]} schedule of ${ownerName}: ${cause}`);
   };
@@ -132,7 +134,7 @@ function joinSegments(mode: Mode, rows: FileSegment[], ownerName: string): Store
     if (index > place) refuse(`the segment with index ${place} is missing.`);
   }
   const segments = rows.map(({ id, durationMin, brightness }) => ({ id, durationMin, brightness }));
-  const schedule: StoredSchedule =
+  const schedule: Schedule =
     mode === "time" ? { mode, startMinute: rows[0]?.startMinute ?? 0, segments } : { mode, segments };
   const problem = totalProblem(schedule);
   if (problem) refuse(problem);
@@ -148,14 +150,14 @@ function joinSegments(mode: Mode, rows: FileSegment[], ownerName: string): Store
   return schedule;
 }
 
-function readSchedules(file: Fields, mode: Mode, ownerNames: OwnerNames): Map<string, StoredSchedule> {
+function readSchedules(file: Fields, mode: Mode, ownerNames: OwnerNames): Map<string, Schedule> {
   const list = `${mode}Segments` as const;
   const schema = mode === "time" ? fileTimeSegmentSchema : filePhotoSegmentSchema;
   const rows = readList<FileSegment>(file[list], list, schema, ownerNames);
   checkUnique(list, rows, "id", ownerNames);
   const byOwner = new Map<string, FileSegment[]>();
   rows.forEach((row, place) => {
-    const key = scheduleKey({ type: row.ownerType, id: row.ownerId });
+    const key = `${row.ownerType}:${row.ownerId}`;
     if (!ownerNames.has(key)) {
       const record = nameRecord(list, place, row);
       throw new Problem(`${record}: ownerId ${quote(row.ownerId)} is no ${row.ownerType} in this file.`);
@@ -186,7 +188,7 @@ export function readExportFile(bytes: Uint8Array, hwIdFormat: HwIdFormat): Check
       throw new Problem(`${record}: groupId ${quote(device.groupId)} is no group in this file.`);
     const hwId = readHwId(device.hwId, record);
     const formerHwIds = device.formerHwIds?.map((typed) => readHwId(typed, record, "each of formerHwIds"));
-    return { ...device, hwId, formerHwIds, name: device.name ?? fallbackLampName(hwId) };
+    return { ...device, hwId, formerHwIds };
   });
   checkUnique("devices", devices, "id");
   checkUnique("devices", devices, "hwId");
@@ -196,10 +198,10 @@ export function readExportFile(bytes: Uint8Array, hwIdFormat: HwIdFormat): Check
     ["group", groups],
     ["device", devices],
   ] as const)
-    for (const { id, name } of owners) ownerNames.set(scheduleKey({ type, id }), `${type} ${quote(name)}`);
+    for (const { id, name } of owners) ownerNames.set(`${type}:${id}`, `${type} ${quote(name ?? id)}`);
   return {
     groups,
-    devices: devices.sort(byHwId),
+    devices,
     schedules: {
       time: readSchedules(file, "time", ownerNames),
       photo: readSchedules(file, "photo", ownerNames),
@@ -208,5 +210,6 @@ export function readExportFile(bytes: Uint8Array, hwIdFormat: HwIdFormat): Check
       ...leave,
       hwId: readHwId(leave.hwId, nameRecord("owedLeaves", place, leave)),
     })),
+    removals: readList(file.removals ?? [], "removals", fileRemovalSchema),
   };
 }

@@ -1,14 +1,14 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { unparse } from "papaparse";
 
+import type { LampContext } from "../Lamps/Choices";
 import { needsUpdate } from "../Lamps/LampStatus";
 import { summarizeLamp } from "../Lamps/LampSummary";
 import { sortByName } from "../Lamps/Names";
 import type { Device } from "../Lamps/Records";
-import { findingsOf, groupOf, notesOf, orderedGroups, type Site } from "../Lamps/Site";
+import { groupOf, observationsOf, orderedGroups, type Site } from "../Lamps/Site";
 import { lampsOf, type GroupOrSite } from "../Lamps/Target";
-import type { PhoneTime } from "../Time/Clock";
-import { CLOCK_NOT_SET, HEALTH_FAULT_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
+import { CLOCK_NOT_SET, FINDING_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { describeStatus, statusWordOf } from "../Wording/StatusText";
 import { datedFileName } from "./ExportFile";
 import type { NamedFile } from "./FileFormat";
@@ -40,31 +40,32 @@ function localDate(isoTime: string | null | undefined): string {
   return isoTime ? lightFormat(isoTime, "yyyy-MM-dd HH:mm") : "";
 }
 
-function rowOf(site: Site, device: Device, time: PhoneTime): (string | number | undefined)[] {
-  const { status, faults } = summarizeLamp(site, device, time);
-  const { test, battery } = findingsOf(site, device.id);
-  const notes = notesOf(site, device.id);
+function rowOf(site: Site, device: Device, time: LampContext): (string | number | undefined)[] {
+  const { status, findings } = summarizeLamp(site, device, time);
+  const test = site.testResults.get(device.id)?.find(({ verdict }) => verdict !== "timeout");
+  const reading = site.readings.get(device.id)?.find(({ batteryV }) => batteryV !== null);
+  const { drift, answeredAt } = observationsOf(site, device.hwId);
   return [
     device.name,
     groupOf(site, device)?.name,
     device.hwId,
     statusWordOf(device, status),
-    describeStatus(status, notes),
+    describeStatus(status),
     localDate(needsUpdate(status) ? status.reportedDoneAt : status.asOf),
-    faults.map(({ kind }) => HEALTH_FAULT_NAMES[kind]).join("; "),
-    faults.map(({ foundAt }) => localDate(foundAt)).join("; "),
+    findings.map(({ kind }) => FINDING_NAMES[kind]).join("; "),
+    findings.map(({ foundAt }) => localDate(foundAt)).join("; "),
     test && VERDICT_NAMES[test.verdict],
     localDate(test?.startedAt),
-    battery?.volts,
-    localDate(battery?.at),
-    notes.drift && (notes.drift.seconds ?? CLOCK_NOT_SET),
-    localDate(notes.drift?.readAt),
-    localDate(device.lastSeenAt),
+    reading?.batteryV ?? undefined,
+    localDate(reading?.takenAt),
+    drift && (drift.seconds ?? CLOCK_NOT_SET),
+    localDate(drift?.at),
+    localDate(answeredAt),
   ];
 }
 
 /** One CSV row per lamp, by group and then by name. Dates are in the phone's local time. */
-export function reportOf(site: Site, target: GroupOrSite, time: PhoneTime): NamedFile {
+export function reportOf(site: Site, target: GroupOrSite, time: LampContext): NamedFile {
   const places = new Map(orderedGroups(site).map(({ id }, place) => [id, place]));
   const placeOf = ({ groupId }: Device): number => places.get(groupId ?? "") ?? places.size;
   const rows = sortByName(lampsOf(site, [target]))

@@ -1,0 +1,39 @@
+import { addOlderChoices, dateOfNewChoice, putChoices } from "../Edits/ChoiceEdits";
+import { ownerOf, type Choices } from "../Lamps/Choices";
+import type { ChoiceDates } from "../Lamps/Records";
+import type { SiteDraft } from "../Storage/SiteDraft";
+import { latest } from "../Time/Dates";
+import type { Comparison, Match } from "./ImportPlan";
+
+/** `newer` takes the newer of each choice, and leaves those that the dates do not settle. */
+export type ConflictAnswer = "replace" | "skip" | "newer" | "newerElseReplace";
+
+/** Those of the file's choices that the phone takes. A match without differences needs no answer. */
+export function choicesToTake(
+  { comparisons, differences }: Match,
+  answer: ConflictAnswer = "skip",
+): Comparison[] {
+  if (answer === "skip" && differences.length > 0) return [];
+  return comparisons.filter(
+    (each) =>
+      each.newer === "file" ||
+      (differences.includes(each) &&
+        (answer === "replace" || (answer === "newerElseReplace" && !each.newer))),
+  );
+}
+
+/** A newer choice keeps its date. Any other is a new choice on this phone. */
+export function mergeChoices(draft: SiteDraft, { onPhone, inFile }: Match, taken: Comparison[]): void {
+  const owner = ownerOf(onPhone);
+  const change: Partial<Choices> = Object.fromEntries(taken.map((each) => [each.field, each.inFile]));
+  const dates: ChoiceDates = Object.fromEntries(
+    taken.map(({ field, newer, onPhoneAt, inFileAt }) => [
+      field,
+      newer === "file" ? inFileAt || undefined : dateOfNewChoice(draft, onPhoneAt, inFileAt),
+    ]),
+  );
+  if (taken.length > 0) putChoices(draft, owner, change, dates);
+  if (latest(inFile.chosenAt.presence) > latest(onPhone.chosenAt.presence))
+    putChoices(draft, owner, {}, { presence: inFile.chosenAt.presence });
+  addOlderChoices(draft, owner, inFile.olderChoices ?? []);
+}
