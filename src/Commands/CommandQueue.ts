@@ -1,19 +1,24 @@
 import type { SharedScan } from "../Bluetooth/SharedScan";
-import type { Site } from "../Lamps/Site";
+import type { WalkOutcome } from "../Lamps/Records";
+import { devicesByHwId } from "../Lamps/Site";
 import { lampsOf, mergeTargets, type Target } from "../Lamps/Target";
-import type { SiteStore } from "../Storage/SiteStore";
-import { phoneTimeOf, type Cancel, type Clock } from "../Time/Clock";
-import type { ConnectionPool } from "./ConnectionPool";
-import type { OperationRunner } from "./OperationRunner";
-import { NOT_HEARD } from "./LampResult";
-import type { Operation } from "./Operation";
-import { isDue, newlyDueOnWalk, recordUnreached } from "./Operations/OperationRules";
+import type { Cancel } from "../Time/Clock";
+import type { ConnectionPool, DialEnding } from "./ConnectionPool";
+import type { LampConnection } from "./LampConnection";
+import type { ContactSetup } from "./LampContact";
+import { NOT_HEARD, PausedByPhone, STOPPED, walkOutcomeOf, type Found, type LampResult } from "./LampResult";
+import type { LiveTest } from "./LiveTest";
+import { performOperation, recordUnreached } from "./PerformOperation";
 import {
-  endedWith,
+  afterContact,
+  afterFailedDial,
+  dialLimitMs,
   hasBeenSilentTooLong,
   isFresh,
   isReadyToDial,
+  LISTEN_MS,
   reasonToGiveUp,
+  waitingAgain,
   waitingFrom,
   WALK_IDLE_MS,
 } from "./ProgressRules";
@@ -21,85 +26,85 @@ import {
   failureOf,
   isActiveWalk,
   unfinishedLamps,
+  type LampProgress,
   type LampReference,
+  type Operation,
   type Run,
   type UnfinishedLamp,
 } from "./Run";
-import type { RunList } from "./RunList";
+import type { RunChange, RunList } from "./RunList";
+import { basisOf, hwIdsAffectedBy, isDue, upkeepOf } from "./RunUpkeep";
+import { SettingsContact } from "./SettingsContact";
 
 const TICK_MS = 250;
 
-interface QueueSetup {
+interface QueueSetup extends ContactSetup {
   runs: RunList;
   pool: ConnectionPool;
-  runner: OperationRunner;
   scan: SharedScan;
-  store: SiteStore;
-  clock: Clock;
+  liveTest: LiveTest;
 }
 
-/** The app's one queue. It listens for the lamps of every run, and has each served as it is heard. */
+/** The app's one queue, and the one owner of progress. It listens for the lamps of every run, and serves each as it is heard. */
 export class CommandQueue {
-  /** When each lamp of a run was last heard, on the listening clock, in the order in which they came into range. */
+  /** Told how far a walk has got with a lamp, before the lamp's progress shows it. */
+  onWalkOutcome: (walk: Run, hwId: string, outcome: WalkOutcome) => Promise<void> | void = () => undefined;
+  /** When each lamp was last heard, on the listening clock, in the order in which they came into range. */
   private readonly heardAt = new Map<string, number>();
-  private followedSite?: Site;
   private releaseScan?: Cancel;
   private cancelTick?: Cancel;
 
   constructor(private readonly setup: QueueSetup) {
-    setup.pool.onRoom = () => this.advance();
-    setup.scan.status.subscribe(() => this.advance());
+    const { pool, scan, store, runs } = setup;
+    pool.onRoom = () => this.advance();
+    scan.status.subscribe(() => this.advance());
+    store.onChanges = (changes) =>
+      runs.all.length > 0 && this.followSite(hwIdsAffectedBy(store.site, changes));
   }
 
-  /** Gives the run's id. It replaces the unsent work of the same type on the same lamps, except a walk's. */
+  /** Gives the run's id. It replaces the unsent work of the same operation on the same lamps, except a walk's. */
   start(
     operation: Operation,
     targets: Target[],
     lamps: LampReference[] = lampsOf(this.setup.store.site, targets),
+    found?: Found,
   ): number {
-    this.withdraw(lamps, (run) => run.operation.type === operation.type && !run.walks);
-    return this.addRun({ operation, targets, walks: false }, lamps);
+    this.withdraw(lamps, operation);
+    return this.addRun({ operation, targets, walks: false }, lamps, found);
   }
 
-  /** There is one walk at a time. Another widens it, and a check outranks catching up. */
+  /** A second walk of the same operation widens the first. */
   walk(operation: Operation, targets: Target[]): number {
-    const walk = this.setup.runs.all.find(isActiveWalk);
-    if (!walk)
-      return this.addRun({ operation, targets, walks: true }, lampsOf(this.setup.store.site, targets));
-    const fields = {
-      operation: walk.operation.type === "check" ? walk.operation : operation,
-      targets: mergeTargets([...walk.targets, ...targets]),
-      lastServedAt: this.now,
-    };
-    this.setup.runs.update(walk.id, { fields });
-    this.followSite({ ...walk, ...fields });
-    this.advance();
+    const { runs, store } = this.setup;
+    const walk = runs.all.find((run) => run.operation === operation && isActiveWalk(run));
+    if (!walk) return this.addRun({ operation, targets, walks: true }, lampsOf(store.site, targets));
+    runs.update(walk.id, {
+      fields: { targets: mergeTargets([...walk.targets, ...targets]), lastServedAt: this.now },
+    });
+    this.followSite();
     return walk.id;
   }
 
-  /** Goes again to the lamps that did not succeed, or to one of them. The others keep their results. */
-  retry(runId: number, onlyHwId?: string): void {
+  /** Goes again to those of the lamps that did not succeed. The others keep their results. */
+  retry(runId: number, hwIds: string[] = [...(this.setup.runs.find(runId)?.lamps.keys() ?? [])]): void {
     const run = this.setup.runs.find(runId);
     if (!run) return;
-    const missed = [...run.lamps.values()].flatMap((progress) =>
-      failureOf(progress) && (onlyHwId ?? progress.lamp.hwId) === progress.lamp.hwId ? progress.lamp : [],
-    );
-    this.setup.runner.endLiveTest();
+    const missed = hwIds.flatMap((hwId) => (failureOf(run.lamps.get(hwId)) && run.lamps.get(hwId)) ?? []);
+    this.setup.liveTest.end();
     this.setup.runs.update(runId, {
-      set: missed.flatMap((lamp) => (this.isDue(run, lamp) ? waitingFrom(lamp, this.now) : [])),
-      drop: missed.flatMap((lamp) => (this.isDue(run, lamp) ? [] : lamp.hwId)),
+      set: missed.map(({ lamp }) => waitingFrom(lamp, basisOf(this.setup.store, run, lamp), this.now)),
       fields: { walks: isActiveWalk(run) },
     });
-    this.advance();
+    this.followSite(new Set(hwIds));
   }
 
   /** No further frame goes out, but the answer to one in the air still counts. */
   stop(runId: number): void {
-    this.setup.runner.endLiveTest(runId);
+    this.setup.liveTest.end(runId);
     const run = this.setup.runs.find(runId);
     const unfinished = run ? unfinishedLamps(run) : [];
     if (!run || unfinished.length === 0) return;
-    this.cancelLinks(unfinished);
+    for (const { lamp, stage } of unfinished) if (stage !== "waiting") this.setup.pool.cancel(lamp.hwId);
     this.giveUp(run, unfinished);
     this.advance();
   }
@@ -108,87 +113,114 @@ export class CommandQueue {
     for (const { id } of this.setup.runs.running) this.stop(id);
   }
 
-  /** Cancels what is unsent to these lamps. A walk keeps those that are still due. */
-  withdraw(lamps: LampReference[], isAffected: (run: Run) => boolean = () => true): void {
-    for (const run of this.setup.runs.running.filter(isAffected)) {
-      const unfinished = lamps.flatMap(({ hwId }) => {
-        const progress = run.lamps.get(hwId);
-        return progress && progress.stage !== "ended" ? progress : [];
-      });
-      const leaving = run.walks ? unfinished.filter(({ lamp }) => !this.isDue(run, lamp)) : unfinished;
-      this.cancelLinks(leaving);
-      this.setup.runs.update(run.id, { drop: leaving.map(({ lamp }) => lamp.hwId) });
+  /** Waits for no more lamps, and lets those under way end. With `servesHeard`, also those in range. */
+  endWalk(walk: Run, { servesHeard = false } = {}): void {
+    const left = unfinishedLamps(walk).filter(
+      ({ lamp, stage, lastMiss }) =>
+        stage === "waiting" && !(servesHeard && !lastMiss && isFresh(this.heardAt.get(lamp.hwId), this.now)),
+    );
+    this.apply(walk, { drop: left.map(({ lamp }) => lamp.hwId), fields: { walks: false } });
+    this.advance();
+  }
+
+  /** Cancels what is unsent to these lamps, of one operation or of any. A walk keeps them. */
+  withdraw(lamps: LampReference[], operation?: Operation): void {
+    for (const run of this.setup.runs.running) {
+      if (run.walks || run.operation !== (operation ?? run.operation)) continue;
+      const drop = lamps.flatMap(({ hwId }) =>
+        (run.lamps.get(hwId)?.stage ?? "ended") === "ended" ? [] : hwId,
+      );
+      this.apply(run, { drop });
     }
     this.advance();
   }
 
-  /** Also drops their results, which say nothing about a lamp that has been moved, bound or imported anew. */
-  forget(lamps: LampReference[]): void {
-    this.withdraw(lamps);
-    for (const run of this.setup.runs.all)
-      this.setup.runs.update(run.id, {
-        drop: lamps.flatMap(({ hwId }) => (run.lamps.get(hwId)?.stage === "ended" ? hwId : [])),
-      });
+  /** Brings every run up to date with what is known of these lamps, or of all. */
+  followSite(hwIds?: ReadonlySet<string>): void {
+    const { runs, store } = this.setup;
+    for (const run of runs.all) {
+      const lamps =
+        hwIds ?? new Set([...run.lamps.keys(), ...(run.walks ? devicesByHwId(store.site).keys() : [])]);
+      this.apply(run, upkeepOf({ site: store.site, context: store.context }, run, lamps, this.now));
+    }
+    this.advance();
   }
 
   private get now(): number {
     return this.setup.scan.listenedMs();
   }
 
-  private isDue(run: Pick<Run, "operation" | "targets">, lamp: LampReference): boolean {
-    return isDue(this.setup.store.site, run, lamp, phoneTimeOf(this.setup.clock));
+  private apply(run: Run, change: RunChange): void {
+    this.setup.runs.update(run.id, change);
+    for (const hwId of change.drop ?? []) {
+      const stage = run.lamps.get(hwId)?.stage;
+      if (stage === "connecting" || stage === "sending") this.setup.pool.cancel(hwId);
+    }
   }
 
-  private addRun(request: Pick<Run, "operation" | "targets" | "walks">, lamps: LampReference[]): number {
-    const due = lamps.filter((lamp) => this.isDue(request, lamp));
-    const run = this.setup.runs.add({
+  private addRun(
+    request: Pick<Run, "operation" | "targets" | "walks">,
+    lamps: LampReference[],
+    found?: Found,
+  ): number {
+    const { runs, store, liveTest } = this.setup;
+    const knowledge = { site: store.site, context: store.context };
+    const waiting = lamps
+      .filter((lamp) => isDue(knowledge, request, lamp))
+      .map((lamp) => ({ ...waitingFrom(lamp, basisOf(knowledge, request, lamp), this.now), found }));
+    const run = runs.add({
       ...request,
       lastServedAt: this.now,
-      lamps: new Map(due.map((lamp) => [lamp.hwId, waitingFrom(lamp, this.now)])),
+      lamps: new Map(waiting.map((progress) => [progress.lamp.hwId, progress])),
+      leftAlone: new Map(),
     });
-    this.setup.runner.endLiveTest();
+    liveTest.end();
     this.advance();
     return run.id;
   }
 
-  private cancelLinks(lamps: UnfinishedLamp[]): void {
-    for (const { lamp, stage } of lamps) if (stage !== "waiting") this.setup.pool.cancel(lamp.hwId);
+  private ended(run: Run, { lamp }: LampProgress, result: LampResult): LampProgress {
+    return { lamp, stage: "ended", basis: basisOf(this.setup.store, run, lamp), result };
   }
 
   /** Ends those of the lamps that are waiting, and with them the run's walking. */
   private giveUp(run: Run, lamps: UnfinishedLamp[]): void {
-    const ended = lamps.flatMap((progress) =>
-      progress.stage === "waiting"
-        ? { progress, failure: reasonToGiveUp(progress, this.heardAt.get(progress.lamp.hwId), this.now) }
-        : [],
-    );
+    const ended = lamps
+      .filter(({ stage }) => stage === "waiting")
+      .map((progress) => ({
+        progress,
+        failure: reasonToGiveUp(progress, this.heardAt.get(progress.lamp.hwId), this.now),
+      }));
     const unheard = ended.filter(({ failure }) => failure === NOT_HEARD);
     void this.setup.store.record((draft) =>
       unheard.forEach(({ progress }) => recordUnreached(draft, run, progress.lamp, NOT_HEARD)),
     );
     this.setup.runs.update(run.id, {
-      set: ended.map(({ progress, failure }) => endedWith(progress, failure)),
+      set: ended.map(({ progress, failure }) => this.ended(run, progress, failure)),
       fields: { walks: false },
     });
   }
 
   private hear(hwId: string): void {
     const { now } = this;
-    if (!isFresh(this.heardAt.get(hwId) ?? now, now)) this.heardAt.delete(hwId);
+    const isBack = !isFresh(this.heardAt.get(hwId), now);
+    if (isBack) this.heardAt.delete(hwId);
     this.heardAt.set(hwId, now);
-    if (this.setup.runs.all.some((run) => isReadyToDial(run.lamps.get(hwId), now))) this.serveNext();
+    const waitingRuns = this.setup.runs.all.filter((run) => isReadyToDial(run.lamps.get(hwId), now));
+    for (const run of waitingRuns) if (run.walks) void this.onWalkOutcome(run, hwId, "heard");
+    if (waitingRuns.length > 0) this.serveNext();
   }
 
-  /** The user's latest request goes first, and a walk last. */
+  /** The user's latest request goes first, then a check's walk, which does all that an update does. */
   private serveNext(): void {
-    const { runs, scan, pool, runner } = this.setup;
+    const { runs, scan, pool } = this.setup;
     if (!scan.isListening || !pool.hasRoom) return;
-    for (const run of runs.running.sort((a, b) => Number(a.walks) - Number(b.walks))) {
+    const rank = ({ walks, operation }: Run): number => (!walks ? 0 : operation === "check" ? 1 : 2);
+    for (const run of runs.running.sort((a, b) => rank(a) - rank(b))) {
       for (const [hwId, heardAt] of this.heardAt) {
         const progress = run.lamps.get(hwId);
-        if (!isReadyToDial(progress, heardAt) || !isFresh(heardAt, this.now) || pool.has(hwId)) continue;
-        if (this.isDue(run, progress.lamp)) return void runner.serve(run.id, progress);
-        runs.update(run.id, { drop: [hwId] });
+        if (isReadyToDial(progress, heardAt) && isFresh(heardAt, this.now) && !pool.has(hwId))
+          return void this.serve(run.id, progress);
       }
     }
   }
@@ -207,33 +239,97 @@ export class CommandQueue {
 
   private tick(): void {
     this.cancelTick = undefined;
-    const { runs, pool, store } = this.setup;
+    const { now, heardAt } = this;
     // A lamp is silent while this phone is linked to it, which is no sign of its absence.
-    for (const hwId of pool.connectedHwIds) this.heardAt.set(hwId, this.now);
-    if (store.site !== this.followedSite) for (const run of runs.running) this.followSite(run);
-    this.followedSite = store.site;
-    for (const run of runs.running) {
-      const unfinished = unfinishedLamps(run);
-      const overdue = unfinished.filter((progress) =>
-        run.walks
-          ? this.now - run.lastServedAt >= WALK_IDLE_MS
-          : progress.stage === "waiting" &&
-            hasBeenSilentTooLong(progress, this.heardAt.get(progress.lamp.hwId), this.now),
+    for (const hwId of this.setup.pool.connectedHwIds) heardAt.set(hwId, now);
+    for (const [hwId, at] of heardAt) if (now - at > LISTEN_MS) heardAt.delete(hwId);
+    for (const run of this.setup.runs.running) {
+      if (run.walks && now - run.lastServedAt < WALK_IDLE_MS) continue;
+      const overdue = unfinishedLamps(run).filter(
+        (progress) =>
+          run.walks ||
+          (progress.stage === "waiting" &&
+            hasBeenSilentTooLong(progress, heardAt.get(progress.lamp.hwId), now)),
       );
       if (overdue.length > 0) this.giveUp(run, overdue);
     }
     this.advance();
   }
 
-  /** Drops the waiting lamps that are no longer due and, on a walk, takes in those that have become so. */
-  private followSite(run: Run): void {
-    this.setup.runs.update(run.id, {
-      drop: unfinishedLamps(run).flatMap(({ lamp, stage }) =>
-        stage === "waiting" && !this.isDue(run, lamp) ? lamp.hwId : [],
-      ),
-      set: newlyDueOnWalk(this.setup.store.site, run, phoneTimeOf(this.setup.clock)).map((lamp) =>
-        waitingFrom(lamp, this.now),
-      ),
+  /** The run, unless the lamp has been withdrawn from it meanwhile. */
+  private runServing(runId: number, { lamp }: LampProgress): Run | undefined {
+    const run = this.setup.runs.find(runId);
+    const stage = run?.lamps.get(lamp.hwId)?.stage;
+    return stage === "connecting" || stage === "sending" ? run : undefined;
+  }
+
+  private async serve(runId: number, progress: UnfinishedLamp): Promise<void> {
+    const { runs, pool, scan } = this.setup;
+    runs.update(runId, { set: [{ ...progress, stage: "connecting" }] });
+    await pool.withConnection(progress.lamp.hwId, dialLimitMs(progress), async (connection, dial) => {
+      const run = this.runServing(runId, progress);
+      if (run && dial === "connected") await this.makeContact(run, progress, connection);
+      else if (run) await this.handleFailedDial(run, progress, connection, dial);
+      if (connection.cutBy instanceof PausedByPhone && connection.cutBy.obstacle)
+        scan.block(connection.cutBy.obstacle);
     });
+  }
+
+  private async handleFailedDial(
+    run: Run,
+    progress: UnfinishedLamp,
+    connection: LampConnection,
+    dial: DialEnding,
+  ): Promise<void> {
+    if (connection.isCancelled) return this.finish(run.id, progress, STOPPED, { connection });
+    const isPhonesFault = dial === "noRoom" || connection.cutBy instanceof PausedByPhone;
+    const next = isPhonesFault ? waitingAgain(progress, this.now) : afterFailedDial(progress, this.now);
+    if ("stage" in next) return this.setup.runs.update(run.id, { set: [next] });
+    await this.setup.store.record((draft) => recordUnreached(draft, run, progress.lamp, next));
+    await this.finish(run.id, progress, next, { connection });
+  }
+
+  private async makeContact(run: Run, progress: UnfinishedLamp, connection: LampConnection): Promise<void> {
+    const { runs, liveTest } = this.setup;
+    const { hwId } = progress.lamp;
+    runs.update(run.id, { set: [{ ...progress, stage: "sending" }] });
+    // This contact is newer than any result that the lamp has.
+    for (const { id, lamps } of runs.all) {
+      const other = lamps.get(hwId);
+      if (other?.stage === "ended") runs.update(id, { drop: [hwId] });
+      else if (other?.stage === "waiting" && other.lastMiss)
+        runs.update(id, { set: [{ ...other, lastMiss: undefined }] });
+    }
+    const setup = { ...this.setup, onSample: liveTest.listenerFor(run) };
+    const lamp = new SettingsContact(setup, connection, progress.lamp, { ...progress.found });
+    const result = await performOperation(lamp, run.operation);
+    await this.finish(run.id, { ...progress, found: lamp.found }, result, lamp);
+    await liveTest.follow(run.id, lamp);
+  }
+
+  /** Without a result, the phone has cut the link. */
+  private async finish(
+    runId: number,
+    progress: UnfinishedLamp,
+    result: LampResult | undefined,
+    { connection, hasAnswered = false }: { connection: LampConnection; hasAnswered?: boolean },
+  ): Promise<void> {
+    const { lamp } = progress;
+    const walk = this.runServing(runId, progress);
+    if (walk?.walks && result) await this.onWalkOutcome(walk, lamp.hwId, walkOutcomeOf(result, hasAnswered));
+    const run = this.runServing(runId, progress);
+    if (!run) return;
+    const basis = basisOf(this.setup.store, run, lamp);
+    const ending = { walks: run.walks, isCancelled: connection.isCancelled, hasAnswered };
+    const next = afterContact({ ...progress, basis }, result, ending, this.now);
+    const isFinal = result?.status !== "ok" && result?.isFinal;
+    this.setup.runs.update(runId, {
+      set: ["stage" in next ? next : this.ended(run, progress, next)],
+      fields: {
+        leftAlone: isFinal ? new Map(run.leftAlone).set(lamp.hwId, basis.choices) : run.leftAlone,
+        lastServedAt: "stage" in next ? run.lastServedAt : this.now,
+      },
+    });
+    this.followSite(new Set([lamp.hwId]));
   }
 }

@@ -15,11 +15,11 @@ import { SiteActions } from "./Actions/SiteActions";
 import { WalkActions } from "./Actions/WalkActions";
 import { CommandQueue } from "./CommandQueue";
 import { ConnectionPool } from "./ConnectionPool";
-import { OperationRunner, type LiveSample } from "./OperationRunner";
+import { LiveTest, type LiveSample } from "./LiveTest";
 import type { Run } from "./Run";
 import { RunList } from "./RunList";
 
-interface EngineSetup extends StoreSetup {
+interface EngineSetup extends Omit<StoreSetup, "keptSchedule"> {
   transport: LampTransport;
   protocol: LampProtocol;
 }
@@ -45,22 +45,33 @@ export interface Engine {
 export async function openEngine(setup: EngineSetup): Promise<Engine> {
   const { transport, protocol, clock } = setup;
   const loaded = await loadSite(setup.storage, setup.keys);
-  const store = new SiteStore(setup, loaded);
+  const store = new SiteStore(
+    { ...setup, keptSchedule: (schedule) => protocol.keptSchedule?.(schedule) ?? schedule },
+    loaded,
+  );
   await store.record((draft) => {
     repairSite(draft, loaded.damagedParts);
     closeInterruptedEntries(draft);
   });
-  const watchPhoneClock = (): Promise<void> => {
-    clock.after(MINUTE, watchPhoneClock);
-    return store.record(orderSyncsAfterClockCorrection);
-  };
-  await watchPhoneClock();
 
   const scan = new SharedScan(transport, clock);
   const runs = new RunList();
   const pool = new ConnectionPool({ transport, protocol, clock });
-  const runner = new OperationRunner({ runs, pool, scan, store, protocol, clock });
-  const queue = new CommandQueue({ runs, pool, runner, scan, store, clock });
+  const liveTest = new LiveTest(clock);
+  const queue = new CommandQueue({ runs, pool, liveTest, scan, store, protocol, clock });
+
+  let utcOffsetMin = clock.utcOffsetMin();
+  const followPhoneClock = (): Promise<void> => {
+    if (utcOffsetMin !== clock.utcOffsetMin()) queue.followSite();
+    utcOffsetMin = clock.utcOffsetMin();
+    return store.record(orderSyncsAfterClockCorrection);
+  };
+  const watchPhoneClock = (): Promise<void> => {
+    clock.after(MINUTE, watchPhoneClock);
+    return followPhoneClock();
+  };
+  await watchPhoneClock();
+
   return {
     clock,
     protocol,
@@ -68,15 +79,15 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
     scan,
     queue,
     runs: runs.state,
-    liveSample: runner.liveSample,
+    liveSample: liveTest.lastSample,
     lampActions: new LampActions(store, queue),
-    walkActions: new WalkActions({ store, queue, runs, protocol, clock }),
+    walkActions: new WalkActions({ store, queue, runs, protocol }),
     siteActions: new SiteActions(store, queue),
-    fileActions: new FileActions({ store, queue, clock, hwIdFormat: protocol.hwIdFormat }),
+    fileActions: new FileActions(store, protocol.hwIdFormat),
     isLinked: (hwId) => pool.has(hwId),
     setForeground(isInForeground) {
       scan.setForeground(isInForeground);
-      if (isInForeground) void store.record(orderSyncsAfterClockCorrection);
+      if (isInForeground) void followPhoneClock();
       else pool.pauseAll();
     },
   };

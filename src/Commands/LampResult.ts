@@ -1,6 +1,6 @@
 import { obstacleOf, type Obstacle } from "../Bluetooth/LampTransport";
-import type { LampDefaults } from "../Lamps/LampReports";
-import type { TestResult } from "../Lamps/Records";
+import type { LampDefaults, Measurements } from "../Lamps/LampReports";
+import type { TestResult, WalkOutcome } from "../Lamps/Records";
 
 /** Why a lamp's part of a run is not ok. */
 export interface Failure {
@@ -12,10 +12,15 @@ export interface Failure {
 
 /** What a lamp told in the course of a run. */
 export interface Found {
-  verdict?: TestResult["verdict"];
-  batteryV?: number | null;
   driftS?: number | null;
   defaults?: LampDefaults;
+  reading?: Measurements;
+  /** Of a test that ran to its end. */
+  verdict?: TestResult["verdict"];
+  wasReset?: boolean;
+  checkStartedAt?: string;
+  /** Every part of a check has been asked for, and answered or refused. */
+  isChecked?: boolean;
   /** When it acknowledged the command to light, on the monotonic clock. */
   litAt?: number;
 }
@@ -31,6 +36,15 @@ export const STOPPED: Failure = { status: "stopped", reason: "Not done before St
 
 export function finalFailure(reason: string): Failure {
   return { status: "failed", reason, isFinal: true };
+}
+
+/** Only a link that the lamp left unanswered makes it silent: a fault of the phone, or a refused login, does not. */
+export function walkOutcomeOf(result: LampResult, hasAnswered: boolean): WalkOutcome {
+  if (result.found?.isChecked) return "checked";
+  if (hasAnswered || result.status === "ok") return "answered";
+  return [NO_CONNECTION, NO_ANSWER, CONNECTION_LOST].some(({ reason }) => reason === result.reason)
+    ? "silent"
+    : "heard";
 }
 
 /** Ends the work on a lamp early. */

@@ -4,9 +4,9 @@ import { LONGEST_DIAL_MS } from "../Bluetooth/LampTransport";
 import { MINUTE, SECOND } from "../Time/Clock";
 import { ACK_MS, ATTEMPTS } from "./LampConnection";
 import { NO_CONNECTION, NOT_HEARD, STOPPED, type Failure, type LampResult } from "./LampResult";
-import type { LampProgress, LampReference, UnfinishedLamp } from "./Run";
+import type { Basis, LampProgress, LampReference, UnfinishedLamp } from "./Run";
 
-const LISTEN_MS = ATTEMPTS * ACK_MS;
+export const LISTEN_MS = ATTEMPTS * ACK_MS;
 /** Under a dial's time limit, so that a lamp which let a dial time out must be heard again. */
 const FRESH_MS = 2.5 * SECOND;
 /** On Android a failed dial can hold up the next for seconds, so the last one gets longer. */
@@ -16,16 +16,12 @@ const FIRST_REST_MS = 5 * SECOND;
 const LONGEST_REST_MS = MINUTE;
 export const WALK_IDLE_MS = 10 * MINUTE;
 
-export function waitingFrom({ id, hwId }: LampReference, now: number): UnfinishedLamp {
-  return { lamp: { id, hwId }, stage: "waiting", readyAt: now, failedDials: 0, misses: 0 };
+export function waitingFrom({ id, hwId }: LampReference, basis: Basis, now: number): UnfinishedLamp {
+  return { lamp: { id, hwId }, stage: "waiting", basis, readyAt: now, failedDials: 0, misses: 0 };
 }
 
-export function endedWith({ lamp }: LampProgress, result: LampResult): LampProgress {
-  return { lamp, stage: "ended", result };
-}
-
-export function isFresh(heardAt: number, now: number): boolean {
-  return now - heardAt <= FRESH_MS;
+export function isFresh(heardAt: number | undefined, now: number): boolean {
+  return heardAt !== undefined && now - heardAt <= FRESH_MS;
 }
 
 export function isReadyToDial(
@@ -64,12 +60,20 @@ export function afterFailedDial(progress: UnfinishedLamp, now: number): Unfinish
   return { ...waitingAgain(progress, now + failedDials * DIAL_PAUSE_MS), failedDials };
 }
 
-/** A walk tries a missed lamp again after a pause that doubles each time. */
-export function restingAfterMiss(
-  { lamp, misses }: UnfinishedLamp,
-  lastMiss: Failure,
+/**
+ * The lamp's result, or its next try. Without a result, the phone has cut the link. A walk tries a missed lamp
+ * again after a pause that doubles each time, and the first time at once if the lamp was answering.
+ */
+export function afterContact(
+  progress: UnfinishedLamp,
+  result: LampResult | undefined,
+  { walks, isCancelled, hasAnswered }: { walks: boolean; isCancelled: boolean; hasAnswered: boolean },
   now: number,
-): UnfinishedLamp {
-  const restMs = Math.min(LONGEST_REST_MS, FIRST_REST_MS * 2 ** misses);
-  return { ...waitingFrom(lamp, now + restMs), misses: misses + 1, lastMiss };
+): UnfinishedLamp | LampResult {
+  const { misses, lastMiss } = progress;
+  if (result?.status === "stopped" || (!result && isCancelled)) return lastMiss ?? result ?? STOPPED;
+  if (!result) return waitingAgain(progress, now);
+  if (result.status === "ok" || result.isFinal || !walks || isCancelled) return result;
+  const restMs = hasAnswered && misses === 0 ? 0 : Math.min(LONGEST_REST_MS, FIRST_REST_MS * 2 ** misses);
+  return { ...waitingAgain(progress, now + restMs), failedDials: 0, misses: misses + 1, lastMiss: result };
 }

@@ -5,10 +5,17 @@ import { isRunning, type LampProgress, type Run } from "./Run";
 const KEPT_ENDED_RUNS = 50;
 
 function topicOf({ operation, targets }: Run): string {
-  return JSON.stringify([operation.type, targets]);
+  return JSON.stringify([operation, targets]);
 }
 
-/** Holds the runs. Every change to a lamp's progress goes through `update`. */
+/** Sets some lamps' progress, drops others by hwId, and changes other fields. */
+export interface RunChange {
+  set?: LampProgress[];
+  drop?: string[];
+  fields?: Partial<Run>;
+}
+
+/** Holds the runs, for the queue alone to change. */
 export class RunList {
   /** The last to start or end comes first. An ended run stays for its page to show. */
   readonly state = createStore<Run[]>(() => []);
@@ -36,9 +43,8 @@ export class RunList {
     return run;
   }
 
-  /** Sets some lamps' progress, drops others by hwId, and changes other fields. A run without lamps is gone. */
-  update(runId: number, change: { set?: LampProgress[]; drop?: string[]; fields?: Partial<Run> }): void {
-    const { set = [], drop = [], fields } = change;
+  /** A run without lamps is gone. */
+  update(runId: number, { set = [], drop = [], fields }: RunChange): void {
     const before = this.find(runId);
     if (!before || (set.length + drop.length === 0 && !fields)) return;
     const lamps = new Map(before.lamps);

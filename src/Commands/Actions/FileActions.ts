@@ -1,54 +1,52 @@
-import { groupTarget, lampsOf, type GroupOrSite } from "../../Lamps/Target";
+import type { GroupOrSite } from "../../Lamps/Target";
 import type { SiteStore } from "../../Storage/SiteStore";
-import { phoneTimeOf, type Clock } from "../../Time/Clock";
 import { exportSite } from "../../Transfer/ExportFile";
+import { fileAsSite } from "../../Transfer/FileAsSite";
 import type { HwIdFormat, NamedFile } from "../../Transfer/FileFormat";
-import { checkRoom, importFile, type ImportOutcome } from "../../Transfer/ImportFile";
-import { planImport, type ConflictChoice, type ImportPlan } from "../../Transfer/ImportPlan";
+import { checkRoom, importFile, type ImportAnswers } from "../../Transfer/ImportFile";
+import { importOutcomeOf, type ImportOutcome } from "../../Transfer/ImportOutcome";
+import { planImport, type ImportPlan } from "../../Transfer/ImportPlan";
 import { readExportFile } from "../../Transfer/ReadFile";
 import { reportOf } from "../../Transfer/ReportFile";
-import type { CommandQueue } from "../CommandQueue";
-
-interface FileSetup {
-  store: SiteStore;
-  queue: CommandQueue;
-  clock: Clock;
-  hwIdFormat: HwIdFormat;
-}
 
 /** Export, import and the report. */
 export class FileActions {
-  constructor(private readonly setup: FileSetup) {}
+  constructor(
+    private readonly store: SiteStore,
+    private readonly hwIdFormat: HwIdFormat,
+  ) {}
 
   exportFile(): NamedFile {
-    return exportSite(this.setup.store.site, phoneTimeOf(this.setup.clock));
+    return exportSite(this.store.site, this.store.context);
   }
 
   /** Once the file has been handed to the share sheet. */
   noteExported(): Promise<void> {
-    return this.setup.store.record((draft) => draft.editPhoneNotes({ exportedAt: draft.now }));
+    return this.store.record((draft) => draft.editPhoneNotes({ exportedAt: draft.now }));
   }
 
   reportFile(target: GroupOrSite): NamedFile {
-    return reportOf(this.setup.store.site, target, phoneTimeOf(this.setup.clock));
+    return reportOf(this.store.site, target, this.store.context);
   }
 
   /** Checks the whole file and changes nothing. */
   planImport(bytes: Uint8Array): ImportPlan {
-    const { store, clock, hwIdFormat } = this.setup;
-    const plan = planImport(store.site, readExportFile(bytes, hwIdFormat), clock.now());
-    checkRoom(store.site, plan);
+    const { site, context } = this.store;
+    const plan = planImport(site, fileAsSite(readExportFile(bytes, this.hwIdFormat), context), context.now);
+    const removable = new Set(plan.removedInFile);
+    checkRoom(
+      [...site.groups.values(), ...site.devices.values(), ...plan.added].filter(
+        (each) => !removable.has(each),
+      ),
+    );
     return plan;
   }
 
-  async applyImport(
-    { file }: ImportPlan,
-    choices: ReadonlyMap<string, ConflictChoice>,
-  ): Promise<ImportOutcome> {
-    const { store, queue } = this.setup;
-    const outcome = await store.change((draft) => importFile(draft, file, choices));
-    queue.forget(outcome.devices);
-    queue.withdraw(lampsOf(store.site, outcome.groupIds.map(groupTarget)));
-    return outcome;
+  applyImport({ file }: ImportPlan, answers: ImportAnswers): Promise<ImportOutcome> {
+    return this.store.change((draft) => {
+      const before = draft.site;
+      const controllersInUse = importFile(draft, file, answers);
+      return importOutcomeOf(before, draft.site, draft.context, controllersInUse);
+    });
   }
 }

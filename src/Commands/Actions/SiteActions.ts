@@ -1,80 +1,105 @@
-import { bindDevice, replaceController, setMembership, unbindDevice } from "../../Edits/DeviceEdits";
+import { choose } from "../../Edits/ChoiceEdits";
+import { bindDevice, moveDevice, replaceController, unbindDevices } from "../../Edits/DeviceEdits";
 import { createGroup, deleteGroup, placeGroup, renameGroup } from "../../Edits/GroupEdits";
-import { saveDefaults } from "../../Edits/HistoryEdits";
+import { addReading, saveDefaults } from "../../Edits/HistoryEdits";
 import { dismissDamage } from "../../Edits/RepairSite";
-import type { LampDefaults } from "../../Lamps/LampReports";
+import { lampNeeds } from "../../Lamps/LampNeeds";
 import { checkedLampName } from "../../Lamps/Names";
+import { suggestBinding } from "../../Lamps/NameSuggestion";
 import type { Device } from "../../Lamps/Records";
-import { notesOf } from "../../Lamps/Site";
-import { lampTarget, type GroupOrLamp } from "../../Lamps/Target";
+import { groupTarget, lampTarget, WHOLE_SITE } from "../../Lamps/Target";
+import type { SiteDraft } from "../../Storage/SiteDraft";
 import type { SiteStore } from "../../Storage/SiteStore";
 import type { CommandQueue } from "../CommandQueue";
+import type { Found } from "../LampResult";
 
-interface Binding {
+/** A group, none, or a new one, which starts with the settings of `modelId`. */
+export type Destination = { id: string } | { newName: string; modelId?: string } | null;
+
+interface Binding extends Pick<Found, "defaults" | "reading"> {
   hwId: string;
   name: string;
-  defaults: LampDefaults;
-  group: { id: string } | { newName: string } | null;
+  group: Destination;
 }
 
-/** Changes to which lamps and groups there are. Each cancels the unsent work that it makes pointless. */
+function groupIdOf(draft: SiteDraft, destination: Destination): string | null {
+  if (destination === null || "id" in destination) return destination && draft.group(destination.id).id;
+  return createGroup(draft, destination.newName, draft.site.groups.get(destination.modelId ?? ""));
+}
+
+/** Changes to which lamps and groups there are. */
 export class SiteActions {
   constructor(
     private readonly store: SiteStore,
     private readonly queue: CommandQueue,
   ) {}
 
-  /** The installer stands at the pole, so the lamp gets its group's settings, or a leave that it is owed, at once. */
-  async bind({ hwId, name, defaults, group }: Binding): Promise<Device> {
+  /** The lamp then gets its group's settings and a whole check. A blank name is the suggested one. */
+  async bind({ hwId, name, group, defaults, reading }: Binding): Promise<Device> {
     const device = await this.store.change((draft) => {
-      const id = bindDevice(draft, hwId, name);
-      saveDefaults(draft, id, defaults);
-      if (group) setMembership(draft, id, "id" in group ? group.id : createGroup(draft, group.newName));
+      const id = bindDevice(draft, hwId, name.trim() || suggestBinding(draft.site).name);
+      if (defaults) saveDefaults(draft, draft.device(id), defaults);
+      if (reading) addReading(draft, id, reading);
+      moveDevice(draft, id, groupIdOf(draft, group));
       return draft.device(id);
     });
     this.queue.withdraw([device]);
-    this.queue.start({ type: group ? "join" : "catchUp" }, [lampTarget(device.id)]);
+    this.queue.start("check", [lampTarget(device.id)], [device], { defaults, reading });
     return device;
   }
 
   /** The old controller need not answer. */
   async replaceController(device: Device, hwId: string): Promise<number> {
     await this.store.change((draft) => replaceController(draft, device.id, hwId));
-    this.queue.forget([device, { hwId }]);
-    return this.queue.start({ type: "join" }, [lampTarget(device.id)]);
+    this.queue.withdraw([{ hwId }]);
+    return this.queue.start("check", [lampTarget(device.id)]);
   }
 
   renameLamp(deviceId: string, name: string): Promise<void> {
-    return this.store.change((draft) => draft.editDevice(deviceId, { name: checkedLampName(name) }));
+    return this.store.change((draft) =>
+      choose(draft, draft.device(deviceId), { name: checkedLampName(name) }),
+    );
   }
 
-  /** A join replaces a lamp's old membership, so a move is one join. The page of `target` shows the run. */
-  async join(groupId: string, deviceIds: string[], target: GroupOrLamp): Promise<number> {
-    return this.queue.start({ type: "join" }, [target], await this.regroup(deviceIds, groupId));
+  /**
+   * Stored at once; the lamps in range then get their join or leave. With `keepsOwn`, a lamp keeps its own
+   * settings, and one in another mesh is not moved.
+   */
+  async move(
+    deviceIds: string[],
+    destination: Destination,
+    { keepsOwn = false } = {},
+  ): Promise<{ groupId: string | null; runId: number }> {
+    const { groupId, lamps } = await this.store.change((draft) => {
+      const groupId = groupIdOf(draft, destination);
+      for (const id of deviceIds) moveDevice(draft, id, groupId, keepsOwn);
+      return { groupId, lamps: deviceIds.map((id) => draft.device(id)) };
+    });
+    const targets = [groupId === null ? WHOLE_SITE : groupTarget(groupId)];
+    this.queue.withdraw(lamps);
+    return { groupId, runId: this.queue.start("update", targets, lamps) };
   }
 
   /** The list changes with the lamp's acknowledgement. One that is in another group's mesh is left in it. */
   async leave(device: Device): Promise<number | undefined> {
-    if (notesOf(this.store.site, device.id).isInOtherMesh) return void (await this.removeAnyway(device.id));
-    return this.startLeave("leave", device);
+    return this.isMovedElsewhere(device)
+      ? void (await this.removeAnyway(device.id))
+      : this.startLeave("leave", device);
   }
 
   async removeAnyway(deviceId: string): Promise<void> {
-    await this.regroup([deviceId], null);
+    await this.store.change((draft) => moveDevice(draft, deviceId, null));
   }
 
-  /** A lamp in a mesh of this phone's is told to leave it first, and its record goes with the acknowledgement. */
+  /** A lamp in a mesh of this phone's is told to leave it first. Without an answer it stays bound, and a member. */
   async unbind(device: Device): Promise<number | undefined> {
-    const { site } = this.store;
-    const isInOurMesh =
-      (device.groupId !== null || site.owedLeaves.has(device.hwId)) &&
-      !notesOf(site, device.id).isInOtherMesh;
+    const { state } = lampNeeds(this.store.site, device, this.store.context).mesh;
+    const isInOurMesh = state === "held" || state === "owed";
     return isInOurMesh ? this.startLeave("unbind", device) : void (await this.unbindAnyway(device));
   }
 
-  async unbindAnyway(device: Device): Promise<void> {
-    await this.store.change((draft) => unbindDevice(draft, device.id));
-    this.queue.forget([device]);
+  unbindAnyway({ id }: Device): Promise<void> {
+    return this.store.change((draft) => unbindDevices(draft, [draft.device(id)]));
   }
 
   createGroup(name: string): Promise<string> {
@@ -89,27 +114,20 @@ export class SiteActions {
     return this.store.change((draft) => placeGroup(draft, groupId, position));
   }
 
-  async deleteGroup(groupId: string): Promise<void> {
-    this.queue.forget(await this.store.change((draft) => deleteGroup(draft, groupId)));
+  deleteGroup(groupId: string): Promise<void> {
+    return this.store.change((draft) => deleteGroup(draft, groupId));
   }
 
   dismissDamage(): Promise<void> {
     return this.store.change(dismissDamage);
   }
 
-  private startLeave(type: "leave" | "unbind", device: Device): number {
-    this.queue.withdraw([device]);
-    return this.queue.start({ type }, [lampTarget(device.id)]);
+  private isMovedElsewhere(device: Device): boolean {
+    return lampNeeds(this.store.site, device, this.store.context).mesh.state === "elsewhere";
   }
 
-  private async regroup(deviceIds: string[], groupId: string | null): Promise<Device[]> {
-    const lamps = await this.store.change((draft) =>
-      deviceIds.map((id) => {
-        setMembership(draft, id, groupId);
-        return draft.device(id);
-      }),
-    );
-    this.queue.forget(lamps);
-    return lamps;
+  private startLeave(operation: "leave" | "unbind", device: Device): number {
+    this.queue.withdraw([device]);
+    return this.queue.start(operation, [lampTarget(device.id)]);
   }
 }

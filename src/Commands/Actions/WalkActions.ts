@@ -1,83 +1,136 @@
-import { orderEverythingAgain } from "../../Edits/Orders";
-import { finishRound, startOrWidenRound } from "../../Edits/RoundEdits";
-import { lampStatus } from "../../Lamps/LampStatus";
-import { SETTINGS, type Device } from "../../Lamps/Records";
-import { awaitsCheck, openRoundOf } from "../../Lamps/Round";
-import { notesOf } from "../../Lamps/Site";
+import { closeRound, noteWalkOutcome, recordWalkedPast } from "../../Edits/HealthEdits";
+import { orderEverything } from "../../Edits/Orders";
+import { isUnsettled, lampNeeds } from "../../Lamps/LampNeeds";
+import { sortByName } from "../../Lamps/Names";
+import { SETTINGS, type Device, type WalkOutcome } from "../../Lamps/Records";
+import { countsAsChecked, likelyWalkedPast, roundOf, walkNoteOf } from "../../Lamps/Round";
+import { devicesByHwId, observationsOf, verdictsOf } from "../../Lamps/Site";
 import { includesLamp, lampsOf, type GroupOrSite, type Target } from "../../Lamps/Target";
 import type { LampProtocol } from "../../Protocol/LampProtocol";
 import type { SiteStore } from "../../Storage/SiteStore";
-import { phoneTimeOf, SECOND, type Clock } from "../../Time/Clock";
+import { SECOND } from "../../Time/Clock";
 import type { CommandQueue } from "../CommandQueue";
+import { mayBeSentUnread } from "../ContactPlan";
 import { VERDICT_SECONDS } from "../Operations/TestLamp";
+import { isActiveWalk, type Run } from "../Run";
 import type { RunList } from "../RunList";
-import { canReadBack, intendedWrite } from "../SettingRequests";
+import { canReadBack } from "../SettingsContact";
 
 interface WalkSetup {
   store: SiteStore;
   queue: CommandQueue;
   runs: RunList;
   protocol: LampProtocol;
-  clock: Clock;
 }
 
-/** Finishing a street: catching up, once or on a walk, and the maintenance round. */
-export class WalkActions {
-  constructor(private readonly setup: WalkSetup) {}
+/** What Finish asks. */
+export interface FinishQuestion {
+  target: GroupOrSite;
+  /** In the order of their names. A lamp whose check is under way is not among them. */
+  unchecked: Device[];
+  likelyWalkedPastIds: string[];
+  /** The date of each one's last check, so that one checked while the question is open is not blamed. */
+  checkedAt: ReadonlyMap<string, string | undefined>;
+}
 
-  sendToTheRest(targets: Target[]): number {
-    return this.setup.queue.start({ type: "catchUp" }, targets);
+/** Finishing a street on foot: updating its lamps, or checking them. */
+export class WalkActions {
+  constructor(private readonly setup: WalkSetup) {
+    setup.queue.onWalkOutcome = (...outcome) => this.countTowardsRound(...outcome);
   }
 
   updateAsIWalk(targets: Target[]): number {
-    return this.setup.queue.walk({ type: "catchUp" }, targets);
+    return this.setup.queue.walk("update", targets);
   }
 
-  /** Starts the round, or goes on with the stored one. */
+  /** It skips the lamps that count as checked, unless they all do. */
   async checkAsIWalk(target: GroupOrSite): Promise<number> {
-    const targets = await this.setup.store.change((draft) => startOrWidenRound(draft, target));
-    return this.setup.queue.walk({ type: "check" }, targets);
+    if (this.isAllChecked([target]))
+      await this.setup.store.record((draft) => closeRound(draft, lampsOf(draft.site, [target])));
+    return this.setup.queue.walk("check", [target]);
   }
 
-  /** Ends the round. The lamps that it has not checked are put down as not answering, unless one is answering just now. */
-  async finishRound(): Promise<void> {
-    const { store, queue, runs, clock } = this.setup;
-    const checks = runs.running.filter(({ operation }) => operation.type === "check");
-    const isBeingChecked = ({ hwId, lastSeenAt }: Device): boolean =>
-      checks.some(({ lamps }) => lamps.get(hwId)?.stage === "sending") &&
-      clock.now() - Date.parse(lastSeenAt ?? "") <= (VERDICT_SECONDS + 1) * SECOND;
-    const answering = new Set(
-      openRoundOf(store.site)
-        ?.unchecked.filter(isBeingChecked)
-        .map(({ id }) => id),
+  finishQuestion(target: GroupOrSite): FinishQuestion {
+    const { site, context } = this.setup.store;
+    const lamps = lampsOf(site, [target]);
+    const isAnswering = ({ hwId }: Device): boolean =>
+      this.checkingWalks().some((walk) => walk.lamps.get(hwId)?.stage === "sending") &&
+      context.now - Date.parse(observationsOf(site, hwId).answeredAt ?? "") <= (VERDICT_SECONDS + 1) * SECOND;
+    const unchecked = sortByName(
+      roundOf(site, lamps, context.now).unchecked.filter((lamp) => !isAnswering(lamp)),
     );
-    for (const { id } of checks) queue.stop(id);
-    await store.change((draft) => finishRound(draft, ({ id }) => answering.has(id)));
+    const likely = new Set(likelyWalkedPast(site, lamps, context.now));
+    return {
+      target,
+      unchecked,
+      likelyWalkedPastIds: unchecked.flatMap((device) => (likely.has(device) ? device.id : [])),
+      checkedAt: new Map(unchecked.map(({ id, hwId }) => [id, verdictsOf(site, hwId).check?.at])),
+    };
+  }
+
+  /** Only the lamps that the user walked past become Not answering. A check under way goes on to its end. */
+  async finishRound({ target, checkedAt }: FinishQuestion, walkedPastIds: string[]): Promise<void> {
+    const { store, queue } = this.setup;
+    const lamps = lampsOf(store.site, [target]);
+    for (const walk of this.checkingWalks())
+      if (lamps.some((device) => includesLamp(walk.targets, device))) queue.endWalk(walk);
+    await store.change((draft) => {
+      for (const { id, hwId } of walkedPastIds.flatMap((each) => draft.site.devices.get(each) ?? []))
+        if (verdictsOf(draft.site, hwId).check?.at === checkedAt.get(id)) recordWalkedPast(draft, hwId);
+      closeRound(draft, lampsOf(draft.site, [target]));
+    });
   }
 
   /** The lamps that cannot report their settings, and that this work would have to overwrite unseen. */
   lampsThatCannotBeRead(targets: Target[], purpose: "update" | "check"): Device[] {
-    const { store, protocol, clock } = this.setup;
-    const { site } = store;
-    const roundTargets = openRoundOf(site)?.targets ?? [];
+    const { store, protocol } = this.setup;
+    const { site, context } = store;
     return lampsOf(site, targets).filter((device) => {
-      if (canReadBack(site, protocol, device.id)) return false;
+      if (canReadBack(site, protocol, device.hwId)) return false;
       const isToBeChecked =
-        purpose === "check" && (awaitsCheck(site, device) || !includesLamp(roundTargets, device));
-      const { owed, unsure } = lampStatus(site, device, phoneTimeOf(clock));
-      return SETTINGS.some((setting) => {
-        const { isOrdered, doubt } = notesOf(site, device.id)[setting];
-        if (setting === "clock" || isOrdered) return false;
-        if (!intendedWrite(site, device, setting)) return unsure.some((each) => each.setting === setting);
-        return isToBeChecked || (owed.includes(setting) && doubt !== "unanswered");
-      });
+        purpose === "check" && (targets[0]?.kind === "lamp" || !countsAsChecked(site, device, context.now));
+      const needs = lampNeeds(site, device, context);
+      return SETTINGS.some(
+        (setting) =>
+          setting !== "clock" &&
+          !mayBeSentUnread(needs, setting) &&
+          (isUnsettled(needs[setting]) || (isToBeChecked && needs[setting].state === "held")),
+      );
     });
   }
 
   /** The user's say for those lamps. It is stored, so it is asked for once. */
   allowSendingAgain(devices: Device[]): Promise<void> {
     return this.setup.store.change((draft) =>
-      devices.forEach(({ id }) => orderEverythingAgain(draft, draft.device(id))),
+      devices.forEach(({ id }) => orderEverything(draft, draft.device(id))),
     );
+  }
+
+  private checkingWalks(): Run[] {
+    return this.setup.runs.all.filter((run) => run.operation === "check" && isActiveWalk(run));
+  }
+
+  private isAllChecked(targets: Target[]): boolean {
+    const { site, context } = this.setup.store;
+    for (const device of site.devices.values())
+      if (includesLamp(targets, device) && !countsAsChecked(site, device, context.now)) return false;
+    return true;
+  }
+
+  /** A walk that leaves no lamp unchecked finishes itself. */
+  private async countTowardsRound(
+    { operation, targets }: Run,
+    hwId: string,
+    outcome: WalkOutcome,
+  ): Promise<void> {
+    const { store, queue } = this.setup;
+    if (operation !== "check" || (outcome === "heard" && walkNoteOf(store.site, hwId, store.context.now)))
+      return;
+    await store.record(
+      (draft) => devicesByHwId(draft.site).has(hwId) && noteWalkOutcome(draft, hwId, outcome),
+    );
+    if (outcome !== "checked" || !this.isAllChecked(targets)) return;
+    for (const walk of this.checkingWalks()) queue.endWalk(walk, { servesHeard: true });
+    await store.record((draft) => closeRound(draft, lampsOf(draft.site, targets)));
   }
 }

@@ -1,42 +1,39 @@
-import { howUnkept } from "../../Edits/Evidence/UnkeptSettings";
-import { markChecked } from "../../Edits/RoundEdits";
-import { healthFaultsOf } from "../../Lamps/LampHealth";
-import { isClockWrong } from "../../Lamps/LampStatus";
+import { recordWalkedPast, recordWholeCheck } from "../../Edits/HealthEdits";
+import { setOrder } from "../../Edits/Orders";
+import { findingsOf } from "../../Lamps/LampHealth";
+import { isClockWrong } from "../../Lamps/LampNeeds";
 import { SETTINGS } from "../../Lamps/Records";
-import { awaitsCheck } from "../../Lamps/Round";
-import { HEALTH_FAULT_NAMES } from "../../Wording/Phrases";
-import type { ConnectedLamp } from "../ConnectedLamp";
+import { FINDING_NAMES } from "../../Wording/Phrases";
+import { finalFailure } from "../LampResult";
+import type { SettingsContact } from "../SettingsContact";
 import { readData } from "./ReadLamp";
 import { testLamp } from "./TestLamp";
-import { catchUp, syncClock } from "./UpdateLamp";
 
-/** Setting the time harms nothing, so it also shows whether a lamp that refuses things takes a write at all. */
-function needsClockSet(lamp: ConnectedLamp, deviceId: string): boolean {
-  const { driftS = null } = lamp.found;
-  return (
-    isClockWrong(driftS) || SETTINGS.some((setting) => howUnkept(lamp.site, deviceId, setting) === "refused")
-  );
+async function checkSettings(lamp: SettingsContact): Promise<void> {
+  await lamp.readBack();
+  // Setting the time harms nothing, so it also shows whether a lamp that refuses to be read takes a write at all.
+  if (isClockWrong(lamp.found.driftS ?? null))
+    await lamp.record((draft, { hwId }) => setOrder(draft, hwId, "clock", true));
+  await lamp.settle(SETTINGS);
 }
 
-async function examine(lamp: ConnectedLamp, deviceId: string): Promise<void> {
-  if (needsClockSet(lamp, deviceId)) await syncClock(lamp);
+/** What the lamp is owed, then its settings, clock, limits, battery and test. It goes on where a broken link left it. */
+export async function checkLamp(lamp: SettingsContact): Promise<void> {
+  const { found } = lamp;
+  const startedAt = (found.checkStartedAt ??= new Date(lamp.setup.clock.now()).toISOString());
+  if (found.driftS === undefined || !lamp.isSettled(SETTINGS)) await checkSettings(lamp);
   // Before the test, whose load would pull the battery down.
-  await readData(lamp, false);
-  await testLamp(lamp);
-  await lamp.record((draft, { id }) => {
-    const toldNothing = lamp.found.verdict === undefined || lamp.found.batteryV === undefined;
-    if (toldNothing && healthFaultsOf(draft.site, id).length === 0)
-      draft.editFindings(id, { notAnsweringAt: draft.now });
-    markChecked(draft, id);
+  await readData(lamp);
+  await testLamp(lamp, { samplesSparsely: true });
+  const findings = await lamp.record((draft, device) => {
+    const isWhole = [found.driftS, found.defaults, found.reading, found.verdict].every(
+      (part) => part !== undefined,
+    );
+    if (isWhole) recordWholeCheck(draft, device.hwId, startedAt);
+    else if (findingsOf(draft.site, device).length === 0) recordWalkedPast(draft, device.hwId);
+    return findingsOf(draft.site, device);
   });
-}
-
-/** The maintenance round at one pole: what it is owed, then its settings, clock, battery and test. */
-export async function checkLamp(lamp: ConnectedLamp): Promise<void> {
-  await catchUp(lamp);
-  const { device } = lamp;
-  if (!device) return;
-  if (awaitsCheck(lamp.site, device)) await examine(lamp, device.id);
-  const faults = healthFaultsOf(lamp.site, device.id).map(({ kind }) => HEALTH_FAULT_NAMES[kind]);
-  if (faults.length > 0) lamp.fail({ status: "failed", reason: faults.join(", ") });
+  found.isChecked = true;
+  if (findings?.length)
+    lamp.failure = finalFailure(findings.map(({ kind }) => FINDING_NAMES[kind]).join(", "));
 }

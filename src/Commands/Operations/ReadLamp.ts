@@ -1,35 +1,35 @@
+import { judgeBatteryAtRest } from "../../Edits/HealthEdits";
 import { addReading, saveDefaults } from "../../Edits/HistoryEdits";
-import { cleanLampText, plausible, plausibleMeasurements } from "../../Lamps/LampReports";
-import { findingsOf } from "../../Lamps/Site";
-import type { ConnectedLamp } from "../ConnectedLamp";
+import { plausibleDefaults, plausibleMeasurements } from "../../Lamps/LampReports";
+import type { LampContact } from "../LampContact";
 import { finalFailure } from "../LampResult";
+import type { SettingsContact } from "../SettingsContact";
 
-export async function readDefaults(lamp: ConnectedLamp): Promise<void> {
+async function readDefaults(lamp: LampContact): Promise<void> {
   const reply = await lamp.read("readDefaults");
   if (!reply) return;
-  const defaults = {
-    firmware: cleanLampText(reply.firmware),
-    batteryCutOffV: plausible(reply.batteryCutOffV, "V"),
-    parameters: reply.parameters,
-  };
-  lamp.found.defaults = defaults;
-  await lamp.record((draft, { id }) => saveDefaults(draft, id, defaults));
+  const defaults = (lamp.found.defaults = plausibleDefaults(reply));
+  await lamp.record((draft, device) => saveDefaults(draft, device, defaults));
 }
 
-/** A battery is judged by the lamp's own cut-off, so its defaults are also read while that is unknown. */
-export async function readData(lamp: ConnectedLamp, withDefaults: boolean): Promise<void> {
+async function readMeasurements(lamp: LampContact): Promise<void> {
   const reply = await lamp.read("readData");
   if (!reply) return;
-  const measured = plausibleMeasurements(reply);
-  lamp.found.batteryV = measured.batteryV;
-  await lamp.record((draft, { id }) => addReading(draft, id, measured));
-  if (withDefaults || findingsOf(lamp.site, lamp.device?.id ?? "").batteryCutOffV === undefined)
-    await readDefaults(lamp);
+  const reading = (lamp.found.reading = plausibleMeasurements(reply));
+  await lamp.record((draft, { id }) => addReading(draft, id, reading));
+}
+
+/** A battery is judged by the limits that its lamp reports with it. What an earlier link found is not read again. */
+export async function readData(lamp: LampContact): Promise<void> {
+  if (!lamp.found.defaults) await readDefaults(lamp);
+  if (!lamp.found.reading) await readMeasurements(lamp);
+  const { defaults, reading } = lamp.found;
+  if (defaults && reading)
+    await lamp.record((draft, { hwId }) => judgeBatteryAtRest(draft, hwId, reading.batteryV, defaults));
 }
 
 /** Every read-back has the clock in it. */
-export async function readClock(lamp: ConnectedLamp): Promise<void> {
-  if (!lamp.isReadBack) await lamp.readBack();
-  if (lamp.found.driftS === undefined) return lamp.fail(finalFailure("It did not tell its time"));
-  await lamp.record((draft, { id }) => draft.editFindings(id, { wasClockChecked: true }));
+export async function readClock(lamp: SettingsContact): Promise<void> {
+  if (!lamp.told) await lamp.readBack();
+  if (lamp.found.driftS === undefined) lamp.fail(finalFailure("It did not tell its time"));
 }

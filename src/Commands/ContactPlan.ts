@@ -1,0 +1,62 @@
+import { isUnsure, type LampNeeds } from "../Lamps/LampNeeds";
+import { SETTINGS, type Setting } from "../Lamps/Records";
+import type { SettingValue } from "../Lamps/Values";
+import type { Request } from "../Protocol/LampProtocol";
+
+/** How far one contact has come. */
+export interface ContactState {
+  /** To be written even if the lamp is known to hold them. */
+  forced: Set<Setting>;
+  /** Not to be sent again, since the lamp refused or dropped a write. */
+  skipped: Set<Setting>;
+  /** Acknowledged and not read back yet. */
+  acknowledged: ReadonlyMap<Setting, unknown>;
+  /** What its last read-back gave. */
+  told?: "settings" | "clock" | "nothing";
+}
+
+/** The one map from settings to commands. */
+export function requestFor(value: SettingValue | null): Request {
+  if (value === null) return { command: "meshLeave" };
+  if (typeof value === "number") return { command: "setClock" };
+  if (typeof value === "string") return { command: "powerMode", powerMode: value };
+  if ("address" in value)
+    return { command: "meshAdd", groupId: value.groupId ?? "", address: value.address ?? 0 };
+  return value.mode === "time"
+    ? { command: "timeSchedule", schedule: value }
+    : { command: "photoSchedule", schedule: value };
+}
+
+/** An order, the time and a frame that got no answer may go out to a lamp that has not told what it holds. */
+export function mayBeSentUnread(needs: LampNeeds, setting: Setting): boolean {
+  const { state, isOrdered, observed, chosen } = needs[setting];
+  if (state === "free" || state === "elsewhere") return false;
+  if (observed.doubt === "unanswered") return true;
+  return state === "owed" && (isOrdered || setting === "clock" || chosen.value === null);
+}
+
+/** The next setting to write, or a read-back. Any contact delivers an owed leave, whatever its `scope`. */
+export function nextStep(
+  needs: LampNeeds,
+  scope: readonly Setting[],
+  { forced, skipped, acknowledged, told }: ContactState,
+  canReadBack: boolean,
+): Setting | "readBack" | undefined {
+  const settings = SETTINGS.filter(
+    (setting) => scope.includes(setting) || needs[setting].chosen.value === null,
+  );
+  const isOpenQuestion = (setting: Setting): boolean =>
+    isUnsure(needs[setting]) ||
+    (setting !== "clock" && needs[setting].state === "owed" && !needs[setting].isOrdered);
+  // Setting the clock of a lamp that cannot tell more would hide a reset, and a join would hide that it is new.
+  const mustAsk = !canReadBack || needs.mesh.observed.value === undefined || settings.some(isOpenQuestion);
+  if (!told && acknowledged.size === 0 && mustAsk) return "readBack";
+
+  const toWrite = settings.find((setting) => {
+    if (skipped.has(setting) || acknowledged.has(setting) || needs[setting].chosen.value === undefined)
+      return false;
+    if (forced.has(setting)) return true;
+    return told === "settings" ? needs[setting].state === "owed" : mayBeSentUnread(needs, setting);
+  });
+  return toWrite ?? (!told || acknowledged.size > 0 ? "readBack" : undefined);
+}

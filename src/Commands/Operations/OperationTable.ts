@@ -1,0 +1,108 @@
+import { unbindDevices } from "../../Edits/DeviceEdits";
+import { setOrder } from "../../Edits/Orders";
+import type { LampContext } from "../../Lamps/Choices";
+import { findingsOf } from "../../Lamps/LampHealth";
+import { lampNeeds } from "../../Lamps/LampNeeds";
+import { lampStatus, needsUpdate } from "../../Lamps/LampStatus";
+import { SETTINGS, type Command, type Device, type LightingSetting, type Setting } from "../../Lamps/Records";
+import { countsAsChecked } from "../../Lamps/Round";
+import type { Site } from "../../Lamps/Site";
+import type { Operation } from "../Run";
+import type { SettingsContact } from "../SettingsContact";
+import { checkLamp } from "./CheckLamp";
+import { readClock, readData } from "./ReadLamp";
+import { lightLamp, testLamp } from "./TestLamp";
+
+interface OperationRule {
+  title: string;
+  /** The settings that its result is about. */
+  settings: readonly Setting[];
+  /** It sends that setting whatever the lamp holds, so a newer choice of it withdraws the request. */
+  forces?: Setting;
+  /** What the log names for a lamp that got no frame. Without it, the first thing that the lamp is owed. */
+  command?: Command;
+  /** Without it, there is always something to do. */
+  isDue?: (site: Site, device: Device, context: LampContext, walks: boolean) => boolean;
+  perform: (lamp: SettingsContact) => Promise<unknown>;
+}
+
+function isOwedUpdate(site: Site, device: Device, context: LampContext): boolean {
+  return needsUpdate(lampStatus(site, device, context));
+}
+
+/** The lamp gets all that it is owed, on the one link. */
+function write(title: string, setting: LightingSetting): OperationRule {
+  return {
+    title,
+    settings: [setting],
+    forces: setting,
+    isDue: (site, device, context) => lampNeeds(site, device, context)[setting].state !== "free",
+    perform(lamp) {
+      lamp.forced.add(setting);
+      return lamp.settle(SETTINGS, [setting]);
+    },
+  };
+}
+
+async function leaveMesh(lamp: SettingsContact, unlists: boolean): Promise<void> {
+  if (lamp.device?.groupId) await lamp.write("mesh", { unlists });
+  await lamp.settle([], unlists || !lamp.device?.groupId ? ["mesh"] : []);
+}
+
+/** All that differs from one operation to another. */
+export const OPERATIONS: Record<Operation, OperationRule> = {
+  writeSchedule: write("Schedule write", "schedule"),
+  writePowerMode: write("Power mode write", "powerMode"),
+  update: {
+    title: "Updating lamps",
+    settings: SETTINGS,
+    isDue: isOwedUpdate,
+    perform: (lamp) => lamp.settle(SETTINGS),
+  },
+  check: {
+    title: "Checking lamps",
+    settings: SETTINGS,
+    isDue: (site, device, context, walks) =>
+      !walks ||
+      !countsAsChecked(site, device, context.now) ||
+      findingsOf(site, device).length > 0 ||
+      isOwedUpdate(site, device, context),
+    perform: checkLamp,
+  },
+  syncClock: {
+    title: "Setting the clock",
+    settings: ["clock"],
+    command: "setClock",
+    async perform(lamp) {
+      await lamp.record((draft, { hwId }) => setOrder(draft, hwId, "clock", true));
+      await lamp.settle(["clock"]);
+    },
+  },
+  readClock: { title: "Reading the clock", settings: [], command: "readClock", perform: readClock },
+  readData: { title: "Reading data", settings: [], command: "readData", perform: readData },
+  test: { title: "Lamp test", settings: [], command: "startTest", perform: testLamp },
+  identify: { title: "Lighting the lamp", settings: [], command: "startTest", perform: lightLamp },
+  inspect: {
+    title: "Reading the version",
+    settings: [],
+    // The battery is read at rest, for the check that follows the binding.
+    perform: (lamp) => readData(lamp).then(() => lightLamp(lamp)),
+  },
+  leave: {
+    title: "Leaving the group",
+    settings: ["mesh"],
+    forces: "mesh",
+    command: "meshLeave",
+    perform: (lamp) => leaveMesh(lamp, true),
+  },
+  unbind: {
+    title: "Leaving the mesh",
+    settings: ["mesh"],
+    forces: "mesh",
+    command: "meshLeave",
+    async perform(lamp) {
+      await leaveMesh(lamp, false);
+      await lamp.record((draft, device) => !lamp.failure && unbindDevices(draft, [device]));
+    },
+  },
+};

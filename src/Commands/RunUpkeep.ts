@@ -1,0 +1,88 @@
+// Keeps a run true to the site: which lamps it is for, and how long their results stand.
+
+import type { LampContext } from "../Lamps/Choices";
+import { lampNeeds } from "../Lamps/LampNeeds";
+import { addressRivalsOf } from "../Lamps/MeshAddress";
+import { devicesByHwId, type Collection, type Site } from "../Lamps/Site";
+import { includesLamp } from "../Lamps/Target";
+import { keyOfValue } from "../Lamps/Values";
+import type { Change } from "../Storage/SiteDraft";
+import { OPERATIONS } from "./Operations/OperationTable";
+import { waitingFrom } from "./ProgressRules";
+import {
+  boundDevice,
+  isActiveWalk,
+  type Basis,
+  type LampProgress,
+  type LampReference,
+  type Run,
+} from "./Run";
+import type { RunChange } from "./RunList";
+
+export interface Knowledge {
+  site: Site;
+  context: LampContext;
+}
+
+type Request = Pick<Run, "operation" | "targets" | "walks">;
+
+const CHOICES: Collection[] = ["groups", "devices", "segments"];
+const BY_HW_ID: Collection[] = ["observations", "verdicts", "lampNotes"];
+
+export function basisOf({ site, context }: Knowledge, { operation }: Request, lamp: LampReference): Basis {
+  const device = boundDevice(site, lamp);
+  const all = device && lampNeeds(site, device, context);
+  const needs = OPERATIONS[operation].settings.flatMap((setting) => all?.[setting] ?? []);
+  return {
+    choices: needs.map(({ chosen }) => keyOfValue(chosen.value)).join(),
+    states: needs.map(({ state }) => state).join(),
+    observations: device && site.observations.get(lamp.hwId),
+  };
+}
+
+function isInScope(site: Site, { targets }: Request, lamp: LampReference): boolean {
+  const device = boundDevice(site, lamp);
+  return lamp.id === undefined || (device !== undefined && includesLamp(targets, device));
+}
+
+export function isDue({ site, context }: Knowledge, run: Request, lamp: LampReference): boolean {
+  const device = boundDevice(site, lamp);
+  const rule = OPERATIONS[run.operation].isDue;
+  return isInScope(site, run, lamp) && (!device || !rule || rule(site, device, context, run.walks));
+}
+
+/** The one rule for every result: it stands until the lamp is observed again, or a setting that it is about changes. */
+function stillStands(knowledge: Knowledge, run: Run, { lamp, stage, basis }: LampProgress): boolean {
+  if (stage === "sending") return true;
+  if (!isInScope(knowledge.site, run, lamp)) return false;
+  const { choices, states, observations } = basisOf(knowledge, run, lamp);
+  if (stage === "ended")
+    return choices === basis.choices && states === basis.states && observations === basis.observations;
+  return isDue(knowledge, run, lamp) && (choices === basis.choices || !OPERATIONS[run.operation].forces);
+}
+
+/** Drops those of the lamps whose progress no longer stands and, on a walk, takes in those that are due. */
+export function upkeepOf(knowledge: Knowledge, run: Run, hwIds: Iterable<string>, now: number): RunChange {
+  const change = { set: [] as LampProgress[], drop: [] as string[] };
+  for (const hwId of hwIds) {
+    const progress = run.lamps.get(hwId);
+    if (progress && stillStands(knowledge, run, progress)) continue;
+    if (progress) change.drop.push(hwId);
+    const device = isActiveWalk(run) ? devicesByHwId(knowledge.site).get(hwId) : undefined;
+    if (!device || !isDue(knowledge, run, device)) continue;
+    const basis = basisOf(knowledge, run, device);
+    if (run.leftAlone.get(hwId) !== basis.choices) change.set.push(waitingFrom(device, basis, now));
+  }
+  return change;
+}
+
+/** The lamps that these changes can matter to, or `undefined` for all of them. */
+export function hwIdsAffectedBy(site: Site, changes: Change[]): Set<string> | undefined {
+  if (changes.some(([collection]) => CHOICES.includes(collection))) return undefined;
+  return new Set(
+    changes.flatMap(([collection, hwId]) => {
+      const device = BY_HW_ID.includes(collection) ? devicesByHwId(site).get(hwId) : undefined;
+      return device ? [hwId, ...addressRivalsOf(site, device)] : [];
+    }),
+  );
+}

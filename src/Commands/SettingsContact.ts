@@ -1,0 +1,240 @@
+import { addLogEntry, closeLogEntry } from "../Edits/HistoryEdits";
+import {
+  editObservation,
+  recordDrift,
+  recordHeld,
+  recordResetIfClockShowsOne,
+  recordSync,
+  valuesOfReport,
+  type HeldValues,
+} from "../Edits/ObservationEdits";
+import { setOrder } from "../Edits/Orders";
+import { isClockWrong, isUnsettled, lampNeeds, type LampNeeds } from "../Lamps/LampNeeds";
+import type { SettingsReport } from "../Lamps/LampReports";
+import { addressToJoinWith } from "../Lamps/MeshAddress";
+import { SETTINGS, type Device, type Setting } from "../Lamps/Records";
+import { withoutSegmentIds } from "../Lamps/Schedule";
+import { notesOf, observationsOf, type Site } from "../Lamps/Site";
+import { sameJson, sameValue, type SettingValue } from "../Lamps/Values";
+import type { LampProtocol } from "../Protocol/LampProtocol";
+import type { SiteDraft } from "../Storage/SiteDraft";
+import { localTimeOf, SECOND, watchForClockJump } from "../Time/Clock";
+import { nextStep, requestFor, type ContactState } from "./ContactPlan";
+import { LampContact } from "./LampContact";
+import { finalFailure, type Failure } from "./LampResult";
+
+/** A read-back can bring out more that is owed, such as after a reset, and so can a Save made meanwhile. */
+const MAX_STEPS = 4 * (SETTINGS.length + 1);
+/** Some controllers acknowledge a write before they apply it. */
+const APPLY_MS = SECOND;
+
+const NOT_KEPT = finalFailure("Accepted the setting but did not keep it");
+const CANNOT_REPORT = finalFailure("It cannot report its settings, so they must be sent again");
+const STILL_OWED: Failure = { status: "failed", reason: "Its settings changed while they were being sent" };
+
+interface Acknowledgement {
+  value: SettingValue | null;
+  logId: string;
+  /** Once the phone's clock has jumped, nobody knows which time the lamp was given. */
+  isVoid: () => boolean;
+}
+
+interface ReadBack {
+  report?: SettingsReport;
+  driftS: number | null;
+}
+
+/** As far as is known. A lamp that refused is asked again all the same. */
+export function canReadBack(site: Site, protocol: LampProtocol, hwId: string): boolean {
+  return protocol.canReadSettings && !notesOf(site, hwId).refusesReadBack;
+}
+
+/** The lamp read its clock at some moment of the exchange, so only what lies outside that span is drift. */
+function driftOf(lampTime: number, phoneTime: number, exchangeMs: number): number {
+  const nearest = Math.min(phoneTime, Math.max(phoneTime - exchangeMs, lampTime));
+  return Math.round((lampTime - nearest) / SECOND) || 0;
+}
+
+function valueToWrite(draft: SiteDraft, device: Device, setting: Setting): SettingValue | null | undefined {
+  const { value } = lampNeeds(draft.site, device, draft.context)[setting].chosen;
+  if (!value || typeof value !== "object") return value;
+  return "mode" in value
+    ? withoutSegmentIds(value)
+    : { ...value, address: addressToJoinWith(draft.site, device) };
+}
+
+/** A contact that writes and reads back settings, step by step as `nextStep` plans them. */
+export class SettingsContact extends LampContact implements ContactState {
+  readonly forced = new Set<Setting>();
+  readonly skipped = new Set<Setting>();
+  readonly acknowledged = new Map<Setting, Acknowledgement>();
+  told: ContactState["told"];
+  private readonly unkept = new Set<Setting>();
+
+  get needs(): LampNeeds | undefined {
+    const { device, setup } = this;
+    return device && lampNeeds(setup.store.site, device, setup.store.context);
+  }
+
+  isSettled(settings: readonly Setting[]): boolean {
+    const { needs } = this;
+    return !needs || !settings.some((setting) => isUnsettled(needs[setting]));
+  }
+
+  /** Sends what is owed of these settings, and ends with the lamp's own word on them. */
+  async settle(scope: readonly Setting[], mustSettle = scope): Promise<void> {
+    const { store, protocol } = this.setup;
+    for (let steps = 0; steps < MAX_STEPS; steps++) {
+      const { needs } = this;
+      const step =
+        needs && nextStep(needs, scope, this, canReadBack(store.site, protocol, this.connection.hwId));
+      if (!step) break;
+      try {
+        await (step === "readBack" ? this.readBack() : this.write(step));
+      } catch (error) {
+        // With nothing to say against them, the acknowledgements stand.
+        const wasLastStep = step === "readBack" && this.acknowledged.size > 0;
+        await this.record((draft, device) => this.takeAcknowledgements(draft, device, SETTINGS));
+        if (wasLastStep && this.isSettled(mustSettle)) return;
+        throw error;
+      }
+    }
+    if (!this.isSettled(mustSettle)) this.fail(this.told === "settings" ? STILL_OWED : CANNOT_REPORT);
+  }
+
+  /** Sends what is chosen at that very moment. A `leave` goes to a member, and with `unlists` ends its membership. */
+  async write(setting: Setting, leave?: { unlists: boolean }): Promise<void> {
+    const { store, clock } = this.setup;
+    const sending = await store.change(
+      this.ifBound((draft, device) => {
+        const value = leave ? null : valueToWrite(draft, device, setting);
+        if (value === undefined) return undefined;
+        const request = requestFor(value);
+        this.connection.throwIfUnusable();
+        this.connection.checkEncodable(request);
+        const { doubt } = observationsOf(draft.site, device.hwId)[setting] ?? {};
+        const { leaveSentAt } = notesOf(draft.site, device.hwId);
+        // From here on the lamp may hold either value, whatever becomes of the app.
+        editObservation(draft, device.hwId, setting, { doubt: "unanswered" });
+        if (leave?.unlists) draft.editNotes(device.hwId, { leaveSentAt: draft.now });
+        const logId = addLogEntry(draft, device, {
+          command: request.command,
+          status: "pending",
+          error: null,
+        });
+        return { value, request, logId, before: { doubt, leaveSentAt } };
+      }),
+    );
+    this.forced.delete(setting);
+    if (!sending) return;
+    const { value, request, logId, before } = sending;
+    const isVoid = setting === "clock" ? watchForClockJump(clock) : () => false;
+    const answer = await this.send(request, { logId, onAttempt: isVoid });
+    if (!answer.isRefusal) {
+      this.acknowledged.set(setting, { value, logId, isVoid });
+      if (setting === "schedule")
+        await this.record((draft, { hwId }) => setOrder(draft, hwId, "clock", true));
+      return;
+    }
+    this.failUnkept(setting, finalFailure(answer.text));
+    await this.record((draft, { hwId }) => {
+      editObservation(draft, hwId, setting, { unkeptAt: draft.now });
+      if (!answer.changedNothing) return;
+      editObservation(draft, hwId, setting, { doubt: before.doubt });
+      if (leave?.unlists) draft.editNotes(hwId, { leaveSentAt: before.leaveSentAt });
+    });
+  }
+
+  /** Asks what the lamp holds: all its settings if it can tell them, or else its clock. */
+  async readBack(): Promise<void> {
+    let answer = await this.askWhatItHolds();
+    if (answer && this.contradictedBy(answer).length > 0) {
+      // Should the second read fail, these are in doubt and no longer merely unverified.
+      const doubted = new Map(this.acknowledged);
+      this.acknowledged.clear();
+      await this.connection.pause(APPLY_MS);
+      answer = (await this.askWhatItHolds()) ?? answer;
+      doubted.forEach((acknowledgement, setting) => this.acknowledged.set(setting, acknowledgement));
+    }
+    const isFirstWord = !this.told && this.acknowledged.size === 0;
+    const readBack = answer;
+    this.told = !readBack ? "nothing" : readBack.report ? "settings" : "clock";
+    if (readBack) this.found.driftS = readBack.driftS;
+    await this.record((draft, device) => {
+      if (!readBack) return this.takeAcknowledgements(draft, device, SETTINGS);
+      if (!readBack.report && isFirstWord) recordResetIfClockShowsOne(draft, device, readBack.driftS);
+      this.recordReadBack(draft, device, readBack);
+    });
+    this.acknowledged.clear();
+    this.found.wasReset ||=
+      SETTINGS.some((setting) => this.needs?.[setting].reason === "wasReset") || undefined;
+  }
+
+  private failUnkept(setting: Setting, failure: Failure): void {
+    this.unkept.add(setting);
+    this.skipped.add(setting);
+    this.fail(failure);
+  }
+
+  private async askWhatItHolds(): Promise<ReadBack | undefined> {
+    const { protocol, clock } = this.setup;
+    const settings = protocol.canReadSettings ? await this.send({ command: "readSettings" }) : undefined;
+    const answer = settings && !settings.isRefusal ? settings : await this.send({ command: "readClock" });
+    if (answer.isRefusal) return void (this.acknowledged.size === 0 && this.fail(finalFailure(answer.text)));
+    const report =
+      answer === settings ? this.connection.decodeReply("readSettings", answer.acknowledgements) : undefined;
+    const { localTime } = report ?? this.connection.decodeReply("readClock", answer.acknowledgements);
+    return {
+      report,
+      driftS: localTime === null ? null : driftOf(localTime, localTimeOf(clock), answer.tookMs),
+    };
+  }
+
+  private contradictedBy({ report, driftS }: ReadBack): Setting[] {
+    const { device } = this;
+    const held = report && device && valuesOfReport(this.setup.store.site, device, report);
+    return [...this.acknowledged].flatMap(([setting, { value, isVoid }]) => {
+      if (setting === "clock") return isClockWrong(driftS) && !isVoid() ? setting : [];
+      const isKept = !held || (setting === "mesh" ? sameJson : sameValue)(held[setting], value);
+      return isKept ? [] : setting;
+    });
+  }
+
+  private recordReadBack(draft: SiteDraft, device: Device, readBack: ReadBack): void {
+    const { hwId } = device;
+    const { report, driftS } = readBack;
+    const dropped = this.contradictedBy(readBack);
+    for (const setting of dropped) {
+      closeLogEntry(draft, this.acknowledged.get(setting)?.logId ?? "", {
+        status: "failed",
+        error: NOT_KEPT.reason,
+      });
+      this.failUnkept(setting, NOT_KEPT);
+    }
+    // A lamp that drops one write may have dropped the time too, however right its clock is.
+    if (dropped.length > 0 && this.acknowledged.has("clock")) this.skipped.add("clock");
+    else if (this.acknowledged.get("clock")?.isVoid() === false) recordSync(draft, hwId);
+    if (!report) this.takeAcknowledgements(draft, device, ["schedule", "powerMode", "mesh"]);
+    const held = report && valuesOfReport(draft.site, device, report);
+    recordHeld(draft, draft.device(device.id), { ...held, clock: recordDrift(draft, hwId, driftS) });
+    for (const setting of this.unkept) editObservation(draft, hwId, setting, { unkeptAt: draft.now });
+    draft.editNotes(hwId, { refusesReadBack: (this.setup.protocol.canReadSettings && !report) || undefined });
+  }
+
+  /** A lamp that was seen to drop a setting, or to have the wrong time, is not taken at its word for it. */
+  private takeAcknowledgements(draft: SiteDraft, device: Device, settings: readonly Setting[]): void {
+    const observations = observationsOf(draft.site, device.hwId);
+    const couldBeRead = this.told !== "clock" && canReadBack(draft.site, this.setup.protocol, device.hwId);
+    const believed = [...this.acknowledged].filter(
+      ([setting, { isVoid }]) =>
+        settings.includes(setting) && !isVoid() && !(couldBeRead && observations[setting]?.unkeptAt),
+    );
+    const held: HeldValues = Object.fromEntries(believed.map(([setting, { value }]) => [setting, value]));
+    if (held.clock !== undefined) {
+      recordSync(draft, device.hwId);
+      if (observations.clock?.value === null) held.clock = null;
+    }
+    recordHeld(draft, device, held);
+    for (const setting of settings) this.acknowledged.delete(setting);
+  }
+}
