@@ -1,12 +1,13 @@
 import type { LampTransport } from "../../src/Bluetooth/LampTransport";
 import { openEngine, type Engine } from "../../src/Commands/Engine";
 import { isRunning, resultOf } from "../../src/Commands/Run";
-import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
+import { bindDevice, moveDevice } from "../../src/Edits/DeviceEdits";
 import { createGroup } from "../../src/Edits/GroupEdits";
-import { healthFaultsOf } from "../../src/Lamps/LampHealth";
+import { findingsOf } from "../../src/Lamps/LampHealth";
 import { lampStatus } from "../../src/Lamps/LampStatus";
+import { meshAddressOf } from "../../src/Lamps/MeshAddress";
 import type { Schedule } from "../../src/Lamps/Records";
-import { devicesByHwId, logOfLamp, notesOf } from "../../src/Lamps/Site";
+import { devicesByHwId, logOfLamp, notesOf, observationsOf } from "../../src/Lamps/Site";
 import {
   groupTarget,
   lampTarget,
@@ -24,8 +25,9 @@ import { SimulatedTransport } from "../../src/Simulator/SimulatedTransport";
 import { standInFirmware } from "../../src/Simulator/StandInFirmware";
 import { POLE_GAP_M, Street } from "../../src/Simulator/Street";
 import { StorageKeys } from "../../src/Storage/StorageKeys";
-import { phoneTimeOf, type Clock } from "../../src/Time/Clock";
-import type { ConflictChoice } from "../../src/Transfer/ImportPlan";
+import type { Clock } from "../../src/Time/Clock";
+import type { ImportAnswers } from "../../src/Transfer/ImportFile";
+import type { ConflictAnswer } from "../../src/Transfer/MergeChoices";
 import { explainStatus } from "../../src/Wording/StatusText";
 import { MemoryStorage } from "./MemoryStorage";
 import { DEFAULTS, idMaker, mac, range } from "./samples";
@@ -88,7 +90,7 @@ export class World {
       const ids = range(groups).map((n) => createGroup(draft, n === 1 ? "Main Street" : `Street ${n}`));
       world.group = groupTarget(ids[0]!);
       for (const n of range(lamps))
-        setMembership(
+        moveDevice(
           draft,
           bindDevice(draft, world.hwId(n), `Pole ${n}`),
           ids[Math.floor(((n - 1) * groups) / lamps)]!,
@@ -192,7 +194,7 @@ export class World {
   }
 
   retry(runId: number | undefined, n?: number) {
-    this.engine.queue.retry(runId!, n === undefined ? undefined : this.hwId(n));
+    this.engine.queue.retry(runId!, n === undefined ? undefined : [this.hwId(n)]);
     return this.ended(runId);
   }
 
@@ -200,8 +202,24 @@ export class World {
     return this.ended(this.lamps.saveSchedule(target, schedule));
   }
 
+  /** Updates every lamp once, from where the phone stands. */
   catchUp() {
-    return this.ended(this.walks.sendToTheRest([WHOLE_SITE]));
+    return this.ended(this.engine.queue.start("update", [WHOLE_SITE]));
+  }
+
+  /** Taps Finish, and ticks these poles, or else accepts the ticks that it offers. */
+  finish(target: GroupOrSite = WHOLE_SITE, walkedPast?: number[]) {
+    const question = this.walks.finishQuestion(target);
+    return this.walks.finishRound(
+      question,
+      walkedPast?.map((n) => this.device(n).id) ?? question.likelyWalkedPastIds,
+    );
+  }
+
+  /** Gives the id of the run. */
+  async move(poles: number[], groupId: string | null, options?: { keepsOwn: boolean }) {
+    const ids = poles.map((n) => this.device(n).id);
+    return (await this.edits.move(ids, groupId === null ? null : { id: groupId }, options)).runId;
   }
 
   check(target: GroupOrSite = WHOLE_SITE) {
@@ -222,10 +240,17 @@ export class World {
     return this.files.exportFile().text;
   }
 
-  /** Gives the conflicts, each of which gets `choice`. */
-  async import(text: string | Uint8Array, choice: ConflictChoice = "replace") {
+  /** Gives the conflicts, each of which gets `answer`. */
+  async import(
+    text: string | Uint8Array,
+    answer: ConflictAnswer = "replace",
+    removals?: Omit<ImportAnswers, "conflicts">,
+  ) {
     const plan = this.files.planImport(Buffer.from(text));
-    await this.files.applyImport(plan, new Map(plan.conflicts.map(({ key }) => [key, choice])));
+    await this.files.applyImport(plan, {
+      conflicts: new Map(plan.conflicts.map(({ key }) => [key, answer])),
+      ...removals,
+    });
     return plan.conflicts;
   }
 
@@ -262,7 +287,16 @@ export class World {
   }
 
   notes(n: number) {
-    return notesOf(this.site, this.device(n).id);
+    return notesOf(this.site, this.hwId(n));
+  }
+
+  observed(n: number) {
+    return observationsOf(this.site, this.hwId(n));
+  }
+
+  /** The address that the phone has on record for it. */
+  address(n: number) {
+    return meshAddressOf(this.site, this.device(n));
   }
 
   alone(n: number) {
@@ -270,12 +304,12 @@ export class World {
   }
 
   status(n: number) {
-    return lampStatus(this.site, this.device(n), phoneTimeOf(this.engine.clock));
+    return lampStatus(this.site, this.device(n), this.engine.store.context);
   }
 
   /** What its row says under its status. */
   explanation(n: number) {
-    return explainStatus(this.status(n), this.notes(n));
+    return explainStatus(this.site, this.device(n), this.status(n));
   }
 
   words() {
@@ -283,7 +317,7 @@ export class World {
   }
 
   faults(n: number) {
-    return healthFaultsOf(this.site, this.device(n).id).map(({ kind }) => kind);
+    return findingsOf(this.site, this.device(n)).map(({ kind }) => kind);
   }
 
   log(n: number) {

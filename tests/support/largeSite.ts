@@ -1,8 +1,9 @@
-import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
-import { recordClockReport, recordClockSet } from "../../src/Edits/Evidence/ClockEvidence";
-import { recordLighting } from "../../src/Edits/Evidence/LightingEvidence";
-import { createGroup, wantPowerMode, wantSchedule } from "../../src/Edits/GroupEdits";
+import { choose } from "../../src/Edits/ChoiceEdits";
+import { bindDevice, moveDevice } from "../../src/Edits/DeviceEdits";
+import { createGroup } from "../../src/Edits/GroupEdits";
+import { judgeBatteryAtRest, judgeTest, recordWholeCheck } from "../../src/Edits/HealthEdits";
 import { addLogEntry, addReading, addTestResult, saveDefaults } from "../../src/Edits/HistoryEdits";
+import { recordDrift, recordHeld, recordSync } from "../../src/Edits/ObservationEdits";
 import { KEPT_READINGS, KEPT_TESTS } from "../../src/Lamps/Limits";
 import type { SiteDraft } from "../../src/Storage/SiteDraft";
 import { DUSK, EVENING, mac, range } from "./samples";
@@ -17,20 +18,25 @@ const PARAMETERS = {
 /** A site in long use: every lamp is confirmed in the first group and has full histories, and every fourth is dark. */
 export function fillSite(draft: SiteDraft, lamps: number, groups: number, name = (n: number) => `Pole ${n}`) {
   const groupIds = range(groups).map((n) => createGroup(draft, `Street ${n}`));
-  for (const id of groupIds) {
-    wantSchedule(draft, id, EVENING, DUSK);
-    wantPowerMode(draft, id, "medium");
-  }
+  for (const id of groupIds)
+    choose(draft, draft.group(id), { mode: "time", time: EVENING, photo: DUSK, powerMode: "medium" });
   for (const n of range(lamps)) {
     const id = bindDevice(draft, mac(n), name(n));
-    setMembership(draft, id, groupIds[0]!);
-    recordLighting(draft, id, "schedule", EVENING);
-    recordLighting(draft, id, "powerMode", "medium");
-    recordClockSet(draft, id);
-    recordClockReport(draft, id, 0, true);
-    draft.editDevice(id, { meshAddress: n });
-    draft.editNotes(id, { mesh: { checkedAt: draft.now } });
-    saveDefaults(draft, id, { firmware: "2.4.1", batteryCutOffV: 10.8, parameters: PARAMETERS });
+    moveDevice(draft, id, groupIds[0]!);
+    recordSync(draft, mac(n));
+    recordHeld(draft, draft.device(id), {
+      schedule: EVENING,
+      powerMode: "medium",
+      clock: recordDrift(draft, mac(n), 0),
+      mesh: { groupId: groupIds[0]!, address: n },
+    });
+    const defaults = {
+      firmware: "2.4.1",
+      batteryCutOffV: 10.8,
+      batteryChargeLimitV: 14.4,
+      parameters: PARAMETERS,
+    };
+    saveDefaults(draft, draft.device(id), defaults);
     const measured = {
       batteryV: 12.63,
       loadW: 29.7,
@@ -42,10 +48,13 @@ export function fillSite(draft: SiteDraft, lamps: number, groups: number, name =
     for (let count = 0; count < KEPT_READINGS; count++) addReading(draft, id, measured);
     const test =
       n % 4 === 0
-        ? ({ verdict: "fail", peakCurrentA: 0 } as const)
-        : ({ verdict: "pass", peakCurrentA: 2.345 } as const);
+        ? ({ verdict: "fail", peakCurrentA: 0, batteryV: 12.63 } as const)
+        : ({ verdict: "pass", peakCurrentA: 2.345, batteryV: 12.41 } as const);
     for (let count = 0; count < KEPT_TESTS; count++)
       addTestResult(draft, id, { startedAt: draft.now, ...test });
+    judgeBatteryAtRest(draft, mac(n), measured.batteryV, defaults);
+    judgeTest(draft, draft.device(id), test);
+    recordWholeCheck(draft, mac(n), draft.now);
     for (const command of ["timeSchedule", "readSettings"] as const)
       addLogEntry(draft, draft.device(id), { command, status: "ok", error: null });
   }
