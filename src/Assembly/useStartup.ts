@@ -9,7 +9,7 @@ import type { StartupFailure } from "../Pages/Home/UnreadableData";
 import { shareFile } from "../Platform/Files";
 import { readValues, StorageKeys } from "../Storage/StorageKeys";
 import { systemClock } from "../Time/Clock";
-import { datedFileName } from "../Transfer/ExportFile";
+import { datedFileName } from "../Transfer/NamedFile";
 import { openLampEnvironment } from "./LampEnvironment";
 import type { LampEnvironment } from "./LampEnvironmentType";
 

@@ -4,8 +4,7 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { MINUTE } from "../Time/Clock";
-import { FILE_NAME_PREFIX } from "../Transfer/ExportFile";
-import { FILE_TYPES, type NamedFile } from "../Transfer/FileFormat";
+import { FILE_NAME_PREFIX, FILE_TYPES, type NamedFile } from "../Transfer/NamedFile";
 import { checkFileSize } from "../Transfer/ParseJson";
 
 /** Android shares a link to the file, which a messenger with no signal may not read for hours. */

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import { FILE_TYPES, type NamedFile } from "../Transfer/FileFormat";
+import { FILE_TYPES, type NamedFile } from "../Transfer/NamedFile";
 import { checkFileSize } from "../Transfer/ParseJson";
 
 export async function shareFile({ name, text, type }: NamedFile): Promise<void> {

@@ -1,6 +1,4 @@
 import { str as crc32 } from "crc-32";
-import { format } from "date-fns/format";
-
 import { choicesOf, lightingOf, type LampContext } from "../Lamps/Choices";
 import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { lampStatus } from "../Lamps/LampStatus";
@@ -19,15 +17,10 @@ import { startOfSegment, withoutSegmentIds } from "../Lamps/Schedule";
 import { byHwId, devicesByHwId, observationsOf, orderedGroups, verdictsOf, type Site } from "../Lamps/Site";
 import { sameValue } from "../Lamps/Values";
 import { latest } from "../Time/Dates";
-import { FILE_FORMAT, FILE_VERSION, type FileSegment, type NamedFile } from "./FileFormat";
+import { FILE_FORMAT, FILE_VERSION, type FileSegment } from "./FileFormat";
+import { datedFileName, type NamedFile } from "./NamedFile";
 
 /** Every file that the app makes starts with it. */
-export const FILE_NAME_PREFIX = "street-lamps-";
-
-export function datedFileName(stem: string, now: number, type: NamedFile["type"]): string {
-  return `${FILE_NAME_PREFIX}${stem}${format(now, "yyyy-MM-dd-HHmm")}.${type}`;
-}
-
 /** A lamp's are those of the schedule that it holds and, for the other mode, those of its own. */
 function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSegment[] {
   const takenIds = new Set<string>();

@@ -38,17 +38,6 @@ export interface HwIdFormat {
   read(text: string): string | undefined;
 }
 
-export const FILE_TYPES = {
-  json: { mimeType: "application/json", UTI: "public.json" },
-  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
-};
-
-export interface NamedFile {
-  name: string;
-  text: string;
-  type: keyof typeof FILE_TYPES;
-}
-
 function text(error: string): z.ZodString {
   return z.string({ error }).trim();
 }

@@ -10,8 +10,7 @@ import { groupOf, observationsOf, orderedGroups, type Site } from "../Lamps/Site
 import { lampsOf, type GroupOrSite } from "../Lamps/Target";
 import { CLOCK_NOT_SET, FINDING_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { describeStatus, statusWordOf } from "../Wording/StatusText";
-import { datedFileName } from "./ExportFile";
-import type { NamedFile } from "./FileFormat";
+import { datedFileName, type NamedFile } from "./NamedFile";
 
 const COLUMNS = [
   "Pole",

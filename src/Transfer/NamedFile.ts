@@ -1,0 +1,18 @@
+import { format } from "date-fns/format";
+
+export const FILE_TYPES = {
+  json: { mimeType: "application/json", UTI: "public.json" },
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+};
+
+export interface NamedFile {
+  name: string;
+  text: string;
+  type: keyof typeof FILE_TYPES;
+}
+
+export const FILE_NAME_PREFIX = "street-lamps-";
+
+export function datedFileName(stem: string, now: number, type: NamedFile["type"]): string {
+  return `${FILE_NAME_PREFIX}${stem}${format(now, "yyyy-MM-dd-HHmm")}.${type}`;
+}
