@@ -1,4 +1,5 @@
 import { str as crc32 } from "crc-32";
+
 import { choicesOf, lightingOf, type LampContext } from "../Lamps/Choices";
 import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { lampStatus } from "../Lamps/LampStatus";
@@ -20,7 +21,6 @@ import { latest } from "../Time/Dates";
 import { FILE_FORMAT, FILE_VERSION, type FileSegment } from "./FileFormat";
 import { datedFileName, type NamedFile } from "./NamedFile";
 
-/** Every file that the app makes starts with it. */
 /** A lamp's are those of the schedule that it holds and, for the other mode, those of its own. */
 function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSegment[] {
   const takenIds = new Set<string>();

@@ -11,6 +11,7 @@ export interface NamedFile {
   type: keyof typeof FILE_TYPES;
 }
 
+/** Every file that the app makes starts with it. */
 export const FILE_NAME_PREFIX = "street-lamps-";
 
 export function datedFileName(stem: string, now: number, type: NamedFile["type"]): string {
