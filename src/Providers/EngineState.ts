@@ -2,11 +2,13 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { isObstacle, type Obstacle } from "../Bluetooth/LampTransport";
+import type { LampContext } from "../Lamps/Choices";
 import { summarizeLamp, type LampSummary } from "../Lamps/LampSummary";
-import { sortByName } from "../Lamps/Names";
+import { lampsWithNamesake, sortByName } from "../Lamps/Names";
+import type { Device } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
 import { lampsOf, type Target } from "../Lamps/Target";
-import { MINUTE, SECOND, type Cancel, type PhoneTime } from "../Time/Clock";
+import { MINUTE, SECOND, type Cancel } from "../Time/Clock";
 import { nameOfTarget } from "../Wording/Phrases";
 import { useEngine } from "./EngineProvider";
 import { useWhileShown } from "./useWhileShown";
@@ -32,23 +34,34 @@ function watchPhoneClock(onChange: () => void): Cancel {
   };
 }
 
-/** Rounded up to the minute, so that nothing just recorded lies in its future. */
-export function usePhoneTime(): PhoneTime {
-  const { clock } = useEngine();
+/** Its time is rounded up to the minute, so that nothing just recorded lies in its future. */
+export function useLampContext(): LampContext {
+  const { clock, store } = useEngine();
   const now = useSyncExternalStore(watchPhoneClock, () => Math.ceil(clock.now() / MINUTE) * MINUTE);
   const utcOffsetMin = useSyncExternalStore(watchPhoneClock, () => clock.utcOffsetMin());
-  return useMemo(() => ({ now, utcOffsetMin }), [now, utcOffsetMin]);
+  return useMemo(() => ({ ...store.context, now, utcOffsetMin }), [store, now, utcOffsetMin]);
 }
 
 /** The target's lamps in the order of their names, each with its status and health. */
 export function useLampSummaries({ kind, id }: Target): LampSummary[] {
   const site = useSite();
-  const time = usePhoneTime();
+  const context = useLampContext();
   return useMemo(
     () =>
-      sortByName(lampsOf(site, [{ kind, id } as Target])).map((device) => summarizeLamp(site, device, time)),
-    [site, time, kind, id],
+      sortByName(lampsOf(site, [{ kind, id } as Target])).map((device) =>
+        summarizeLamp(site, device, context),
+      ),
+    [site, context, kind, id],
   );
+}
+
+/** Gives a lamp's name, with the end of its hwId if another lamp of its group has that name too. */
+export function useLampLabel(): (device: Device) => string {
+  const { devices } = useSite();
+  return useMemo(() => {
+    const namesakes = new Set(lampsWithNamesake(devices.values()));
+    return (device) => (namesakes.has(device) ? `${device.name} (${device.hwId.slice(-5)})` : device.name);
+  }, [devices]);
 }
 
 /** Renders again several times a second, so that no second is shown late, and gives what `read` then says. */

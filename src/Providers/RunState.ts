@@ -1,19 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 
-import type { OperationType } from "../Commands/Operation";
-import { progressStillTrue } from "../Commands/ProgressStillTrue";
-import {
-  isActiveWalk,
-  isForOneLamp,
-  isRunFor,
-  isRunning,
-  type LampProgress,
-  type Run,
-} from "../Commands/Run";
-import type { Device } from "../Lamps/Records";
+import { isActiveWalk, isForOneLamp, isRunFor, isRunning, type Operation, type Run } from "../Commands/Run";
+import { OPERATIONS } from "../Commands/Operations/OperationTable";
 import type { Target } from "../Lamps/Target";
 import { useEngine } from "./EngineProvider";
-import { usePhoneTime, useSite } from "./EngineState";
 import { useWhileShown } from "./useWhileShown";
 
 /** The newest that is going, or else the one that ended last. */
@@ -29,34 +19,28 @@ export function useCurrentRun(isOfInterest: (run: Run) => boolean): Run | undefi
   return useWhileShown(useEngine().runs, (runs) => currentRunAmong(runs.filter(isOfInterest)));
 }
 
-export function useRunFor(target: Target, types: readonly OperationType[]): Run | undefined {
-  return useCurrentRun((run) => isRunFor(run, target, types));
+export function useRunFor(target: Target, operations: readonly Operation[]): Run | undefined {
+  return useCurrentRun((run) => isRunFor(run, target, operations));
 }
 
-export function useActiveWalk(): Run | undefined {
-  return useCurrentRun(isActiveWalk);
+/** The walk that covers this page. */
+export function useActiveWalk(target: Target, operation: Operation): Run | undefined {
+  return useCurrentRun((run) => isActiveWalk(run) && isRunFor(run, target, [operation]));
 }
 
-/** Gives what a page may show of a lamp's part in a run, which can have ended long ago. */
-export function useShownProgress(): (run: Run | undefined, device: Device) => LampProgress | undefined {
-  const site = useSite();
-  const time = usePhoneTime();
-  return (run, device) => run && progressStillTrue(site, run, device, time);
-}
-
-/** A group's runs and a clock's sync go on without their page. The rest are of no use once it is gone. */
+/** What only looks at one lamp is of no use once its page is gone. The rest goes on. */
 function endsWithItsPage(run: Run): boolean {
-  return isForOneLamp(run) && run.operation.type !== "syncClock";
+  return isForOneLamp(run) && OPERATIONS[run.operation].settings.length === 0;
 }
 
 /** The run that a page is there for. `startOnOpening` is called unless one is going already. */
 export function usePageRun(
   target: Target,
-  types: readonly OperationType[],
+  operations: readonly Operation[],
   startOnOpening?: () => unknown,
 ): Run | undefined {
   const { runs, queue } = useEngine();
-  const ownRuns = useEffectEvent(() => runs.getState().filter((run) => isRunFor(run, target, types)));
+  const ownRuns = useEffectEvent(() => runs.getState().filter((run) => isRunFor(run, target, operations)));
   const start = useEffectEvent(() => startOnOpening?.());
   useEffect(() => {
     if (!ownRuns().some(isRunning)) start();
@@ -65,5 +49,5 @@ export function usePageRun(
         .filter(endsWithItsPage)
         .forEach(({ id }) => queue.stop(id));
   }, [queue]);
-  return useRunFor(target, types);
+  return useRunFor(target, operations);
 }
