@@ -1,27 +1,31 @@
 import type { ReactElement } from "react";
 
-import type { HealthFault } from "../Lamps/LampHealth";
-import type { Findings } from "../Lamps/Records";
+import type { LampSummary } from "../Lamps/LampSummary";
+import type { Site } from "../Lamps/Site";
 import { dateTime } from "../Wording/Phrases";
-import { describeHealthFault } from "../Wording/StatusText";
+import { describeFinding } from "../Wording/StatusText";
 import { Hint } from "./Cards";
 import { HorizontalStack } from "./Layout";
-import { HEALTH_ICONS, StatusLabel } from "./StatusLabels";
+import { FINDING_ICONS, StatusLabel } from "./StatusLabels";
 
 /** A lamp's reasons for a visit, each with its date. */
-export function HealthFaults({
-  faults,
-  findings,
+export function Findings({
+  site,
+  lamp: { device, findings },
 }: {
-  faults: HealthFault[];
-  findings: Findings;
+  site: Site;
+  lamp: LampSummary;
 }): ReactElement {
   return (
     <>
-      {faults.map(({ kind, foundAt }) => (
-        <HorizontalStack key={kind} wrap style={{ rowGap: 0 }}>
-          <StatusLabel tone="bad" icon={HEALTH_ICONS[kind]} word={describeHealthFault(kind, findings)} />
-          <Hint>{dateTime(foundAt)}</Hint>
+      {findings.map((finding) => (
+        <HorizontalStack key={finding.kind} wrap style={{ rowGap: 0 }}>
+          <StatusLabel
+            tone={finding.kind === "notCheckedYet" ? "amber" : "bad"}
+            icon={FINDING_ICONS[finding.kind]}
+            word={describeFinding(site, device, finding)}
+          />
+          <Hint>{dateTime(finding.foundAt)}</Hint>
         </HorizontalStack>
       ))}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { HealthFault } from "../Lamps/LampHealth";
+import type { FindingKind } from "../Lamps/LampHealth";
 import type { StatusWord } from "../Lamps/LampStatus";
 import type { LampSummary } from "../Lamps/LampSummary";
 import type { Mode, PowerMode, Schedule, TestResult } from "../Lamps/Records";
@@ -35,6 +35,7 @@ export const STATUS_LABELS: Record<StatusWord, StatusLabelProps> = {
   Waiting: { word: "Waiting", icon: "timer-sand", tone: "amber" },
   Unsure: { word: "Unsure", icon: "help-circle-outline", tone: "bad" },
   Custom: { word: "Custom", icon: "tune-variant", tone: "custom" },
+  "No schedule": { word: "No schedule", icon: "calendar-blank-outline", tone: "amber" },
 };
 
 export const RESULT_LABELS = {
@@ -54,18 +55,20 @@ export const VERDICT_LABELS: Record<TestResult["verdict"], StatusLabelProps> = {
 
 export const MODE_ICONS: Record<Mode, IconName> = { time: "clock-outline", photo: "weather-sunset-down" };
 
-export const HEALTH_ICONS: Record<HealthFault["kind"], IconName> = {
+export const FINDING_ICONS: Record<FindingKind, IconName> = {
   dark: "lightbulb-off-outline",
   notAnswering: "bluetooth-off",
   lowBattery: "battery-alert-variant-outline",
+  batteryTooHigh: "battery-arrow-up-outline",
   wontKeepSettings: "content-save-off-outline",
+  notCheckedYet: "clipboard-alert-outline",
 };
 
 /** A lamp that needs a repair is never green, although its settings may be Confirmed. */
-export function lampStatusLabel({ device, status, faults }: LampSummary): StatusLabelProps {
+export function lampStatusLabel({ device, status, findings }: LampSummary): StatusLabelProps {
   const word = statusWordOf(device, status);
   if (word === "In no group") return { word, icon: "lightbulb-outline" };
-  return { ...STATUS_LABELS[word], ...(word === "Confirmed" && faults.length > 0 && { tone: "faint" }) };
+  return { ...STATUS_LABELS[word], ...(word === "Confirmed" && findings.length > 0 && { tone: "faint" }) };
 }
 
 function Badge({

@@ -1,13 +1,16 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { failureOf, isRunning, succeeded, type Run } from "../../Commands/Run";
-import { openRoundOf } from "../../Lamps/Round";
-import type { Site } from "../../Lamps/Site";
+import { OPERATIONS } from "../../Commands/Operations/OperationTable";
+import { failureOf, isForOneLamp, isRunning, succeeded, unfinishedLamps, type Run } from "../../Commands/Run";
+import { summarizeRun } from "../../Commands/RunSummary";
+import type { Knowledge } from "../../Commands/RunUpkeep";
+import { roundOf } from "../../Lamps/Round";
+import { lampsOf } from "../../Lamps/Target";
 import { announce } from "../../Platform/ScreenReader";
 import { useKeyboardShown } from "../../Platform/useKeyboardShown";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useObstacle, useSite } from "../../Providers/EngineState";
+import { useLampContext, useObstacle, useSite } from "../../Providers/EngineState";
 import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import { nameOfTargets } from "../../Wording/Phrases";
@@ -17,24 +20,26 @@ import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { OBSTACLE_TEXTS } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
 import { showToast } from "../Toasts";
-import { hasFailedLamp, namesNotOk, OPERATION_TITLES, progressOf, summaryOf } from "./RunText";
+import { countsText, remarksOn } from "./RunText";
 
 function RunningBar({ run, others }: { run: Run; others: number }): ReactElement {
   const { queue } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
+  const { now } = useLampContext();
   // A round counts the lamps that it did before a Stop or a restart too.
-  const round = run.operation.type === "check" ? openRoundOf(site) : undefined;
-  const progress = round
-    ? { done: round.total - round.unchecked.length, total: round.total }
-    : progressOf(run);
+  const { total, unchecked } =
+    run.operation === "check" && run.walks
+      ? roundOf(site, lampsOf(site, run.targets), now)
+      : { total: run.lamps.size, unchecked: unfinishedLamps(run) };
+  const progress = { done: total - unchecked.length, total };
   return (
     <Card style={[styles.bar, { borderColor: usePalette().lamplight }]}>
       <HorizontalStack>
         <Button label="Stop" icon="stop" onPress={() => queue.stopAll()} style={styles.stop} />
         <VerticalStack>
           <ThemedText kind="label" numberOfLines={1}>
-            {OPERATION_TITLES[run.operation.type] + (others > 0 ? ` and ${others} more` : "")}
+            {OPERATIONS[run.operation].title + (others > 0 ? ` and ${others} more` : "")}
           </ThemedText>
           <ThemedText kind="detail" tone={obstacle ? "amber" : "faint"} numberOfLines={2}>
             {obstacle
@@ -49,22 +54,20 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
 }
 
 /** A toast speaks for itself. One lamp that did as it was told, or that the user stopped, needs none. */
-function tellEnd(run: Run, site: Site, isShown: boolean): void {
+function tellEnd(run: Run, { site, context }: Knowledge, isShown: boolean): void {
+  const summary = summarizeRun(site, context, run);
   const [first] = run.lamps.values();
-  const failure = run.lamps.size === 1 ? failureOf(first) : undefined;
-  const isNews = run.lamps.size !== 1 || (failure !== undefined && failure.status !== "stopped");
-  const names = namesNotOk(site, run);
-  const left = run.operation.type === "unbind" ? "It is still bound" : names && `Not ok: ${names}`;
+  const failure = isForOneLamp(run) ? failureOf(first) : undefined;
+  const remarks = remarksOn(summary, { namesMisses: !failure });
+  const isNews = run.lamps.size > 1 || remarks.length > 0 || (failure && failure.status !== "stopped");
   const notice: NoticeProps = {
-    title: `${nameOfTargets(site, run.targets)}: ${summaryOf(run)}`,
+    title: `${nameOfTargets(site, run.targets)}: ${failure?.reason ?? countsText(summary)}`,
     text: [
-      OPERATION_TITLES[run.operation.type],
-      failure?.reason,
-      (!failure || run.operation.type === "unbind") && left,
-    ]
-      .filter(Boolean)
-      .join(". "),
-    ...(hasFailedLamp(run) && { tone: "bad" }),
+      OPERATIONS[run.operation].title + (failure ? `: ${failure.status}` : ""),
+      ...remarks,
+      ...(failure && run.operation === "unbind" ? ["It is still bound"] : []),
+    ].join(". "),
+    ...(summary.counts.failed > 0 && { tone: "bad" }),
     ...(succeeded(run) && { icon: "check", tone: "good" }),
   };
   if (isNews && !isShown) showToast(notice);
@@ -82,7 +85,7 @@ export function ActivityBar({ shownRunId }: { shownRunId?: number }): ReactEleme
       runs.subscribe(([run], before) => {
         // A run that has just ended comes first.
         const wasRunning = before.some((old) => old.id === run?.id && isRunning(old));
-        if (run && wasRunning && !isRunning(run)) tellEnd(run, store.site, run.id === shownRunId);
+        if (run && wasRunning && !isRunning(run)) tellEnd(run, store, run.id === shownRunId);
       }),
     [runs, store, shownRunId],
   );

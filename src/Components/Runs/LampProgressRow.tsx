@@ -34,7 +34,7 @@ export function LampProgressRow({ runId, progress, retryName }: LampProgressRowP
           look="link"
           label="Retry"
           aria-label={`Retry ${retryName}`}
-          onPress={() => queue.retry(runId, hwId)}
+          onPress={() => queue.retry(runId, [hwId])}
         />
       )}
     </HorizontalStack>

@@ -1,20 +1,23 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { hasFailures, isForOneLamp, isRunning, type Run } from "../../Commands/Run";
+import { OPERATIONS } from "../../Commands/Operations/OperationTable";
+import { isForOneLamp, isRunning, type Run } from "../../Commands/Run";
+import { summarizeRun } from "../../Commands/RunSummary";
+import type { Target } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useObstacle, useSite } from "../../Providers/EngineState";
+import { useLampContext, useObstacle, useSite } from "../../Providers/EngineState";
 import { Button } from "../Buttons";
 import { Hint } from "../Cards";
 import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { ObstacleNotice } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
 import { LampProgressRow } from "./LampProgressRow";
-import { hasFailedLamp, namesNotOk, OPERATION_TITLES, summaryOf } from "./RunText";
+import { countsText, remarksOn } from "./RunText";
 
 interface RunCardProps {
   run: Run;
-  /** In place of repeating the run as it was. */
-  onRetry?: () => void;
+  /** Only its lamps are counted, where the run covers more. */
+  page?: Target;
   children?: ReactNode;
 }
 
@@ -25,42 +28,46 @@ export function PausedRunNotice({ run }: { run: Run | undefined }): ReactElement
 }
 
 /** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too. */
-export function RunSummary({ run, onRetry, showsLamp }: RunCardProps & { showsLamp: boolean }): ReactElement {
+export function RunSummary({ run, page }: RunCardProps): ReactElement {
   const { queue } = useEngine();
-  const site = useSite();
   const obstacle = useObstacle();
-  const running = isRunning(run);
-  const [single] = showsLamp ? run.lamps.values() : [];
-  const names = single ? "" : namesNotOk(site, run);
+  const summary = summarizeRun(useSite(), useLampContext(), run, page);
+  const { unfinished, counts, retryHwIds } = summary;
+  const running = unfinished > 0;
+  const isOneLamp = isForOneLamp(run) || page?.kind === "lamp";
+  const single =
+    isOneLamp && [...run.lamps.values()].find(({ lamp }) => page?.kind !== "lamp" || lamp.id === page.id);
   // A round goes on by its own button.
-  const canRetry = !running && hasFailures(run) && run.operation.type !== "check";
+  const canRetry = !running && retryHwIds.length > 0 && (run.operation !== "check" || isForOneLamp(run));
   return (
     <HorizontalStack>
       <VerticalStack role="status">
         <HorizontalStack wrap>
-          <Hint>{`${OPERATION_TITLES[run.operation.type]}:`}</Hint>
+          <Hint>{`${OPERATIONS[run.operation].title}:`}</Hint>
           <ThemedText
             kind={single ? "detail" : "label"}
-            tone={hasFailedLamp(run) && !running ? "bad" : single ? "faint" : "text"}
+            tone={counts.failed > 0 && !running ? "bad" : single ? "faint" : "text"}
             testID={running ? undefined : "run-summary"}
           >
-            {running ? (obstacle ? "Paused" : "Under way…") : summaryOf(run)}
+            {running ? (obstacle ? "Paused" : "Under way…") : countsText(summary)}
           </ThemedText>
         </HorizontalStack>
         {single && <LampProgressRow runId={run.id} progress={single} />}
-        {names !== "" && <Hint>{`${running ? "To go" : "Not ok"}: ${names}`}</Hint>}
+        {remarksOn(summary, { namesMisses: !single }).map((remark) => (
+          <Hint key={remark}>{remark}</Hint>
+        ))}
       </VerticalStack>
-      {canRetry && <Button label="Retry" onPress={onRetry ?? (() => queue.retry(run.id))} />}
+      {canRetry && <Button label="Retry" onPress={() => queue.retry(run.id, retryHwIds)} />}
     </HorizontalStack>
   );
 }
 
-export function RunCard({ run, onRetry, children }: RunCardProps): ReactElement {
+export function RunCard({ run, page, children }: RunCardProps): ReactElement {
   return (
     <>
       <PausedRunNotice run={run} />
       <Card style={{ paddingVertical: 8 }}>
-        <RunSummary run={run} onRetry={onRetry} showsLamp={isForOneLamp(run)} />
+        <RunSummary run={run} page={page} />
         {children}
       </Card>
     </>

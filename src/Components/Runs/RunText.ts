@@ -1,48 +1,38 @@
-import type { OperationType } from "../../Commands/Operation";
-import { boundDevice, resultOf, unfinishedLamps, type Run } from "../../Commands/Run";
+import type { RunSummary } from "../../Commands/RunSummary";
 import { sortByName } from "../../Lamps/Names";
-import type { Site } from "../../Lamps/Site";
+import type { Device } from "../../Lamps/Records";
 import { someNames } from "../../Wording/Phrases";
-
-export const OPERATION_TITLES: Record<OperationType, string> = {
-  writeSchedule: "Schedule write",
-  writePowerMode: "Power mode write",
-  syncClock: "Setting the clock",
-  readClock: "Reading the clock",
-  readData: "Reading data",
-  test: "Lamp test",
-  catchUp: "Updating lamps",
-  check: "Checking lamps",
-  join: "Sending its settings",
-  leave: "Leaving the group",
-  unbind: "Leaving the mesh",
-  inspect: "Reading the version",
-  identify: "Lighting the lamp",
-};
 
 const ENDINGS = ["ok", "failed", "timeout", "stopped"] as const;
 
-/** "2 ok · 1 timeout" */
-export function summaryOf(run: Run): string {
-  const statuses = [...run.lamps.values()].map((progress) => resultOf(progress)?.status);
-  return ENDINGS.map((ending) => [statuses.filter((status) => status === ending).length, ending] as const)
-    .flatMap(([count, ending]) => (count > 0 || ending === "ok" ? `${count} ${ending}` : []))
-    .join(" · ");
-}
-
-/** As opposed to lamps that were only not reached. */
-export function hasFailedLamp(run: Run): boolean {
-  return [...run.lamps.values()].some((progress) => resultOf(progress)?.status === "failed");
-}
-
-export function progressOf(run: Run): { done: number; total: number } {
-  return { done: run.lamps.size - unfinishedLamps(run).length, total: run.lamps.size };
-}
-
-/** "Pole 3, Pole 7, Pole 9 and 2 more", or nothing if every lamp is ok. */
-export function namesNotOk(site: Site, run: Run): string {
-  const lamps = [...run.lamps.values()].flatMap((progress) =>
-    resultOf(progress)?.status === "ok" ? [] : (boundDevice(site, progress.lamp) ?? []),
-  );
+function namesOf(lamps: Device[]): string {
   return someNames(sortByName(lamps));
+}
+
+/** "2 ok · 1 timeout" */
+export function countsText({ counts }: RunSummary): string {
+  return ENDINGS.flatMap((ending) =>
+    counts[ending] > 0 || ending === "ok" ? `${counts[ending]} ${ending}` : [],
+  ).join(" · ");
+}
+
+function missesText({ missed, unfinished, counts, areMissesOutOfRange }: RunSummary): string {
+  if (unfinished > 0) return `To go: ${namesOf(missed)}`;
+  // With no lamp reached at all, the user may be anywhere.
+  const isFurtherOn = areMissesOutOfRange && counts.ok > 0;
+  return isFurtherOn
+    ? `Not heard from here, further down the street or off: ${namesOf(missed)}`
+    : `Not ok: ${namesOf(missed)}`;
+}
+
+/** What the counts do not say, a sentence each. */
+export function remarksOn(summary: RunSummary, { namesMisses = true } = {}): string[] {
+  const { missed, holding, restoredAfterReset, changedElsewhere } = summary;
+  return [
+    namesMisses && missed.length > 0 && missesText(summary),
+    holding.length > 0 &&
+      `${holding.length} not reached already ${holding.length === 1 ? "holds" : "hold"} it, so nothing is owed`,
+    restoredAfterReset.length > 0 && `Was reset and is restored: ${namesOf(restoredAfterReset)}`,
+    changedElsewhere.length > 0 && `Changed elsewhere and left: ${namesOf(changedElsewhere)}`,
+  ].flatMap((remark) => remark || []);
 }

@@ -30,7 +30,7 @@ function AddAllLamps({
 }): ReactElement | null {
   const isEmpty = useStore(store.state, ({ devices }) => devices.size === 0);
   const addAll = useAction(() =>
-    fileActions.applyImport(fileActions.planImport(streetAsFile(street)), new Map()),
+    fileActions.applyImport(fileActions.planImport(streetAsFile(street)), { conflicts: new Map() }),
   );
   return isEmpty ? <Button look="link" icon="playlist-plus" label="Add all lamps" onPress={addAll} /> : null;
 }
