@@ -15,7 +15,9 @@ export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: s
     <Overlay {...overlay}>
       <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: usePalette().scrim }]}>
+        {/* A dialog that goes on to its next question starts it at the top. */}
         <ScrollView
+          key={overlay.title}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.centre,

@@ -31,6 +31,7 @@ export interface Match<Record extends Group | Device = Group | Device> {
 }
 
 export interface ImportPlan {
+  phone: Site;
   file: Site;
   matches: Match[];
   /** The matches that have differences. */
@@ -41,6 +42,14 @@ export interface ImportPlan {
   removedInFile: (Group | Device)[];
   /** The file has them, and this phone has removed them. */
   removedOnPhone: (Group | Device)[];
+}
+
+export function recordsOf(site: Site): (Group | Device)[] {
+  return [...site.groups.values(), ...site.devices.values()];
+}
+
+export function hasRemovals({ removedInFile, removedOnPhone }: ImportPlan): boolean {
+  return removedInFile.length + removedOnPhone.length > 0;
 }
 
 export function removalKeysOf(record: Group | Device): string[] {
@@ -108,6 +117,7 @@ function pairPoles(site: Site, file: Site): Map<Device, Device> {
 export function planImport(site: Site, file: Site, now: number): ImportPlan {
   const poles = pairPoles(site, file);
   const plan: ImportPlan = {
+    phone: site,
     file,
     matches: [],
     conflicts: [],
@@ -115,9 +125,9 @@ export function planImport(site: Site, file: Site, now: number): ImportPlan {
     removedInFile: [],
     removedOnPhone: [],
   };
-  const onlyOnPhone = new Set([...site.groups.values(), ...site.devices.values()]);
+  const onlyOnPhone = new Set(recordsOf(site));
   const isEmptyPhone = onlyOnPhone.size === 0;
-  for (const inFile of [...file.groups.values(), ...file.devices.values()]) {
+  for (const inFile of recordsOf(file)) {
     const onPhone = "hwId" in inFile ? poles.get(inFile) : site.groups.get(inFile.id);
     if (onPhone) {
       onlyOnPhone.delete(onPhone);

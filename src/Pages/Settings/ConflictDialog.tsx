@@ -1,94 +1,84 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button, ButtonPair } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Dialog } from "../../Components/Dialog";
-import { Card, HorizontalStack, layout } from "../../Components/Layout";
 import { ChoiceRow } from "../../Components/Rows";
-import { ThemedText } from "../../Components/ThemedText";
-import { usePalette } from "../../Providers/Theme";
-import type { Conflict, ConflictChoice, Difference, Side } from "../../Transfer/ImportPlan";
-import { dateTime } from "../../Wording/Phrases";
-
-type Choices = ReadonlyMap<string, ConflictChoice>;
+import type { ImportAnswers } from "../../Transfer/ImportFile";
+import { hasRemovals, type ImportPlan, type Match } from "../../Transfer/ImportPlan";
+import type { ConflictAnswer } from "../../Transfer/MergeChoices";
+import { countRecords, describeConflict, describeRemovals } from "../../Wording/ImportText";
+import { DifferenceCard } from "./DifferenceCard";
 
 interface ConflictDialogProps {
-  conflicts: Conflict[];
-  onDecided: (choices: Choices) => void;
+  plan: ImportPlan;
+  onDecided: (answers: ImportAnswers) => void;
   onCancel: () => void;
 }
 
-function SideOfDifference({ difference, side }: { difference: Difference; side: Side }): ReactElement {
-  const [name, value, at] =
-    side === "phone"
-      ? ["This phone", difference.onPhone, difference.onPhoneAt]
-      : ["The file", difference.inFile, difference.inFileAt];
-  const isNewer = difference.newer === side;
-  return (
-    <View style={layout.fill}>
-      <ThemedText kind="detail" tone={isNewer ? "accent" : "faint"}>
-        {[name, at && dateTime(at), isNewer && "newer"].filter(Boolean).join(" · ")}
-      </ThemedText>
-      <ThemedText kind="detail">{value}</ThemedText>
-    </View>
-  );
-}
-
-/** A lamp is dated as a whole, by its last answer. */
-function differencesOf(conflict: Conflict): Difference[] {
-  if (conflict.type === "group") return conflict.differences;
-  const { onPhoneAt, inFileAt, newer } = conflict;
-  const dateOf = (at: string | null | undefined): string => (at ? dateTime(at) : "Never");
-  return [
-    ...conflict.differences,
-    { label: "Last answer", onPhone: dateOf(onPhoneAt), inFile: dateOf(inFileAt), newer },
-  ];
-}
-
-function describe(conflict: Conflict): string {
-  if (conflict.type === "group") return `The group “${conflict.name}” differs in the file.`;
-  return `“${conflict.name}” (${conflict.inFile.hwId}) is already bound.${conflict.differences.length === 0 ? " Its settings are the same." : ""}`;
-}
-
-export function ConflictDialog({ conflicts, onDecided, onCancel }: ConflictDialogProps): ReactElement | null {
-  const palette = usePalette();
-  const [choices, setChoices] = useState<Choices>(new Map());
+/** An import's questions: one for each conflict, and then one for all removals. */
+export function ConflictDialog({ plan, onDecided, onCancel }: ConflictDialogProps): ReactElement {
+  const [conflicts, setConflicts] = useState<ImportAnswers["conflicts"]>(new Map());
   const [forAll, setForAll] = useState(false);
-  const open = conflicts.filter(({ key }) => !choices.has(key));
+  const [takesNewer, setTakesNewer] = useState(false);
+  const open = plan.conflicts.filter(({ key }) => !conflicts.has(key));
   const [conflict] = open;
-  if (!conflict) return null;
+  const cancel = <Button look="link" tone="faint" label="Cancel import" onPress={onCancel} />;
 
-  const choose = (choice: ConflictChoice, decided: Conflict[] = forAll ? open : [conflict]): void => {
-    const given = new Map([...choices, ...decided.map(({ key }) => [key, choice] as const)]);
-    if (given.size < conflicts.length) setChoices(given);
-    else onDecided(given);
+  if (!conflict) {
+    const { removedInFile, removedOnPhone } = plan;
+    return (
+      <Dialog
+        title="Removed on one phone"
+        text={describeRemovals(removedInFile, removedOnPhone)}
+        onClose={onCancel}
+      >
+        <Button look="main" label="Leave as it is here" onPress={() => onDecided({ conflicts })} />
+        {removedInFile.length > 0 && (
+          <Button
+            look="link"
+            label={`Remove ${countRecords(removedInFile)}`}
+            onPress={() => onDecided({ conflicts, removes: true })}
+          />
+        )}
+        {removedOnPhone.length > 0 && (
+          <Button
+            look="link"
+            label={`Bring back ${countRecords(removedOnPhone)}`}
+            onPress={() => onDecided({ conflicts, restores: true })}
+          />
+        )}
+        {cancel}
+      </Dialog>
+    );
+  }
+
+  const answer = (given: ConflictAnswer, answered: Match[] = forAll ? open : [conflict]): void => {
+    const all = new Map([...conflicts, ...answered.map(({ key }) => [key, given] as const)]);
+    if (all.size < plan.conflicts.length || hasRemovals(plan)) setConflicts(all);
+    else onDecided({ conflicts: all });
   };
-  const dated = open.filter(({ canTakeNewer }) => canTakeNewer);
+  const takeNewer = (): void => {
+    setTakesNewer(true);
+    setForAll(false);
+    answer(
+      "newer",
+      open.filter(({ differences }) => differences.every(({ newer }) => newer)),
+    );
+  };
+  const offersNewer = !takesNewer && open.some(({ differences }) => differences.some(({ newer }) => newer));
 
   return (
     <Dialog
-      title={`Already here (${choices.size + 1} of ${conflicts.length})`}
-      text={describe(conflict)}
+      title={`${conflict.onPhone.name} (${conflicts.size + 1} of ${plan.conflicts.length})`}
+      text={describeConflict(conflict.onPhone)}
       onClose={onCancel}
     >
-      {differencesOf(conflict).map((difference) => (
-        <Card
-          key={difference.label}
-          accessible
-          style={[styles.difference, { backgroundColor: palette.page }]}
-        >
-          <ThemedText kind="label">{difference.label}</ThemedText>
-          <HorizontalStack style={styles.sides}>
-            <SideOfDifference difference={difference} side="phone" />
-            <SideOfDifference difference={difference} side="file" />
-          </HorizontalStack>
-        </Card>
-      ))}
-      {!conflict.canTakeNewer && <Hint centred>The dates do not tell which side is newer.</Hint>}
-      {dated.length > 0 && (
-        <Button look="main" label="Take the newer of all" onPress={() => choose("newer", dated)} />
-      )}
+      {conflict.differences
+        .filter(({ newer }) => !(takesNewer && newer))
+        .map((difference) => (
+          <DifferenceCard key={difference.field} plan={plan} conflict={conflict} difference={difference} />
+        ))}
+      {offersNewer && <Button look="main" label="Take the newer of all" onPress={takeNewer} />}
       {open.length > 1 && (
         <ChoiceRow
           role="checkbox"
@@ -99,15 +89,18 @@ export function ConflictDialog({ conflicts, onDecided, onCancel }: ConflictDialo
         />
       )}
       <ButtonPair
-        first={{ look: dated.length > 0 ? "plain" : "main", label: "Skip", onPress: () => choose("skip") }}
-        second={{ look: "link", label: "Replace", onPress: () => choose("replace") }}
+        first={{
+          look: offersNewer ? "plain" : "main",
+          label: "Skip",
+          onPress: () => answer(takesNewer ? "newer" : "skip"),
+        }}
+        second={{
+          look: "link",
+          label: "Replace",
+          onPress: () => answer(takesNewer ? "newerElseReplace" : "replace"),
+        }}
       />
-      <Button look="link" tone="faint" label="Cancel import" onPress={onCancel} />
+      {cancel}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  difference: { padding: 10, paddingVertical: 8, gap: 2 },
-  sides: { alignItems: "flex-start" },
-});

@@ -11,8 +11,10 @@ import { phoneNotesOf } from "../../Lamps/Site";
 import { pickFile, shareFile } from "../../Platform/Files";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
-import type { ConflictChoice, ImportPlan } from "../../Transfer/ImportPlan";
-import { counted, dateTime } from "../../Wording/Phrases";
+import type { ImportAnswers } from "../../Transfer/ImportFile";
+import { hasRemovals, type ImportPlan } from "../../Transfer/ImportPlan";
+import { describeOutcome } from "../../Wording/ImportText";
+import { dateTime } from "../../Wording/Phrases";
 import type { DocumentName, PageProps } from "../Routes";
 import { ConflictDialog } from "./ConflictDialog";
 
@@ -29,20 +31,14 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
   const [report, setReport] = useState<NoticeProps>();
   const refuse = (text: string): void => setReport({ tone: "bad", title: "Nothing was imported", text });
 
-  const apply = useAction(async (plan: ImportPlan, choices: ReadonlyMap<string, ConflictChoice>) => {
+  const apply = useAction(async (plan: ImportPlan, answers: ImportAnswers) => {
     setUndecided(undefined);
-    const { groupIds, devices } = await fileActions.applyImport(plan, choices);
+    const lines = describeOutcome(await fileActions.applyImport(plan, answers));
     setReport({
       icon: "check",
       tone: "good",
-      title:
-        groupIds.length + devices.length > 0
-          ? `Imported ${counted(groupIds.length, "group")} and ${counted(devices.length, "lamp")}`
-          : "Nothing was taken from the file",
-      text:
-        devices.length > 0
-          ? "A file can be older than its lamps, so what it says of a lamp reads Unsure until the lamp answers this phone."
-          : undefined,
+      title: lines.length > 0 ? "Imported" : "The import changed no setting or status",
+      text: lines.join("\n") || undefined,
     });
   }, refuse);
 
@@ -51,8 +47,8 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
     const bytes = await pickFile();
     if (!bytes) return;
     const plan = fileActions.planImport(bytes);
-    if (plan.conflicts.length > 0) setUndecided(plan);
-    else apply(plan, new Map());
+    if (plan.conflicts.length > 0 || hasRemovals(plan)) setUndecided(plan);
+    else apply(plan, { conflicts: new Map() });
   }, refuse);
 
   const exportConfig = useAction(async () => {
@@ -89,8 +85,8 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
       </PageScroll>
       {undecided && (
         <ConflictDialog
-          conflicts={undecided.conflicts}
-          onDecided={(choices) => apply(undecided, choices)}
+          plan={undecided}
+          onDecided={(answers) => apply(undecided, answers)}
           onCancel={() => setUndecided(undefined)}
         />
       )}

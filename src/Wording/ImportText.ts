@@ -1,0 +1,75 @@
+import { choicesOf } from "../Lamps/Choices";
+import type { ChoiceField, Device, Group } from "../Lamps/Records";
+import type { Site } from "../Lamps/Site";
+import { counted, MODE_NAMES, needVisitText, someNames } from "./Phrases";
+import { describeValue } from "./ScheduleText";
+
+type Records = (Group | Device)[];
+
+export const CHOICE_TITLES: Record<ChoiceField, string> = {
+  name: "Name",
+  groupId: "Group",
+  hwId: "Controller",
+  mode: "Mode",
+  time: "Time schedule",
+  photo: "Photo schedule",
+  powerMode: "Power mode",
+};
+
+export function describeConflict(onPhone: Group | Device): string {
+  return `This ${"hwId" in onPhone ? `lamp (${onPhone.hwId})` : "group"} is already here, and differs in the file.`;
+}
+
+/** `site` is that side's. */
+export function describeChoice(site: Site, record: Group | Device, field: ChoiceField): string {
+  const choices = choicesOf(site, record);
+  if (field === "name" || field === "hwId") return choices[field] ?? "";
+  if (field === "groupId")
+    return choices.groupId === null
+      ? "No group"
+      : (site.groups.get(choices.groupId)?.name ?? "A deleted group");
+  if (choices[field] === null) return "hwId" in record ? "Follows its group" : "None";
+  return field === "mode" ? MODE_NAMES[choices.mode ?? "time"] : describeValue(choices[field]);
+}
+
+/** "1 group and 3 lamps" */
+export function countRecords(records: Records): string {
+  const lamps = records.filter((record) => "hwId" in record).length;
+  const groups = records.length - lamps;
+  return [groups > 0 && counted(groups, "group"), lamps > 0 && counted(lamps, "lamp")]
+    .filter(Boolean)
+    .join(" and ");
+}
+
+export function describeRemovals(removedInFile: Records, removedOnPhone: Records): string {
+  const list = (records: Records): string => `${countRecords(records)}: ${someNames(records)}.`;
+  return [
+    removedInFile.length > 0 && `The file's phone has removed ${list(removedInFile)}`,
+    removedOnPhone.length > 0 && `This phone has removed what the file still has, ${list(removedOnPhone)}`,
+  ]
+    .filter(Boolean)
+    .join("\n\n");
+}
+
+const OUTCOME_LINES = {
+  added: (added) => `Added ${countRecords(added)}.`,
+  changed: (changed) => `Changed ${countRecords(changed)}: ${someNames(changed)}.`,
+  removed: (removed) => `Removed ${countRecords(removed)}.`,
+  newlyNeedVisit: (lamps) => `${needVisitText(lamps.length)}: ${someNames(lamps)}.`,
+  noLongerNeedVisit: (lamps) => `Off the list for a visit: ${someNames(lamps)}.`,
+  numberedGroups: (groups) => `Groups of the same name were both kept: see ${someNames(groups)}.`,
+  namesakes: (lamps) => `${countRecords(lamps)} share a name within a group: ${someNames(lamps)}.`,
+  controllersInUse: (lamps) =>
+    `The file's controller for ${someNames(lamps)} is on another pole here, and stays there.`,
+} satisfies Record<string, (records: Records) => string>;
+type OutcomeKind = keyof typeof OUTCOME_LINES;
+
+/** One line for each kind of change, and none if nothing changed. */
+export function describeOutcome(
+  outcome: Record<OutcomeKind, Records> & { newStatuses: ReadonlyMap<string, number> },
+): string[] {
+  const statuses = [...outcome.newStatuses].map(([word, count]) => `${count} ${word}`).join(", ");
+  const kinds = (Object.keys(OUTCOME_LINES) as OutcomeKind[]).filter((kind) => outcome[kind].length > 0);
+  const lines = kinds.map((kind) => OUTCOME_LINES[kind](outcome[kind]));
+  return statuses ? [...lines, `New statuses: ${statuses}.`] : lines;
+}
