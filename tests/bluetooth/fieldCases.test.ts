@@ -111,8 +111,8 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
       "timeSchedule",
       "setClock",
       "readSettings",
-      "readData",
       "readDefaults",
+      "readData",
       "readSettings",
     ]);
   });
@@ -194,7 +194,9 @@ describe("Android", () => {
     const world = await World.withGroup(1, phone);
     world.radio.timings.disconnectMs = 2000;
     const runIds = [world.lamps.readClock(world.group), world.lamps.setPowerMode(world.group, "low")];
-    for (const runId of runIds) expect(await world.ended(runId)).toEqual(["ok"]);
+    for (const runId of runIds) await world.ended(runId);
+    expect(world.got(1).sort()).toEqual(["powerMode", "readSettings", "readSettings"]);
+    expect(world.log(1).filter(({ status }) => status !== "ok")).toEqual([]);
     expect([await world.save(DUSK), world.holds(1), phone.native.abuses]).toEqual([["ok"], DUSK, []]);
   });
 

@@ -1,5 +1,5 @@
 import { unfinishedLamps } from "../../src/Commands/Run";
-import { wantPowerMode } from "../../src/Edits/GroupEdits";
+import { chooseForGroup } from "../../src/Edits/LightingEdits";
 import { MODBUS } from "../support/modbus/ModbusControllers";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { STAND_IN, World } from "../support/World";
@@ -15,12 +15,12 @@ describe("a command", () => {
     ["refuse", "failed", "Controller is locked", 1, "Waiting"],
     ["lateAck", "ok", null, 2, "Confirmed"],
   ] as const)("to a lamp with the fault %s ends as %s", async (fault, status, error, frames, word) => {
-    const world = await World.withGroup(1);
+    const world = await World.holding(EVENING, 1);
     world.set(1, { fault });
     expect(await world.ended(world.lamps.setPowerMode(world.group, "low"))).toEqual([status]);
     expect(world.log(1).find(({ command }) => command === "powerMode")).toMatchObject({ status, error });
     expect(world.writesTo(1)).toHaveLength(frames);
-    expect(world.device(1).powerMode).toBe(status === "ok" ? "low" : null);
+    expect(world.observed(1).powerMode?.value).toBe(status === "ok" ? "low" : null);
     expect([world.status(1).word, world.isIdle]).toEqual([word, true]);
   });
 
@@ -45,12 +45,14 @@ describe("a command", () => {
       await world.clock.until(() => world.writesTo(1).length === 2);
       world.set(1, { fault: null });
       // The second value follows on the same link, with the late answer to the first one's repeat still on its way.
-      await world.engine.store.change((draft) => wantPowerMode(draft, world.group.id, "high"));
+      await world.engine.store.change((draft) =>
+        chooseForGroup(draft, { groupId: world.group.id, value: "high" }, false),
+      );
       await world.clock.until(() => world.got(1).at(-1)!.startsWith("read"));
       world.set(1, { fault: "silent" });
       await world.clock.until(() => world.isIdle);
       expect(world.writesTo(1)).toHaveLength(5);
-      expect([world.lamp(1).powerMode, world.device(1).powerMode, world.status(1).word]).toEqual([
+      expect([world.lamp(1).powerMode, world.observed(1).powerMode?.value, world.status(1).word]).toEqual([
         "low",
         "low",
         "Unsure",
@@ -66,7 +68,7 @@ describe("a command", () => {
     world.set(1, { fault: null });
     await world.ended(runId);
     expect(Math.abs(world.lamp(1).clockOffsetS)).toBeLessThanOrEqual(1);
-    expect(Math.abs(world.notes(1).drift!.seconds!)).toBeLessThanOrEqual(1);
+    expect(Math.abs(world.observed(1).drift!.seconds!)).toBeLessThanOrEqual(1);
   });
 
   test.each([0, -300])(
@@ -75,7 +77,7 @@ describe("a command", () => {
       const world = await World.withGroup(1);
       world.set(1, { fault: "lateAck", clockOffsetS });
       await world.ended(world.lamps.readClock(world.group));
-      expect(world.notes(1).drift!.seconds).toBe(clockOffsetS);
+      expect(world.observed(1).drift!.seconds).toBe(clockOffsetS);
     },
   );
 
@@ -96,7 +98,7 @@ describe("a command", () => {
     const before = world.site;
     expect(world.log(1).map(({ status }) => status)).not.toContain("pending");
     await world.restart();
-    expect([world.site, world.notes(2).lastError]).toEqual([before, "Not in range or powered off"]);
+    expect([world.site, world.notes(2).lastFailure?.reason]).toEqual([before, "Not in range or powered off"]);
   });
 });
 
@@ -213,7 +215,7 @@ describe("the queue", () => {
     expect([world.site.devices.size, world.site.lampNotes.size, world.site.commandLog.size]).toEqual([
       0, 0, 0,
     ]);
-    expect([world.site.timeSegments.size, world.isIdle]).toEqual([1, true]);
+    expect([world.site.segments.size, world.isIdle]).toEqual([1, true]);
   });
 
   test("stops listening once it has been idle for a while", async () => {

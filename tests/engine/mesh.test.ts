@@ -11,15 +11,15 @@ describe("the mesh", () => {
   test("gives a thousand lamps a thousand addresses in one pass", async () => {
     const world = await World.withGroup(1000, { timings: { advertiseMs: 2000 } });
     expect(new Set(range(1000).map((n) => world.lamp(n).meshAddress)).size).toBe(1000);
-    expect(world.words()).toEqual(Array(1000).fill("Confirmed"));
+    expect(world.words()).toEqual(Array(1000).fill("No schedule"));
   });
 
   test("does not take the answer to a join for that of a move made meanwhile", async () => {
     const world = await World.withGroup(1);
     const id = await world.edits.createGroup("Harbour");
-    await world.edits.join(id, [world.device(1).id], world.alone(1));
+    await world.move([1], id);
     await world.clock.until(() => world.writesTo(1).length === 1);
-    world.engine.queue.stop(await world.edits.join(world.group.id, [world.device(1).id], world.alone(1)));
+    world.engine.queue.stop(await world.move([1], world.group.id));
     await world.clock.advance(5000);
     expect([world.lamp(1).meshId, world.status(1).owed]).toEqual([meshIdOf(id), ["mesh"]]);
   });
@@ -50,7 +50,7 @@ describe("the mesh", () => {
     expect(world.device(1).groupId).toBe(world.group.id);
     world.set(1, { reachable: true });
     expect(await world.retry(runId)).toEqual(["ok"]);
-    expect([world.device(1).groupId, world.device(1).meshAddress, world.lamp(1).meshAddress]).toEqual([
+    expect([world.device(1).groupId, world.address(1), world.lamp(1).meshAddress]).toEqual([
       null,
       null,
       null,
@@ -75,7 +75,7 @@ describe("the mesh", () => {
     await world.edits.removeAnyway(world.device(1).id);
     const id = await world.edits.createGroup("Harbour");
     await world.save(EVENING, { kind: "group", id });
-    await world.ended(world.edits.join(id, [world.device(1).id], world.alone(1)));
+    await world.ended(world.move([1], id));
     expect(world.writesTo(1)).not.toContain("meshLeave");
     expect([world.lamp(1).meshId, world.holds(1), world.status(1).word]).toEqual([
       meshIdOf(id),
@@ -93,7 +93,7 @@ describe("the mesh", () => {
     await world.clock.until(() => world.isIdle);
     expect(world.lamp(1).meshAddress).toBeNull();
     const kept = Object.entries(world.site).flatMap(([name, records]) => (records.size > 0 ? name : []));
-    expect(kept).toEqual(["groups"]);
+    expect(kept).toEqual(["groups", "removals"]);
   });
 
   test.each(["leave", "unbind"] as const)(
@@ -118,7 +118,7 @@ describe("the mesh", () => {
     await world.clock.advance(700);
     await world.edits.deleteGroup(world.group.id);
     await world.clock.advance(20_000);
-    expect([world.street.frames(), world.isIdle, world.site.timeSegments.size]).toEqual([[], true, 0]);
+    expect([world.street.frames(), world.isIdle, world.site.segments.size]).toEqual([[], true, 0]);
   });
 });
 

@@ -3,8 +3,7 @@ import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
 
 async function confirmedStreet(lamps: number, groups = 1) {
-  const world = await World.withGroup(lamps, undefined, groups);
-  await world.save(EVENING);
+  const world = await World.holding(EVENING, lamps, undefined, groups);
   await world.ended(world.lamps.setPowerMode(world.group, "medium"));
   world.forgetFrames();
   return world;
@@ -76,16 +75,26 @@ describe("a lamp that was reset", () => {
     expect([world.holds(1), world.status(1).word, world.lamp(1).clockOffsetS]).toEqual([SHORT, "Custom", 0]);
   });
 
-  test("and has been set up by another phone since is left as it is", async () => {
+  test.each([
+    ["is left as it is once another phone has set it up", true, DUSK, "Custom"],
+    [
+      "is restored while it is in no mesh, since its schedule may be the factory's",
+      false,
+      EVENING,
+      "Confirmed",
+    ],
+  ])("%s", async (_, isInMesh, schedule, word) => {
     const world = await confirmedStreet(1);
+    const { meshId, meshAddress } = world.lamp(1);
     world.street.reset(mac(1));
     await world.ended(world.lamps.readData(world.group));
     world.alterSchedule(1, DUSK);
+    if (isInMesh) world.street.alter(mac(1), { meshId, meshAddress });
     await world.catchUp();
     expect([world.holds(1), world.lamp(1).powerMode, world.status(1).word]).toEqual([
-      DUSK,
+      schedule,
       "medium",
-      "Custom",
+      word,
     ]);
   });
 });
@@ -117,20 +126,17 @@ describe("a lamp that acknowledges and keeps nothing", () => {
     expect([await world.ended(runId), world.status(1).word]).toEqual([["timeout"], "Unsure"]);
   });
 
-  test("does not become Custom", async () => {
+  test("does not become Custom, and stays owed its own setting", async () => {
     const world = await confirmedStreet(1);
     world.set(1, { fault: "forget" });
     expect(await world.ended(world.lamps.setPowerMode(world.alone(1), "low"))).toEqual(["failed"]);
-    expect([world.status(1).word, world.device(1).powerMode]).toEqual(["Confirmed", "medium"]);
+    expect([world.status(1).word, world.observed(1).powerMode?.value]).toEqual(["Waiting", "medium"]);
   });
 
   test.each<[string, (world: World) => Promise<number | undefined>]>([
     ["the time", (world) => (world.set(1, { clockOffsetS: 600 }), world.lamps.syncClock(world.group))],
     ["a leave", (world) => world.edits.leave(world.device(1))],
-    [
-      "a join",
-      (world) => world.edits.join([...world.site.groups.keys()][1]!, [world.device(1).id], world.alone(1)),
-    ],
+    ["a join", (world) => world.move([1], world.groupIds[1]!)],
   ])("fails for %s too, which it stays owed", async (_, start) => {
     const world = await confirmedStreet(2, 2);
     world.set(1, { fault: "forget" });
@@ -233,18 +239,13 @@ test("a replaced controller gets all that its pole is meant to have, and its fin
   const { id } = world.device(1);
   world.street.load([{ hwId: mac(2), firmware: "3.0" }]);
   expect(await world.ended(world.edits.replaceController(world.device(1), mac(2)))).toEqual(["ok"]);
-  expect(world.device(2)).toMatchObject({
-    id,
-    name: "Pole 1",
-    groupId: world.group.id,
-    firmware: "3.0",
-    meshAddress: world.lamp(2).meshAddress,
-  });
+  expect(world.device(2)).toMatchObject({ id, name: "Pole 1", groupId: world.group.id });
+  expect([world.observed(2).firmware, world.address(2)]).toEqual(["3.0", world.lamp(2).meshAddress]);
   expect([world.holds(2), world.lamp(2).powerMode, world.status(2).word]).toEqual([
     SHORT,
     "medium",
     "Custom",
   ]);
-  expect([world.faults(2), world.site.testResults.get(id)!.length]).toEqual([[], 1]);
+  expect([world.faults(2), world.site.testResults.get(id)!.length]).toEqual([[], 2]);
   await expect(world.edits.replaceController(world.device(2), mac(2))).rejects.toThrow("already added");
 });

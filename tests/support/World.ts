@@ -1,20 +1,24 @@
 import type { LampTransport } from "../../src/Bluetooth/LampTransport";
 import { openEngine, type Engine } from "../../src/Commands/Engine";
 import { isRunning, resultOf } from "../../src/Commands/Run";
+import { summarizeRun } from "../../src/Commands/RunSummary";
 import { bindDevice, moveDevice } from "../../src/Edits/DeviceEdits";
 import { createGroup } from "../../src/Edits/GroupEdits";
 import { findingsOf } from "../../src/Lamps/LampHealth";
 import { lampStatus } from "../../src/Lamps/LampStatus";
 import { meshAddressOf } from "../../src/Lamps/MeshAddress";
 import type { Schedule } from "../../src/Lamps/Records";
+import { roundOf } from "../../src/Lamps/Round";
 import { devicesByHwId, logOfLamp, notesOf, observationsOf } from "../../src/Lamps/Site";
 import {
   groupTarget,
+  lampsOf,
   lampTarget,
   WHOLE_SITE,
   type GroupOrLamp,
   type GroupOrSite,
   type GroupTarget,
+  type Target,
 } from "../../src/Lamps/Target";
 import type { LampProtocol } from "../../src/Protocol/LampProtocol";
 import { standInProtocol } from "../../src/Protocol/StandIn/StandInProtocol";
@@ -102,6 +106,16 @@ export class World {
     return world;
   }
 
+  /** Every lamp holds this schedule, with no frames on record. */
+  static async holding(schedule: Schedule, lamps: number, setup?: WorldSetup, groups = 1) {
+    const world = await World.withGroup(lamps, setup, groups);
+    await world.ended(
+      world.lamps.saveSchedule(world.group, schedule, { alsoGroupIds: world.groupIds.slice(1) }),
+    );
+    world.forgetFrames();
+    return world;
+  }
+
   /** A fresh install on the same street. */
   async secondPhone(idPrefix = "bbbbbbbb") {
     const other = new World({ controllers: this.controllers, idPrefix }, this.clock, this.street);
@@ -163,6 +177,10 @@ export class World {
     return this.engine.fileActions;
   }
 
+  get groupIds() {
+    return [...this.site.groups.keys()];
+  }
+
   get isIdle() {
     return !this.engine.runs.getState().some(isRunning) && this.radio.links.size === 0;
   }
@@ -183,6 +201,16 @@ export class World {
   /** In the order of the run's list, and `undefined` for a lamp that has none yet. */
   results(runId: number | undefined) {
     return [...(this.run(runId)?.lamps.values() ?? [])].map(resultOf);
+  }
+
+  /** What a page says of the run, unless no result of it stands. */
+  summary(runId: number | undefined, page?: Target) {
+    const run = this.run(runId);
+    return run && summarizeRun(this.site, this.engine.store.context, run, page);
+  }
+
+  round(target: GroupOrSite = WHOLE_SITE) {
+    return roundOf(this.site, lampsOf(this.site, [target]), this.engine.store.context.now);
   }
 
   /** Waits for the run's end and for its links to close, and gives each lamp's status. */
@@ -336,6 +364,11 @@ export class World {
   /** Those of them that change a setting. */
   writesTo(n: number) {
     return this.got(n).filter((command) => !/^read|Test$/.test(command));
+  }
+
+  /** How often it was told to light. */
+  testsOf(n: number) {
+    return this.got(n).filter((command) => command === "startTest").length;
   }
 
   lamp(n: number) {
