@@ -1,15 +1,22 @@
 const expo = require("jest-expo/android/jest-preset");
 
-const COMPILED_PACKAGES = "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom";
+const COMPILED_PACKAGES = "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|hucre";
+
+/** hucre, which writes the report, ships only as .mjs files. */
+const transform = { "\\.(m?js|tsx?)$": "babel-jest" };
 
 /** Plain TypeScript, with no React Native in sight. */
-const plain = { testEnvironment: "node" };
+const plain = { testEnvironment: "node", transform, transformIgnorePatterns: ["/node_modules/(?!hucre/)"] };
 
 /** The app as an Android phone loads it, with its native modules replaced. */
 const native = {
   preset: "jest-expo/android",
   resolver: "react-native-worklets/jest/resolver.js",
-  transform: { ...expo.transform, "\\.md$": "<rootDir>/scripts/markdown-as-text.js" },
+  transform: {
+    ...expo.transform,
+    "\\.mjs$": "babel-jest",
+    "\\.md$": "<rootDir>/scripts/markdown-as-text.js",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${COMPILED_PACKAGES}))`,
     ...expo.transformIgnorePatterns.slice(1),

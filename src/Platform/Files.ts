@@ -4,7 +4,7 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { MINUTE } from "../Time/Clock";
-import { FILE_NAME_PREFIX, FILE_TYPES, type NamedFile } from "../Transfer/NamedFile";
+import { FILE_NAME_PREFIX, FILE_TYPES, type BinaryFile, type NamedFile } from "../Transfer/NamedFile";
 import { checkFileSize } from "../Transfer/ParseJson";
 
 /** Android shares a link to the file, which a messenger with no signal may not read for hours. */
@@ -16,13 +16,14 @@ function deleteOldShares(): void {
 }
 
 /** Resolves when the share sheet closes, whether or not the file went anywhere. */
-export async function shareFile({ name, text, type }: NamedFile): Promise<void> {
+export async function shareFile(source: NamedFile | Promise<BinaryFile>): Promise<void> {
+  const shared = await source;
   deleteOldShares();
   // A folder of its own, since two files of one minute can have one name.
-  const file = new File(Paths.cache, `${FILE_NAME_PREFIX}${randomUUID()}`, name);
+  const file = new File(Paths.cache, `${FILE_NAME_PREFIX}${randomUUID()}`, shared.name);
   file.create({ intermediates: true });
-  file.write(text);
-  await shareAsync(file.uri, FILE_TYPES[type]);
+  file.write("text" in shared ? shared.text : shared.bytes);
+  await shareAsync(file.uri, FILE_TYPES[shared.type]);
 }
 
 /** Undefined if the user picked nothing. Any type is offered, since messengers mislabel JSON. */

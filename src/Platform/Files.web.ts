@@ -1,12 +1,14 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import { FILE_TYPES, type NamedFile } from "../Transfer/NamedFile";
+import { FILE_TYPES, type BinaryFile, type NamedFile } from "../Transfer/NamedFile";
 import { checkFileSize } from "../Transfer/ParseJson";
 
-export async function shareFile({ name, text, type }: NamedFile): Promise<void> {
+export async function shareFile(source: NamedFile | Promise<BinaryFile>): Promise<void> {
+  const shared = await source;
+  const content = "text" in shared ? shared.text : new Uint8Array(shared.bytes);
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
-  link.download = name;
+  link.href = URL.createObjectURL(new Blob([content], { type: FILE_TYPES[shared.type].mimeType }));
+  link.download = shared.name;
   link.click();
   URL.revokeObjectURL(link.href);
 }

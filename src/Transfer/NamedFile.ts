@@ -2,13 +2,20 @@ import { format } from "date-fns/format";
 
 export const FILE_TYPES = {
   json: { mimeType: "application/json", UTI: "public.json" },
-  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  xlsx: {
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    UTI: "org.openxmlformats.spreadsheetml.sheet",
+  },
 };
 
 export interface NamedFile {
   name: string;
   text: string;
   type: keyof typeof FILE_TYPES;
+}
+
+export interface BinaryFile extends Omit<NamedFile, "text"> {
+  bytes: Uint8Array;
 }
 
 /** Every file that the app makes starts with it. */

@@ -4,7 +4,9 @@ export const phoneFiles = {
   disk: new Map<string, Uint8Array>(),
   /** When each file or folder was last written. */
   modifiedAt: new Map<string, number>(),
+  /** The text of each shared file. */
   shared: [] as string[],
+  lastShare: undefined as { uri: string; bytes: Uint8Array; mimeType?: string; UTI?: string } | undefined,
   /** What the user picks next. It came through a messenger, so a filter on JSON would grey it out. */
   toPick: undefined as Uint8Array | undefined,
   reads: 0,
@@ -67,8 +69,11 @@ const cache = {
 export const fileSystem = { File, Paths: { cache } };
 
 export const sharing = {
-  shareAsync: async (uri: string) =>
-    void phoneFiles.shared.push(Buffer.from(phoneFiles.disk.get(uri)!).toString()),
+  async shareAsync(uri: string, options?: { mimeType?: string; UTI?: string }) {
+    const bytes = phoneFiles.disk.get(uri)!;
+    phoneFiles.shared.push(Buffer.from(bytes).toString());
+    phoneFiles.lastShare = { uri, bytes, ...options };
+  },
 };
 
 export const picker = {

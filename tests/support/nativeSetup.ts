@@ -2,6 +2,8 @@ import { NativeModules } from "react-native";
 
 // ble-plx keeps this object from its import on, and each test fills it with a FakeBlePlx.
 NativeModules.BlePlx = { addListener() {}, removeListeners() {} };
+// Hermes has none, so on a phone the report is compressed by its library's own code.
+Object.assign(globalThis, { CompressionStream: undefined });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -5,7 +5,7 @@ import { fileAsSite } from "../../Transfer/FileAsSite";
 import type { HwIdFormat } from "../../Transfer/FileFormat";
 import { checkRoom, importFile, type ImportAnswers } from "../../Transfer/ImportFile";
 import { importOutcomeOf, type ImportOutcome } from "../../Transfer/ImportOutcome";
-import type { NamedFile } from "../../Transfer/NamedFile";
+import type { BinaryFile, NamedFile } from "../../Transfer/NamedFile";
 import { planImport, type ImportPlan } from "../../Transfer/ImportPlan";
 import { readExportFile } from "../../Transfer/ReadFile";
 import { reportOf } from "../../Transfer/ReportFile";
@@ -26,7 +26,7 @@ export class FileActions {
     return this.store.record((draft) => draft.editPhoneNotes({ exportedAt: draft.now }));
   }
 
-  reportFile(target: GroupOrSite): NamedFile {
+  reportFile(target: GroupOrSite): Promise<BinaryFile> {
     return reportOf(this.store.site, target, this.store.context);
   }
 
