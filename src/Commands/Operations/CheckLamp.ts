@@ -17,14 +17,17 @@ async function checkSettings(lamp: SettingsContact): Promise<void> {
   await lamp.settle(SETTINGS);
 }
 
-/** What the lamp is owed, then its settings, clock, limits, battery and test. It goes on where a broken link left it. */
+/** What the lamp is owed, its limits, battery and test, and its settings and clock. It goes on where a broken link left it. */
 export async function checkLamp(lamp: SettingsContact): Promise<void> {
   const { found } = lamp;
   const startedAt = (found.checkStartedAt ??= new Date(lamp.setup.clock.now()).toISOString());
-  if (found.driftS === undefined || !lamp.isSettled(SETTINGS)) await checkSettings(lamp);
+  const checkSettingsOnce = async (): Promise<unknown> =>
+    found.driftS === undefined && !lamp.told && checkSettings(lamp);
+  if (!lamp.isSettled(SETTINGS)) await checkSettings(lamp);
   // Before the test, whose load would pull the battery down.
   await readData(lamp);
-  await testLamp(lamp, { samplesSparsely: true });
+  if (!found.verdict) await testLamp(lamp, checkSettingsOnce);
+  await checkSettingsOnce();
   const findings = await lamp.record((draft, device) => {
     const isWhole = [found.driftS, found.defaults, found.reading, found.verdict].every(
       (part) => part !== undefined,

@@ -12,7 +12,6 @@ export const VERDICT_SECONDS = 5;
 /** The last sample is asked for as the window closes, and needs this long to come back. */
 const TRAVEL_MS = 500;
 const SAMPLE_GAP_MS = 350;
-const SPARSE_SAMPLES = 2;
 
 const DARK: Failure = { status: "failed", reason: `Dark: no current within ${VERDICT_SECONDS} s` };
 const CURRENT_NOT_MEASURED: Failure = { status: "timeout", reason: "Current: Not measured", isFinal: true };
@@ -40,7 +39,10 @@ async function takeSample(lamp: LampContact): Promise<TestSample | undefined> {
 type Measured = Omit<TestResult, "id" | "startedAt">;
 
 /** Fail needs the whole window measured. Gives nothing if the lamp refuses. */
-async function measure(lamp: LampContact, samplesSparsely: boolean): Promise<Measured | undefined> {
+async function measure(
+  lamp: LampContact,
+  meanwhile?: () => Promise<unknown>,
+): Promise<Measured | "late" | undefined> {
   const { clock } = lamp.setup;
   const closesAt = clock.monotonicMs() + VERDICT_SECONDS * SECOND;
   const measured: Measured = { verdict: "fail", peakCurrentA: 0 };
@@ -48,25 +50,25 @@ async function measure(lamp: LampContact, samplesSparsely: boolean): Promise<Mea
     const askedAt = clock.monotonicMs();
     const sample = await takeSample(lamp);
     if (!sample) return undefined;
-    const left = closesAt - clock.monotonicMs();
     const currentA = sample.currentA ?? 0;
-    // Current in an answer that came too late does not say when it began.
-    if (currentA > PASS_ABOVE_A && left < -TRAVEL_MS) throw new LampFailed(NO_ANSWER);
     measured.peakCurrentA = Math.max(measured.peakCurrentA, currentA);
     if (sample.voltageV !== null)
       measured.batteryV = Math.min(sample.voltageV, measured.batteryV ?? Infinity);
-    if (currentA > PASS_ABOVE_A) return { ...measured, verdict: "pass" };
+    // Current in an answer that came too late does not say when it began.
+    if (currentA > PASS_ABOVE_A)
+      return clock.monotonicMs() > closesAt + TRAVEL_MS ? "late" : { ...measured, verdict: "pass" };
     if (sample.currentA === null) measured.verdict = "timeout";
     if (askedAt >= closesAt) break;
-    const gapMs = samplesSparsely && samples >= SPARSE_SAMPLES ? Infinity : SAMPLE_GAP_MS;
-    await lamp.connection.pause(Math.max(0, Math.min(gapMs, Math.ceil(left))));
+    await meanwhile?.();
+    const gapMs = meanwhile && samples > 1 ? Infinity : SAMPLE_GAP_MS;
+    await lamp.connection.pause(Math.max(0, Math.min(gapMs, Math.ceil(closesAt - clock.monotonicMs()))));
   }
   lamp.fail(measured.verdict === "fail" ? DARK : CURRENT_NOT_MEASURED);
   return measured;
 }
 
-/** Each sample can be lost, so with `samplesSparsely` a lamp that is slow to light is asked again only at the end. */
-export async function testLamp(lamp: LampContact, { samplesSparsely = false } = {}): Promise<void> {
+/** A check gives the work that can be done while a lamp is slow to light. It samples less, since each sample can be lost. */
+export async function testLamp(lamp: LampContact, meanwhile?: () => Promise<unknown>): Promise<void> {
   const startedAt = new Date(lamp.setup.clock.now()).toISOString();
   const keep = (measured: Measured = { verdict: "timeout", peakCurrentA: 0 }): Promise<unknown> =>
     lamp.record((draft, device) => {
@@ -75,7 +77,10 @@ export async function testLamp(lamp: LampContact, { samplesSparsely = false } = 
     });
   try {
     if (!(await lightLamp(lamp))) return;
-    const measured = await measure(lamp, samplesSparsely);
+    let measured = await measure(lamp, meanwhile);
+    if (measured === "late" && meanwhile && (await lightLamp(lamp)))
+      measured = await measure(lamp, meanwhile);
+    if (measured === "late") throw new LampFailed(NO_ANSWER);
     lamp.found.verdict = measured?.verdict;
     await keep(measured);
   } catch (error) {
