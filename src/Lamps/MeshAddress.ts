@@ -21,15 +21,20 @@ export function meshAddressOf(site: Site, { hwId, groupId }: Device): number | n
 
 /** The other controllers, bound or not, that hold this address in the mesh of the lamp's group. */
 function rivalsFor(site: Site, { hwId, groupId }: Device, address: number): string[] {
-  const holders = indexOf(site.observations, () => {
-    const byAddress = new Map<number | null | undefined, string[]>();
-    site.observations.forEach(({ mesh }, holder) => {
-      if (!byAddress.get(mesh?.value?.address)?.push(holder)) byAddress.set(mesh?.value?.address, [holder]);
-    });
-    return byAddress;
+  // Counting is cheap enough to be done at every change of a large site, and nearly always settles it.
+  const holderCounts = indexOf(site.observations, () => {
+    const counts = new Uint16Array(MAX_MESH_ADDRESS + 1);
+    for (const { mesh } of site.observations.values()) {
+      const held = mesh?.value?.address ?? -1;
+      counts[held] = (counts[held] ?? 0) + 1;
+    }
+    return counts;
   });
-  return (holders.get(address) ?? []).filter(
-    (holder) => holder !== hwId && observationsOf(site, holder).mesh?.value?.groupId === groupId,
+  const holdsIt = (holder: string): boolean => observationsOf(site, holder).mesh?.value?.address === address;
+  if (holderCounts[address] === Number(holdsIt(hwId))) return [];
+  return [...site.observations.keys()].filter(
+    (holder) =>
+      holder !== hwId && holdsIt(holder) && observationsOf(site, holder).mesh?.value?.groupId === groupId,
   );
 }
 
