@@ -203,12 +203,12 @@ export class CommandQueue {
 
   private hear(hwId: string): void {
     const { now } = this;
-    const isBack = !isFresh(this.heardAt.get(hwId), now);
-    if (isBack) this.heardAt.delete(hwId);
+    if (!isFresh(this.heardAt.get(hwId), now)) this.heardAt.delete(hwId);
     this.heardAt.set(hwId, now);
-    const waitingRuns = this.setup.runs.all.filter((run) => isReadyToDial(run.lamps.get(hwId), now));
-    for (const run of waitingRuns) if (run.walks) void this.onWalkOutcome(run, hwId, "heard");
-    if (waitingRuns.length > 0) this.serveNext();
+    const isWaiting = (run: Run): boolean => isReadyToDial(run.lamps.get(hwId), now);
+    if (this.setup.runs.all.some(isWaiting)) this.serveNext();
+    for (const run of this.setup.runs.all)
+      if (run.walks && isWaiting(run)) void this.onWalkOutcome(run, hwId, "heard");
   }
 
   /** The user's latest request goes first, then a check's walk, which does all that an update does. */

@@ -33,6 +33,7 @@ export class LampContact {
   /** The first thing that went wrong. */
   failure?: Failure;
   hasAnswered = false;
+  private readonly heldBack: ((draft: SiteDraft) => unknown)[] = [];
 
   constructor(
     readonly setup: ContactSetup,
@@ -57,8 +58,17 @@ export class LampContact {
     };
   }
 
-  record<T>(edit: LampEdit<T>): Promise<T | undefined> {
-    return this.setup.store.record(this.ifBound(edit));
+  /** Goes with the next `record`, since each edit of a large site costs a copy of what it changes. */
+  recordSoon(edit: LampEdit<unknown>): void {
+    this.heldBack.push(this.ifBound(edit));
+  }
+
+  record<T>(edit?: LampEdit<T>): Promise<T | undefined> {
+    const earlier = this.heldBack.splice(0);
+    return this.setup.store.record((draft) => {
+      for (const each of earlier) each(draft);
+      return edit && this.ifBound(edit)(draft);
+    });
   }
 
   /** `logId` is the entry of a write, which is stored beforehand. A repeated read is logged only if it goes wrong. */
@@ -70,26 +80,27 @@ export class LampContact {
       onAttempt,
     }: { logId?: string; isRepeated?: boolean; onAttempt?: () => unknown } = {},
   ): Promise<CommandAnswer> {
-    const log = (draft: SiteDraft, ending: LogEnding): void => {
-      const device = boundDevice(draft.site, this.lamp);
-      if (logId) closeLogEntry(draft, logId, ending);
-      else if (device) addLogEntry(draft, device, { command: request.command, ...ending });
+    const log = async (ending: LogEnding): Promise<void> => {
+      if (!logId)
+        return this.recordSoon((draft, device) =>
+          addLogEntry(draft, device, { command: request.command, ...ending }),
+        );
+      this.heldBack.push((draft) => closeLogEntry(draft, logId, ending));
+      await this.record();
     };
     if (!logId) this.connection.throwIfUnusable();
     const answer = await this.connection.send(request, onAttempt).catch(async (error: unknown) => {
       const ending = logEndingOfError(error);
-      if (!isRepeated || ending.error !== INTERRUPTED)
-        await this.setup.store.record((draft) => log(draft, ending));
+      if (!isRepeated || ending.error !== INTERRUPTED) await log(ending);
       throw error;
     });
     this.hasAnswered = true;
     if (isRepeated && !answer.isRefusal) return answer;
-    await this.setup.store.record((draft) => {
-      log(draft, answer.isRefusal ? { status: "failed", error: answer.text } : { status: "ok", error: null });
-      if (!boundDevice(draft.site, this.lamp)) return;
-      draft.editObservations(this.lamp.hwId, { answeredAt: draft.now });
-      draft.editNotes(this.lamp.hwId, { lastFailure: undefined });
+    this.recordSoon((draft, { hwId }) => {
+      draft.editObservations(hwId, { answeredAt: draft.now });
+      draft.editNotes(hwId, { lastFailure: undefined });
     });
+    await log(answer.isRefusal ? { status: "failed", error: answer.text } : { status: "ok", error: null });
     return answer;
   }
 

@@ -30,6 +30,8 @@ export async function performOperation(
     if (error instanceof PausedByPhone) return undefined;
     if (!(error instanceof LampFailed)) return { status: "failed", reason: messageOf(error), found };
     failure = error.failure;
+  } finally {
+    await lamp.record();
   }
   const cause = failure;
   // A test's verdict and a check's findings are on record already.

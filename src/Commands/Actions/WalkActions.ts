@@ -4,7 +4,7 @@ import { isUnsettled, lampNeeds } from "../../Lamps/LampNeeds";
 import { sortByName } from "../../Lamps/Names";
 import { SETTINGS, type Device, type WalkOutcome } from "../../Lamps/Records";
 import { countsAsChecked, likelyWalkedPast, roundOf, walkNoteOf } from "../../Lamps/Round";
-import { devicesByHwId, observationsOf, verdictsOf } from "../../Lamps/Site";
+import { devicesByHwId, notesOf, observationsOf, verdictsOf } from "../../Lamps/Site";
 import { includesLamp, lampsOf, type GroupOrSite, type Target } from "../../Lamps/Target";
 import type { LampProtocol } from "../../Protocol/LampProtocol";
 import type { SiteStore } from "../../Storage/SiteStore";
@@ -112,9 +112,12 @@ export class WalkActions {
 
   private isAllChecked(targets: Target[]): boolean {
     const { site, context } = this.setup.store;
-    for (const device of site.devices.values())
-      if (includesLamp(targets, device) && !countsAsChecked(site, device, context.now)) return false;
-    return true;
+    const lamps = lampsOf(site, targets);
+    // The first test spares a long street the second, which reads dates.
+    return (
+      lamps.every(({ hwId }) => notesOf(site, hwId).walk) &&
+      lamps.every((device) => countsAsChecked(site, device, context.now))
+    );
   }
 
   /** A walk that leaves no lamp unchecked finishes itself. */

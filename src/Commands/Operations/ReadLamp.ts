@@ -9,14 +9,14 @@ async function readDefaults(lamp: LampContact): Promise<void> {
   const reply = await lamp.read("readDefaults");
   if (!reply) return;
   const defaults = (lamp.found.defaults = plausibleDefaults(reply));
-  await lamp.record((draft, device) => saveDefaults(draft, device, defaults));
+  lamp.recordSoon((draft, device) => saveDefaults(draft, device, defaults));
 }
 
 async function readMeasurements(lamp: LampContact): Promise<void> {
   const reply = await lamp.read("readData");
   if (!reply) return;
   const reading = (lamp.found.reading = plausibleMeasurements(reply));
-  await lamp.record((draft, { id }) => addReading(draft, id, reading));
+  lamp.recordSoon((draft, { id }) => addReading(draft, id, reading));
 }
 
 /** A battery is judged by the limits that its lamp reports with it. What an earlier link found is not read again. */
@@ -25,7 +25,7 @@ export async function readData(lamp: LampContact): Promise<void> {
   if (!lamp.found.reading) await readMeasurements(lamp);
   const { defaults, reading } = lamp.found;
   if (defaults && reading)
-    await lamp.record((draft, { hwId }) => judgeBatteryAtRest(draft, hwId, reading.batteryV, defaults));
+    lamp.recordSoon((draft, { hwId }) => judgeBatteryAtRest(draft, hwId, reading.batteryV, defaults));
 }
 
 /** Every read-back has the clock in it. */

@@ -70,8 +70,8 @@ async function measure(
 /** A check gives the work that can be done while a lamp is slow to light. It samples less, since each sample can be lost. */
 export async function testLamp(lamp: LampContact, meanwhile?: () => Promise<unknown>): Promise<void> {
   const startedAt = new Date(lamp.setup.clock.now()).toISOString();
-  const keep = (measured: Measured = { verdict: "timeout", peakCurrentA: 0 }): Promise<unknown> =>
-    lamp.record((draft, device) => {
+  const keep = (measured: Measured = { verdict: "timeout", peakCurrentA: 0 }): void =>
+    lamp.recordSoon((draft, device) => {
       addTestResult(draft, device.id, { startedAt, ...measured });
       judgeTest(draft, device, measured);
     });
@@ -82,9 +82,9 @@ export async function testLamp(lamp: LampContact, meanwhile?: () => Promise<unkn
       measured = await measure(lamp, meanwhile);
     if (measured === "late") throw new LampFailed(NO_ANSWER);
     lamp.found.verdict = measured?.verdict;
-    await keep(measured);
+    keep(measured);
   } catch (error) {
-    if (error instanceof LampFailed && error.failure.status !== "stopped") await keep();
+    if (error instanceof LampFailed && error.failure.status !== "stopped") keep();
     throw error;
   }
 }
@@ -99,4 +99,5 @@ export async function followLitLamp(lamp: LampContact): Promise<void> {
   } catch {
     // The link has ended, and with it the live view.
   }
+  await lamp.record();
 }
