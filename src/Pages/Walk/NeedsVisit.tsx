@@ -1,17 +1,23 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { isRunning, resultOf } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { HealthFaults } from "../../Components/HealthFaults";
+import { Findings } from "../../Components/Findings";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { Row } from "../../Components/Rows";
-import { LampCard } from "../../Components/Runs/LampCard";
+import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
+import { PausedRunNotice } from "../../Components/Runs/RunCard";
 import { Icon, ThemedText } from "../../Components/ThemedText";
-import { layout } from "../../Components/Layout";
+import { Card, layout, VerticalStack } from "../../Components/Layout";
 import type { LampSummary } from "../../Lamps/LampSummary";
-import { findingsOf, groupOf } from "../../Lamps/Site";
-import { useLampSummaries, useSite } from "../../Providers/EngineState";
+import { groupOf } from "../../Lamps/Site";
+import { lampTarget } from "../../Lamps/Target";
+import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
+import { useCurrentRun, useRunFor } from "../../Providers/RunState";
+import { SIZE } from "../../Providers/Theme";
 import { nameOfTarget, needVisitText } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
 import { useWalkActions } from "./useWalkActions";
@@ -39,21 +45,61 @@ export function NeedsVisitRow({
   );
 }
 
+function PoleCard({
+  lamp,
+  label,
+  onOpen,
+}: {
+  lamp: LampSummary;
+  label: string;
+  onOpen: () => void;
+}): ReactElement {
+  const { device } = lamp;
+  const site = useSite();
+  const { checkThisPole } = useWalkActions();
+  const check = useRunFor(lampTarget(device.id), ["check"]);
+  const progress = check?.lamps.get(device.hwId);
+  // The findings above say what a check found. Only one that is not through needs a line of its own.
+  const isThrough = resultOf(progress)?.found?.isChecked;
+  return (
+    <Card testID={`visit-${device.hwId}`} style={layout.bare}>
+      <Row onPress={onOpen}>
+        <VerticalStack>
+          <ThemedText kind="row">{label}</ThemedText>
+          <Findings site={site} lamp={lamp} />
+          <Hint>{`${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}`}</Hint>
+        </VerticalStack>
+        <Icon name="chevron-right" />
+      </Row>
+      <View style={styles.check}>
+        {check && progress && !isThrough && <LampProgressRow runId={check.id} progress={progress} />}
+        <Button
+          isCompact
+          icon="clipboard-check-outline"
+          label="Check this pole"
+          accessibilityHint={label}
+          disabled={check && isRunning(check)}
+          onPress={() => checkThisPole(device.id)}
+        />
+      </View>
+    </Card>
+  );
+}
+
 export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): ReactElement {
   const { target, back } = route.params;
   const site = useSite();
   const { shareReport } = useWalkActions();
-  const lamps = useLampSummaries(target).filter(({ faults }) => faults.length > 0);
+  const labelOf = useLampLabel();
+  const lamps = useLampSummaries(target).filter(({ findings }) => findings.length > 0);
+  const check = useCurrentRun(({ operation }) => operation === "check");
 
-  const renderLamp = ({ item: { device, faults } }: { item: LampSummary }): ReactElement => (
-    <LampCard
-      testID={`visit-${device.hwId}`}
-      onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back: TITLE })}
-    >
-      <ThemedText kind="row">{device.name}</ThemedText>
-      <HealthFaults faults={faults} findings={findingsOf(site, device.id)} />
-      <Hint>{`${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}`}</Hint>
-    </LampCard>
+  const renderLamp = ({ item }: { item: LampSummary }): ReactElement => (
+    <PoleCard
+      lamp={item}
+      label={labelOf(item.device)}
+      onOpen={() => navigation.navigate("DeviceDetail", { deviceId: item.device.id, back: TITLE })}
+    />
   );
   return (
     <Page
@@ -71,7 +117,10 @@ export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): Reac
         <Hint centred>
           {`${nameOfTarget(site, target)}. ${lamps.length > 0 ? "A pole leaves this list when a later check finds it well." : "No fault is on record."}`}
         </Hint>
+        <PausedRunNotice run={check} />
       </PageList>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ check: { paddingHorizontal: SIZE.margin, paddingBottom: 12, gap: 8 } });

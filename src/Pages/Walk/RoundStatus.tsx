@@ -1,39 +1,46 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
+import type { FinishQuestion } from "../../Commands/Actions/WalkActions";
 import { Button } from "../../Components/Buttons";
-import { Hint, ProgressBar } from "../../Components/Cards";
+import { ProgressBar } from "../../Components/Cards";
 import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { sortByName } from "../../Lamps/Names";
 import type { RoundProgress } from "../../Lamps/Round";
+import type { GroupOrSite } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useSite } from "../../Providers/EngineState";
-import { useActiveWalk } from "../../Providers/RunState";
-import { nameOfTargets, someNames } from "../../Wording/Phrases";
+import { dayAndMonth } from "../../Wording/Phrases";
+import { useRound } from "./useRound";
+import { WalkedPastQuestion } from "./WalkedPastQuestion";
 
-/** How far the maintenance round has come, whether it is running or paused. */
-export function RoundStatus({
-  progress: { targets, total, unchecked },
-}: {
-  progress: RoundProgress;
-}): ReactElement {
+function OpenRound({ target, round }: { target: GroupOrSite; round: RoundProgress }): ReactElement {
   const { walkActions } = useEngine();
-  const site = useSite();
-  const isChecking = useActiveWalk()?.operation.type === "check";
-  const finish = useAction(() => walkActions.finishRound());
+  const [question, setQuestion] = useState<FinishQuestion>();
+  const finish = useAction(async () => {
+    const asked = walkActions.finishQuestion(target);
+    if (asked.unchecked.length > 0) setQuestion(asked);
+    else await walkActions.finishRound(asked, []);
+  });
+  const { total, unchecked, since } = round;
   const done = total - unchecked.length;
   return (
     <>
       <HorizontalStack testID="round-status">
-        <VerticalStack role="status">
-          <ThemedText kind="row">{`${done} of ${total} checked`}</ThemedText>
-          <Hint>{`${nameOfTargets(site, targets)}${isChecking ? "" : " · paused"}`}</Hint>
+        <VerticalStack role="status" style={{ gap: 6 }}>
+          <ThemedText kind="label">
+            {`${done} of ${total} checked${since ? ` since ${dayAndMonth(since)}` : ""}`}
+          </ThemedText>
+          <ProgressBar done={done} total={total} />
         </VerticalStack>
-        <Button label="Finish" icon="flag-checkered" onPress={finish} />
+        <Button isCompact label="Finish" icon="flag-checkered" onPress={finish} />
       </HorizontalStack>
-      <ProgressBar done={done} total={total} />
-      <Hint>{`Finishing now lists ${someNames(sortByName(unchecked))} for a visit.`}</Hint>
+      {question && <WalkedPastQuestion question={question} onClose={() => setQuestion(undefined)} />}
     </>
   );
+}
+
+/** How far the round of a page's lamps has come, and its Finish. An open question goes when the round ends by itself. */
+export function RoundStatus({ target }: { target: GroupOrSite }): ReactElement | undefined {
+  const round = useRound(target);
+  return round && <OpenRound target={target} round={round} />;
 }

@@ -1,25 +1,27 @@
 import { useConfirm } from "../../Components/ConfirmHost";
 import { useAction } from "../../Components/useAction";
-import type { GroupOrSite, Target } from "../../Lamps/Target";
+import { sortByName } from "../../Lamps/Names";
+import { lampTarget, type GroupOrSite, type Target } from "../../Lamps/Target";
 import { shareFile } from "../../Platform/Files";
 import { useEngine } from "../../Providers/EngineProvider";
 import { someNames } from "../../Wording/Phrases";
 
 interface WalkHandlers {
   updateAsIWalk: (targets: Target[]) => void;
-  sendToTheRest: (targets: Target[]) => void;
   checkAsIWalk: (target: GroupOrSite) => void;
+  updateThisLamp: (deviceId: string) => void;
+  checkThisPole: (deviceId: string) => void;
   shareReport: (target: GroupOrSite) => void;
 }
 
-/** Each asks first if it would have to overwrite lamps that cannot say what they hold. */
+/** An update or a check asks first if it would have to overwrite lamps that cannot say what they hold. */
 export function useWalkActions(): WalkHandlers {
-  const { walkActions, fileActions } = useEngine();
+  const { walkActions, lampActions, fileActions } = useEngine();
   const confirm = useConfirm();
   const mayGoAhead = async (targets: Target[], purpose: "update" | "check"): Promise<boolean> => {
     const lamps = walkActions.lampsThatCannotBeRead(targets, purpose);
     if (lamps.length === 0) return true;
-    const text = `${someNames(lamps)} cannot report their settings, so the app can only send them again. Changes made elsewhere will be replaced.`;
+    const text = `${someNames(sortByName(lamps))} cannot report ${lamps.length === 1 ? "its" : "their"} settings, so the app can only send them again. Changes made elsewhere will be replaced.`;
     if (!(await confirm({ title: "Send the settings again?", text, yes: "Send again" }))) return false;
     await walkActions.allowSendingAgain(lamps);
     return true;
@@ -29,13 +31,17 @@ export function useWalkActions(): WalkHandlers {
       async (targets: Target[]) =>
         (await mayGoAhead(targets, "update")) && walkActions.updateAsIWalk(targets),
     ),
-    sendToTheRest: useAction(
-      async (targets: Target[]) =>
-        (await mayGoAhead(targets, "update")) && walkActions.sendToTheRest(targets),
-    ),
     checkAsIWalk: useAction(
       async (target: GroupOrSite) =>
         (await mayGoAhead([target], "check")) && walkActions.checkAsIWalk(target),
+    ),
+    updateThisLamp: useAction(
+      async (deviceId: string) =>
+        (await mayGoAhead([lampTarget(deviceId)], "update")) && lampActions.update(deviceId),
+    ),
+    checkThisPole: useAction(
+      async (deviceId: string) =>
+        (await mayGoAhead([lampTarget(deviceId)], "check")) && lampActions.check(deviceId),
     ),
     shareReport: useAction((target: GroupOrSite) => shareFile(fileActions.reportFile(target))),
   };
