@@ -7,40 +7,40 @@ import { Page, PageScroll } from "../../Components/Page";
 import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
-import { isClockWrong } from "../../Lamps/LampStatus";
+import { isClockWrong } from "../../Lamps/LampNeeds";
 import { MAX_DRIFT_S } from "../../Lamps/Limits";
-import type { LampNotes } from "../../Lamps/Records";
-import { findingsOf, membersOf, notesOf } from "../../Lamps/Site";
+import type { Drift } from "../../Lamps/Observations";
+import type { Device } from "../../Lamps/Records";
+import { observationsOf } from "../../Lamps/Site";
+import { lampsOf } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite, useTicking } from "../../Providers/EngineState";
-import { usePageRun } from "../../Providers/RunState";
 import { localTimeOf, SECOND } from "../../Time/Clock";
 import { CLOCK_NOT_SET, dateTimeToSecond, driftText, localTimeText } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
-import { GroupResults, type ShownFinding } from "./GroupResults";
+import { GroupResults, type LastResult } from "./GroupResults";
+import { useRunOfThisOpening } from "./useRunOfThisOpening";
 
 const TITLE = "Clock Sync";
 
-type Drift = LampNotes["drift"];
-
-function findingOf(drift: Drift): ShownFinding | undefined {
+function lastResultOf(drift: Drift | undefined): LastResult | undefined {
   if (!drift) return undefined;
-  const { seconds, readAt } = drift;
+  const { seconds, at } = drift;
   const isWrong = isClockWrong(seconds);
   return {
     word: seconds === null ? CLOCK_NOT_SET : `Drift ${driftText(seconds)}`,
     icon: isWrong ? "alert-outline" : "clock-check-outline",
     tone: isWrong ? "amber" : "text",
     rank: isWrong ? -Math.abs(seconds ?? Number.MAX_SAFE_INTEGER) : 0,
-    at: readAt,
+    at,
   };
 }
 
 /** Only a drift that is fresh may be carried on to the present. */
-function lampClockFacts(phoneTime: number, drift: Drift, isFresh: boolean): Fact[] {
+function lampClockFacts(phoneTime: number, drift: Drift | undefined, isFresh: boolean): Fact[] {
   if (!drift) return [["Controller time", "Not read"]];
-  const { seconds, readAt } = drift;
-  const readAtFact: Fact = ["Read at", dateTimeToSecond(readAt), "faint"];
+  const { seconds, at } = drift;
+  const readAtFact: Fact = ["Read at", dateTimeToSecond(at), "faint"];
   if (seconds === null) return [["Controller time", CLOCK_NOT_SET, "amber"], readAtFact];
   return [
     ["Controller time", isFresh ? localTimeText(phoneTime + seconds * SECOND) : "Not read"],
@@ -54,7 +54,7 @@ function lampClockFacts(phoneTime: number, drift: Drift, isFresh: boolean): Fact
 }
 
 /** Without `lamp`, the phone's time alone. */
-function Clocks({ lamp }: { lamp?: { drift: Drift; isFresh: boolean } }): ReactElement {
+function Clocks({ lamp }: { lamp?: { drift: Drift | undefined; isFresh: boolean } }): ReactElement {
   const { clock } = useEngine();
   const phoneTime = useTicking(() => localTimeOf(clock));
   return (
@@ -72,24 +72,27 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
   const { lampActions } = useEngine();
   const site = useSite();
   const read = (): number => lampActions.readClock(target);
-  // A group that has findings opens with them: most of its lamps are out of range from any one place.
-  const hasFindings =
-    target.kind === "group" &&
-    membersOf(site, target.id).some(({ id }) => findingsOf(site, id).wasClockChecked);
-  const run = usePageRun(target, ["syncClock", "readClock"], hasFindings ? undefined : read);
+  const lamps = lampsOf(site, [target]);
+  const driftOf = (device: Device | undefined): Drift | undefined =>
+    device && observationsOf(site, device.hwId).drift;
+  // A group opens with what is on record: most of its lamps are out of range from any one place.
+  const opensWithRecord = target.kind === "group" && lamps.some(driftOf);
+  const run = useRunOfThisOpening(target, ["syncClock", "readClock"], opensWithRecord ? undefined : read);
   const sync = useAction(() => lampActions.syncClock(target));
 
-  const { drift } = notesOf(site, target.id);
+  const drift = driftOf(lamps[0]);
   const [progress] = run?.lamps.values() ?? [];
   return (
     <Page
       header={<TargetPageHeader target={target} title={TITLE} />}
       shownRunId={run?.id}
       footer={
-        <ButtonPair
-          first={{ icon: "refresh", label: "Refresh", onPress: read }}
-          second={{ look: "main", icon: "sync", label: "Sync", onPress: sync }}
-        />
+        lamps.length === 0 ? undefined : (
+          <ButtonPair
+            first={{ icon: "refresh", label: "Refresh", onPress: read }}
+            second={{ look: "main", icon: "sync", label: "Sync", onPress: sync }}
+          />
+        )
       }
     >
       {target.kind === "group" ? (
@@ -97,7 +100,7 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
           groupId={target.id}
           back={TITLE}
           run={run}
-          findingOf={({ id }) => findingOf(notesOf(site, id).drift)}
+          lastResultOf={(device) => lastResultOf(driftOf(device))}
         >
           <Clocks />
         </GroupResults>

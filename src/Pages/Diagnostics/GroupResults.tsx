@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
-import type { Run } from "../../Commands/Run";
+import { resultOf, type Run } from "../../Commands/Run";
 import { Hint } from "../../Components/Cards";
 import { HorizontalStack } from "../../Components/Layout";
 import { PageList } from "../../Components/Page";
@@ -12,14 +12,15 @@ import { ThemedText } from "../../Components/ThemedText";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { membersOf } from "../../Lamps/Site";
-import { useSite } from "../../Providers/EngineState";
+import { useLampLabel, useSite } from "../../Providers/EngineState";
 import { dateTime } from "../../Wording/Phrases";
-import { useShownProgress } from "../../Providers/RunState";
 import type { Navigator } from "../Routes";
 
 /** What a lamp last answered. */
-export interface ShownFinding extends StatusLabelProps {
+export interface LastResult extends StatusLabelProps {
   at: string;
+  /** Known only from a file. */
+  isReported?: boolean;
   /** The lowest comes first. */
   rank: number;
 }
@@ -29,33 +30,44 @@ interface GroupResultsProps {
   /** The page's title. */
   back: string;
   run: Run | undefined;
-  findingOf: (device: Device) => ShownFinding | undefined;
+  lastResultOf: (device: Device) => LastResult | undefined;
   children?: ReactNode;
 }
 
 /** A group's lamps, each with its last finding and date whether or not the run has reached it. */
-export function GroupResults({ groupId, back, run, findingOf, children }: GroupResultsProps): ReactElement {
+export function GroupResults({
+  groupId,
+  back,
+  run,
+  lastResultOf,
+  children,
+}: GroupResultsProps): ReactElement {
   const navigation = useNavigation<Navigator>();
-  const shownProgress = useShownProgress();
+  const labelOf = useLampLabel();
   const lamps = sortByName(membersOf(useSite(), groupId))
-    .map((device) => ({ id: device.id, device, finding: findingOf(device) }))
-    .sort((a, b) => (a.finding?.rank ?? Number.MAX_VALUE) - (b.finding?.rank ?? Number.MAX_VALUE));
+    .map((device) => ({ id: device.id, device, last: lastResultOf(device) }))
+    .sort((a, b) => (a.last?.rank ?? Number.MAX_VALUE) - (b.last?.rank ?? Number.MAX_VALUE));
 
-  const renderLamp = ({ item: { device, finding } }: { item: (typeof lamps)[number] }): ReactElement => (
-    <LampCard
-      testID={`finding-${device.hwId}`}
-      onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back })}
-      runId={run?.id}
-      progress={shownProgress(run, device)}
-      retryName={device.name}
-    >
-      <HorizontalStack wrap spread>
-        <ThemedText kind="row">{device.name}</ThemedText>
-        {finding && <StatusLabel {...finding} />}
-      </HorizontalStack>
-      <Hint>{finding ? dateTime(finding.at) : "No finding yet"}</Hint>
-    </LampCard>
-  );
+  const renderLamp = ({ item: { device, last } }: { item: (typeof lamps)[number] }): ReactElement => {
+    const progress = run?.lamps.get(device.hwId);
+    // Only what has just been read looks live. A fault keeps its colour at any age.
+    const keepsTone = resultOf(progress)?.status === "ok" || last?.tone === "bad" || last?.tone === "amber";
+    return (
+      <LampCard
+        testID={`finding-${device.hwId}`}
+        onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back })}
+        runId={run?.id}
+        progress={progress}
+        retryName={labelOf(device)}
+      >
+        <HorizontalStack wrap spread>
+          <ThemedText kind="row">{labelOf(device)}</ThemedText>
+          {last && <StatusLabel {...last} tone={keepsTone ? last.tone : "faint"} />}
+        </HorizontalStack>
+        <Hint>{last ? `${last.isReported ? "Reported " : ""}${dateTime(last.at)}` : "No result yet"}</Hint>
+      </LampCard>
+    );
+  };
 
   return (
     <PageList data={lamps} renderItem={renderLamp}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { LiveSample } from "../../Commands/OperationRunner";
+import type { LiveSample } from "../../Commands/LiveTest";
 import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Operations/TestLamp";
 import { isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
@@ -9,28 +9,34 @@ import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
 import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { StatusLabel, VERDICT_LABELS } from "../../Components/StatusLabels";
+import { StatusLabel, VERDICT_LABELS, type StatusLabelProps } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAnnouncement } from "../../Components/useAnnouncement";
+import type { Verdict } from "../../Lamps/Observations";
 import type { TestResult } from "../../Lamps/Records";
-import { findingsOf, membersOf } from "../../Lamps/Site";
+import { membersOf, verdictsOf } from "../../Lamps/Site";
+import { lampsOf } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite, useTicking } from "../../Providers/EngineState";
-import { usePageRun, useShownProgress } from "../../Providers/RunState";
 import { useWhileShown } from "../../Providers/useWhileShown";
 import { SECOND } from "../../Time/Clock";
 import { dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
-import { GroupResults, type ShownFinding } from "./GroupResults";
+import { GroupResults, type LastResult } from "./GroupResults";
+import { useRunOfThisOpening } from "./useRunOfThisOpening";
 
 const TITLE = "Test";
 const RULE = `The test lights a lamp for ${LIT_SECONDS} s. It passes if it draws more than ${PASS_ABOVE_A} A within ${VERDICT_SECONDS} s.`;
 const LIVE_MS = 2 * SECOND;
 
-function findingOf({ verdict, peakCurrentA, startedAt }: Omit<TestResult, "id">): ShownFinding {
+function verdictLabel(verdict: TestResult["verdict"], currentA: number | undefined): StatusLabelProps {
   const label = VERDICT_LABELS[verdict];
-  const word = verdict === "timeout" ? label.word : `${label.word} · ${figure(peakCurrentA, 2, "A")}`;
-  return { ...label, word, rank: verdict === "fail" ? 0 : 1, at: startedAt };
+  if (verdict === "timeout" || currentA === undefined) return label;
+  return { ...label, word: `${label.word} · ${figure(currentA, 2, "A")}` };
+}
+
+function lastResultOf({ isFault, figure: currentA, at, isReported }: Verdict): LastResult {
+  return { ...verdictLabel(isFault ? "fail" : "pass", currentA), rank: isFault ? 0 : 1, at, isReported };
 }
 
 function LiveState({ sample, takenAt }: LiveSample): ReactElement {
@@ -41,7 +47,7 @@ function LiveState({ sample, takenAt }: LiveSample): ReactElement {
       title={isLive ? "Live state" : "Last state"}
       greyed={!isLive}
       facts={[
-        ["Lamp", sample.lit ? "On" : "Off"],
+        ["Lamp", sample.lit ? (isLive ? "On" : "Was lit") : "Off"],
         ["Current", figure(sample.currentA, 2, "A")],
         ["Voltage", volts(sample.voltageV)],
       ]}
@@ -52,25 +58,26 @@ function LiveState({ sample, takenAt }: LiveSample): ReactElement {
 /** Counts each member's last measured verdict, from whichever run. */
 function GroupTest({ groupId, run }: { groupId: string; run: Run | undefined }): ReactElement {
   const site = useSite();
-  const verdicts = membersOf(site, groupId).map(({ id }) => findingsOf(site, id).test?.verdict);
-  const [lit = 0, dark = 0, untested = 0] = ["pass", "fail", undefined].map(
-    (kind) => verdicts.filter((verdict) => verdict === kind).length,
+  const verdicts = membersOf(site, groupId).map(({ hwId }) => verdictsOf(site, hwId).light);
+  const [lit = 0, dark = 0, untested = 0] = [false, true, undefined].map(
+    (isFault) => verdicts.filter((verdict) => verdict?.isFault === isFault).length,
   );
   return (
     <GroupResults
       groupId={groupId}
       back={TITLE}
       run={run}
-      findingOf={({ id }) => {
-        const { test } = findingsOf(site, id);
-        return test && findingOf(test);
+      lastResultOf={({ hwId }) => {
+        const { light } = verdictsOf(site, hwId);
+        return light && lastResultOf(light);
       }}
     >
       <Hint centred>{RULE}</Hint>
       {lit + dark > 0 && (
         <StatusCard
           {...VERDICT_LABELS[dark > 0 ? "fail" : untested > 0 ? "timeout" : "pass"]}
-          word={`${lit} lit, ${dark} dark${untested > 0 ? `, ${untested} not tested` : ""}`}
+          {...(!run && dark === 0 && { tone: "faint" })}
+          word={`${run ? "" : "Last tests: "}${lit} lit, ${dark} dark${untested > 0 ? `, ${untested} not tested` : ""}`}
         />
       )}
     </GroupResults>
@@ -82,24 +89,22 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
     latest?.runId === run?.id ? latest : undefined,
   );
   const site = useSite();
-  const shownProgress = useShownProgress();
   const history = site.testResults.get(deviceId) ?? [];
-  const device = site.devices.get(deviceId);
-  const progress = device && shownProgress(run, device);
+  const [progress] = run?.lamps.values() ?? [];
   const verdict = resultOf(progress)?.found?.verdict;
   useAnnouncement(verdict && VERDICT_LABELS[verdict].word);
   return (
     <PageScroll>
       <Hint centred>{RULE}</Hint>
       {verdict && <StatusCard testID="verdict" {...VERDICT_LABELS[verdict]} />}
-      {live && progress && <LiveState {...live} />}
-      {run && progress && <RunCard run={run} />}
+      {live && <LiveState {...live} />}
+      {run && <RunCard run={run} />}
       <ThemedText kind="section">History</ThemedText>
       {history.length === 0 && <Hint>This lamp has not been tested yet.</Hint>}
       {history.map((result) => (
         <Card key={result.id} testID="test-result" accessible>
           <HorizontalStack wrap spread>
-            <StatusLabel {...findingOf(result)} />
+            <StatusLabel {...verdictLabel(result.verdict, result.peakCurrentA)} />
             <Hint>{dateTimeToSecond(result.startedAt)}</Hint>
           </HorizontalStack>
         </Card>
@@ -111,19 +116,22 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
 export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
   const { target } = route.params;
   const { lampActions } = useEngine();
-  const run = usePageRun(target, ["test"]);
+  const run = useRunOfThisOpening(target, ["test"]);
+  const isEmpty = lampsOf(useSite(), [target]).length === 0;
   return (
     <Page
       header={<TargetPageHeader target={target} title={TITLE} />}
       shownRunId={run?.id}
       footer={
-        <Button
-          look="main"
-          icon="play"
-          label="Start"
-          disabled={run && isRunning(run)}
-          onPress={() => lampActions.test(target)}
-        />
+        isEmpty ? undefined : (
+          <Button
+            look="main"
+            icon="play"
+            label="Start"
+            disabled={run && isRunning(run)}
+            onPress={() => lampActions.test(target)}
+          />
+        )
       }
     >
       {target.kind === "group" ? (

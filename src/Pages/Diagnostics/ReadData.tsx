@@ -3,34 +3,39 @@ import { z } from "zod";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/LampResult";
+import { hasFailures, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageScroll } from "../../Components/Page";
 import { TargetPageHeader } from "../../Components/PageHeader";
-import { RunCard } from "../../Components/Runs/RunCard";
-import { HEALTH_ICONS } from "../../Components/StatusLabels";
-import { isBatteryLow } from "../../Lamps/LampHealth";
+import { RunSummary } from "../../Components/Runs/RunCard";
+import { FINDING_ICONS } from "../../Components/StatusLabels";
+import { findingsOf, type Finding } from "../../Lamps/LampHealth";
 import type { Device, Reading } from "../../Lamps/Records";
-import { findingsOf, membersOf, type Site } from "../../Lamps/Site";
-import type { GroupOrLamp } from "../../Lamps/Target";
+import { membersOf, observationsOf, verdictsOf, type Site } from "../../Lamps/Site";
+import { lampsOf, type GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
-import { usePageRun } from "../../Providers/RunState";
 import { dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
-import { describeHealthFault } from "../../Wording/StatusText";
+import { describeFinding } from "../../Wording/StatusText";
 import type { PageProps } from "../Routes";
-import { GroupResults, type ShownFinding } from "./GroupResults";
+import { GroupResults, type LastResult } from "./GroupResults";
+import { useRunOfThisOpening } from "./useRunOfThisOpening";
 
 const TITLE = "Read Data";
 
-function findingOf(site: Site, { id }: Device): ShownFinding | undefined {
-  const findings = findingsOf(site, id);
-  const { battery } = findings;
-  const reading = site.readings.get(id)?.[0];
-  if (battery && isBatteryLow(findings)) {
-    const word = describeHealthFault("lowBattery", findings);
-    return { word, icon: HEALTH_ICONS.lowBattery, tone: "bad", rank: battery.volts - 1000, at: battery.at };
+function isAboutBattery({ kind }: Finding): boolean {
+  return kind === "lowBattery" || kind === "batteryTooHigh";
+}
+
+function lastResultOf(site: Site, device: Device): LastResult | undefined {
+  const finding = findingsOf(site, device).find(isAboutBattery);
+  const reading = site.readings.get(device.id)?.[0];
+  if (finding) {
+    const word = describeFinding(site, device, finding);
+    const rank = (reading?.batteryV ?? 0) - 1000;
+    return { word, icon: FINDING_ICONS[finding.kind], tone: "bad", rank, at: finding.foundAt };
   }
   return (
     reading && {
@@ -44,11 +49,11 @@ function findingOf(site: Site, { id }: Device): ShownFinding | undefined {
 
 function factsOf(
   { batteryV, loadW, energyKWh, co2Kg, co2Estimated, panelV, takenAt }: Reading,
-  isLow: boolean,
+  isBatteryBad: boolean,
 ): Fact[] {
   const panel: Fact[] = panelV === null ? [] : [["Panel", volts(panelV)]];
   return [
-    ["Battery", volts(batteryV), isLow ? "bad" : undefined],
+    ["Battery", volts(batteryV), isBatteryBad ? "bad" : undefined],
     ["Load", figure(loadW, 1, "W")],
     ["Energy used", figure(energyKWh, 2, "kWh")],
     ["CO₂ reduced", figure(co2Kg, 2, "kg") + (co2Estimated ? ", estimated" : "")],
@@ -63,25 +68,32 @@ function parametersOf(json: string): Fact[] {
 
 interface ReadingPageProps {
   target: GroupOrLamp;
-  runId: number | undefined;
+  run: Run | undefined;
   canRefresh: boolean;
   children: ReactNode;
 }
 
-function ReadingPage({ target, runId, canRefresh, children }: ReadingPageProps): ReactElement {
+function ReadingPage({ target, run, canRefresh, children }: ReadingPageProps): ReactElement {
   const { lampActions } = useEngine();
+  const isEmpty = lampsOf(useSite(), [target]).length === 0;
   return (
     <Page
       header={<TargetPageHeader target={target} title={TITLE} />}
-      shownRunId={runId}
+      shownRunId={run?.id}
       footer={
-        <Button
-          look="main"
-          icon="refresh"
-          label="Refresh"
-          disabled={!canRefresh}
-          onPress={() => lampActions.readData(target)}
-        />
+        isEmpty ? undefined : (
+          <>
+            {/* Beside its button, since a long reading would push a failure out of view. */}
+            {run && target.kind === "lamp" && hasFailures(run) && <RunSummary run={run} />}
+            <Button
+              look="main"
+              icon="refresh"
+              label="Refresh"
+              disabled={!canRefresh}
+              onPress={() => lampActions.readData(target)}
+            />
+          </>
+        )
       }
     >
       {children}
@@ -93,16 +105,20 @@ function GroupData({ target }: { target: GroupOrLamp }): ReactElement {
   const { lampActions } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
-  // A group that has findings opens with them: most of its lamps are out of range from any one place.
-  const hasFindings = membersOf(site, target.id).some(({ id }) => site.readings.has(id));
-  const run = usePageRun(target, ["readData"], hasFindings ? undefined : () => lampActions.readData(target));
+  // A group opens with what is on record: most of its lamps are out of range from any one place.
+  const opensWithRecord = membersOf(site, target.id).some(({ id }) => site.readings.has(id));
+  const run = useRunOfThisOpening(
+    target,
+    ["readData"],
+    opensWithRecord ? undefined : () => lampActions.readData(target),
+  );
   return (
-    <ReadingPage target={target} runId={run?.id} canRefresh={!obstacle}>
+    <ReadingPage target={target} run={run} canRefresh={!obstacle}>
       <GroupResults
         groupId={target.id}
         back={TITLE}
         run={run}
-        findingOf={(device) => findingOf(site, device)}
+        lastResultOf={(device) => lastResultOf(site, device)}
       >
         <Hint centred>The last battery and load readings, lowest battery first.</Hint>
       </GroupResults>
@@ -110,17 +126,11 @@ function GroupData({ target }: { target: GroupOrLamp }): ReactElement {
   );
 }
 
-function LampData({
-  target,
-  device: { id, hwId, firmware },
-}: {
-  target: GroupOrLamp;
-  device: Device;
-}): ReactElement {
+function LampData({ target, device: { id, hwId } }: { target: GroupOrLamp; device: Device }): ReactElement {
   const { scan, clock, isLinked, lampActions } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
-  const run = usePageRun(target, ["readData"]);
+  const run = useRunOfThisOpening(target, ["readData"]);
   const [presence, setPresence] = useState<Presence>("unknown");
   const online = presence === "heard" && !obstacle;
   useEffect(
@@ -137,12 +147,15 @@ function LampData({
 
   const reading = site.readings.get(id)?.[0];
   const defaults = site.defaults.get(id);
-  // Whatever was there at opening, or while the lamp was offline, stays grey until it is read again.
+  // Whatever was there at opening, while the lamp was offline or when a Refresh failed, stays grey until it is read again.
   const [stale, setStale] = useState({ reading, defaults });
-  if (!online && (stale.reading !== reading || stale.defaults !== defaults)) setStale({ reading, defaults });
+  const isOutOfTouch = !online || (run !== undefined && hasFailures(run));
+  if (isOutOfTouch && (stale.reading !== reading || stale.defaults !== defaults))
+    setStale({ reading, defaults });
+  const { batteryAtRest, batteryCharge } = verdictsOf(site, hwId);
   const greyed = reading === stale.reading;
   return (
-    <ReadingPage target={target} runId={run?.id} canRefresh={online}>
+    <ReadingPage target={target} run={run} canRefresh={online}>
       <PageScroll>
         {obstacle && <ObstacleNotice obstacle={obstacle} />}
         {!obstacle && presence === "absent" && (
@@ -151,7 +164,7 @@ function LampData({
         {reading ? (
           <FactCard
             title={greyed ? "Last reading" : "Reading"}
-            facts={factsOf(reading, isBatteryLow(findingsOf(site, id)))}
+            facts={factsOf(reading, Boolean(batteryAtRest?.isFault || batteryCharge?.isFault))}
             greyed={greyed}
           />
         ) : (
@@ -163,12 +176,11 @@ function LampData({
           title="Default parameters"
           greyed={defaults === stale.defaults}
           facts={[
-            ["Firmware", firmware ?? "Unknown"],
+            ["Firmware", observationsOf(site, hwId).firmware ?? "Unknown"],
             ...(defaults ? parametersOf(defaults.json) : []),
             ["Read at", defaults ? dateTimeToSecond(defaults.readAt) : "Never"],
           ]}
         />
-        {run && online && <RunCard run={run} />}
       </PageScroll>
     </ReadingPage>
   );
