@@ -2,9 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
-import type { OperationType } from "../../Commands/Operation";
-import { hasFailures, isRunFor, isRunning, type Run } from "../../Commands/Run";
-import { Button } from "../../Components/Buttons";
+import { OPERATIONS } from "../../Commands/Operations/OperationTable";
+import { failureOf, hasFailures, isRunning, type Run } from "../../Commands/Run";
+import { Button, ButtonPair } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
 import { LogCard } from "../../Components/LogCard";
@@ -21,26 +21,27 @@ import { logOfLamp } from "../../Lamps/Site";
 import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampSummaries, useObstacle, useSite } from "../../Providers/EngineState";
-import { useCurrentRun, useShownProgress } from "../../Providers/RunState";
+import { useCurrentRun, useRunFor } from "../../Providers/RunState";
 import { ActionGrid } from "../Control/ActionGrid";
+import { useEndedBeforeOpening } from "../Diagnostics/useRunOfThisOpening";
 import type { PageProps } from "../Routes";
+import { IdentifyStatus } from "../Scan/IdentifyStatus";
+import { useWalkActions } from "../Walk/useWalkActions";
 import { LampFacts } from "./LampFacts";
 import { HeldScheduleCard, LampStanding } from "./LampStanding";
 
-const LEAVES: OperationType[] = ["leave", "unbind"];
-const SHOWN_RUNS: OperationType[] = ["writeSchedule", "writePowerMode", "join", "catchUp", ...LEAVES];
 const RECENT_COMMANDS = 8;
 
 /** Offered while a leave is not getting through, since a dead lamp must be removable. */
 function GoAheadAnyway({ device, run }: { device: Device; run: Run }): ReactElement | null {
   const { siteActions } = useEngine();
   const obstacle = useObstacle();
-  const isUnbinding = run.operation.type === "unbind";
+  const isUnbinding = run.operation === "unbind";
   const goAhead = useAction(() =>
     isUnbinding ? siteActions.unbindAnyway(device) : siteActions.removeAnyway(device.id),
   );
   const isStuck = isRunning(run) ? obstacle !== undefined : hasFailures(run);
-  if (!isStuck || !(isUnbinding || (run.operation.type === "leave" && device.groupId !== null))) return null;
+  if (!isStuck || !(isUnbinding || (run.operation === "leave" && device.groupId !== null))) return null;
   return (
     <>
       <Hint>{isUnbinding ? "It is still bound." : "It is still in its group."}</Hint>
@@ -64,20 +65,27 @@ function Unbind({ device }: { device: Device }): ReactElement {
   return <Button look="link" tone="bad" icon="link-variant-off" label="Unbind" onPress={unbind} />;
 }
 
+/** A write, update, check or leave that concerns this lamp and no other. */
+function isAboutSettingsOf({ operation, walks, lamps }: Run, deviceId: string): boolean {
+  const [first] = lamps.values();
+  return (
+    OPERATIONS[operation].settings.length > 0 && !walks && lamps.size === 1 && first?.lamp.id === deviceId
+  );
+}
+
 export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): ReactElement | null {
   const { deviceId, back } = route.params;
   const target = lampTarget(deviceId);
-  const { runs, siteActions } = useEngine();
+  const { lampActions, siteActions } = useEngine();
   const site = useSite();
   const [lamp] = useLampSummaries(target);
-  const [endedBefore] = useState(() => runs.getState().filter((each) => !isRunning(each)));
-  // A leave that did not get through is still news after the page has been closed.
+  const { checkThisPole } = useWalkActions();
+  const endedBeforeOpening = useEndedBeforeOpening();
   const run = useCurrentRun(
-    (each) =>
-      isRunFor(each, target, SHOWN_RUNS) &&
-      (!endedBefore.includes(each) || (LEAVES.includes(each.operation.type) && hasFailures(each))),
+    (each) => isAboutSettingsOf(each, deviceId) && (!endedBeforeOpening(each) || hasFailures(each)),
   );
-  const shownProgress = useShownProgress();
+  const lastIdentify = useRunFor(target, ["identify"]);
+  const identify = lastIdentify && !endedBeforeOpening(lastIdentify) ? lastIdentify : undefined;
   const scroll = useRef<ScrollView>(null);
   const runId = run?.id;
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);
@@ -90,19 +98,40 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   if (!lamp) return null;
 
   const { device } = lamp;
-  const { groupId, name } = device;
+  const { groupId, name, hwId } = device;
   const move = (): void => navigation.navigate("MoveToGroup", { deviceId });
   const log = logOfLamp(site, deviceId).slice(0, RECENT_COMMANDS);
   return (
-    <Page header={<PageHeader back={back} title={name} />} shownRunId={runId}>
+    <Page
+      header={<PageHeader back={back} title={name} />}
+      shownRunId={identify && isRunning(identify) ? identify.id : runId}
+      footer={
+        <>
+          {identify && <IdentifyStatus progress={identify.lamps.get(hwId)} />}
+          <ButtonPair
+            first={{
+              icon: "lightbulb-on-outline",
+              label: "Identify",
+              onPress: () => lampActions.identify(hwId),
+            }}
+            second={{
+              icon: "clipboard-check-outline",
+              label: "Check this pole",
+              disabled: run?.operation === "check" && isRunning(run),
+              onPress: () => checkThisPole(deviceId),
+            }}
+          />
+        </>
+      }
+    >
       <PageScroll ref={scroll}>
-        <LampStanding site={site} lamp={lamp} />
-        {run && shownProgress(run, device) && (
-          <RunCard run={run}>
+        <LampStanding site={site} lamp={lamp} shownFailure={failureOf(run?.lamps.get(hwId))?.reason} />
+        {run && (
+          <RunCard run={run} page={target}>
             <GoAheadAnyway device={device} run={run} />
           </RunCard>
         )}
-        <HeldScheduleCard site={site} device={device} />
+        <HeldScheduleCard status={lamp.status} />
         <ActionGrid
           target={target}
           navigation={navigation}

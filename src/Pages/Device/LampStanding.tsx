@@ -1,49 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
 import { Hint, Notice, StatusCard } from "../../Components/Cards";
-import { HealthFaults } from "../../Components/HealthFaults";
+import { Findings } from "../../Components/Findings";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { lampStatusLabel, ModeBadges } from "../../Components/StatusLabels";
 import { useAction } from "../../Components/useAction";
-import { needsUpdate } from "../../Lamps/LampStatus";
+import { doubtAbout } from "../../Lamps/LampNeeds";
+import { needsUpdate, type LampStatus } from "../../Lamps/LampStatus";
 import type { LampSummary } from "../../Lamps/LampSummary";
-import { heldSchedule } from "../../Lamps/LightingValues";
 import { lampNameWarning } from "../../Lamps/Names";
-import type { Device } from "../../Lamps/Records";
-import { findingsOf, notesOf, type Site } from "../../Lamps/Site";
-import { lampTarget } from "../../Lamps/Target";
+import type { Site } from "../../Lamps/Site";
+import { groupTarget, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { explainStatus } from "../../Wording/StatusText";
+import type { Navigator } from "../Routes";
 import { useWalkActions } from "../Walk/useWalkActions";
 
+interface LampStandingProps {
+  site: Site;
+  lamp: LampSummary;
+  /** The reason that the page's run gives already. */
+  shownFailure: string | undefined;
+}
+
 /** Its status and health, and the way to put its settings right. */
-export function LampStanding({ site, lamp }: { site: Site; lamp: LampSummary }): ReactElement {
+export function LampStanding({ site, lamp, shownFailure }: LampStandingProps): ReactElement {
+  const navigation = useNavigation<Navigator>();
   const { lampActions } = useEngine();
-  const { sendToTheRest } = useWalkActions();
-  const { device, status, faults } = lamp;
-  const returnToGroup = useAction(() => lampActions.returnToGroupSettings(device.id));
-  const explanation = explainStatus(status, notesOf(site, device.id));
-  const nameWarning = lampNameWarning(site, device.name, device.groupId, device.id);
+  const { updateThisLamp } = useWalkActions();
+  const { device, status, findings } = lamp;
+  const { id, name, groupId } = device;
+  const returnToGroup = useAction(() => lampActions.returnToGroupSettings(id));
+  const explanation = explainStatus(site, device, status, shownFailure);
+  const nameWarning = lampNameWarning(site, name, groupId, id);
   return (
     <>
       <StatusCard testID="lamp-status" {...lampStatusLabel(lamp)} />
       {explanation !== "" && <Hint centred>{explanation}</Hint>}
-      {faults.length > 0 && (
+      {findings.length > 0 && (
         <Notice tone="bad" icon="wrench-outline" title="Needs a visit">
-          <HealthFaults faults={faults} findings={findingsOf(site, device.id)} />
+          <Findings site={site} lamp={lamp} />
         </Notice>
       )}
       {nameWarning !== undefined && <Notice title={nameWarning} />}
       {needsUpdate(status) && (
+        <Button icon="send-outline" label="Update this lamp" onPress={() => updateThisLamp(id)} />
+      )}
+      {status.word === "No schedule" && (
         <Button
-          icon="send-outline"
-          label="Update this lamp"
-          onPress={() => sendToTheRest([lampTarget(device.id)])}
+          look="main"
+          icon="calendar-edit"
+          label={groupId === null ? "Set a schedule" : "Set the group's schedule"}
+          onPress={() =>
+            navigation.navigate("LampControl", {
+              target: groupId === null ? lampTarget(id) : groupTarget(groupId),
+            })
+          }
         />
       )}
-      {device.groupId !== null && status.word !== "Confirmed" && (
+      {groupId !== null && status.own.length + status.elsewhere.length > 0 && (
         <Button icon="backup-restore" label="Use the group's settings" onPress={returnToGroup} />
       )}
     </>
@@ -51,18 +69,21 @@ export function LampStanding({ site, lamp }: { site: Site; lamp: LampSummary }):
 }
 
 /** What the lamp is on record as holding. */
-export function HeldScheduleCard({ site, device }: { site: Site; device: Device }): ReactElement {
-  const notes = notesOf(site, device.id);
-  const schedule = heldSchedule(site, device);
+export function HeldScheduleCard({ status: { needs } }: { status: LampStatus }): ReactElement {
+  const schedule = needs.schedule.observed.value;
+  const unsure = {
+    schedule: doubtAbout(needs.schedule.observed),
+    powerMode: doubtAbout(needs.powerMode.observed),
+  };
   return (
     <Card>
-      {schedule && !notes.schedule.doubt && <NightChart schedule={schedule} />}
+      {schedule && !unsure.schedule && <NightChart schedule={schedule} />}
       <HorizontalStack wrap centred testID="lamp-badges">
         <ModeBadges
-          schedule={schedule}
-          powerMode={device.powerMode ?? undefined}
-          noSchedule={notes.schedule.checkedAt && !notes.schedule.doubt ? "No schedule" : "Schedule unknown"}
-          unsure={{ schedule: notes.schedule.doubt, powerMode: notes.powerMode.doubt }}
+          schedule={schedule ?? undefined}
+          powerMode={needs.powerMode.observed.value ?? undefined}
+          noSchedule={schedule === null && !unsure.schedule ? "Holds no schedule" : "Schedule unknown"}
+          unsure={unsure}
         />
       </HorizontalStack>
     </Card>

@@ -10,20 +10,18 @@ import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { GroupChoices } from "../Group/GroupChoices";
-import { useJoin } from "../Group/useJoin";
 import type { PageProps } from "../Routes";
 
 export function MoveToGroup({ navigation, route }: PageProps<"MoveToGroup">): ReactElement {
   const target = lampTarget(route.params.deviceId);
   const { siteActions } = useEngine();
   const device = useSite().devices.get(target.id);
-  const join = useJoin(target);
   const [naming, setNaming] = useState(false);
 
   const move = useAction(async (groupId: string | null) => {
     if (device && groupId !== device.groupId) {
       if (groupId === null) await siteActions.leave(device);
-      else if (!(await join(groupId, [device]))) return;
+      else await siteActions.move([device.id], { id: groupId });
     }
     navigation.goBack();
   });

@@ -16,7 +16,7 @@ export function ReplaceController({ navigation, route }: PageProps<"ReplaceContr
   const name = useNameOf(lampTarget(deviceId));
   const replace = useAction(async (hwId: string) => {
     const device = store.site.devices.get(deviceId);
-    const text = `${hwId} takes the place of ${device?.hwId}. ${name} keeps its name, group, settings and history, and its findings start anew.`;
+    const text = `${hwId} takes the place of ${device?.hwId}. ${name} keeps its name, group, settings and history, and is then checked.`;
     if (!device || !(await confirm({ title: "Use this controller?", text, yes: "Replace" }))) return;
     await siteActions.replaceController(device, hwId);
     navigation.goBack();
