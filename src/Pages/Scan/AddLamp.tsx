@@ -1,92 +1,126 @@
 import { useState, type ReactElement } from "react";
 
+import type { Found } from "../../Commands/LampResult";
 import { isRunning, resultOf } from "../../Commands/Run";
-import { Button } from "../../Components/Buttons";
-import { FactCard } from "../../Components/Cards";
+import { Button, ButtonPair } from "../../Components/Buttons";
+import { Hint } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
-import { ThemedText } from "../../Components/ThemedText";
-import { HorizontalStack } from "../../Components/Layout";
+import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
+import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
-import {
-  fallbackLampName,
-  groupNameProblem,
-  lampNameProblem,
-  lampNameWarning,
-  suggestBinding,
-} from "../../Lamps/Names";
-import { controllerTarget } from "../../Lamps/Target";
+import { lightingOf } from "../../Lamps/Choices";
+import { groupNameProblem, lampNameProblem, lampNameWarning } from "../../Lamps/Names";
+import { suggestBinding } from "../../Lamps/NameSuggestion";
+import type { Device } from "../../Lamps/Records";
+import { groupOf, membersOf } from "../../Lamps/Site";
+import { controllerTarget, groupTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle } from "../../Providers/EngineState";
-import { usePageRun, useRuns } from "../../Providers/RunState";
+import { useRunOfThisOpening } from "../Diagnostics/useRunOfThisOpening";
 import { GroupChoices } from "../Group/GroupChoices";
 import type { PageProps } from "../Routes";
-import { identifyProgressOf, IdentifyStatus } from "./IdentifyStatus";
+import { IdentifyStatus } from "./IdentifyStatus";
 
 export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactElement {
   const { hwId } = route.params;
   const { store, lampActions, siteActions } = useEngine();
+  const obstacle = useObstacle();
   const [suggested] = useState(() => suggestBinding(store.site));
   const [name, setName] = useState(suggested.name);
   const [groupId, setGroupId] = useState(suggested.groupId);
   const [newName, setNewName] = useState<string>();
   const [errors, setErrors] = useState<{ name?: string; group?: string; save?: string }>({});
-  const inspection = usePageRun(controllerTarget(hwId), ["inspect"], () => lampActions.inspect(hwId));
-  const defaults = resultOf(inspection?.lamps.get(hwId))?.found?.defaults;
-  const identifying = identifyProgressOf(useRuns(), hwId);
-  const obstacle = useObstacle();
   const leave = useLeaveGuard(name !== suggested.name || Boolean(newName));
 
+  const inspect = (): number => lampActions.inspect(hwId);
+  const run = useRunOfThisOpening(controllerTarget(hwId), ["inspect", "identify"], inspect);
+  const progress = run?.lamps.get(hwId);
+  // Kept here, since a run's result goes with the lamp's next contact.
+  const [inspected, setInspected] = useState<Found>();
+  const found = resultOf(progress)?.found;
+  if (!inspected && found?.defaults) setInspected(found);
+  const isStuck = !inspected && run && (!isRunning(run) || obstacle);
+  const firmware = inspected ? inspected.defaults?.firmware || "Unknown" : isStuck ? "Not read" : "…";
+
+  const goOnToNextPole = (device: Device): void => {
+    const group = groupOf(store.site, device);
+    const startsGroup = group && membersOf(store.site, group.id).length === 1;
+    if (startsGroup && !lightingOf(store.site, group, "schedule").value)
+      navigation.replace("LampControl", { target: groupTarget(group.id) });
+    else navigation.goBack();
+  };
   const save = useAction(
-    async () => {
+    async (goOn: (device: Device) => void) => {
       const problems = {
         name: name.trim() ? lampNameProblem(name) : undefined,
         group: newName === undefined ? undefined : groupNameProblem(store.site, newName),
       };
       setErrors(problems);
-      if (!defaults || problems.name || problems.group) return;
+      if (!inspected || problems.name || problems.group) return;
+      const { defaults, reading } = inspected;
       const group = newName !== undefined ? { newName } : groupId === null ? null : { id: groupId };
-      await siteActions.bind({ hwId, name, defaults, group });
-      leave(() => navigation.popToTop());
+      const device = await siteActions.bind({ hwId, name, defaults, reading, group });
+      leave(() => goOn(device));
     },
     (message) => setErrors({ save: message }),
   );
 
-  const stuck = !defaults && inspection && (!isRunning(inspection) || obstacle);
   return (
     <Page
       header={<PageHeader back="Scan" title="Add lamp" />}
-      shownRunId={inspection?.id}
+      shownRunId={run?.id}
       footer={
         <>
-          {identifying && <IdentifyStatus progress={identifying} />}
           {errors.save !== undefined && <FieldError>{errors.save}</FieldError>}
-          <HorizontalStack wrap spread>
-            <Button icon="lightbulb-on-outline" label="Identify" onPress={() => lampActions.identify(hwId)} />
-            <Button look="main" icon="check" label="Save" disabled={!defaults} onPress={save} />
-          </HorizontalStack>
+          <ButtonPair
+            first={{
+              icon: "check",
+              label: "Save",
+              disabled: !inspected,
+              onPress: () => save(() => navigation.popToTop()),
+            }}
+            second={{
+              look: "main",
+              icon: "arrow-right",
+              label: "Save and next",
+              disabled: !inspected,
+              onPress: () => save(goOnToNextPole),
+            }}
+          />
         </>
       }
     >
       <PageScroll>
-        <FactCard
-          facts={[
-            ["Controller", hwId],
-            ["Firmware", defaults ? defaults.firmware || "Unknown" : stuck ? "Not read" : "Connecting…"],
-          ]}
-        />
-        {stuck && <RunCard run={inspection} />}
+        <Card>
+          <HorizontalStack>
+            <VerticalStack>
+              <ThemedText kind="label">{hwId}</ThemedText>
+              <Hint>{`Firmware ${firmware}`}</Hint>
+            </VerticalStack>
+            <Button
+              isCompact
+              label="Identify"
+              onPress={inspected ? () => lampActions.identify(hwId) : inspect}
+            />
+          </HorizontalStack>
+          {!isStuck && <IdentifyStatus progress={progress} otherwise="Identify lights it again" />}
+        </Card>
+        {isStuck && <RunCard run={run} />}
         <Field
           label="Name"
           value={name}
-          placeholder={fallbackLampName(hwId)}
+          placeholder={suggested.name}
           error={errors.name}
           warning={newName === undefined ? lampNameWarning(store.site, name, groupId) : undefined}
-          onChangeText={setName}
+          onChangeText={(typed) => {
+            setName(typed);
+            setErrors({ group: errors.group });
+          }}
         />
         <ThemedText kind="section">Group</ThemedText>
         {newName === undefined ? (
@@ -97,7 +131,10 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
             autoFocus
             value={newName}
             error={errors.group}
-            onChangeText={setNewName}
+            onChangeText={(typed) => {
+              setNewName(typed);
+              setErrors({ name: errors.name });
+            }}
           />
         )}
         <GroupChoices
@@ -105,6 +142,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
           onChoose={(id) => {
             setGroupId(id);
             setNewName(undefined);
+            setErrors({ name: errors.name });
           }}
         />
       </PageScroll>

@@ -26,7 +26,7 @@ import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import type { Cancel } from "../../Time/Clock";
 import { counted } from "../../Wording/Phrases";
-import { identifyProgressOf, IdentifyStatus } from "./IdentifyStatus";
+import { identifyRunOf, IdentifyStatus } from "./IdentifyStatus";
 import { SignalBars } from "./SignalBars";
 
 interface Choices {
@@ -142,7 +142,7 @@ export function ControllerList({
   return (
     <Page
       header={header}
-      shownRunId={runs.find(({ operation }) => operation.type === "identify")?.id}
+      shownRunId={runs.find(({ operation }) => operation === "identify")?.id}
       footer={
         <>
           {/* After a long walk the marked row may lie below the fold. */}
@@ -176,7 +176,7 @@ export function ControllerList({
             {...choices}
             isStrongest={item.hwId === strongestHwId}
             device={bound.get(item.hwId)}
-            identifying={identifyProgressOf(runs, item.hwId)}
+            identifying={identifyRunOf(runs, item.hwId)?.lamps.get(item.hwId)}
           />
         )}
       >

@@ -7,19 +7,27 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useTicking } from "../../Providers/EngineState";
 import { SECOND } from "../../Time/Clock";
 
-export function identifyProgressOf(runs: Run[], hwId: string): LampProgress | undefined {
-  return runs.find((run) => run.operation.type === "identify" && run.lamps.has(hwId))?.lamps.get(hwId);
+export function identifyRunOf(runs: Run[], hwId: string): Run | undefined {
+  return runs.find((run) => run.operation === "identify" && run.lamps.has(hwId));
 }
 
-/** Marks the lamp that Identify has lit for as long as that lasts, or says why it could not. */
-export function IdentifyStatus({ progress }: { progress: LampProgress }): ReactElement | null {
+interface IdentifyStatusProps {
+  progress: LampProgress | undefined;
+  /** What to say once the lamp has gone out again. */
+  otherwise?: string;
+}
+
+/** Marks the lamp that has been lit for as long as that lasts, or says why it could not be. */
+export function IdentifyStatus({ progress, otherwise }: IdentifyStatusProps): ReactElement | null {
   const { clock } = useEngine();
   const now = useTicking(() => clock.monotonicMs());
   const failure = failureOf(progress);
   const litAt = resultOf(progress)?.found?.litAt;
   if (failure) return <StatusLabel {...RESULT_LABELS[failure.status]} word={failure.reason} />;
   if (litAt === undefined) return <StatusLabel {...RESULT_LABELS.sending} word="Lighting it…" />;
-  return now - litAt < LIT_SECONDS * SECOND ? (
-    <StatusLabel icon="lightbulb-on" tone="accent" word="Should be lit now" />
-  ) : null;
+  if (now - litAt < LIT_SECONDS * SECOND)
+    return <StatusLabel icon="lightbulb-on" tone="accent" word="Should be lit now" />;
+  return otherwise === undefined ? null : (
+    <StatusLabel icon="lightbulb-outline" tone="faint" word={otherwise} />
+  );
 }
