@@ -3,7 +3,9 @@ import type { LampDefaults } from "../Lamps/LampReports";
 import type { VerdictKind } from "../Lamps/Observations";
 import { WALK_OUTCOMES, type Device, type TestResult, type WalkOutcome } from "../Lamps/Records";
 import { walkNoteOf } from "../Lamps/Round";
+import { observationsOf, verdictsOf } from "../Lamps/Site";
 import type { SiteDraft } from "../Storage/SiteDraft";
+import { isInFuture } from "../Time/Clock";
 
 function judge(draft: SiteDraft, hwId: string, kind: VerdictKind, isFault: boolean, figure?: number): void {
   draft.editVerdicts(hwId, { [kind]: { isFault, at: draft.now, figure } });
@@ -33,8 +35,8 @@ export function judgeTest(
   const cutOffV = draft.site.defaults.get(id)?.batteryCutOffV;
   if (batteryV === undefined || !cutOffV) return;
   const isLow = millivoltsOverLimit(batteryV, cutOffV) < 0;
-  // A dark lamp puts no load on its battery.
-  if (verdict !== "fail") judge(draft, hwId, "batteryUnderLoad", isLow, batteryV);
+  // Only a measured current shows that the battery was under load.
+  if (verdict === "pass") judge(draft, hwId, "batteryUnderLoad", isLow, batteryV);
   else if (isLow) judge(draft, hwId, "batteryAtRest", true, batteryV);
 }
 
@@ -43,7 +45,13 @@ export function recordWholeCheck(draft: SiteDraft, hwId: string, startedAt: stri
   draft.editVerdicts(hwId, { check: { isFault: false, at: startedAt }, walkedPast: undefined });
 }
 
+/** A check or an answer that is dated in the future would pass for a later one, so it is dropped. */
 export function recordWalkedPast(draft: SiteDraft, hwId: string): void {
+  const { site, context } = draft;
+  if (isInFuture(verdictsOf(site, hwId).check?.at, context.now))
+    draft.editVerdicts(hwId, { check: undefined });
+  if (isInFuture(observationsOf(site, hwId).answeredAt, context.now))
+    draft.editObservations(hwId, { answeredAt: undefined });
   judge(draft, hwId, "walkedPast", true);
 }
 
