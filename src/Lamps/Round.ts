@@ -1,10 +1,10 @@
 // A round is not stored: it is the lamps that a walk has checked lately, until a Finish covers them.
 
 import { isInFuture, MINUTE } from "../Time/Clock";
-import { earliest } from "../Time/Dates";
+import { earliest, pastDate } from "../Time/Dates";
 import { sortByName } from "./Names";
 import type { Device, LampNotes } from "./Records";
-import { notesOf, type Site } from "./Site";
+import { notesOf, observationsOf, type Site } from "./Site";
 
 const COUNTS_FOR_MS = 4 * 24 * 60 * MINUTE;
 /** A longer gap is more likely a stretch that the user left out. */
@@ -38,6 +38,12 @@ export function roundOf(site: Site, lamps: Device[], now: number): RoundProgress
   };
 }
 
+/** Whether it has answered anything, such as an update, since a walk last tried it or the round began. */
+function hasAnsweredSince(site: Site, { hwId }: Device, since: string | undefined, now: number): boolean {
+  const from = walkNoteOf(site, hwId, now)?.at ?? since;
+  return from !== undefined && pastDate(observationsOf(site, hwId).answeredAt, now) > from;
+}
+
 /** The lamps that were dialled and never answered, and a few unheard ones between two checked poles. */
 export function likelyWalkedPast(site: Site, lamps: Device[], now: number): Device[] {
   const likely: Device[] = [];
@@ -52,5 +58,6 @@ export function likelyWalkedPast(site: Site, lamps: Device[], now: number): Devi
       unheardSinceChecked.set(device.groupId, []);
     }
   }
-  return likely;
+  const { since } = roundOf(site, lamps, now);
+  return likely.filter((device) => !hasAnsweredSince(site, device, since, now));
 }
