@@ -18,7 +18,8 @@ export function suggestBinding(site: Site): { name: string; groupId: string | nu
   const lastStep = Number(digits) - Number(before.digits);
   const isSeries = devices.length > 1 && before.stem === stem && before.tail === tail;
   const step = isSeries && lastStep !== 0 && Math.abs(lastStep) <= LONGEST_STEP ? lastStep : 1;
-  const width = [digits, before.digits].some((each) => /^0\d/.test(each)) ? digits.length : 0;
+  const padded = devices.map(partsOf).filter((each) => each.stem === stem && /^0\d/.test(each.digits));
+  const width = padded.some((each) => each.digits.length === digits.length) ? digits.length : 0;
   const taken = new Set(devices.map((device) => device.name));
   const freeName = (by: number): string | undefined => {
     for (let number = Number(digits) + by; number > 0; number += by) {
