@@ -1,0 +1,170 @@
+// Running a site's groups through a year: changing them, changing them back, and splitting them.
+
+import { choicesOf } from "../../src/Lamps/Choices";
+import { earlierSchedulesOf, undoOfLastSave } from "../../src/Lamps/EarlierSchedules";
+import { groupTarget, WHOLE_SITE } from "../../src/Lamps/Target";
+import { DUSK, EVENING, range, SHORT } from "../support/samples";
+import { World } from "../support/World";
+
+const DAY = 86_400_000;
+
+const startingAt = (hour: number) => ({ ...SHORT, startMinute: hour * 60 });
+const held = (world: World) => range(world.street.lamps.size).map((n) => world.holds(n));
+const earlier = (world: World) =>
+  earlierSchedulesOf(world.site, world.group.id).map(({ schedule }) => schedule);
+const toUndo = (world: World) => undoOfLastSave(world.site, world.group.id).map(({ group }) => group.name);
+const toAll = (world: World) => ({ alsoGroupIds: world.groupIds.slice(1) });
+
+/** One pass from the first pole to the last. */
+async function walk(world: World) {
+  world.street.setPhone({ positionM: 0 });
+  world.walks.updateAsIWalk([WHOLE_SITE]);
+  await world.moveTo((world.street.lamps.size - 1) * 30, 5);
+  await world.clock.until(() => world.isIdle);
+}
+
+describe("Undo last Save", () => {
+  test("gives six groups their own schedules back after a festival, across a restart", async () => {
+    const world = await World.withGroup(12, undefined, 6);
+    const own = [DUSK, ...range(5).map((n) => startingAt(15 + n))];
+    for (const [place, id] of world.groupIds.entries()) await world.save(own[place]!, groupTarget(id));
+    world.spreadOut();
+    await world.ended(world.lamps.saveSchedule(world.group, EVENING, toAll(world)));
+    await walk(world);
+    expect(held(world)).toEqual(Array(12).fill(EVENING));
+
+    await world.restart();
+    expect(toUndo(world)).toHaveLength(6);
+    await world.ended(world.lamps.undoLastSave(world.groupIds[3]!));
+    await walk(world);
+    expect(world.words()).toEqual(Array(12).fill("Confirmed"));
+    expect(held(world)).toEqual(own.flatMap((schedule) => [schedule, schedule]));
+  });
+
+  test("leaves a group that has changed since, and one that had no schedule", async () => {
+    const world = await World.withGroup(3, undefined, 3);
+    const [, second] = world.groupIds;
+    await world.ended(world.lamps.saveSchedule(world.group, EVENING, { alsoGroupIds: [second!] }));
+    await world.ended(world.lamps.saveSchedule(world.group, DUSK, toAll(world)));
+    await world.save(SHORT, groupTarget(second!));
+    expect(toUndo(world)).toEqual(["Main Street"]);
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect(held(world)).toEqual([EVENING, SHORT, DUSK]);
+  });
+
+  test("is refused where there is nothing to go back to", async () => {
+    const world = await World.holding(EVENING, 1);
+    await expect(world.lamps.undoLastSave(world.group.id)).rejects.toThrow("no Save to undo");
+    expect(held(world)).toEqual([EVENING]);
+  });
+
+  test("looks past a Save that changed nothing, and can itself be undone", async () => {
+    const world = await World.holding(EVENING, 1);
+    for (const schedule of [DUSK, DUSK]) await world.save(schedule);
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect(held(world)).toEqual([EVENING]);
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect(held(world)).toEqual([DUSK]);
+  });
+
+  test.each([
+    ["spares a member's own schedule that was kept", true, SHORT],
+    ["does not bring back a member's own schedule that was overridden", false, EVENING],
+  ])("%s", async (_, keepsOwn, schedule) => {
+    const world = await World.holding(EVENING, 2);
+    await world.save(SHORT, world.alone(2));
+    await world.ended(world.lamps.saveSchedule(world.group, DUSK, { keepsOwn }));
+    await world.ended(world.lamps.undoLastSave(world.group.id, { keepsOwn: true }));
+    expect(held(world)).toEqual([EVENING, schedule]);
+  });
+
+  test("owes nothing to the lamps that the Save never reached", async () => {
+    const world = await World.holding(EVENING, 6);
+    world.spreadOut();
+    await world.save(DUSK);
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect([world.words(), held(world)]).toEqual([Array(6).fill("Confirmed"), Array(6).fill(EVENING)]);
+  });
+});
+
+describe("Earlier schedules", () => {
+  test("bring last winter's back to six groups, and spare the lamp at a bedroom window", async () => {
+    const world = await World.holding(EVENING, 12, undefined, 6);
+    const winterBegan = world.site.groups.get(world.group.id)!.chosenAt.time;
+    await world.save(SHORT, world.alone(7));
+    await world.clock.advance(DAY);
+    const summerBegan = new Date(world.clock.now()).toISOString();
+    await world.ended(world.lamps.saveSchedule(world.group, DUSK, { ...toAll(world), keepsOwn: true }));
+    await world.restart();
+    world.spreadOut();
+
+    const [winter] = earlierSchedulesOf(world.site, world.group.id);
+    expect(winter).toEqual({ schedule: EVENING, from: winterBegan, until: summerBegan });
+    await world.ended(
+      world.lamps.saveSchedule(world.group, winter!.schedule, { ...toAll(world), keepsOwn: true }),
+    );
+    await walk(world);
+    expect(held(world)).toEqual(range(12).map((n) => (n === 7 ? SHORT : EVENING)));
+  });
+
+  test("are the five latest different ones, without the one in force", async () => {
+    const world = await World.withGroup(1);
+    for (const hour of [14, 15, 16, 17, 18, 17, 17, 19, 20, 19]) await world.save(startingAt(hour));
+    expect(earlier(world).slice(0, 4)).toEqual([20, 17, 18, 16].map(startingAt));
+    await world.save(DUSK);
+    expect([earlier(world), held(world)]).toEqual([[19, 20, 17, 18, 16].map(startingAt), [DUSK]]);
+  });
+
+  test("include one that an import replaced, and travel in no file", async () => {
+    const installer = await World.holding(EVENING, 1);
+    const office = await installer.secondPhone();
+    await office.import(installer.export());
+    for (const schedule of [SHORT, DUSK]) await office.save(schedule);
+    await installer.import(office.export(), "newer");
+    expect([earlier(installer), earlier(office), toUndo(installer)]).toEqual([
+      [EVENING],
+      [SHORT, EVENING],
+      [],
+    ]);
+    await installer.save(earlier(installer)[0]!);
+    expect(held(installer)).toEqual([EVENING]);
+  });
+});
+
+test("one power mode reaches six groups in one walk, and no schedule is written", async () => {
+  const world = await World.holding(EVENING, 12, undefined, 6);
+  world.spreadOut();
+  await world.ended(world.lamps.setPowerMode(world.group, "intelligent", toAll(world)));
+  await walk(world);
+  expect(range(12).map((n) => world.writesTo(n))).toEqual(Array(12).fill(["powerMode"]));
+  expect(range(12).map((n) => world.lamp(n).powerMode)).toEqual(Array(12).fill("intelligent"));
+});
+
+test("200 lamps are split in half with their settings, by one walk that only joins", async () => {
+  const world = await World.withGroup(200);
+  world.engine.queue.stop(await world.lamps.setPowerMode(world.group, "medium"));
+  await world.ended(world.lamps.saveSchedule(world.group, EVENING, { spare: DUSK }));
+  world.forgetFrames();
+  world.spreadOut();
+  const { groupId, runId } = await world.edits.move(
+    range(100).map((n) => world.device(100 + n).id),
+    { newName: "North", modelId: world.group.id },
+  );
+  await world.ended(runId);
+  expect(choicesOf(world.site, world.site.groups.get(groupId!)!)).toMatchObject({
+    mode: "time",
+    time: EVENING,
+    photo: DUSK,
+    powerMode: "medium",
+  });
+  await walk(world);
+
+  expect(world.words()).toEqual(Array(200).fill("Confirmed"));
+  expect(range(200).map((n) => world.writesTo(n))).toEqual([
+    ...Array(100).fill([]),
+    ...Array(100).fill(["meshAdd"]),
+  ]);
+  expect(range(200).filter((n) => world.lamp(n).meshId === world.lamp(1).meshId)).toEqual(range(100));
+  expect(new Set(range(200).map((n) => world.lamp(n).meshId)).size).toBe(2);
+  expect(held(world)).toEqual(Array(200).fill(EVENING));
+});
