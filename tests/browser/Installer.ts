@@ -115,9 +115,13 @@ export class Installer {
   }
 
   async download(control: string) {
+    return (await this.downloadBytes(control)).toString();
+  }
+
+  async downloadBytes(control: string) {
     const download = this.page.waitForEvent("download");
     await this.tap(control);
-    return readFile(await (await download).path(), "utf8");
+    return readFile(await (await download).path());
   }
 
   loadStreet(lamps: LampSetup[]) {

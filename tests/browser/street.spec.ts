@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
 
+import { readWorkbook } from "../support/readWorkbook";
 import { Installer, pole, streetFile } from "./Installer";
 
 const poles = (count: number) => Array.from({ length: count }, (_, place) => place + 1);
@@ -99,10 +100,10 @@ test("the README's round finds the demo's three faults, across a reload, and giv
     /Pole 7.*Dark/,
     /Pole 10.*Not answering/,
   ]);
-  const rows = (await user.download("Share report")).trimEnd().split("\r\n");
-  expect([rows.length, rows[7], user.complaints]).toEqual([
-    13,
-    expect.stringMatching(/^Pole 7,.*,Dark,.*,Fail,/),
+  const rows = await readWorkbook(await user.downloadBytes("Share report"));
+  expect([rows.length, rows[6], user.complaints]).toEqual([
+    12,
+    expect.objectContaining({ Result: "Repair", Pole: "Pole 7", Findings: "Dark", Verdict: "Fail" }),
     [],
   ]);
 });

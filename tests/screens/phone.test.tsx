@@ -15,6 +15,7 @@ import { ModeTabs } from "../../src/Pages/Control/ModeTabs";
 import { phoneFiles } from "../support/fakeFiles";
 import { android } from "../support/fakeKeepAwake";
 import { phone } from "../support/Phone";
+import { readWorkbook } from "../support/readWorkbook";
 
 jest.useFakeTimers();
 
@@ -102,6 +103,18 @@ test("a shared file outlasts later shares for a day, and Settings says when the 
   expect(later).toEqual([foreign, first, second, ownFile]);
   expect(await cacheAfterShare(2)).toEqual([foreign, later[3], ownFile]);
   expect(screen.getByText(/^Last file made/)).toBeOnTheScreen();
+});
+
+test("the report reaches the share sheet as a whole workbook, with its type for Android and for iOS", async () => {
+  await phone.installGroup(2);
+  await phone.tap("Share report");
+  const { bytes, ...share } = phoneFiles.lastShare!;
+  expect(share).toEqual({
+    uri: expect.stringMatching(/\/street-lamps-report-[\d-]+\.xlsx$/),
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    UTI: "org.openxmlformats.spreadsheetml.sheet",
+  });
+  expect(await readWorkbook(bytes)).toMatchObject([{ Pole: "Pole 1" }, { Pole: "Pole 2" }]);
 });
 
 test("the slider is hidden from screen readers beside a named field, and answers a tap on iOS", async () => {

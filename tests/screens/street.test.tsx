@@ -3,6 +3,7 @@ import { act, screen, within } from "@testing-library/react-native";
 
 import { phoneFiles } from "../support/fakeFiles";
 import { phone } from "../support/Phone";
+import { readWorkbook } from "../support/readWorkbook";
 import { mac } from "../support/samples";
 
 jest.useFakeTimers();
@@ -33,7 +34,11 @@ describe("a round", () => {
         new RegExp(`${reason}\\d+ \\w+ 20\\d\\d`),
       );
     await phone.tap("Share report");
-    expect(phoneFiles.shared.at(-1)).toMatch(/Pole 2,Main Street,.*,Dark,.*,Fail,/);
+    expect((await readWorkbook(phoneFiles.lastShare!.bytes))[1]).toMatchObject({
+      Pole: "Pole 2",
+      Findings: "Dark",
+      Verdict: "Fail",
+    });
   });
 
   test("on lamps that cannot report their settings asks once before it sends them again", async () => {
