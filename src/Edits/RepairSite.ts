@@ -1,7 +1,7 @@
 import { lightingOf, ownerOf } from "../Lamps/Choices";
 import { SETTINGS } from "../Lamps/Records";
 import { devicesByHwId, groupOf, phoneNotesOf, segmentsKey, type Owner, type Site } from "../Lamps/Site";
-import type { StoredPart } from "../Storage/SiteBuilder";
+import type { StoredPart } from "../Storage/StoredTables";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { putChoices } from "./ChoiceEdits";
 import { removeLampRecords } from "./DeviceEdits";

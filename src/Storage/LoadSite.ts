@@ -4,7 +4,7 @@ import { Problem } from "../Lamps/Problem";
 import { COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
 import { decodeList } from "./ChecksummedList";
 import { decodeJournalRange, type JournalRange, type JournalState } from "./Journal";
-import { SiteBuilder, type StoredPart } from "./SiteBuilder";
+import { SiteBuilder, type StoredPart } from "./StoredTables";
 import {
   readValues,
   STORAGE_VERSION,

@@ -6,7 +6,7 @@ import { useAction } from "../../Components/useAction";
 import { phoneNotesOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
-import type { StoredPart } from "../../Storage/SiteBuilder";
+import type { StoredPart } from "../../Storage/StoredTables";
 import type { Navigator } from "../Routes";
 
 const HISTORY_NAMES: Partial<Record<StoredPart, string>> = {
