@@ -1,6 +1,4 @@
-import type { Collection } from "../Lamps/Site";
-
-export const STORAGE_VERSION = 3;
+const STORAGE_VERSION = 3;
 
 /** The part of AsyncStorage that the app uses. Only a single key's write or removal is taken to be atomic. */
 export interface KeyValueStore {
@@ -25,16 +23,19 @@ export async function readValues(
 export class StorageKeys {
   readonly journalRange: string;
 
-  constructor(readonly prefix: string) {
-    this.journalRange = `${prefix}:v${STORAGE_VERSION}:journalRange`;
+  constructor(
+    readonly prefix: string,
+    readonly version = STORAGE_VERSION,
+  ) {
+    this.journalRange = `${prefix}:v${version}:journalRange`;
   }
 
-  collection(collection: Collection): string {
-    return `${this.prefix}:v${STORAGE_VERSION}:${collection}`;
+  collection(collection: string): string {
+    return `${this.prefix}:v${this.version}:${collection}`;
   }
 
   journalEntry(entry: number): string {
-    return `${this.prefix}:v${STORAGE_VERSION}:journal:${entry}`;
+    return `${this.prefix}:v${this.version}:journal:${entry}`;
   }
 
   /** The checksum keeps a second damage to the same key from overwriting the first one's copy. */
