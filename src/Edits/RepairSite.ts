@@ -1,5 +1,5 @@
-import { lightingOf, ownerOf } from "../Lamps/Choices";
-import { SETTINGS } from "../Lamps/Records";
+import { choicesOf, chosenLighting, lightingOf, ownerOf } from "../Lamps/Choices";
+import { MODES, SETTINGS, type Device, type Group } from "../Lamps/Records";
 import { devicesByHwId, groupOf, phoneNotesOf, segmentsKey, type Owner, type Site } from "../Lamps/Site";
 import type { StoredPart } from "../Storage/StoredTables";
 import type { SiteDraft } from "../Storage/SiteDraft";
@@ -30,16 +30,37 @@ function restoreLostGroups(draft: SiteDraft): Set<string> {
   return lostIds;
 }
 
-/** A lost schedule counts as never chosen, so that any file's is newer. Gives the keys of their owners. */
-function undateLostSchedules(draft: SiteDraft): Set<string> {
-  const losers = new Set<string>();
+function hasLostSchedule(site: Site, record: Group | Device | undefined): boolean {
+  return !!record?.mode && !lightingOf(site, record, "schedule").value;
+}
+
+/** A lost schedule counts as never chosen, so that any file's is newer. */
+function undateLostSchedules(draft: SiteDraft): void {
   for (const record of [...draft.site.groups.values(), ...draft.site.devices.values()]) {
-    const key = segmentsKey(ownerOf(record));
-    if (draft.site.segments.has(key)) continue;
-    if (record.mode && !lightingOf(draft.site, record, "schedule").value) losers.add(key);
-    putChoices(draft, ownerOf(record), {}, { time: undefined, photo: undefined });
+    const choices = choicesOf(draft.site, record);
+    for (const mode of MODES)
+      if (!choices[mode] && record.chosenAt[mode])
+        putChoices(draft, ownerOf(record), {}, { [mode]: undefined });
   }
-  return losers;
+}
+
+function doubtLamp(draft: SiteDraft, device: Device, parts: Set<string>, lostGroupIds: Set<string>): void {
+  const { site } = draft;
+  const { hwId } = device;
+  const lostChoices = parts.has("journal") || lostGroupIds.has(device.groupId ?? "");
+  const lostRecord = (["observations", "lampNotes"] as const).some(
+    (collection) => parts.has(collection) && !site[collection].has(hwId),
+  );
+  const lostSchedule = [device, groupOf(site, device)].some((owner) => hasLostSchedule(site, owner));
+  // An order was for a choice that may be lost, and an older one must not go out in its place.
+  if (lostChoices || lostSchedule) draft.editNotes(hwId, { orderedAt: undefined });
+  // Nor must its group's schedule, in place of its own.
+  if (hasLostSchedule(site, device))
+    editObservation(draft, hwId, "schedule", { heldChoiceAt: chosenLighting(site, device, "schedule").at });
+  for (const setting of SETTINGS) {
+    if (lostChoices || lostRecord || (lostSchedule && setting === "schedule"))
+      editObservation(draft, hwId, setting, { doubt: "damage" });
+  }
 }
 
 /** Makes what was intact whole again, and puts in doubt all that can no longer be proved. It chooses nothing. */
@@ -47,24 +68,10 @@ export function repairSite(draft: SiteDraft, damagedParts: StoredPart[]): void {
   const lostGroupIds = restoreLostGroups(draft);
   const parts = new Set<string>([...damagedParts, ...(lostGroupIds.size > 0 ? ["groups"] : [])]);
   if (parts.size === 0) return;
-  const lostSchedules = parts.has("segments") ? undateLostSchedules(draft) : new Set<string>();
-  const { site } = draft;
-  for (const device of site.devices.values()) {
-    const group = groupOf(site, device);
-    const lostItsBasis =
-      parts.has("journal") ||
-      lostGroupIds.has(device.groupId ?? "") ||
-      (parts.has("observations") && !site.observations.has(device.hwId));
-    const lostSchedule = [device, group].some(
-      (each) => each && lostSchedules.has(segmentsKey(ownerOf(each))),
-    );
-    // An order was for a choice that may be lost, and an older one must not go out in its place.
-    if (lostItsBasis || lostSchedule) draft.editNotes(device.hwId, { orderedAt: undefined });
-    for (const setting of lostItsBasis ? SETTINGS : lostSchedule ? (["schedule"] as const) : [])
-      editObservation(draft, device.hwId, setting, { doubt: "damage" });
-  }
+  undateLostSchedules(draft);
+  for (const device of draft.site.devices.values()) doubtLamp(draft, device, parts, lostGroupIds);
   draft.editPhoneNotes({
-    damagedParts: [...new Set([...(phoneNotesOf(site).damagedParts ?? []), ...parts])],
+    damagedParts: [...new Set([...(phoneNotesOf(draft.site).damagedParts ?? []), ...parts])],
   });
 }
 
@@ -79,10 +86,11 @@ export function dismissDamage(draft: SiteDraft): void {
       else draft.remove(collection, hwId);
     }
   }
-  const ids = [site.readings, site.defaults, site.testResults].flatMap((records) => [...records.keys()]);
-  removeLampRecords(
-    draft,
-    new Set([...ids, ...idsWithSegments(site, "lamp")].filter((id) => !site.devices.has(id))),
-  );
+  const ids = [
+    ...[site.readings, site.defaults, site.testResults].flatMap((records) => [...records.keys()]),
+    ...[...site.commandLog.values()].map(({ deviceId }) => deviceId),
+    ...idsWithSegments(site, "lamp"),
+  ];
+  removeLampRecords(draft, new Set(ids.filter((id) => !site.devices.has(id))));
   draft.editPhoneNotes({ damagedParts: undefined });
 }
