@@ -232,7 +232,7 @@ test("stored data of format 1 keeps its history, and its owed writes still go ou
 test.each([
   ["v1:commandLog", "cut", "commandLog", ["Confirmed", "Custom", "Unsure", "Waiting", "No schedule"]],
   ["v1:lampNotes", "removed", "observations", ["Unsure", "Custom", "Unsure", "Unsure", "No schedule"]],
-  ["v1:timeSegments", "removed", "segments", ["Unsure", "Custom", "Unsure", "Unsure", "No schedule"]],
+  ["v1:timeSegments", "removed", "segments", ["Unsure", "Unsure", "Unsure", "Unsure", "No schedule"]],
   ["v1:journal:75:0", "removed", "journal", Array(5).fill("Unsure")],
 ])("%s, when %s, opens with a notice", async (name, damage, part, words) => {
   const storage = stored("stored-v1");

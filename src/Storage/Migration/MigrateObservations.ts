@@ -157,10 +157,12 @@ export function migrateObservations(
     const seenAt = Date.parse(observations[setting]?.at ?? UNDATED) || 0;
     return { checksum: checksumOfValue(alsoExpected), until: new Date(seenAt + 1).toISOString() };
   });
+  // The old formats date no order, and an earlier date would let older evidence end it.
+  const now = new Date(time.now).toISOString();
   const ordered = SETTINGS.filter((setting) => settings[setting].isOrdered);
   return {
     observations,
     olderChoices,
-    orderedAt: Object.fromEntries(ordered.map((each) => [each, UNDATED])),
+    orderedAt: Object.fromEntries(ordered.map((each) => [each, now])),
   };
 }
