@@ -6,7 +6,7 @@ import { HorizontalStack, layout } from "./Layout";
 import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
 
-interface ButtonProps extends PressableSurfaceProps {
+export interface ButtonProps extends PressableSurfaceProps {
   label: string;
   icon?: IconName;
   /** `main` is the filled pill, and `link` the underlined text of a destructive or minor choice. */

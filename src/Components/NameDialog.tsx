@@ -28,7 +28,10 @@ export function NameDialog({ title, name = "", warningFor, onSave, onClose }: Na
         value={typed}
         error={error}
         warning={warningFor?.(typed)}
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text);
+          setError(undefined);
+        }}
         onSubmitEditing={save}
       />
       <Button look="main" label="Save" onPress={save} />

@@ -8,10 +8,10 @@ import { eveningSegments, minutesOf, startOfSegment } from "../Lamps/Schedule";
 import { duration, timeOfDay } from "../Wording/Phrases";
 import { segmentTitle } from "../Wording/ScheduleText";
 import { FONT, usePalette } from "../Providers/Theme";
+import { useTextColour } from "./ThemedText";
 
 const TOP = 17;
-const FLOOR = 72;
-const HEIGHT = 92;
+const SIZES = { full: { floor: 72, height: 92 }, small: { floor: 41, height: 42 } };
 /** Nobody knows how long the night is, so a Photo schedule gets a token gap before the morning. */
 const UNLIT_SHARE = 0.18;
 const LABEL_WIDTH_PERCENT = 14;
@@ -61,20 +61,31 @@ function describe(schedule: Schedule): string {
   return `From ${schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "dusk"}. ${parts.join(". ")}`;
 }
 
+interface NightChartProps {
+  schedule: Schedule;
+  /** `small` is for a row, which names the hours itself. */
+  size?: keyof typeof SIZES;
+}
+
 /** The night's brightness over time. */
-export const NightChart = memo(function NightChart({ schedule }: { schedule: Schedule }): ReactElement {
+export const NightChart = memo(function NightChart({
+  schedule,
+  size = "full",
+}: NightChartProps): ReactElement {
+  const { floor, height: chartHeight } = SIZES[size];
+  const [textColour, faintColour] = [useTextColour("text"), useTextColour("faint")];
   const palette = usePalette();
   const bars = barsOf(schedule);
   return (
     <View accessible role="img" aria-label={describe(schedule)}>
-      <Svg width="100%" height={HEIGHT}>
+      <Svg width="100%" height={chartHeight}>
         {bars.map(({ left, width, brightness }, index) => {
-          const height = ((FLOOR - TOP) * brightness) / MAX_BRIGHTNESS;
+          const height = ((floor - TOP) * brightness) / MAX_BRIGHTNESS;
           return (
             <G key={index}>
               <Rect
                 x={`${left}%`}
-                y={FLOOR - height}
+                y={floor - height}
                 width={`${Math.max(0, width - 0.5)}%`}
                 height={height}
                 rx={3}
@@ -84,9 +95,9 @@ export const NightChart = memo(function NightChart({ schedule }: { schedule: Sch
               {width >= LABEL_WIDTH_PERCENT / 2 && (
                 <Text
                   x={`${Math.min(95, Math.max(6, left + width / 2))}%`}
-                  y={FLOOR - height - 4}
+                  y={floor - height - 4}
                   textAnchor="middle"
-                  fill={palette.text}
+                  fill={textColour}
                   fontFamily={FONT.medium}
                   fontSize={12}
                 >
@@ -96,14 +107,14 @@ export const NightChart = memo(function NightChart({ schedule }: { schedule: Sch
             </G>
           );
         })}
-        <Rect x={0} y={FLOOR} width="100%" height={1} fill={palette.outline} />
-        {ticksOf(schedule, bars).map(([left, label]) => (
+        <Rect x={0} y={floor} width="100%" height={1} fill={palette.outline} />
+        {(size === "full" ? ticksOf(schedule, bars) : []).map(([left, label]) => (
           <Text
             key={left}
             x={`${left}%`}
-            y={HEIGHT - 4}
+            y={chartHeight - 4}
             textAnchor={left === 0 ? "start" : left === 100 ? "end" : "middle"}
-            fill={palette.faint}
+            fill={faintColour}
             fontFamily={FONT.regular}
             fontSize={12}
           >

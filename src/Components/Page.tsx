@@ -59,7 +59,7 @@ export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<S
   );
 }
 
-type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtractor"> & {
+type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtractor" | "windowSize"> & {
   /** What stands above the rows. */
   children?: ReactNode;
 };

@@ -75,12 +75,13 @@ export function PageHeader({
 }
 
 /** For a page about one group or lamp, whose name the Back button may have to cut short. */
-export function TargetPageHeader({ target, title }: { target: GroupOrLamp; title: string }): ReactElement {
-  const name = useNameOf(target);
+export function TargetPageHeader(props: { target: GroupOrLamp; title: string; back?: string }): ReactElement {
+  const name = useNameOf(props.target);
+  const { title, back = name } = props;
   const { width, fontScale } = useWindowDimensions();
   const fits =
     name.length * LETTER_WIDTH * fontScale <= Math.min(width, SIZE.column) * BACK_SHARE - BACK_ICON_WIDTH;
-  return <PageHeader back={name} title={title} subtitle={fits ? undefined : name} />;
+  return <PageHeader back={back} title={title} subtitle={fits && back === name ? undefined : name} />;
 }
 
 const styles = StyleSheet.create({

@@ -91,10 +91,17 @@ interface ModeBadgesProps {
   powerMode: PowerMode | undefined;
   /** What to say where there is no schedule. */
   noSchedule: string;
+  noScheduleTone?: Tone;
   unsure?: { schedule?: unknown; powerMode?: unknown };
 }
 
-export function ModeBadges({ schedule, powerMode, noSchedule, unsure }: ModeBadgesProps): ReactElement {
+export function ModeBadges({
+  schedule,
+  powerMode,
+  noSchedule,
+  noScheduleTone = "faint",
+  unsure,
+}: ModeBadgesProps): ReactElement {
   return (
     <>
       {schedule ? (
@@ -105,7 +112,7 @@ export function ModeBadges({ schedule, powerMode, noSchedule, unsure }: ModeBadg
           unsure={Boolean(unsure?.schedule)}
         />
       ) : (
-        <Badge icon="calendar-blank-outline" word={noSchedule} tone="faint" />
+        <Badge icon="calendar-blank-outline" word={noSchedule} tone={noScheduleTone} />
       )}
       {powerMode && (
         <Badge icon="flash-outline" word={POWER_MODE_NAMES[powerMode]} unsure={Boolean(unsure?.powerMode)} />

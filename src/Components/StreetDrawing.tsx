@@ -7,7 +7,7 @@ import { Hint } from "./Cards";
 import { HorizontalStack } from "./Layout";
 
 /** Most in need first. */
-const STATES = ["faulty", "unsure", "waiting", "unchecked", "custom", "confirmed"] as const;
+const STATES = ["faulty", "unsure", "waiting", "unchecked", "no schedule", "custom", "confirmed"] as const;
 export type PoleState = (typeof STATES)[number];
 
 type Shape = (x: number, y: number, radius: number) => string;
@@ -27,6 +27,7 @@ const LOOKS: Record<PoleState, { tone: Tone; isFilled: boolean; shape: Shape }> 
     isFilled: false,
     shape: (x, y, r) => `M${x - r} ${y - r}h${2 * r}v${2 * r}h${-2 * r}z`,
   },
+  "no schedule": { tone: "amber", isFilled: false, shape: (x, y, r) => `M${x - r} ${y}h${2 * r}` },
   custom: {
     tone: "custom",
     isFilled: true,

@@ -19,7 +19,7 @@ export function summarizeLamp(site: Site, device: Device, context: LampContext):
 /** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */
 export function byNeedForAttention(a: LampSummary, b: LampSummary): number {
   const rank = ({ status, findings }: LampSummary): number =>
-    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : status.word === "Custom" ? 2 : 3;
+    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : status.word === "Confirmed" ? 3 : 2;
   return rank(a) - rank(b);
 }
 
@@ -34,6 +34,11 @@ export interface LampTally {
   /** The most common reason for which lamps are owed something, and how many have it. */
   mainReason?: { reason: OwedReason; lamps: number };
   lastSyncAt?: string;
+}
+
+/** All that is left to do is to hear from the lamps themselves what a file has told. */
+export function isAllReportedDone({ needUpdate, reportedDone }: LampTally): boolean {
+  return needUpdate > 0 && reportedDone === needUpdate;
 }
 
 export function tallyLamps(site: Site, lamps: readonly LampSummary[]): LampTally {

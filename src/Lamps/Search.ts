@@ -1,8 +1,7 @@
-import type { LampSummary } from "./LampSummary";
-import type { Group } from "./Records";
+import type { Device, Group } from "./Records";
 
 /** Letter case, accents and runs of spaces make no difference. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   return text.normalize("NFKD").replace(/\p{M}/gu, "").replace(/\s+/g, " ").trim().toLowerCase();
 }
 
@@ -10,23 +9,26 @@ function foldHwId(text: string): string {
   return text.replace(/[\s:.-]/g, "").toLowerCase();
 }
 
-/** Gives the function that finds groups by name, and lamps by name and then by hwId. */
-export function createSiteSearch(
-  groups: Group[],
-  lamps: LampSummary[],
-): (typed: string) => { groups: Group[]; lamps: LampSummary[] } {
-  const entries = lamps.map((lamp) => ({
-    lamp,
-    name: foldText(lamp.device.name),
-    hwId: foldHwId(lamp.device.hwId),
-  }));
+export function findGroups(groups: Group[], typed: string): Group[] {
+  return groups.filter(({ name }) => foldText(name).includes(foldText(typed)));
+}
+
+/** Gives the function that finds lamps by name or by `alsoBy`, and after those by hwId. */
+export function createLampSearch(
+  lamps: Device[],
+  alsoBy: (device: Device) => string = () => "",
+): (typed: string) => Device[] {
+  let entries: { device: Device; name: string; hwId: string }[] | undefined;
   return (typed) => {
     const [text, id] = [foldText(typed), foldHwId(typed)];
+    if (text === "") return lamps;
+    entries ??= lamps.map((device) => ({
+      device,
+      name: foldText(`${alsoBy(device)} ${device.name}`),
+      hwId: foldHwId(device.hwId),
+    }));
     const byName = entries.filter(({ name }) => name.includes(text));
     const byHwId = entries.filter(({ name, hwId }) => id !== "" && hwId.includes(id) && !name.includes(text));
-    return {
-      groups: groups.filter(({ name }) => foldText(name).includes(text)),
-      lamps: [...byName, ...byHwId].map(({ lamp }) => lamp),
-    };
+    return [...byName, ...byHwId].map(({ device }) => device);
   };
 }

@@ -117,6 +117,10 @@ export function dayAndMonth(isoTime: string): string {
   return format(isoTime, "d MMM");
 }
 
+export function dayWithYear(isoTime: string): string {
+  return format(isoTime, "d MMM yyyy");
+}
+
 export function dateTimeToSecond(isoTime: string): string {
   return format(isoTime, "d MMM yyyy, HH:mm:ss");
 }

@@ -17,6 +17,15 @@ export function scheduleHours(schedule: Schedule): string {
   return `dusk + ${duration(total)}${morning > 0 ? `, dawn − ${duration(morning)}` : ""}`;
 }
 
+/** "Low", or "Time 18:00–06:00 at 100%, 50%" */
+export function briefValue(value: LightingValue): string {
+  if (typeof value === "string") return POWER_MODE_NAMES[value];
+  const levels = value.segments.flatMap(({ durationMin, brightness }) =>
+    durationMin > 0 ? `${brightness}%` : [],
+  );
+  return `${MODE_NAMES[value.mode]} ${scheduleHours(value)} at ${levels.join(", ") || "0%"}`;
+}
+
 /** In full, so that two values that differ never read alike. */
 export function describeValue(value: LightingValue | null | undefined): string {
   if (!value || typeof value === "string") return value ? POWER_MODE_NAMES[value] : "None";
