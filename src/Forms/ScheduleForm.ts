@@ -1,11 +1,14 @@
-import { asSchedule, heldSchedule, intendedValue } from "../Lamps/LightingValues";
+import { choicesOf, type LampContext } from "../Lamps/Choices";
 import { MAX_BRIGHTNESS, MAX_NIGHT_MIN } from "../Lamps/Limits";
+import { messageOf } from "../Lamps/Problem";
 import type { Mode, Schedule, Segment } from "../Lamps/Records";
-import { storedSchedule, totalMinutesOf } from "../Lamps/Schedule";
+import { totalMinutesOf } from "../Lamps/Schedule";
 import { groupOf, type Site } from "../Lamps/Site";
 import type { GroupOrLamp } from "../Lamps/Target";
+import { sameValue } from "../Lamps/Values";
 import { duration, timeOfDay } from "../Wording/Phrases";
-import { segmentTitle, totalProblem } from "../Wording/ScheduleText";
+import { describeValue, segmentTitle, totalProblem } from "../Wording/ScheduleText";
+import { settingOfLamp } from "./SettingOfLamp";
 import { readTimeOfDay, readWholeNumber } from "./TypedNumbers";
 
 export interface SegmentFields {
@@ -31,6 +34,8 @@ export interface FormReading {
   totalError?: string;
   /** The first error of all. */
   problem?: string;
+  /** What the controller makes of the schedule, if it keeps a coarser one or cannot keep it at all. */
+  controllerNote?: string;
 }
 
 const SUGGESTED_START = 18 * 60;
@@ -60,7 +65,7 @@ function fieldsOf({ durationMin, brightness }: Segment): SegmentFields {
   };
 }
 
-function formFor(schedule: Schedule): ScheduleForm {
+export function formFor(schedule: Schedule): ScheduleForm {
   const start = schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "";
   return { mode: schedule.mode, start, rows: schedule.segments.map(fieldsOf) };
 }
@@ -88,7 +93,20 @@ function readRow(row: SegmentFields, title: string): { segment: Segment; errors:
   return { segment: { durationMin, brightness: errors.brightness ? 0 : brightness }, errors };
 }
 
-export function readForm(form: ScheduleForm): FormReading {
+function askController(
+  schedule: Schedule,
+  { keptSchedule }: LampContext,
+): Pick<FormReading, "problem" | "controllerNote"> {
+  try {
+    const kept = keptSchedule(schedule);
+    if (sameValue(kept, schedule)) return {};
+    return { controllerNote: `The controller will keep this as ${describeValue(kept)}.` };
+  } catch (error) {
+    return { problem: messageOf(error), controllerNote: messageOf(error) };
+  }
+}
+
+export function readForm(form: ScheduleForm, context: LampContext): FormReading {
   const rows = form.rows.map((row, index) => readRow(row, segmentTitle(form.mode, index)));
   const segments = rows.map((row) => row.segment);
   const rowErrors = rows.map((row) => row.errors);
@@ -103,30 +121,30 @@ export function readForm(form: ScheduleForm): FormReading {
       : undefined;
   const totalError = totalProblem(schedule);
   const problem = startError ?? totalError ?? rowErrors.flatMap((errors) => Object.values(errors))[0];
-  return { schedule, startError, rowErrors, totalError, problem };
+  const reading = { schedule, startError, rowErrors, totalError, problem };
+  return problem ? reading : { ...reading, ...askController(schedule, context) };
 }
 
 export type ScheduleForms = Record<Mode, ScheduleForm>;
 
-/** What Lamp Control opens with: for a lamp, what it is meant to have, or else what it holds. */
-export function openingForms(site: Site, target: GroupOrLamp): { mode: Mode; forms: ScheduleForms } {
+/** What Lamp Control opens with. On a lamp's other tab, its own schedule comes before its group's. */
+export function openingForms(
+  site: Site,
+  target: GroupOrLamp,
+  context: LampContext,
+): { mode: Mode; forms: ScheduleForms } {
   const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
   const group = device ? groupOf(site, device) : site.groups.get(target.id);
-  const active =
-    device && (asSchedule(intendedValue(site, device, "schedule")) ?? heldSchedule(site, device));
+  const active = device && settingOfLamp(site, device, "schedule", context);
   const formOf = (mode: Mode): ScheduleForm =>
     formFor(
       (active?.mode === mode ? active : undefined) ??
-        (group && storedSchedule(site, { type: "group", id: group.id }, mode)) ??
-        (device && storedSchedule(site, { type: "device", id: device.id }, mode)) ??
+        (device && choicesOf(site, device)[mode]) ??
+        (group && choicesOf(site, group)[mode]) ??
         SUGGESTIONS[mode],
     );
   return {
     mode: active?.mode ?? group?.mode ?? "time",
     forms: { time: formOf("time"), photo: formOf("photo") },
   };
-}
-
-export function sameForm(a: ScheduleForm, b: ScheduleForm): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
 }

@@ -9,7 +9,7 @@ function valueOfDigit(digit: string): number {
 }
 
 /** Digits of any script and full-width signs become plain ones, and the marks of writing direction go. */
-function tidy(text: string): string {
+export function tidy(text: string): string {
   return text
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")
