@@ -13,11 +13,12 @@ export type Routes = {
   NeedsVisit: { target: GroupOrSite; back: string };
   MeshSetting: { groupId: string; back: string };
   AddMembers: { groupId: string };
+  MoveLamps: { groupId: string };
   CommandLog: { groupId: string };
   DeviceDetail: { deviceId: string; back: string };
   MoveToGroup: { deviceId: string };
   ReplaceController: { deviceId: string };
-  LampControl: { target: GroupOrLamp };
+  LampControl: { target: GroupOrLamp; back?: string };
   ClockSync: { target: GroupOrLamp };
   LampTest: { target: GroupOrLamp };
   ReadData: { target: GroupOrLamp };

@@ -12,6 +12,8 @@ interface ActionGridProps {
   target: GroupOrLamp;
   navigation: Navigator;
   onMesh: () => void;
+  /** A group without lamps has none to sync, test or read. */
+  isEmpty?: boolean;
 }
 
 /** The six actions that a group and a single lamp share. */
@@ -19,23 +21,25 @@ export const ActionGrid = memo(function ActionGrid({
   target,
   navigation,
   onMesh,
+  isEmpty,
 }: ActionGridProps): ReactElement {
   const palette = usePalette();
   const [choosingPower, setChoosingPower] = useState(false);
-  const actions: [string, IconName, () => void][] = [
+  const actions: [label: string, icon: IconName, onPress: () => void, disabled?: boolean][] = [
     ["Lamp Control", "lightbulb-on-outline", () => navigation.navigate("LampControl", { target })],
     ["Power Mode", "flash-outline", () => setChoosingPower(true)],
-    ["Clock Sync", "clock-check-outline", () => navigation.navigate("ClockSync", { target })],
-    ["Test", "clipboard-pulse-outline", () => navigation.navigate("LampTest", { target })],
-    ["Read Data", "gauge", () => navigation.navigate("ReadData", { target })],
+    ["Clock Sync", "clock-check-outline", () => navigation.navigate("ClockSync", { target }), isEmpty],
+    ["Test", "clipboard-pulse-outline", () => navigation.navigate("LampTest", { target }), isEmpty],
+    ["Read Data", "gauge", () => navigation.navigate("ReadData", { target }), isEmpty],
     ["Mesh Setting", "lan", onMesh],
   ];
   return (
     <View style={styles.grid}>
-      {actions.map(([label, icon, onPress]) => (
+      {actions.map(([label, icon, onPress, disabled]) => (
         <PressableSurface
           key={label}
           aria-label={label}
+          disabled={disabled}
           onPress={onPress}
           style={[styles.cell, { backgroundColor: palette.card }]}
         >

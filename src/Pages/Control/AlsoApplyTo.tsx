@@ -1,20 +1,27 @@
 import { useState, type ReactElement } from "react";
 
 import { ActionRow, ChoiceRow } from "../../Components/Rows";
-import { wantedSchedule } from "../../Lamps/LightingValues";
+import { lightingOf } from "../../Lamps/Choices";
+import type { LightingSetting } from "../../Lamps/Records";
 import { orderedGroups } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
-import { MODE_NAMES, someNames } from "../../Wording/Phrases";
-import { scheduleHours } from "../../Wording/ScheduleText";
+import { SETTING_NAMES, someNames } from "../../Wording/Phrases";
+import { briefValue } from "../../Wording/ScheduleText";
 
 interface AlsoApplyToProps {
+  setting: LightingSetting;
   ownGroupId: string;
   chosenIds: string[];
   onChange: (chosenIds: string[]) => void;
 }
 
-/** The other groups that are to get the same schedule. */
-export function AlsoApplyTo({ ownGroupId, chosenIds, onChange }: AlsoApplyToProps): ReactElement | null {
+/** The other groups that are to get the same. */
+export function AlsoApplyTo({
+  setting,
+  ownGroupId,
+  chosenIds,
+  onChange,
+}: AlsoApplyToProps): ReactElement | null {
   const site = useSite();
   const [isOpen, setOpen] = useState(false);
   const others = orderedGroups(site).filter(({ id }) => id !== ownGroupId);
@@ -43,16 +50,14 @@ export function AlsoApplyTo({ ownGroupId, chosenIds, onChange }: AlsoApplyToProp
       )}
       {isOpen &&
         others.map((group) => {
-          const schedule = wantedSchedule(site, group);
+          const { value } = lightingOf(site, group, setting);
           const isChosen = chosenIds.includes(group.id);
           return (
             <ChoiceRow
               key={group.id}
               role="checkbox"
               label={group.name}
-              detail={
-                schedule ? `Now ${MODE_NAMES[schedule.mode]}, ${scheduleHours(schedule)}` : "No schedule yet"
-              }
+              detail={value ? `Now ${briefValue(value)}` : `No ${SETTING_NAMES[setting]} yet`}
               chosen={isChosen}
               onPress={() =>
                 onChange(isChosen ? chosenIds.filter((id) => id !== group.id) : [...chosenIds, group.id])

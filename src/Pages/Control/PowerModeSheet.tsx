@@ -1,18 +1,24 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Notice } from "../../Components/Cards";
+import { Answers, useOpenQuestion } from "../../Components/ConfirmHost";
 import { layout } from "../../Components/Layout";
 import { ChoiceRow } from "../../Components/Rows";
 import { Sheet } from "../../Components/Sheet";
+import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { wantedPowerMode, withOwnSetting } from "../../Lamps/LightingValues";
-import { POWER_MODES, type PowerMode } from "../../Lamps/Records";
-import { groupOf, membersOf, notesOf, type Site } from "../../Lamps/Site";
+import { overridesInGroups, replacedText } from "../../Forms/SaveWarnings";
+import { settingOfLamp } from "../../Forms/SettingOfLamp";
+import { groupFollowedBy, lightingOf } from "../../Lamps/Choices";
+import { POWER_MODES, type Device, type PowerMode } from "../../Lamps/Records";
+import type { Site } from "../../Lamps/Site";
 import type { GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useSite } from "../../Providers/EngineState";
-import { NAMES_IN_A_WARNING, POWER_MODE_NAMES, someNames } from "../../Wording/Phrases";
+import { useLampContext, useSite } from "../../Providers/EngineState";
+import { POWER_MODE_NAMES } from "../../Wording/Phrases";
+import { AlsoApplyTo } from "./AlsoApplyTo";
+import { askBeforeChoice } from "./askBeforeChoice";
 
 const EFFECTS: Record<PowerMode, string> = {
   high: "Full output",
@@ -21,27 +27,12 @@ const EFFECTS: Record<PowerMode, string> = {
   intelligent: "The controller dims as its battery falls",
 };
 
-function currentChoice(site: Site, { kind, id }: GroupOrLamp): PowerMode | null | undefined {
-  const group = kind === "group" && site.groups.get(id);
-  if (group) return wantedPowerMode(group);
-  return notesOf(site, id).powerMode.doubt ? undefined : site.devices.get(id)?.powerMode;
-}
-
-/** A choice is sent at once, so what it does to custom settings is said beforehand. */
-function warningFor(site: Site, { kind, id }: GroupOrLamp): string | undefined {
-  if (kind === "group") {
-    const custom = withOwnSetting(site, membersOf(site, id), ["powerMode"]);
-    return custom.length > 0
-      ? `Your choice replaces the custom power mode of ${someNames(custom, NAMES_IN_A_WARNING)}.`
-      : undefined;
-  }
-  const device = site.devices.get(id);
-  const group = device && groupOf(site, device);
-  const wanted = group && wantedPowerMode(group);
-  return (
-    group &&
-    `${wanted ? `Any choice but the group's ${POWER_MODE_NAMES[wanted]}` : "A choice here"} makes this lamp Custom.`
-  );
+/** A choice is sent at once, so that it makes a member Custom is said beforehand. */
+function customWarning(site: Site, device: Device): string | undefined {
+  const group = groupFollowedBy(site, device);
+  const { value } = lightingOf(site, group, "powerMode");
+  const choice = value ? `Any choice but the group's ${POWER_MODE_NAMES[value]}` : "A choice here";
+  return group && `${choice} makes this lamp Custom.`;
 }
 
 export function PowerModeSheet({
@@ -51,18 +42,50 @@ export function PowerModeSheet({
   target: GroupOrLamp;
   onClose: () => void;
 }): ReactElement {
-  const { lampActions } = useEngine();
+  const { store, lampActions } = useEngine();
   const site = useSite();
-  const current = currentChoice(site, target);
-  const warning = warningFor(site, target);
-  const choose = useAction((powerMode: PowerMode) => {
+  const context = useLampContext();
+  const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);
+  // Asked inside the sheet: iOS does not present a dialog while it shows or dismisses another.
+  const [question, ask] = useOpenQuestion();
+  const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
+  const current = device
+    ? settingOfLamp(site, device, "powerMode", context)
+    : lightingOf(site, site.groups.get(target.id), "powerMode").value;
+  const warning = device && customWarning(site, device);
+
+  const choose = useAction(async (powerMode: PowerMode) => {
+    const answer = await askBeforeChoice(ask, {
+      yes: "Save anyway",
+      warnings: [replacedText(store.site, alsoGroupIds, powerMode)],
+      overrides: device ? [] : overridesInGroups(store, [target.id, ...alsoGroupIds], powerMode),
+    });
+    if (!answer) return;
     // First, since a toast about a failed save would sit under the sheet.
     onClose();
-    return lampActions.setPowerMode(target, powerMode);
+    await lampActions.setPowerMode(target, powerMode, { ...answer, alsoGroupIds });
   });
+
+  if (question)
+    return (
+      <Sheet title={question.title} onClose={onClose}>
+        <ThemedText centred role="alert">
+          {question.text}
+        </ThemedText>
+        <Answers {...question} />
+      </Sheet>
+    );
   return (
     <Sheet title="Power Mode" onClose={onClose}>
       {warning !== undefined && <Notice icon="tune-variant" tone="custom" title={warning} />}
+      {!device && (
+        <AlsoApplyTo
+          setting="powerMode"
+          ownGroupId={target.id}
+          chosenIds={alsoGroupIds}
+          onChange={setAlsoGroupIds}
+        />
+      )}
       <View role="radiogroup" aria-label="Output" style={layout.stack}>
         {POWER_MODES.map((mode) => (
           <ChoiceRow
