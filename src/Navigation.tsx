@@ -14,6 +14,7 @@ import { AddMembers } from "./Pages/Group/AddMembers";
 import { CommandLog } from "./Pages/Group/CommandLog";
 import { GroupDetail } from "./Pages/Group/GroupDetail";
 import { MeshSetting } from "./Pages/Group/MeshSetting";
+import { MoveLamps } from "./Pages/Group/MoveLamps";
 import { Home } from "./Pages/Home/Home";
 import type { Routes } from "./Pages/Routes";
 import { AddLamp } from "./Pages/Scan/AddLamp";
@@ -42,6 +43,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="NeedsVisit" component={NeedsVisit} />
         <Stack.Screen name="MeshSetting" component={MeshSetting} />
         <Stack.Screen name="AddMembers" component={AddMembers} />
+        <Stack.Screen name="MoveLamps" component={MoveLamps} />
         <Stack.Screen name="CommandLog" component={CommandLog} />
         <Stack.Screen name="DeviceDetail" component={DeviceDetail} />
         <Stack.Screen name="MoveToGroup" component={MoveToGroup} />

@@ -1,78 +1,71 @@
-import { useState, type ReactElement } from "react";
+import { useCallback, useMemo, type ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { HorizontalStack } from "../../Components/Layout";
-import { Page, PageList } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
-import { ChoiceRow } from "../../Components/Rows";
+import { Page, PageScroll } from "../../Components/Page";
+import { TargetPageHeader } from "../../Components/PageHeader";
 import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
-import { groupOf } from "../../Lamps/Site";
 import { groupTarget } from "../../Lamps/Target";
-import { counted } from "../../Wording/Phrases";
 import { useSite } from "../../Providers/EngineState";
+import { counted } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
-import { useJoin } from "./useJoin";
+import { LampPicker } from "./LampPicker";
+import { useLampPicking } from "./useLampPicking";
+import { useMove } from "./useMove";
 
 export function AddMembers({ navigation, route }: PageProps<"AddMembers">): ReactElement {
   const { groupId } = route.params;
-  const site = useSite();
-  const join = useJoin(groupTarget(groupId));
-  const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
-  const outsiders = sortByName([...site.devices.values()].filter((device) => device.groupId !== groupId));
-  const ungrouped = outsiders.filter((device) => device.groupId === null);
-  const chosen = outsiders.filter(({ id }) => chosenIds.has(id));
-
-  const toggle = (id: string): void => {
-    const next = new Set(chosenIds);
-    if (!next.delete(id)) next.add(id);
-    setChosenIds(next);
-  };
-  const add = useAction(async () => (await join(groupId, chosen)) && navigation.goBack());
-  const renderLamp = ({ item }: { item: Device }): ReactElement => {
-    const group = groupOf(site, item);
-    const detail = group ? `Moves here from ${group.name}` : "In no group";
-    return (
-      <ChoiceRow
-        role="checkbox"
-        label={item.name}
-        detail={detail}
-        chosen={chosenIds.has(item.id)}
-        onPress={() => toggle(item.id)}
-      />
+  const { devices, groups } = useSite();
+  const move = useMove();
+  // The ungrouped come first, then group by group, so that a range stays within one.
+  const outsiders = useMemo(() => {
+    const placeOf = (device: Device): number => groups.get(device.groupId ?? "")?.sortOrder ?? -Infinity;
+    return sortByName([...devices.values()].filter((device) => device.groupId !== groupId)).sort(
+      (a, b) => placeOf(a) - placeOf(b) || 0,
     );
-  };
+  }, [devices, groups, groupId]);
+  const groupNameOf = useCallback(
+    (device: Device) => groups.get(device.groupId ?? "")?.name ?? "In no group",
+    [groups],
+  );
+  const picking = useLampPicking(outsiders, groupNameOf);
+  const { chosen, rangeProblem } = picking;
+  const ungrouped = outsiders.filter((device) => device.groupId === null);
+  const add = useAction(async () => (await move([...chosen], { id: groupId })) && navigation.goBack());
 
   return (
     <Page
-      header={<PageHeader back="Mesh Setting" title="Add lamps" />}
+      header={<TargetPageHeader target={groupTarget(groupId)} back="Mesh Setting" title="Add lamps" />}
       footer={
         <HorizontalStack wrap spread>
           <Button
             look="link"
             label="All ungrouped"
             disabled={ungrouped.length === 0}
-            onPress={() => setChosenIds(new Set([...chosenIds, ...ungrouped.map(({ id }) => id)]))}
+            onPress={() => picking.tick(ungrouped, true)}
           />
           <Button
             look="main"
-            label={`Add ${counted(chosen.length, "lamp")}`}
-            disabled={chosen.length === 0}
+            label={`Add ${counted(chosen.size, "lamp")}`}
+            disabled={chosen.size === 0 || rangeProblem !== undefined}
             onPress={add}
           />
         </HorizontalStack>
       }
     >
-      <PageList
-        data={[...ungrouped, ...outsiders.filter((device) => device.groupId !== null)]}
-        renderItem={renderLamp}
-      >
-        {outsiders.length === 0 && (
+      {outsiders.length > 0 ? (
+        <LampPicker
+          picking={picking}
+          detailOf={(device) => (device.groupId === null ? "" : "Moves here from ") + groupNameOf(device)}
+        />
+      ) : (
+        <PageScroll>
           <Hint centred>No bound lamp is outside this group. Scan from Home to bind more.</Hint>
-        )}
-      </PageList>
+        </PageScroll>
+      )}
     </Page>
   );
 }

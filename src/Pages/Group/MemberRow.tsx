@@ -1,47 +1,53 @@
 import { memo, type ReactElement } from "react";
 
-import { failureOf } from "../../Commands/Run";
+import { failureOf, type LampProgress } from "../../Commands/Run";
 import { Hint } from "../../Components/Cards";
-import { HealthFaults } from "../../Components/HealthFaults";
+import { Findings } from "../../Components/Findings";
 import { HorizontalStack } from "../../Components/Layout";
-import { LampCard, type LampInRun } from "../../Components/Runs/LampCard";
+import { LampCard } from "../../Components/Runs/LampCard";
 import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
-import type { Findings, LampNotes } from "../../Lamps/Records";
+import type { Site } from "../../Lamps/Site";
+import { sameJson } from "../../Lamps/Values";
 import { explainStatus } from "../../Wording/StatusText";
 
-interface MemberRowProps extends LampInRun {
+interface MemberRowProps {
+  site: Site;
   lamp: LampSummary;
-  notes: LampNotes;
-  findings: Findings;
+  name: string;
+  runId?: number;
+  progress?: LampProgress;
   onOpen: (deviceId: string) => void;
 }
 
-function MemberRowBody({ lamp, notes, findings, onOpen, ...inRun }: MemberRowProps): ReactElement {
-  const { device, status, faults } = lamp;
-  const explanation = explainStatus(status, notes, failureOf(inRun.progress)?.reason);
+function MemberRowBody({ site, lamp, name, onOpen, ...inRun }: MemberRowProps): ReactElement {
+  const { device, status } = lamp;
+  const explanation = explainStatus(site, device, status, failureOf(inRun.progress)?.reason);
   return (
     <LampCard testID={`member-${device.hwId}`} onPress={() => onOpen(device.id)} {...inRun}>
       <HorizontalStack wrap spread>
-        <ThemedText kind="row">{device.name}</ThemedText>
+        <ThemedText kind="row">{name}</ThemedText>
         <StatusLabel {...lampStatusLabel(lamp)} />
       </HorizontalStack>
-      <HealthFaults faults={faults} findings={findings} />
+      <Findings site={site} lamp={lamp} />
       {explanation !== "" && <Hint>{explanation}</Hint>}
     </LampCard>
   );
 }
 
-/** Summaries are made anew at every change of the site, so they are compared by value. */
+const LAMP_RECORDS = ["observations", "verdicts", "lampNotes"] as const;
+
+/** The site is new at every result of any lamp, so only this lamp's part of it is compared. */
 function showsTheSame(
-  { lamp: lampBefore, ...before }: MemberRowProps,
-  { lamp, ...after }: MemberRowProps,
+  { site: siteBefore, lamp: lampBefore, ...before }: MemberRowProps,
+  { site, lamp, ...after }: MemberRowProps,
 ): boolean {
+  const { hwId } = lamp.device;
   return (
     (Object.keys(after) as (keyof typeof after)[]).every((key) => before[key] === after[key]) &&
-    lampBefore.device === lamp.device &&
-    JSON.stringify(lampBefore.status) === JSON.stringify(lamp.status)
+    LAMP_RECORDS.every((records) => siteBefore[records].get(hwId) === site[records].get(hwId)) &&
+    sameJson(lampBefore, lamp)
   );
 }
 

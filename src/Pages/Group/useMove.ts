@@ -1,27 +1,26 @@
-import { useConfirm } from "../../Components/ConfirmHost";
-import { wantedValue, withOwnSetting } from "../../Lamps/LightingValues";
-import { LIGHTING_SETTINGS, type Device } from "../../Lamps/Records";
-import type { GroupOrLamp } from "../../Lamps/Target";
+import type { Destination } from "../../Commands/Actions/SiteActions";
+import { useAsk } from "../../Components/ConfirmHost";
+import { overridesAmong } from "../../Forms/SaveWarnings";
+import { valuesOfGroup } from "../../Lamps/Overrides";
+import type { Device } from "../../Lamps/Records";
 import { useEngine } from "../../Providers/EngineProvider";
-import { NAMES_IN_A_WARNING, someNames } from "../../Wording/Phrases";
+import { askBeforeChoice } from "../Control/askBeforeChoice";
 
-/** Moves lamps into a group, after asking if that replaces settings of their own. Gives false on a no. */
-export function useJoin(target: GroupOrLamp): (groupId: string, devices: Device[]) => Promise<boolean> {
+/** Moves lamps, after asking if that replaces settings of their own. Gives false on Cancel. */
+export function useMove(): (devices: Device[], destination: Destination) => Promise<boolean> {
   const { store, siteActions } = useEngine();
-  const confirm = useConfirm();
-  return async (groupId, devices) => {
+  const ask = useAsk();
+  return async (devices, destination) => {
     const { site } = store;
-    const chosen = LIGHTING_SETTINGS.filter((setting) =>
-      wantedValue(site, site.groups.get(groupId), setting),
-    );
-    const losing = withOwnSetting(site, devices, chosen);
-    const text = `The group's settings will replace the custom settings of ${someNames(losing, NAMES_IN_A_WARNING)}.`;
-    if (losing.length > 0 && !(await confirm({ title: "Replace custom settings?", text, yes: "Replace" })))
-      return false;
-    await siteActions.join(
-      groupId,
+    const settingsFromId = destination && ("id" in destination ? destination.id : destination.modelId);
+    const values = valuesOfGroup(site, site.groups.get(settingsFromId ?? ""));
+    const overrides = destination ? overridesAmong(store, devices, values) : [];
+    const answer = await askBeforeChoice(ask, { yes: "Move anyway", overrides });
+    if (!answer) return false;
+    await siteActions.move(
       devices.map(({ id }) => id),
-      target,
+      destination,
+      answer,
     );
     return true;
   };
