@@ -7,15 +7,15 @@ import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { SearchField } from "../../Components/SearchField";
 import { ThemedText } from "../../Components/ThemedText";
-import { needsUpdate } from "../../Lamps/LampStatus";
 import { tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
-import { createSiteSearch } from "../../Lamps/Search";
+import { createLampSearch, findGroups } from "../../Lamps/Search";
 import { orderedGroups } from "../../Lamps/Site";
-import { WHOLE_SITE } from "../../Lamps/Target";
-import { useLampSummaries, useSite } from "../../Providers/EngineState";
+import { groupTarget, WHOLE_SITE } from "../../Lamps/Target";
+import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useRunFor } from "../../Providers/RunState";
 import { SIZE, usePalette } from "../../Providers/Theme";
+import { useWalkButtons } from "../Group/useWalkButtons";
 import type { PageProps } from "../Routes";
 import { DamageNotice } from "./DamageNotice";
 import { GroupRow, LampRow } from "./HomeRows";
@@ -44,25 +44,42 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const palette = usePalette();
   const site = useSite();
   const lamps = useLampSummaries(WHOLE_SITE);
-  const run = useRunFor(WHOLE_SITE, ["catchUp", "check"]);
+  const labelOf = useLampLabel();
+  const tally = useMemo(() => tallyLamps(site, lamps), [site, lamps]);
+  const { filled } = useWalkButtons(WHOLE_SITE, tally);
+  const run = useRunFor(WHOLE_SITE, ["update", "check"]);
   const [typed, setTyped] = useState("");
   const isSearching = typed.trim() !== "";
   const members = useMemo(() => byGroupId(lamps), [lamps]);
-  const search = useMemo(
-    () => (isSearching ? createSiteSearch(orderedGroups(site), lamps) : undefined),
-    [isSearching, site, lamps],
-  );
-  const found = search?.(typed);
-  const items = found
-    ? [...section("Groups", found.groups), ...section("Lamps", found.lamps)]
+  const findLamps = useMemo(() => {
+    const summaries = new Map(lamps.map((lamp) => [lamp.device, lamp]));
+    const search = createLampSearch([...summaries.keys()]);
+    return (text: string) => search(text).flatMap((device) => summaries.get(device) ?? []);
+  }, [lamps]);
+  const items = isSearching
+    ? [...section("Groups", findGroups(orderedGroups(site), typed)), ...section("Lamps", findLamps(typed))]
     : [...section("Groups", orderedGroups(site)), ...section("Ungrouped lamps", members.get(null) ?? [])];
 
+  const openScan = (): void => {
+    // The search would hide the lamp that is about to be added.
+    setTyped("");
+    navigation.navigate("Scan");
+  };
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     if (typeof item === "string") return <ThemedText kind="section">{item}</ThemedText>;
     if ("device" in item) {
       const open = (): void =>
         navigation.navigate("DeviceDetail", { deviceId: item.device.id, back: "Home" });
-      return <LampRow testID={keyOf(item)} site={site} lamp={item} isFound={isSearching} onPress={open} />;
+      return (
+        <LampRow
+          testID={keyOf(item)}
+          site={site}
+          lamp={item}
+          name={labelOf(item.device)}
+          isFound={isSearching}
+          onPress={open}
+        />
+      );
     }
     const open = (): void => navigation.navigate("GroupDetail", { groupId: item.id });
     return (
@@ -70,8 +87,11 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
         testID={keyOf(item)}
         site={site}
         group={item}
-        tally={tallyLamps(members.get(item.id) ?? [])}
+        tally={tallyLamps(site, members.get(item.id) ?? [])}
         onPress={open}
+        onSetSchedule={() =>
+          navigation.navigate("LampControl", { target: groupTarget(item.id), back: "Home" })
+        }
       />
     );
   };
@@ -99,11 +119,11 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       shownRunId={isSearching ? undefined : run?.id}
       floating={
         <Button
-          look={lamps.some(({ status }) => needsUpdate(status)) ? "plain" : "main"}
+          look={filled ? "plain" : "main"}
           label="Scan"
           icon="radar"
           style={[styles.scan, { borderColor: palette.lamplight }]}
-          onPress={() => navigation.navigate("Scan")}
+          onPress={openScan}
         />
       }
     >
@@ -112,7 +132,9 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
         {isSearching && items.length === 0 && (
           <Hint centred>No group or lamp has that in its name or id.</Hint>
         )}
-        {!isSearching && lamps.length > 0 && <SiteStatus lamps={lamps} run={run} navigation={navigation} />}
+        {!isSearching && lamps.length > 0 && (
+          <SiteStatus lamps={lamps} tally={tally} run={run} navigation={navigation} />
+        )}
         {!isSearching && lamps.length === 0 && (
           <View style={[styles.empty, items.length === 0 && styles.alone]}>
             <StreetScene />

@@ -2,18 +2,21 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Hint } from "../../Components/Cards";
-import { HealthFaults } from "../../Components/HealthFaults";
-import { HorizontalStack, VerticalStack } from "../../Components/Layout";
-import { Row } from "../../Components/Rows";
+import { Findings } from "../../Components/Findings";
+import { Card, HorizontalStack, layout, VerticalStack } from "../../Components/Layout";
+import { NightChart } from "../../Components/NightChart";
+import { ActionRow, Row } from "../../Components/Rows";
 import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
 import { Icon, ThemedText } from "../../Components/ThemedText";
+import { lightingOf } from "../../Lamps/Choices";
 import { needsUpdate } from "../../Lamps/LampStatus";
 import type { LampSummary, LampTally } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
-import { findingsOf, groupOf, type Site } from "../../Lamps/Site";
+import { groupOf, observationsOf, type Site } from "../../Lamps/Site";
+import { usePalette } from "../../Providers/Theme";
 import { counted, dateTime } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
-import { GroupBadges, tallyLabel } from "../Group/GroupLabels";
+import { GroupBadges, lacksSchedule, tallyLabel } from "../Group/GroupLabels";
 
 interface HomeRowProps {
   testID: string;
@@ -21,31 +24,49 @@ interface HomeRowProps {
   onPress: () => void;
 }
 
-export function GroupRow({
-  site,
-  group,
-  tally,
-  ...row
-}: HomeRowProps & { group: Group; tally: LampTally }): ReactElement {
+interface GroupRowProps extends HomeRowProps {
+  group: Group;
+  tally: LampTally;
+  onSetSchedule: () => void;
+}
+
+export function GroupRow({ site, group, tally, onSetSchedule, ...row }: GroupRowProps): ReactElement {
+  const palette = usePalette();
+  const schedule = lightingOf(site, group, "schedule").value;
   const explanation = explainTally(tally);
+  const lastSync = tally.lastSyncAt ? `Last sync ${dateTime(tally.lastSyncAt)}` : "Never synced";
   return (
-    <Row {...row}>
-      <VerticalStack style={styles.group}>
-        <ThemedText kind="row">{group.name}</ThemedText>
-        <HorizontalStack wrap>
-          <GroupBadges site={site} group={group} />
-        </HorizontalStack>
-        <HorizontalStack wrap style={styles.labels}>
-          <StatusLabel {...tallyLabel(tally)} />
-          {tally.needVisit > 0 && (
-            <StatusLabel icon="wrench-outline" tone="bad" word={`${tally.needVisit} to repair`} />
+    <Card style={layout.bare}>
+      <Row {...row}>
+        <VerticalStack style={styles.group}>
+          <ThemedText kind="row">{group.name}</ThemedText>
+          <HorizontalStack wrap>
+            <GroupBadges site={site} group={group} tally={tally} />
+          </HorizontalStack>
+          {schedule && <NightChart schedule={schedule} size="small" />}
+          {tally.lamps > 0 && (
+            <HorizontalStack wrap style={styles.labels}>
+              <StatusLabel {...tallyLabel(group, tally)} />
+              {tally.needVisit > 0 && (
+                <StatusLabel icon="wrench-outline" tone="bad" word={`${tally.needVisit} to repair`} />
+              )}
+            </HorizontalStack>
           )}
-        </HorizontalStack>
-        {explanation !== "" && <Hint>{explanation}</Hint>}
-        <Hint>{`${counted(tally.lamps, "lamp")} · ${tally.lastSyncAt ? `Last sync ${dateTime(tally.lastSyncAt)}` : "Never synced"}`}</Hint>
-      </VerticalStack>
-      <Icon name="chevron-right" />
-    </Row>
+          {explanation !== "" && <Hint>{explanation}</Hint>}
+          <Hint>{`${counted(tally.lamps, "lamp")} · ${lastSync}`}</Hint>
+        </VerticalStack>
+        <Icon name="chevron-right" />
+      </Row>
+      {lacksSchedule(group, tally) && (
+        <ActionRow
+          icon="lightbulb-on-outline"
+          label="Set a schedule"
+          aria-label={`Set a schedule for ${group.name}`}
+          style={[styles.below, { borderTopColor: palette.page }]}
+          onPress={onSetSchedule}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -53,24 +74,27 @@ export function GroupRow({
 export function LampRow({
   site,
   lamp,
+  name,
   isFound,
   ...row
-}: HomeRowProps & { lamp: LampSummary; isFound: boolean }): ReactElement {
-  const { device, status, faults } = lamp;
+}: HomeRowProps & { lamp: LampSummary; name: string; isFound: boolean }): ReactElement {
+  const { device, status } = lamp;
   const group = groupOf(site, device);
   return (
-    <Row aria-label={device.name} {...row}>
+    <Row aria-label={name} {...row}>
       <Icon name="lightbulb-outline" />
       <VerticalStack>
         <HorizontalStack wrap spread>
-          <ThemedText kind="row">{device.name}</ThemedText>
-          {(group || needsUpdate(status)) && <StatusLabel {...lampStatusLabel(lamp)} />}
+          <ThemedText kind="row">{name}</ThemedText>
+          {(group || needsUpdate(status) || status.word === "No schedule") && (
+            <StatusLabel {...lampStatusLabel(lamp)} />
+          )}
         </HorizontalStack>
-        <HealthFaults faults={faults} findings={findingsOf(site, device.id)} />
+        <Findings site={site} lamp={lamp} />
         <Hint>
           {isFound
             ? `${group?.name ?? "In no group"} · ${device.hwId}`
-            : `Firmware ${device.firmware ?? "unknown"}`}
+            : `Firmware ${observationsOf(site, device.hwId).firmware ?? "unknown"}`}
         </Hint>
       </VerticalStack>
       <Icon name="chevron-right" />
@@ -78,4 +102,8 @@ export function LampRow({
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: 6, paddingVertical: 2 }, labels: { columnGap: 14 } });
+const styles = StyleSheet.create({
+  group: { gap: 6, paddingVertical: 2 },
+  labels: { columnGap: 14 },
+  below: { borderTopWidth: 1, borderRadius: 0 },
+});

@@ -7,20 +7,20 @@ import { Card, HorizontalStack } from "../../Components/Layout";
 import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { needsUpdate } from "../../Lamps/LampStatus";
-import { tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
-import { openRoundOf } from "../../Lamps/Round";
+import { isAllReportedDone, type LampSummary, type LampTally } from "../../Lamps/LampSummary";
 import { WHOLE_SITE } from "../../Lamps/Target";
-import { useSite } from "../../Providers/EngineState";
-import { useActiveWalk } from "../../Providers/RunState";
 import { counted } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
+import { confirmedText } from "../Group/GroupLabels";
+import { useWalkButtons } from "../Group/useWalkButtons";
 import type { Navigator } from "../Routes";
 import { NeedsVisitRow } from "../Walk/NeedsVisit";
 import { RoundStatus } from "../Walk/RoundStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
 
 /** "114 lamps waiting in 6 groups" */
-function waitingText(waiting: LampSummary[]): string {
+function waitingText(lamps: LampSummary[]): string {
+  const waiting = lamps.filter(({ status }) => needsUpdate(status));
   const groupIds = waiting.flatMap(({ device }) => device.groupId ?? []);
   const ungrouped = waiting.length - groupIds.length;
   if (groupIds.length === 0) return `${counted(ungrouped, "ungrouped lamp")} waiting`;
@@ -30,47 +30,38 @@ function waitingText(waiting: LampSummary[]): string {
 
 interface SiteStatusProps {
   lamps: LampSummary[];
+  tally: LampTally;
   /** The walk over the whole site, going or ended. */
   run: Run | undefined;
   navigation: Navigator;
 }
 
 /** The work that is left on the whole site, and the walks that do it. */
-export function SiteStatus({ lamps, run, navigation }: SiteStatusProps): ReactElement {
-  const { updateAsIWalk, checkAsIWalk, shareReport } = useWalkActions();
-  const round = openRoundOf(useSite());
-  const tally = tallyLamps(lamps);
-  const waiting = lamps.filter(({ status }) => needsUpdate(status));
-  const explanation = explainTally(tally);
-  const isWalking = run !== undefined && isRunning(run);
-  // A paused round goes on as it was. One that is running is widened to every lamp.
-  const isChecking = useActiveWalk()?.operation.type === "check";
-  const check = (): void => checkAsIWalk((!isChecking && round?.targets[0]) || WHOLE_SITE);
+export function SiteStatus({ lamps, tally, run, navigation }: SiteStatusProps): ReactElement {
+  const { shareReport } = useWalkActions();
+  const { update, check, isInRound } = useWalkButtons(WHOLE_SITE, tally);
+  const isReported = isAllReportedDone(tally);
+  const [headline, detail] = isReported
+    ? [explainTally(tally), confirmedText(tally)]
+    : [waitingText(lamps), explainTally(tally)];
   return (
     <>
-      {(waiting.length > 0 || round) && (
+      {(tally.needUpdate > 0 || isInRound) && (
         <Card testID="site-status">
-          {waiting.length > 0 && (
+          {tally.needUpdate > 0 && (
             <>
               <HorizontalStack role="status">
-                <Icon name="timer-sand" tone="amber" />
-                <ThemedText kind="row">{waitingText(waiting)}</ThemedText>
+                {isReported ? <Icon name="file-check-outline" /> : <Icon name="timer-sand" tone="amber" />}
+                <ThemedText kind="row">{headline}</ThemedText>
               </HorizontalStack>
-              {explanation !== "" && <Hint>{explanation}</Hint>}
-              {!isWalking && (
-                <Button
-                  look="main"
-                  icon="walk"
-                  label="Update as I walk"
-                  onPress={() => updateAsIWalk([WHOLE_SITE])}
-                />
-              )}
+              {detail !== "" && <Hint>{detail}</Hint>}
+              {update && <Button {...update} />}
             </>
           )}
-          {round && <RoundStatus progress={round} />}
+          <RoundStatus target={WHOLE_SITE} />
         </Card>
       )}
-      {run && (isWalking ? <PausedRunNotice run={run} /> : <RunCard run={run} />)}
+      {run && (isRunning(run) ? <PausedRunNotice run={run} /> : <RunCard run={run} />)}
       {tally.needVisit > 0 && (
         <NeedsVisitRow
           testID="site-needs-visit"
@@ -79,12 +70,7 @@ export function SiteStatus({ lamps, run, navigation }: SiteStatusProps): ReactEl
         />
       )}
       <ButtonPair
-        first={{
-          icon: "clipboard-check-outline",
-          label: "Check as I walk",
-          disabled: isChecking && round?.targets[0]?.kind === "site",
-          onPress: check,
-        }}
+        first={check}
         second={{
           icon: "share-variant-outline",
           label: "Share report",
