@@ -10,12 +10,16 @@ const SHOWN_MS = 5000;
 /** Below the page's header, so that Back and the title stay in view. */
 const TOP_GAP = 110;
 
+let lastShown: NoticeProps | undefined;
+
 export function showToast(notice: NoticeProps): void {
+  lastShown = notice;
   Toast.show({ type: "notice", props: notice, visibilityTime: SHOWN_MS, swipeable: false });
 }
 
+/** For a change of page. News of a fault stays its full time, since the user may have been tapping on as it came. */
 export function hideToast(): void {
-  Toast.hide();
+  if (lastShown?.tone !== "bad") Toast.hide();
 }
 
 const CONFIG: ToastConfig = {
