@@ -20,7 +20,7 @@ export interface FoundController extends Advertisement {
 
 export interface SearchState {
   found: FoundController[];
-  /** Of the controllers that are unbound and not silent. */
+  /** Of the controllers that are unbound and not silent. None once a walk would go unnoticed. */
   strongestHwId?: string;
   secondsLeft: number;
 }
@@ -73,6 +73,7 @@ export function searchForLamps(
   const startMs = scan.listenedMs();
   let endMs = startMs + (expectsWalk ? WALKING_SEARCH_MS : SEARCH_MS);
   let reportedMs = startMs;
+  let found: FoundController[] = [];
   const heard = new Map<string, HeardController>();
   const order = new Set<string>();
 
@@ -93,7 +94,11 @@ export function searchForLamps(
   const report = (): boolean => {
     const nowMs = scan.listenedMs();
     if (nowMs >= endMs) prolongIfMoving(nowMs);
-    if (reportedMs >= endMs) return nowMs < endMs + WATCH_AFTER_END_MS;
+    if (reportedMs >= endMs) {
+      const isWatching = nowMs < endMs + WATCH_AFTER_END_MS;
+      if (!isWatching) onChange({ found, secondsLeft: 0 });
+      return isWatching;
+    }
     reportedMs = nowMs;
     const rows = new Map<string, FoundController>();
     for (const [hwId, controller] of nowMs - startMs < FIRST_LIST_MS ? [] : heard) {
@@ -105,8 +110,9 @@ export function searchForLamps(
     const bySignal = [...rows.values()].sort((a, b) => b.rssi - a.rssi);
     const unbound = bySignal.filter(({ hwId }) => !isBound(hwId));
     for (const { hwId } of [...unbound, ...bySignal]) order.add(hwId);
+    found = [...order].flatMap((hwId) => rows.get(hwId) ?? []);
     onChange({
-      found: [...order].flatMap((hwId) => rows.get(hwId) ?? []),
+      found,
       strongestHwId: scan.isListening ? unbound.find(({ isSilent }) => !isSilent)?.hwId : undefined,
       secondsLeft: Math.max(0, Math.ceil((endMs - nowMs) / SECOND)),
     });

@@ -8,7 +8,8 @@ import {
   type FoundController,
   type SearchState,
 } from "../../Commands/Discovery";
-import type { LampProgress } from "../../Commands/Run";
+import { NOT_HEARD } from "../../Commands/LampResult";
+import { failureOf, type LampProgress } from "../../Commands/Run";
 import { ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
 import { Card, HorizontalStack, layout, VerticalStack } from "../../Components/Layout";
@@ -26,6 +27,7 @@ import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import type { Cancel } from "../../Time/Clock";
 import { counted } from "../../Wording/Phrases";
+import { useEndedBeforeOpening } from "../Diagnostics/useRunOfThisOpening";
 import { identifyRunOf, IdentifyStatus } from "./IdentifyStatus";
 import { SignalBars } from "./SignalBars";
 
@@ -37,6 +39,8 @@ interface Choices {
 
 interface FoundRowProps extends FoundController, Choices {
   isStrongest: boolean;
+  /** The search goes on, so that the signal is a present one. */
+  isLive: boolean;
   device: Device | undefined;
   identifying: LampProgress | undefined;
 }
@@ -47,6 +51,7 @@ const FoundRow = memo(function FoundRow({
   rssi,
   isSilent,
   isStrongest,
+  isLive,
   device,
   identifying,
   onChooseNew,
@@ -54,6 +59,7 @@ const FoundRow = memo(function FoundRow({
 }: FoundRowProps): ReactElement {
   const { lampActions } = useEngine();
   const { accent } = usePalette();
+  const isHeardAgain = !isSilent && failureOf(identifying)?.reason === NOT_HEARD.reason;
   return (
     <Card testID={`found-${hwId}`} style={[layout.bare, styles.card, isStrongest && { borderColor: accent }]}>
       <HorizontalStack style={styles.choices}>
@@ -62,7 +68,7 @@ const FoundRow = memo(function FoundRow({
           disabled={device && !onChooseBound}
           onPress={() => (device ? onChooseBound?.(device.id) : onChooseNew(hwId))}
         >
-          <SignalBars rssi={isSilent ? undefined : rssi} />
+          <SignalBars rssi={isSilent ? undefined : rssi} isLive={isLive} />
           <VerticalStack>
             {/* An unbound controller's name keeps to one line, so that the mark moves no row. */}
             <HorizontalStack wrap={device !== undefined} spread>
@@ -83,8 +89,8 @@ const FoundRow = memo(function FoundRow({
             <Hint>{hwId}</Hint>
             {/* In one place, so that Identify moves no row. */}
             <HorizontalStack wrap spread style={styles.lastLine}>
-              <Hint>{isSilent ? "Silent" : `${rssi} dBm`}</Hint>
-              {identifying && <IdentifyStatus progress={identifying} />}
+              <Hint>{isSilent ? "Silent" : `${isLive ? "" : "Was "}${rssi} dBm`}</Hint>
+              {identifying && !isHeardAgain && <IdentifyStatus progress={identifying} />}
             </HorizontalStack>
           </VerticalStack>
         </Row>
@@ -128,10 +134,12 @@ function useSearch(): [SearchState, () => void] {
 export function ControllerList({
   header,
   hint,
+  footnote,
   ...choices
-}: Choices & { header: ReactNode; hint: string }): ReactElement {
+}: Choices & { header: ReactNode; hint: string; footnote?: ReactNode }): ReactElement {
   const site = useSite();
-  const runs = useRuns();
+  const endedBeforeOpening = useEndedBeforeOpening();
+  const runs = useRuns().filter((run) => !endedBeforeOpening(run));
   const obstacle = useObstacle();
   const bound = useMemo(() => devicesByHwId(site), [site]);
   const [{ found, strongestHwId, secondsLeft }, scanAgain] = useSearch();
@@ -145,6 +153,7 @@ export function ControllerList({
       shownRunId={runs.find(({ operation }) => operation === "identify")?.id}
       footer={
         <>
+          {footnote}
           {/* After a long walk the marked row may lie below the fold. */}
           {strongestHwId !== undefined && (
             <StatusLabel icon="star" word={`Strongest: ${strongestHwId}`} tone="accent" />
@@ -175,6 +184,7 @@ export function ControllerList({
             {...item}
             {...choices}
             isStrongest={item.hwId === strongestHwId}
+            isLive={searching}
             device={bound.get(item.hwId)}
             identifying={identifyRunOf(runs, item.hwId)?.lamps.get(item.hwId)}
           />
@@ -191,9 +201,11 @@ export function ControllerList({
               word={searching ? `Listening, ${secondsLeft} s left` : outcome}
             />
             <Hint centred>
-              {searching || found.length > 0
+              {searching
                 ? hint
-                : "Move closer to a pole, check that it has power, and scan again."}
+                : found.length > 0
+                  ? "The scan has ended. If you have walked on, scan again."
+                  : "Move closer to a pole, check that it has power, and scan again."}
             </Hint>
           </>
         )}

@@ -8,7 +8,13 @@ import { useTextColour } from "../../Components/ThemedText";
 const STEPS = [-95, -85, -75, -63];
 
 /** Without a signal, no bar is filled. */
-export function SignalBars({ rssi = -Infinity }: { rssi: number | undefined }): ReactElement {
+export function SignalBars({
+  rssi = -Infinity,
+  isLive,
+}: {
+  rssi: number | undefined;
+  isLive: boolean;
+}): ReactElement {
   const text = useTextColour("text");
   return (
     <View role="img" aria-label={`Signal ${STEPS.filter((step) => rssi >= step).length} of ${STEPS.length}`}>
@@ -22,7 +28,7 @@ export function SignalBars({ rssi = -Infinity }: { rssi: number | undefined }): 
             height={6 + place * 5}
             rx={1}
             fill={text}
-            opacity={rssi >= step ? 1 : 0.2}
+            opacity={rssi >= step ? (isLive ? 1 : 0.5) : 0.2}
           />
         ))}
       </Svg>
