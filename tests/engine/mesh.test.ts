@@ -112,6 +112,49 @@ describe("the mesh", () => {
     },
   );
 
+  test("gives one of two members with the same address another, and writes no setting", async () => {
+    const world = await World.holding(EVENING, 2);
+    const { meshAddress } = world.lamp(2);
+    world.street.alter(mac(1), { meshAddress });
+    await world.ended(world.lamps.readData(world.alone(1)));
+    expect(world.explanation(2)).toBe("Shares its mesh address · Owed: mesh join");
+    await world.catchUp();
+    expect([world.writesTo(1), world.writesTo(2), world.words()]).toEqual([
+      [],
+      ["meshAdd"],
+      ["Confirmed", "Confirmed"],
+    ]);
+    expect([world.lamp(1).meshAddress, world.lamp(2).meshAddress === meshAddress]).toEqual([
+      meshAddress,
+      false,
+    ]);
+  });
+
+  test.each<[string, (world: World) => Promise<unknown>]>([
+    ["Remove", (world) => world.ended(world.edits.leave(world.device(1)))],
+    ["Unbind", (world) => world.ended(world.edits.unbind(world.device(1)))],
+    ["a deletion of its group", (world) => world.edits.deleteGroup(world.group.id)],
+  ])("leaves a lamp in another group's mesh on %s", async (_, remove) => {
+    const world = await World.holding(EVENING, 1);
+    world.street.alter(mac(1), { meshId: 99 });
+    await world.check();
+    await remove(world);
+    await world.catchUp();
+    expect([world.device(1)?.groupId ?? null, world.writesTo(1), world.lamp(1).meshId]).toEqual([
+      null,
+      [],
+      99,
+    ]);
+  });
+
+  test("owes no leave to a removed lamp that another phone has meanwhile put in its own mesh", async () => {
+    const world = await World.holding(EVENING, 1);
+    await world.edits.removeAnyway(world.device(1).id);
+    world.street.alter(mac(1), { meshId: 99 });
+    await world.catchUp();
+    expect([world.writesTo(1), world.lamp(1).meshId]).toEqual([[], 99]);
+  });
+
   test("sends nothing more to the members of a deleted group", async () => {
     const world = await World.withGroup(4);
     await world.lamps.saveSchedule(world.group, EVENING);

@@ -15,11 +15,11 @@ const earlier = (world: World) =>
 const toUndo = (world: World) => undoOfLastSave(world.site, world.group.id).map(({ group }) => group.name);
 const toAll = (world: World) => ({ alsoGroupIds: world.groupIds.slice(1) });
 
-/** One pass from the first pole to the last. */
-async function walk(world: World) {
-  world.street.setPhone({ positionM: 0 });
+/** One pass from a pole to the last. */
+async function walk(world: World, firstPole = 1) {
+  world.street.setPhone({ positionM: (firstPole - 1) * 30 });
   world.walks.updateAsIWalk([WHOLE_SITE]);
-  await world.moveTo((world.street.lamps.size - 1) * 30, 5);
+  await world.moveTo((world.street.lamps.size - 1) * 30, 10);
   await world.clock.until(() => world.isIdle);
 }
 
@@ -157,7 +157,7 @@ test("200 lamps are split in half with their settings, by one walk that only joi
     photo: DUSK,
     powerMode: "medium",
   });
-  await walk(world);
+  await walk(world, 95);
 
   expect(world.words()).toEqual(Array(200).fill("Confirmed"));
   expect(range(200).map((n) => world.writesTo(n))).toEqual([

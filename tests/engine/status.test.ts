@@ -163,6 +163,48 @@ describe("a value on a lamp is replaced", () => {
   });
 });
 
+test("a reset lamp in a group without a schedule gets back the last that it held", async () => {
+  const world = await World.holding(EVENING, 1);
+  await world.ended(world.move([1], await world.edits.createGroup("Harbour")));
+  world.street.reset(mac(1));
+  await world.check();
+  expect([world.holds(1), world.lamp(1).powerMode, world.lamp(1).meshAddress]).toEqual([
+    EVENING,
+    null,
+    world.address(1),
+  ]);
+});
+
+describe("once the phone's clock is put back a year", () => {
+  async function savedInFuture() {
+    const world = await World.withGroup(2);
+    world.clockErrorMs = 365 * DAY;
+    await world.save(EVENING);
+    world.clockErrorMs = 0;
+    return world;
+  }
+
+  test("a Save still reaches a lamp that it missed", async () => {
+    const world = await savedInFuture();
+    world.set(2, { reachable: false });
+    await world.save(DUSK);
+    world.set(2, { reachable: true });
+    await world.catchUp();
+    expect([world.words(), world.holds(2), world.lamp(2).clockOffsetS]).toEqual([
+      ["Confirmed", "Confirmed"],
+      DUSK,
+      0,
+    ]);
+  });
+
+  test("a change made elsewhere is still left", async () => {
+    const world = await savedInFuture();
+    world.alterSchedule(2, DUSK);
+    await world.check();
+    expect([world.words(), world.holds(2)]).toEqual([["Confirmed", "Custom"], DUSK]);
+  });
+});
+
 test("neither looking at a lamp nor saving what was there dates a choice", async () => {
   const world = await World.holding(EVENING, 1);
   const dates = () => [world.site.groups.get(world.group.id)!.chosenAt, world.device(1).chosenAt];
