@@ -17,6 +17,7 @@ import {
   NO_ANSWER,
   NO_CONNECTION,
   STOPPED,
+  type Failure,
 } from "./LampResult";
 
 export const ACK_MS = 3 * SECOND;
@@ -101,11 +102,11 @@ export class LampConnection {
   }
 
   /** To be called before anything is put on record about sending `request`. */
-  checkEncodable(request: Request): void {
+  failureToEncode(request: Request): Failure | undefined {
     try {
-      this.framesOf(request, 0);
+      return void this.framesOf(request, 0);
     } catch (error) {
-      throw new LampFailed(finalFailure(`This controller cannot take that value: ${messageOf(error)}`));
+      return finalFailure(`This controller cannot take that value: ${messageOf(error)}`);
     }
   }
 

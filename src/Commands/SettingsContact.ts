@@ -111,7 +111,11 @@ export class SettingsContact extends LampContact implements ContactState {
         if (value === undefined) return undefined;
         const request = requestFor(value);
         this.connection.throwIfUnusable();
-        this.connection.checkEncodable(request);
+        const failure = this.connection.failureToEncode(request);
+        if (failure) {
+          this.skipped.add(setting);
+          return void this.fail(failure);
+        }
         const { doubt } = observationsOf(draft.site, device.hwId)[setting] ?? {};
         const { leaveSentAt } = notesOf(draft.site, device.hwId);
         // From here on the lamp may hold either value, whatever becomes of the app.
