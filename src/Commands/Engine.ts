@@ -44,7 +44,7 @@ export interface Engine {
 
 export async function openEngine(setup: EngineSetup): Promise<Engine> {
   const { transport, protocol, clock } = setup;
-  const loaded = await loadSite(setup.storage, setup.keys);
+  const loaded = await loadSite(setup.storage, setup.keys, clock);
   const store = new SiteStore(
     { ...setup, keptSchedule: (schedule) => protocol.keptSchedule?.(schedule) ?? schedule },
     loaded,
