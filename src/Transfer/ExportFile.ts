@@ -1,23 +1,32 @@
 import { str as crc32 } from "crc-32";
 
 import { choicesOf, lightingOf, type LampContext } from "../Lamps/Choices";
-import { wasGivenByChoice } from "../Lamps/LampNeeds";
-import { lampStatus } from "../Lamps/LampStatus";
+import { lampNeeds, wasGivenByChoice, type Need } from "../Lamps/LampNeeds";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
 import { meshAddressOf } from "../Lamps/MeshAddress";
-import { VERDICT_KINDS, type Observation } from "../Lamps/Observations";
+import { VERDICT_KINDS } from "../Lamps/Observations";
 import {
   DATED_FIELDS,
   LIGHTING_SETTINGS,
+  SETTINGS,
   type Device,
   type Group,
+  type LightingValue,
   type Mode,
   type Schedule,
 } from "../Lamps/Records";
 import { startOfSegment, withoutSegmentIds } from "../Lamps/Schedule";
-import { byHwId, devicesByHwId, observationsOf, orderedGroups, verdictsOf, type Site } from "../Lamps/Site";
-import { sameValue } from "../Lamps/Values";
-import { latest } from "../Time/Dates";
+import {
+  byHwId,
+  devicesByHwId,
+  groupOf,
+  observationsOf,
+  orderedGroups,
+  verdictsOf,
+  type Site,
+} from "../Lamps/Site";
+import { keyOfValue, sameJson, sameValue, type SettingValue } from "../Lamps/Values";
+import { latest, UNDATED } from "../Time/Dates";
 import { FILE_FORMAT, FILE_VERSION, type FileSegment } from "./FileFormat";
 import { datedFileName, type NamedFile } from "./NamedFile";
 
@@ -39,6 +48,21 @@ function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSeg
       return { id, ownerType, ownerId: owner.id, index: place + 1, ...start, durationMin, brightness };
     });
   });
+}
+
+function bare(value: SettingValue | null | undefined): SettingValue | undefined {
+  return value && typeof value === "object" && "mode" in value
+    ? withoutSegmentIds(value)
+    : (value ?? undefined);
+}
+
+/** Tells an import whether what is chosen for the lamp was edited in the file by hand. */
+export function checksumOfChoices(site: Site, device: Device): number {
+  const chosen = LIGHTING_SETTINGS.map(
+    (setting) =>
+      lightingOf(site, device, setting).value ?? lightingOf(site, groupOf(site, device), setting).value,
+  );
+  return crc32([device.groupId, ...chosen.map(keyOfValue)].join());
 }
 
 function historyOf({ chosenAt, olderChoices }: Group | Device): object {
@@ -65,34 +89,43 @@ function exportGroup(group: Group): object {
 }
 
 /** With `hasOwnField`, the value stands here only if it is a blank. */
-function exportObservation(observation: Observation<unknown> = {}, hasOwnField = false): object | undefined {
-  const { value, at, since, heldChoiceAt, lost, unkeptAt } = observation;
+function exportObservation({ observed }: Need<SettingValue>, hasOwnField = false): object | undefined {
+  const { value, at, since, heldChoiceAt, lost, unkeptAt } = observed;
   if (value === undefined && lost === undefined && unkeptAt === undefined) return undefined;
   return {
     value: hasOwnField && value !== null ? undefined : value,
-    at,
+    at: at || undefined,
     since: since || undefined,
     heldChoiceAt,
-    lost,
+    lost: bare(lost),
     unkeptAt,
   };
 }
 
+/** Spelled out only where the flag does not say it all. */
+function exportOwn(
+  { state, observed }: Need<LightingValue>,
+  own: LightingValue | undefined,
+): [isCustom: boolean, spelledOut?: object] {
+  const [held, chosen] = [observed.value, bare(own)];
+  if (held && state === "elsewhere") return [true, { value: bare(held), origin: "elsewhere", chosen }];
+  if (!own) return [false];
+  return [
+    sameValue(own, held),
+    sameJson(chosen, bare(held)) ? undefined : { value: chosen, origin: "alone" },
+  ];
+}
+
 function exportDevice(site: Site, device: Device, context: LampContext): object {
   const { id, hwId, name, groupId, formerHwIds, deletedGroupId } = device;
-  const { schedule, powerMode, clock, mesh, firmware, answeredAt, syncedAt } = observationsOf(site, hwId);
-  const status = lampStatus(site, device, context);
-  const [ownSchedule, ownPowerMode] = LIGHTING_SETTINGS.map((setting) => {
-    const { state, observed } = status.needs[setting];
-    const own = lightingOf(site, device, setting).value;
-    const value = own ?? (state === "elsewhere" ? observed.value : undefined);
-    const origin = own ? "alone" : "elsewhere";
-    return value
-      ? { value: typeof value === "string" ? value : withoutSegmentIds(value), origin }
-      : undefined;
-  });
-  const heldMode = schedule?.value?.mode ?? null;
-  const spare = heldMode && heldMode !== device.mode && choicesOf(site, device)[heldMode];
+  const { firmware = null, answeredAt = null, syncedAt = null } = observationsOf(site, hwId);
+  const needs = lampNeeds(site, device, context);
+  const { schedule, powerMode, clock, mesh } = needs;
+  const [customSchedule, ownSchedule] = exportOwn(schedule, lightingOf(site, device, "schedule").value);
+  const [customPowerMode, ownPowerMode] = exportOwn(powerMode, lightingOf(site, device, "powerMode").value);
+  const heldMode = schedule.observed.value?.mode ?? null;
+  const chosen = SETTINGS.map((setting) => needs[setting]).filter(({ state }) => state !== "free");
+  const isDone = schedule.state === "held" && chosen.every(({ state }) => state === "held");
   const verdicts = VERDICT_KINDS.flatMap((kind) => {
     const verdict = verdictsOf(site, hwId)[kind];
     return verdict ? [[kind, { isFault: verdict.isFault, at: verdict.at }]] : [];
@@ -102,22 +135,24 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
     hwId,
     name,
     groupId,
-    firmware: firmware ?? null,
-    meshAddress: meshAddressOf(site, device),
-    lastSeenAt: answeredAt ?? null,
-    lastSyncAt: syncedAt ?? null,
+    firmware,
+    meshAddress:
+      (mesh.state === "elsewhere" ? mesh.observed.value?.address : meshAddressOf(site, device)) ?? null,
+    lastSeenAt: answeredAt,
+    lastSyncAt: syncedAt,
     mode: heldMode,
-    powerMode: powerMode?.value ?? null,
+    powerMode: powerMode.observed.value ?? null,
     formerHwIds,
     deletedGroupId,
-    customSchedule: !!ownSchedule && sameValue(ownSchedule.value, schedule?.value),
-    customPowerMode: !!ownPowerMode && sameValue(ownPowerMode.value, powerMode?.value),
+    customSchedule,
+    customPowerMode,
     ownSchedule,
     ownPowerMode,
-    spareSchedule: spare ? withoutSegmentIds(spare) : undefined,
-    confirmedAt: status.word === "Confirmed" ? status.asOf : status.reportedDoneAt,
+    spareSchedule: heldMode && heldMode !== device.mode ? bare(choicesOf(site, device)[heldMode]) : undefined,
+    confirmedAt: (isDone && chosen.map(({ observed }) => observed.at ?? UNDATED).sort()[0]) || undefined,
     ...historyOf(device),
     observations: {
+      choices: checksumOfChoices(site, device),
       schedule: exportObservation(schedule, true),
       powerMode: exportObservation(powerMode, true),
       clock: exportObservation(clock),
@@ -136,7 +171,9 @@ function owedLeavesOf(site: Site): { hwId: string }[] {
   });
 }
 
-export function exportSite(site: Site, context: LampContext): NamedFile {
+export function exportSite(wholeSite: Site, context: LampContext): NamedFile {
+  // Orders stay on this phone, so the file has each lamp as another phone would judge it.
+  const site: Site = { ...wholeSite, lampNotes: new Map() };
   const groups = orderedGroups(site);
   const devices = [...site.devices.values()].sort(byHwId);
   const owedLeaves = owedLeavesOf(site).sort(byHwId);

@@ -1,4 +1,5 @@
-import { chosenLighting, chosenMesh } from "../Lamps/Choices";
+import { chosenLighting, chosenMesh, type Chosen } from "../Lamps/Choices";
+import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { fallbackLampName } from "../Lamps/Names";
 import {
   observationWithoutHistory,
@@ -16,20 +17,25 @@ import {
   type Schedule,
 } from "../Lamps/Records";
 import { byHwId, emptySite, segmentsKey, type EditableSite, type Owner, type Site } from "../Lamps/Site";
-import type { SettingValue } from "../Lamps/Values";
+import { sameValue, type SettingValue } from "../Lamps/Values";
 import { isInFuture, type PhoneTime } from "../Time/Clock";
-import { earliest, latest, pastDate, UNDATED } from "../Time/Dates";
+import { earliest, pastDate, UNDATED } from "../Time/Dates";
+import { checksumOfChoices } from "./ExportFile";
 import type { FileDevice, FileGroup } from "./FileFormat";
 import type { CheckedFile } from "./ReadFile";
 
 /** A record with `chosenAt` vouches that a choice without a date there is old. Otherwise the file gives no date. */
-function choiceDates(chosenAt: ChoiceDates | undefined, stated: ChoiceDates, now: number): ChoiceDates {
-  return Object.fromEntries(
-    DATED_FIELDS.flatMap((field) => {
-      const date = stated[field] ?? chosenAt?.[field] ?? (chosenAt && UNDATED);
-      return date === undefined || isInFuture(date, now) ? [] : [[field, date]];
-    }),
-  );
+function choiceDates(
+  chosenAt: ChoiceDates | undefined,
+  now: number,
+  editedAt: ChoiceDates = {},
+): ChoiceDates {
+  const dates: ChoiceDates = {};
+  for (const field of DATED_FIELDS) {
+    const date = chosenAt ? (chosenAt[field] ?? UNDATED) : editedAt[field];
+    if (date !== undefined && !isInFuture(date, now)) dates[field] = date;
+  }
+  return dates;
 }
 
 function putSchedules(
@@ -45,20 +51,21 @@ function putSchedules(
 function addGroup(site: EditableSite, file: CheckedFile, group: FileGroup, now: number): void {
   const { id, mode, sortOrder, createdAt, chosenAt, olderChoices, scheduleEditedAt } = group;
   const scheduleOf = (each: Mode): Schedule | undefined => file.schedules[each].get(`group:${id}`);
-  const saysMore = scheduleEditedAt !== latest(chosenAt?.mode, chosenAt?.time, chosenAt?.photo);
-  const stated = {
+  const editedAt = {
     name: group.nameEditedAt,
+    mode: scheduleEditedAt,
+    [mode]: scheduleEditedAt,
     powerMode: group.powerModeEditedAt,
-    ...(saysMore && { mode: scheduleEditedAt, [mode]: scheduleEditedAt }),
   };
+  const unnumbered = /^(.+) \(\d+\)$/s.exec(group.name)?.[1];
   putSchedules(site, { kind: "group", id }, scheduleOf);
   site.groups.set(id, {
     id,
-    name: (/\(\d+\)$/.test(group.name) && group.chosenName) || group.name,
+    name: unnumbered && group.chosenName?.startsWith(unnumbered) ? group.chosenName : group.name,
     // The format has no blank for the mode.
     mode: mode === "time" && !scheduleOf(mode) ? null : mode,
     powerMode: group.powerModeChosen ? group.powerMode : null,
-    chosenAt: choiceDates(chosenAt, stated, now),
+    chosenAt: choiceDates(chosenAt, now, editedAt),
     olderChoices,
     sortOrder,
     createdAt,
@@ -67,10 +74,10 @@ function addGroup(site: EditableSite, file: CheckedFile, group: FileGroup, now: 
 
 /** The flag alone says that what the lamp holds is its own. */
 function ownValue<Value extends LightingValue>(
-  own: { value: Value; origin: string } | undefined,
+  own: { value: Value; origin: string; chosen?: Value } | undefined,
   heldIfCustom: Value | null | false | undefined,
 ): Value | undefined {
-  return own ? (own.origin === "alone" ? own.value : undefined) : heldIfCustom || undefined;
+  return own ? (own.origin === "alone" ? own.value : own.chosen) : heldIfCustom || undefined;
 }
 
 function addDevice(site: EditableSite, file: CheckedFile, inFile: FileDevice, now: number): Device {
@@ -78,15 +85,18 @@ function addDevice(site: EditableSite, file: CheckedFile, inFile: FileDevice, no
   const rowsOf = (mode: Mode | null): Schedule | undefined =>
     mode ? file.schedules[mode].get(`device:${id}`) : undefined;
   const own = ownValue(inFile.ownSchedule, inFile.customSchedule && rowsOf(inFile.mode));
-  putSchedules(site, { kind: "lamp", id }, (mode) =>
-    [own, spareSchedule, mode === inFile.mode ? undefined : rowsOf(mode)].find((each) => each?.mode === mode),
-  );
+  putSchedules(site, { kind: "lamp", id }, (mode) => {
+    const spelledOut = [own, spareSchedule].find((each) => each?.mode === mode);
+    const rows = mode === inFile.mode ? undefined : rowsOf(mode);
+    // Without `chosenAt`, its segments can be older than an own schedule that it does not hold.
+    return inFile.chosenAt || sameValue(rows, spelledOut) ? (rows ?? spelledOut) : (spelledOut ?? rows);
+  });
   const device: Device = {
     id,
     name: inFile.name ?? fallbackLampName(hwId),
     mode: own?.mode ?? null,
     powerMode: ownValue(inFile.ownPowerMode, inFile.customPowerMode && inFile.powerMode) ?? null,
-    chosenAt: choiceDates(inFile.chosenAt, {}, now),
+    chosenAt: choiceDates(inFile.chosenAt, now),
     olderChoices,
     hwId,
     groupId,
@@ -104,41 +114,44 @@ function addObservations(
   device: Device,
   time: PhoneTime,
 ): void {
-  const { hwId, mode, meshAddress, observations: history = {} } = inFile;
+  const { hwId, mode, meshAddress, lastSyncAt, confirmedAt, observations: stated = {} } = inFile;
   const known = (date: string | null | undefined): string | undefined =>
     (date && pastDate(date, time.now)) || undefined;
+  const wasEditedByHand = stated.choices !== checksumOfChoices(site, device);
   const read = <Value extends SettingValue>(
-    stated: Observation<Value> | undefined,
+    history: Observation<Value> | undefined,
     value: Value | null | undefined,
-    chosen: { value?: Value | null; at: string },
-    { isElsewhere = false, at = inFile.lastSeenAt } = {},
-  ): Observation<Value> | undefined =>
-    stated
-      ? { ...stated, value: value ?? stated.value, at: known(stated.at), unkeptAt: known(stated.unkeptAt) }
-      : value === null || value === undefined
-        ? undefined
-        : observationWithoutHistory({ value, at: known(at) }, chosen, isElsewhere);
+    chosen: Chosen<Value>,
+    { isElsewhere = false, at = confirmedAt ?? inFile.lastSeenAt } = {},
+  ): Observation<Value> | undefined => {
+    const seen = { value: value ?? history?.value, at: known(history ? history.at : at) };
+    const kept = history && { ...history, ...seen, unkeptAt: known(history.unkeptAt) };
+    if ((kept && !wasEditedByHand) || value === null || value === undefined) return kept;
+    return observationWithoutHistory(seen, chosen, isElsewhere);
+  };
 
   const place =
     meshAddress === null
       ? site.observations.get(hwId)?.mesh?.value
-      : { groupId: history.mesh?.value?.groupId ?? inFile.groupId, address: meshAddress };
-  const syncedOffset = history.clock || inFile.lastSyncAt === null ? undefined : time.utcOffsetMin;
+      : { groupId: (stated.mesh?.value ?? inFile).groupId, address: meshAddress };
+  const syncedOffset = stated.clock || lastSyncAt === null ? undefined : time.utcOffsetMin;
   site.observations.set(hwId, {
     schedule: read(
-      history.schedule,
+      stated.schedule,
       mode && file.schedules[mode].get(`device:${inFile.id}`),
       chosenLighting(site, device, "schedule"),
       { isElsewhere: inFile.ownSchedule?.origin === "elsewhere" },
     ),
-    powerMode: read(history.powerMode, inFile.powerMode, chosenLighting(site, device, "powerMode"), {
+    powerMode: read(stated.powerMode, inFile.powerMode, chosenLighting(site, device, "powerMode"), {
       isElsewhere: inFile.ownPowerMode?.origin === "elsewhere",
     }),
-    clock: read(history.clock, syncedOffset, { at: UNDATED }, { at: inFile.lastSyncAt }),
-    mesh: read(history.mesh, place, chosenMesh(site, device)),
+    clock: read(stated.clock, syncedOffset, { at: UNDATED }, { at: confirmedAt ?? lastSyncAt }),
+    mesh: read(stated.mesh, place, chosenMesh(site, device), {
+      isElsewhere: !wasGivenByChoice(stated.mesh ?? {}),
+    }),
     firmware: inFile.firmware || undefined,
     answeredAt: known(inFile.lastSeenAt),
-    syncedAt: known(inFile.lastSyncAt),
+    syncedAt: known(lastSyncAt),
   });
   const verdicts: Verdicts = {};
   for (const kind of VERDICT_KINDS) {

@@ -137,11 +137,13 @@ export const fileDeviceSchema = z.object({
   deletedGroupId: added(id),
   customSchedule: flag.default(false),
   customPowerMode: flag.default(false),
-  ownSchedule: added(z.object({ value: schedule, origin })),
-  ownPowerMode: added(z.object({ value: powerMode, origin })),
+  ownSchedule: added(z.object({ value: schedule, origin, chosen: added(schedule) })),
+  ownPowerMode: added(z.object({ value: powerMode, origin, chosen: added(powerMode) })),
   spareSchedule: added(schedule),
+  confirmedAt: added(isoTime),
   observations: added(
     z.object({
+      choices: added(z.int()),
       schedule: observation(schedule).optional(),
       powerMode: observation(powerMode).optional(),
       clock: observation(z.number()).optional(),

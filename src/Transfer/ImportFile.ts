@@ -17,7 +17,7 @@ import { devicesByHwId, notesOf, observationsOf, segmentsKey, type Site } from "
 import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { earliest, latest } from "../Time/Dates";
-import { planImport, removalKeysOf, type ImportPlan, type Match } from "./ImportPlan";
+import { planImport, recordsOf, removalKeysOf, type ImportPlan, type Match } from "./ImportPlan";
 import { choicesToTake, mergeChoices, type ConflictAnswer } from "./MergeChoices";
 import { mergeObservations } from "./MergeObservations";
 
@@ -32,13 +32,19 @@ export interface ImportAnswers {
 
 const isLamp = (record: Group | Device): record is Device => "hwId" in record;
 
-export function checkRoom(records: (Group | Device)[]): void {
+function checkRoom(records: (Group | Device)[]): void {
   const lamps = records.filter(isLamp).length;
   const groups = records.length - lamps;
   if (lamps > MAX_LAMPS)
     throw new Problem(`This import would make ${lamps} lamps; the limit is ${MAX_LAMPS}.`);
   if (groups > MAX_GROUPS)
     throw new Problem(`This import would make ${groups} groups; the limit is ${MAX_GROUPS}.`);
+}
+
+/** Refuses, before any question, a file that no answer would make fit. */
+export function checkLeastRoom({ phone, added, removedInFile }: ImportPlan): void {
+  const removable = new Set(removedInFile);
+  checkRoom([...recordsOf(phone), ...added].filter((record) => !removable.has(record)));
 }
 
 /** A restored record is dated anew, so that its removal does not come back. */
@@ -170,12 +176,12 @@ export function importFile(draft: SiteDraft, file: Site, answers: ImportAnswers)
     answers,
   );
   const refused = importPoles(draft, plan, added.filter(isLamp), answers);
-  const present = [...draft.site.groups.values(), ...draft.site.devices.values()];
+  const present = recordsOf(draft.site);
   checkRoom(present);
 
   const presentKeys = new Set(present.flatMap(removalKeysOf));
   for (const [key, { at }] of file.removals)
-    if (!presentKeys.has(key) && !draft.site.removals.has(key)) noteRemoval(draft, key, at);
+    if (!presentKeys.has(key) && at > latest(before.removals.get(key)?.at)) noteRemoval(draft, key, at);
   const [bound, boundInFile] = [devicesByHwId(draft.site), devicesByHwId(file)];
   for (const hwId of file.observations.keys()) {
     const isNewOwedLeave = !boundInFile.has(hwId) && !draft.site.observations.has(hwId);

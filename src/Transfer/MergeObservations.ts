@@ -4,6 +4,13 @@ import { sameJson, sameValue, type MeshValue, type SettingValue } from "../Lamps
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { earliest, latest, pastDate, UNDATED } from "../Time/Dates";
 
+/** Of one value. A sight from before the lamp held a newer choice was of an earlier spell. */
+function firstSight(mine: Observation<unknown>, theirs: Observation<unknown>): string | undefined {
+  if (latest(mine.heldChoiceAt) > latest(theirs.since, theirs.heldChoiceAt)) return mine.since;
+  if (latest(theirs.heldChoiceAt) > latest(mine.since, mine.heldChoiceAt)) return theirs.since;
+  return mine.since && earliest(mine.since, theirs.since ?? UNDATED);
+}
+
 function laterObservation<Value extends SettingValue>(
   mine: Observation<Value> | undefined,
   theirs: Observation<Value> | undefined,
@@ -25,8 +32,7 @@ function laterObservation<Value extends SettingValue>(
       latest(later.unkeptAt, latest(earlier.unkeptAt) >= latest(later.at) ? earlier.unkeptAt : UNDATED) ||
       undefined,
   };
-  if (isSame(mine.value, theirs.value))
-    return { ...merged, since: mine.since && earliest(mine.since, theirs.since ?? UNDATED) };
+  if (isSame(mine.value, theirs.value)) return { ...merged, since: firstSight(mine, theirs) };
   return isLater ? { ...merged, value: theirs.value, since: theirs.since, heardAt: undefined } : merged;
 }
 

@@ -3,7 +3,7 @@ import type { SiteStore } from "../../Storage/SiteStore";
 import { exportSite } from "../../Transfer/ExportFile";
 import { fileAsSite } from "../../Transfer/FileAsSite";
 import type { HwIdFormat } from "../../Transfer/FileFormat";
-import { checkRoom, importFile, type ImportAnswers } from "../../Transfer/ImportFile";
+import { checkLeastRoom, importFile, type ImportAnswers } from "../../Transfer/ImportFile";
 import { importOutcomeOf, type ImportOutcome } from "../../Transfer/ImportOutcome";
 import type { BinaryFile, NamedFile } from "../../Transfer/NamedFile";
 import { planImport, type ImportPlan } from "../../Transfer/ImportPlan";
@@ -34,12 +34,7 @@ export class FileActions {
   planImport(bytes: Uint8Array): ImportPlan {
     const { site, context } = this.store;
     const plan = planImport(site, fileAsSite(readExportFile(bytes, this.hwIdFormat), context), context.now);
-    const removable = new Set(plan.removedInFile);
-    checkRoom(
-      [...site.groups.values(), ...site.devices.values(), ...plan.added].filter(
-        (each) => !removable.has(each),
-      ),
-    );
+    checkLeastRoom(plan);
     return plan;
   }
 
