@@ -1,12 +1,15 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 
 import * as fc from "fast-check";
 
-import { bindDevice, setMembership } from "../../src/Edits/DeviceEdits";
-import { createGroup, placeGroup, wantPowerMode, wantSchedule } from "../../src/Edits/GroupEdits";
-import { saveSchedule } from "../../src/Edits/ScheduleEdits";
-import { POWER_MODES, type Schedule } from "../../src/Lamps/Records";
-import { orderedGroups, type Site } from "../../src/Lamps/Site";
+import { bindDevice } from "../../src/Edits/DeviceEdits";
+import { choicesOf } from "../../src/Lamps/Choices";
+import * as Limits from "../../src/Lamps/Limits";
+import { VERDICT_KINDS } from "../../src/Lamps/Observations";
+import { DATED_FIELDS } from "../../src/Lamps/Records";
+import { orderedGroups, removalKey } from "../../src/Lamps/Site";
+import { recordsOf } from "../../src/Transfer/ImportPlan";
+import { playSteps, siteSteps } from "../support/randomSite";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
 
@@ -27,97 +30,59 @@ async function imported(text: string, lamps = 0) {
   return world;
 }
 
-const exportedParts = ({ groups, devices, timeSegments, photoSegments }: Site) => ({
-  groups,
-  devices,
-  timeSegments,
-  photoSegments,
-});
+const undated = (text: string) => ({ ...JSON.parse(text), exportedAt: undefined });
+const choices = ({ site }: World) =>
+  new Map(recordsOf(site).map((record) => [record.id, choicesOf(site, record)]));
 
-test("export then import restores any valid site exactly", async () => {
-  const name = (maxLength: number) => fc.string({ unit: "binary", maxLength });
-  const segment = (max: number) => fc.record({ durationMin: fc.nat(max), brightness: fc.nat(100) });
-  const time = fc.record({
-    mode: fc.constant("time" as const),
-    startMinute: fc.nat(1439),
-    segments: fc.array(segment(180), { minLength: 1, maxLength: 4 }),
-  });
-  const photo = fc.record({
-    mode: fc.constant("photo" as const),
-    segments: fc.tuple(...range(4).map(() => segment(180)), segment(720)),
-  });
-  const settings = {
-    schedules: fc.array(fc.oneof(time, photo), { maxLength: 3 }),
-    powerMode: fc.option(fc.constantFrom(...POWER_MODES), { freq: 2 }),
-  };
-  const isoTime = fc.option(
-    fc
-      .date({ min: new Date(0), max: new Date("2100"), noInvalidDate: true })
-      .map((date) => date.toISOString()),
-  );
-  const groups = fc.array(fc.record({ name: name(28), place: fc.nat(4), ...settings }), { maxLength: 5 });
-  const devices = fc.array(
-    fc.record({
-      name: name(99),
-      group: fc.nat(6),
-      joined: fc.boolean(),
-      custom: fc.boolean(),
-      firmware: fc.option(fc.stringMatching(/^[!-~]{0,20}$/)),
-      isoTime,
-      ...settings,
-    }),
-    { maxLength: 8 },
-  );
-
-  const property = fc.asyncProperty(groups, devices, async (groupPlans, devicePlans) => {
-    const world = await World.open(0);
-    await world.engine.store.change((draft) => {
-      const groupIds = groupPlans.map((plan, index) => {
-        const id = createGroup(draft, `${index} ${plan.name}`);
-        placeGroup(draft, id, plan.place);
-        for (const schedule of plan.schedules) wantSchedule(draft, id, schedule as Schedule);
-        if (plan.powerMode) wantPowerMode(draft, id, plan.powerMode);
-        return id;
-      });
-      devicePlans.forEach((plan, index) => {
-        const id = bindDevice(draft, mac(999 - index), `${index}${plan.name}`);
-        setMembership(draft, id, groupIds[plan.group] ?? null);
-        for (const schedule of plan.schedules)
-          saveSchedule(draft, { type: "device", id }, schedule as Schedule);
-        draft.editDevice(id, {
-          mode: plan.schedules.at(-1)?.mode ?? null,
-          powerMode: plan.powerMode,
-          meshAddress: plan.joined && plan.group < groupIds.length ? index + 1 : null,
-          firmware: plan.firmware,
-          lastSyncAt: plan.isoTime,
-        });
-        if (plan.custom)
-          draft.editSettingNotes(id, "schedule", { own: { value: SHORT, origin: "elsewhere" } });
-      });
-    });
-    const text = world.export();
-    const second = await imported(text);
+test("export, delete everything and import restores any site, as does a new phone", async () => {
+  const property = fc.asyncProperty(siteSteps, async (steps) => {
+    const world = await playSteps(steps);
+    const [text, before] = [world.export(), choices(world)];
+    const second = await world.secondPhone();
+    expect(await second.import(text)).toEqual([]);
     await second.restart();
-    expect(exportedParts(second.site)).toEqual(exportedParts(world.site));
-    expect(second.export()).toBe(text);
+    expect(undated(second.export())).toEqual(undated(text));
+    expect(choices(second)).toMatchObject(before);
+
+    for (const device of world.site.devices.values()) await world.edits.unbindAnyway(device);
+    for (const id of world.site.groups.keys()) await world.edits.deleteGroup(id);
+    expect(await world.import(text)).toEqual([]);
+    expect(undated(world.export())).toEqual(undated(text));
   });
-  await fc.assert(property, { seed: 20270106, numRuns: 100 });
+  await fc.assert(property, { seed: 20270106, numRuns: Number(process.env.RUNS ?? 40) });
 });
 
-test("the export file of version 1 imports whole, and its claims read Unsure until the lamps answer", async () => {
+test.each(readdirSync("tests/fixtures").filter((name) => name.startsWith("export-")))(
+  "%s imports whole",
+  async (name) => {
+    const text = readFileSync(`tests/fixtures/${name}`, "utf8");
+    const world = await World.open(0);
+    await world.clock.advance(Math.max(0, Date.parse(JSON.parse(text).exportedAt) - world.clock.now()));
+    await world.import(text);
+    await world.restart();
+    const { exportedAt: _, ...given } = JSON.parse(text.replace(/,\s*"lastMeshAddress": \d+/g, ""));
+    // These are judged anew: without a choice, a lamp is neither confirmed in it nor changed from it.
+    for (const device of given.devices) {
+      const group = given.groups.find(({ id }: Fields) => id === device.groupId);
+      if (!group?.scheduleEditedAt) delete device.confirmedAt;
+      if (!group?.powerModeChosen && device.ownPowerMode?.origin === "elsewhere")
+        for (const field of ["customPowerMode", "ownPowerMode"]) delete device[field];
+    }
+    expect(JSON.parse(world.export())).toMatchObject(given);
+    const { site } = world;
+    expect([await world.import(text), world.site]).toEqual([[], site]);
+  },
+);
+
+test("what a file says of its lamps reads Unsure until they answer", async () => {
   const world = await imported(CLEAN, 4);
-  expect(JSON.parse(world.export())).toEqual({
-    ...JSON.parse(CLEAN.replace(/,\s*"lastMeshAddress": \d+/g, "")),
-    exportedAt: expect.any(String),
-  });
   expect(world.words()).toEqual(Array(4).fill("Unsure"));
-  expect(world.status(1).unsure.map(({ doubt }) => doubt)).toEqual(Array(4).fill("file"));
   await world.catchUp();
   expect(world.words()).toEqual(["Confirmed", "Custom", "Confirmed", "Confirmed"]);
   expect([world.holds(1), world.holds(2)]).toEqual([EVENING, DUSK]);
 });
 
-test("a file without the app's added fields is valid, and its settings count as chosen", async () => {
+test("a file with only the specified fields is valid, and its settings count as chosen", async () => {
   const text = edited((file) => {
     for (const group of file.groups)
       for (const field of ["powerModeChosen", "lastMeshAddress"]) delete group[field];
@@ -127,6 +92,102 @@ test("a file without the app's added fields is valid, and its settings count as 
   const world = await imported(text, 4);
   await world.catchUp();
   expect([world.holds(2), world.lamp(2).powerMode]).toEqual([EVENING, "medium"]);
+});
+
+describe("an edit by hand", () => {
+  async function editedExport() {
+    const world = await World.withGroup(2, undefined, 2);
+    await world.save(SHORT);
+    await world.ended(world.lamps.setPowerMode(world.group, "low"));
+    const text = edited((file) => {
+      Object.assign(file.groups[0]!, { name: "Elm Road", powerMode: "medium" });
+      file.timeSegments[0]!.brightness = 75;
+      file.devices[1]!.groupId = world.group.id;
+    }, world.export());
+    return [world, text] as const;
+  }
+
+  test.each(["the same phone", "a new phone"])("reaches the lamps from %s", async (phone) => {
+    const [first, text] = await editedExport();
+    const world = phone === "a new phone" ? await first.secondPhone() : first;
+    await world.import(text, "newerElseReplace");
+    await world.catchUp();
+    const brighter = { ...SHORT, segments: [{ durationMin: 90, brightness: 75 }] };
+    expect(range(2).map((n) => [world.holds(n), world.lamp(n).powerMode, world.lamp(n).meshId])).toEqual(
+      Array(2).fill([brighter, "medium", world.lamp(1).meshId]),
+    );
+    expect([orderedGroups(world.site)[0]!.name, world.words()]).toEqual([
+      "Elm Road",
+      ["Confirmed", "Confirmed"],
+    ]);
+  });
+
+  test("is asked about, since its date is the phone's own", async () => {
+    const [world, text] = await editedExport();
+    const differences = (await world.import(text, "skip")).flatMap((conflict) => conflict.differences);
+    expect(differences.map(({ field, newer }) => [field, newer])).toEqual(
+      ["name", "time", "powerMode", "groupId"].map((field) => [field, undefined]),
+    );
+  });
+});
+
+test("the largest site that the app can hold exports to a file that imports", async () => {
+  const longId = (n: number) => String(n).padStart(64, "x");
+  const world = await World.open(0);
+  await world.engine.store.change((draft) => {
+    const at = draft.now;
+    const withIds = <S extends typeof EVENING | typeof DUSK>(schedule: S, owner: number) => ({
+      ...schedule,
+      segments: schedule.segments.map((each, place) => ({ ...each, id: longId(owner * 10 + place) })),
+    });
+    const owner = (n: number) => ({
+      id: longId(n),
+      powerMode: "intelligent" as const,
+      mode: "time" as const,
+      chosenAt: Object.fromEntries(DATED_FIELDS.map((field) => [field, at])),
+      olderChoices: range(Limits.KEPT_OLDER_CHOICES).map((each) => ({ checksum: -2e9 - each, until: at })),
+    });
+    for (const n of range(Limits.MAX_GROUPS)) {
+      const name = "🏮".repeat(Limits.MAX_GROUP_NAME - 3) + n;
+      draft.put("groups", longId(n), { ...owner(n), name, sortOrder: n, createdAt: at });
+      draft.put("segments", `group:${longId(n)}`, { time: withIds(EVENING, -n), photo: withIds(DUSK, -n) });
+    }
+    const since = new Date(Date.parse(at) + 1).toISOString();
+    const seen = <Value>(value: Value) => ({ value, lost: value, at, since, heldChoiceAt: at });
+    for (const n of range(Limits.MAX_LAMPS)) {
+      draft.put("devices", longId(n), {
+        ...owner(n),
+        name: "🏮".repeat(Limits.MAX_LAMP_NAME),
+        hwId: mac(n),
+        groupId: longId(1),
+        formerHwIds: range(Limits.KEPT_FORMER_HW_IDS).map((each) => mac(each * 10_000 + n)),
+      });
+      draft.put("segments", `lamp:${longId(n)}`, { time: withIds(EVENING, n), photo: DUSK });
+      draft.put("observations", mac(n), {
+        schedule: seen(withIds({ ...DUSK, segments: [...DUSK.segments].fill(SHORT.segments[0]!) }, n)),
+        powerMode: seen("medium" as const),
+        clock: seen(-600),
+        mesh: seen({ groupId: longId(2), address: 60_000 + n }),
+        firmware: "港".repeat(Limits.MAX_TEXT_FROM_LAMP),
+        answeredAt: at,
+        syncedAt: at,
+      });
+      draft.put(
+        "verdicts",
+        mac(n),
+        Object.fromEntries(VERDICT_KINDS.map((kind) => [kind, { isFault: false, at }])),
+      );
+    }
+    for (const n of range(Limits.KEPT_OWED_LEAVES))
+      draft.put("observations", mac(2000 + n), {
+        mesh: { value: { groupId: longId(1), address: 50_000 + n } },
+      });
+    for (const n of range(Limits.KEPT_REMOVALS))
+      draft.put("removals", removalKey("group", longId(5000 + n)), { at });
+  });
+  const text = world.export();
+  const withoutDate = (exported: string) => exported.replace(/"exportedAt".*/, "");
+  expect(withoutDate((await imported(text)).export()) === withoutDate(text)).toBe(true);
 });
 
 const reversed = (value: unknown): unknown => {
@@ -170,7 +231,7 @@ test.each<[string | Uint8Array, string]>([
   [`[${"[],".repeat(3_000_000)}0]`, "more than 400000 values"],
   [
     edited((file) => (file.devices[0]!.ownSchedule = { value: { ...DUSK, segments: [] }, origin: "alone" })),
-    "ownSchedule is not a valid setting",
+    "ownSchedule is not valid",
   ],
   [
     edited((file) => (file.owedLeaves = [{ hwId: "x", groupId: null, meshAddress: 1 }])),
@@ -231,19 +292,18 @@ test.each<[string | Uint8Array, string]>([
 });
 
 describe("importing over a site", () => {
-  test.each([true, false])("asks about known lamps and changed groups (replace: %s)", async (replace) => {
+  test.each([
+    ["replace", SHORT],
+    ["skip", DUSK],
+  ] as const)("asks only about what differs (%s)", async (answer, schedule) => {
     const world = await World.withGroup(1);
     await world.save(SHORT);
     const text = world.export();
-    expect((await world.import(text, "skip")).map(({ type }) => type)).toEqual(["lamp"]);
+    expect(await world.import(text)).toEqual([]);
     await world.save(DUSK);
-    expect((await world.import(text, replace ? "replace" : "skip")).map(({ type }) => type)).toEqual([
-      "group",
-      "lamp",
-    ]);
-    expect([world.site.groups.get(world.group.id)!.mode, world.status(1).word]).toEqual(
-      replace ? ["time", "Unsure"] : ["photo", "Unsure"],
-    );
+    expect(await world.import(text, answer)).toMatchObject([{ onPhone: { name: "Main Street" } }]);
+    await world.catchUp();
+    expect([world.holds(1), world.words()]).toEqual([schedule, ["Confirmed"]]);
   });
 
   test("keeps a replaced lamp's history, and puts new groups after the phone's own", async () => {
@@ -267,7 +327,7 @@ describe("importing over a site", () => {
     expect(await world.import(text)).toEqual([]);
     expect([world.status(1).owed, world.status(2).reason]).toEqual([[], "addressClash"]);
     await world.catchUp();
-    expect([null, world.device(1).meshAddress]).not.toContain(world.lamp(2).meshAddress);
+    expect([null, world.address(1)]).not.toContain(world.lamp(2).meshAddress);
     expect((await imported(world.export())).site.devices.size).toBe(2);
   });
 
@@ -302,7 +362,7 @@ describe("importing over a site", () => {
   test("is refused when the two together pass a limit", async () => {
     const world = await World.open(0, { idPrefix: "55555555" });
     await world.engine.store.change((draft) =>
-      range(998).forEach((n) => bindDevice(draft, mac(100 + n), "")),
+      range(998).forEach((n) => bindDevice(draft, mac(100 + n), "Pole")),
     );
     await expect(world.import(CLEAN)).rejects.toThrow("would make 1003 lamps; the limit is 1000");
   });
