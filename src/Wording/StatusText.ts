@@ -1,3 +1,4 @@
+import { lightingOf } from "../Lamps/Choices";
 import type { Finding } from "../Lamps/LampHealth";
 import { doubtAbout, type OwedReason } from "../Lamps/LampNeeds";
 import { needsUpdate, type LampStatus, type StatusWord } from "../Lamps/LampStatus";
@@ -9,7 +10,7 @@ import {
   type LightingValue,
   type Setting,
 } from "../Lamps/Records";
-import { notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
+import { groupOf, notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
 import { latest } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
@@ -102,6 +103,17 @@ export function explainStatus(
     ? isNews && lastFailure.reason !== shownFailure && lastFailure.reason
     : status.asOf && `As of ${dateTime(status.asOf)}`;
   return [describeStatus(status), last].filter(Boolean).join("\n");
+}
+
+/** What the group has where the lamp differs from it, or nothing. */
+export function describeGroupsValues(site: Site, device: Device, { own, elsewhere }: LampStatus): string {
+  const values = LIGHTING_SETTINGS.filter((setting) => [...own, ...elsewhere].includes(setting)).flatMap(
+    (setting) => {
+      const { value } = lightingOf(site, groupOf(site, device), setting);
+      return value ? describeLighting(setting, value) : [];
+    },
+  );
+  return values.length > 0 ? `The group's: ${values.join("; ")}` : "";
 }
 
 function findingDetail(site: Site, { hwId }: Device, { kind }: Finding): string {

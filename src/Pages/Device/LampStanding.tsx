@@ -15,7 +15,7 @@ import { lampNameWarning } from "../../Lamps/Names";
 import type { Site } from "../../Lamps/Site";
 import { groupTarget, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { explainStatus } from "../../Wording/StatusText";
+import { describeGroupsValues, explainStatus } from "../../Wording/StatusText";
 import type { Navigator } from "../Routes";
 import { useWalkActions } from "../Walk/useWalkActions";
 
@@ -35,11 +35,13 @@ export function LampStanding({ site, lamp, shownFailure }: LampStandingProps): R
   const { id, name, groupId } = device;
   const returnToGroup = useAction(() => lampActions.returnToGroupSettings(id));
   const explanation = explainStatus(site, device, status, shownFailure);
+  const groupsValues = describeGroupsValues(site, device, status);
   const nameWarning = lampNameWarning(site, name, groupId, id);
   return (
     <>
       <StatusCard testID="lamp-status" {...lampStatusLabel(lamp)} />
       {explanation !== "" && <Hint centred>{explanation}</Hint>}
+      {groupsValues !== "" && <Hint centred>{groupsValues}</Hint>}
       {findings.length > 0 && (
         <Notice tone="bad" icon="wrench-outline" title="Needs a visit">
           <Findings site={site} lamp={lamp} />

@@ -6,25 +6,30 @@ import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { useAction } from "../../Components/useAction";
-import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { GroupChoices } from "../Group/GroupChoices";
+import { useMove } from "../Group/useMove";
 import type { PageProps } from "../Routes";
 
 export function MoveToGroup({ navigation, route }: PageProps<"MoveToGroup">): ReactElement {
-  const target = lampTarget(route.params.deviceId);
   const { siteActions } = useEngine();
-  const device = useSite().devices.get(target.id);
+  const device = useSite().devices.get(route.params.deviceId);
+  const moveLamps = useMove();
   const [naming, setNaming] = useState(false);
 
   const move = useAction(async (groupId: string | null) => {
     if (device && groupId !== device.groupId) {
       if (groupId === null) await siteActions.leave(device);
-      else await siteActions.move([device.id], { id: groupId });
+      else if (!(await moveLamps([device], { id: groupId }))) return;
     }
     navigation.goBack();
   });
+
+  const moveToNewGroup = async (newName: string): Promise<void> => {
+    if (device && (await moveLamps([device], { newName, modelId: device.groupId ?? undefined })))
+      navigation.goBack();
+  };
 
   return (
     <Page header={<PageHeader back={device?.name ?? ""} title="Move to group" />}>
@@ -33,13 +38,7 @@ export function MoveToGroup({ navigation, route }: PageProps<"MoveToGroup">): Re
         <AddRow label="New group" onPress={() => setNaming(true)} />
         <GroupChoices chosenId={device?.groupId} onChoose={move} />
       </PageScroll>
-      {naming && (
-        <NameDialog
-          title="New group"
-          onSave={(name) => siteActions.createGroup(name).then(move)}
-          onClose={() => setNaming(false)}
-        />
-      )}
+      {naming && <NameDialog title="New group" onSave={moveToNewGroup} onClose={() => setNaming(false)} />}
     </Page>
   );
 }

@@ -51,7 +51,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
     const group = groupOf(store.site, device);
     const startsGroup = group && membersOf(store.site, group.id).length === 1;
     if (startsGroup && !lightingOf(store.site, group, "schedule").value)
-      navigation.replace("LampControl", { target: groupTarget(group.id) });
+      navigation.replace("LampControl", { target: groupTarget(group.id), back: "Scan" });
     else navigation.goBack();
   };
   const save = useAction(
