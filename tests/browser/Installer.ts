@@ -5,6 +5,7 @@ import { expect, test, type Locator, type Page } from "@playwright/test";
 
 import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import type { LampState, Street } from "../../src/Simulator/Street";
+import { readWorkbook } from "../support/readWorkbook";
 
 declare const street: Street;
 
@@ -122,6 +123,10 @@ export class Installer {
     const download = this.page.waitForEvent("download");
     await this.tap(control);
     return readFile(await (await download).path());
+  }
+
+  async shareReport() {
+    return readWorkbook(await this.downloadBytes("Share report"));
   }
 
   loadStreet(lamps: LampSetup[]) {

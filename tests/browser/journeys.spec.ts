@@ -52,7 +52,7 @@ test("move to a second phone by export and import", async ({ page, browser }) =>
   await second.tap("Back");
   await second.openGroup("Улица <b>Мира</b> 🌙");
   await expect(second.byId(`member-${pole(1)}`)).toContainText(/Unsure.*from a file/);
-  await second.tap("Send to the rest");
+  await second.tap("Update as I walk");
   await expect(second.byId("group-status")).toContainText("1 of 1 confirmed");
   expect((await second.lamp(1)).mode).toBe("time");
 });

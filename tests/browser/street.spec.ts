@@ -1,6 +1,5 @@
 import { expect, test } from "@playwright/test";
 
-import { readWorkbook } from "../support/readWorkbook";
 import { Installer, pole, streetFile } from "./Installer";
 
 const poles = (count: number) => Array.from({ length: count }, (_, place) => place + 1);
@@ -67,7 +66,7 @@ test("of six confirmed lamps, two changed by another phone read Custom and one t
   await expect(user.byId("group-status")).toContainText("3 of 6 confirmed");
   await expect(user.byId(`member-${pole(5)}`)).toContainText(/Waiting.*Was reset/);
   await expect(user.byId(`result-${pole(5)}`)).toBeHidden();
-  await user.tap("Send to the rest");
+  await user.tap("Update as I walk");
   await expect(user.byId("group-status")).toContainText("4 of 6 confirmed");
   for (const n of [2, 3])
     await expect(user.byId(`member-${pole(n)}`)).toContainText(/Custom.*Changed elsewhere/);
@@ -94,13 +93,13 @@ test("the README's round finds the demo's three faults, across a reload, and giv
     await user.tap(...Array(5).fill("Walk to the next pole"));
     await expect(user.text(`${checked} of 12 checked`)).toBeVisible();
   }
-  await user.tap("Finish", "3 need a visit");
+  await user.tap("Finish", "Finish", "3 need a visit");
   await expect(user.byId(/^visit-/)).toHaveText([
     /Pole 5.*Low battery, 10\.40 V/,
     /Pole 7.*Dark/,
     /Pole 10.*Not answering/,
   ]);
-  const rows = await readWorkbook(await user.downloadBytes("Share report"));
+  const rows = await user.shareReport();
   expect([rows.length, rows[6], user.complaints]).toEqual([
     12,
     expect.objectContaining({ Result: "Repair", Pole: "Pole 7", Findings: "Dark", Verdict: "Fail" }),
@@ -108,7 +107,55 @@ test("the README's round finds the demo's three faults, across a reload, and giv
   ]);
 });
 
-test("the form of Lamp Control stays usable on a small phone whose permission is denied", async ({
+test("a round survives Stop and a restart, and an early Finish lists only the pole that was walked past", async ({
+  page,
+}) => {
+  const user = await Installer.arrive(page);
+  await openStreet(user, 40, true);
+  await user.setLamp(3, { reachable: false });
+  await user.setLamp(7, { zeroCurrent: true });
+  await user.tap("Check as I walk");
+  await expect(user.text(/^4 of 40 checked since \d+ \w+$/)).toBeVisible();
+  await user.tap("Stop");
+  await expect(user.byId("needs-visit")).toBeHidden();
+
+  await page.reload();
+  await user.openGroup("Harbour Road");
+  await expect(user.text("4 of 40 checked")).toBeVisible();
+  await user.setPhone({ positionM: 120 });
+  await user.tap("Check as I walk");
+  await expect.poll(() => user.framesTo(7)).toContain("readTest");
+  // The dark lamp's test is still under way.
+  await user.tap("Finish");
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/Pole 3/]);
+  await expect(page.getByRole("checkbox").first()).toBeChecked();
+  await user.tap("Finish");
+  await expect(user.byId("round-status")).toBeHidden();
+  await user.tap("2 need a visit");
+  await expect(user.byId(/^visit-/)).toHaveText([/Pole 3.*Not answering/, /Pole 7.*Dark/]);
+  const rows = await user.shareReport();
+  expect(rows.filter(({ Result }) => Result === "Repair").map(({ Pole }) => Pole)).toEqual([
+    "Pole 3",
+    "Pole 7",
+  ]);
+  expect((await user.framesTo(4)).filter((command) => command === "startTest")).toHaveLength(1);
+  expect(user.complaints).toEqual([]);
+});
+
+test("Finish asks about a thousand unchecked lamps with its buttons in view", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const user = await Installer.arrive(page);
+  await openStreet(user, 1000, true);
+  await user.tap("Check as I walk");
+  await expect(user.text("5 of 1000 checked")).toBeVisible();
+  await user.tap("Finish");
+  for (const name of ["Pole 6", "Cancel", "Finish"])
+    await expect(user.control(name)).toBeInViewport({ ratio: 1 });
+  await user.tap("Pole 6", "Finish");
+  await expect(user.byId("needs-visit")).toContainText("1 needs a visit");
+});
+
+test("a lamp's page says why its Save cannot be sent from a small phone whose permission is denied", async ({
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
@@ -117,7 +164,8 @@ test("the form of Lamp Control stays usable on a small phone whose permission is
   await user.setPhone({ permission: "denied" });
   await user.openMember(1);
   await user.tap("Lamp Control", "Photo", "Save");
-  await expect(user.control("Open settings")).toBeAttached();
-  await user.control("Run time 1 hours").click();
-  await expect(user.control("Run time 1 hours")).toBeFocused();
+  await expect(user.control("Open settings")).toBeVisible();
+  await user.setPhone({ permission: "granted" });
+  await expect(user.byId("run-summary")).toHaveText("1 ok");
+  expect((await user.lamp(1)).mode).toBe("photo");
 });

@@ -24,7 +24,10 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await expect(user.text("Should be lit now")).toBeVisible();
   await look("scan");
   await user.byId(`found-${pole(6)}`).click();
-  await user.tap("No group", "Save");
+  await user.tap("No group", "Save and next");
+  await expect(user.text("Pole 6: checked, no fault")).toBeVisible();
+  await look("scan-next");
+  await user.tap("Back");
   await user.setPhone({ positionM: 60 });
 
   await user.tap("Settings");
@@ -43,7 +46,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await user.tap("Back", "Back");
 
   await user.openGroup("Harbour Road");
-  await user.tap("Clock Sync");
+  await user.tap("Clock Sync", "Refresh");
   await summary("5 ok");
   await look("group-clocks");
   await user.tap("Back", "Lamp Control", "Photo");
@@ -83,6 +86,8 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await user.tap("Done", "Simulated street", "Check as I walk");
   await expect(user.text("4 of 5 checked")).toBeVisible();
   await look("round");
+  await user.tap("Finish");
+  await look("finish");
   await user.tap("Finish", "3 need a visit");
   await look("needs-visit");
   await user.tap("Back", "Read Data");
@@ -108,7 +113,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await expect(user.byId("verdict")).toContainText("Pass");
   await look("test");
   await user.tap("Back", "Read Data");
-  await summary("1 ok");
+  await expect(user.text(/^Reading$/)).toBeVisible();
   await look("data");
   await user.tap("Back", "Move to group");
   await look("move");
@@ -122,7 +127,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await user.control("Search").fill("pole");
   await look("search");
 
-  await user.page.evaluate(() => localStorage.setItem("simulated-lamps:v2:timeSegments", "[cut"));
+  await user.page.evaluate(() => localStorage.setItem("simulated-lamps:v3:segments", "[cut"));
   await user.page.reload();
   await expect(user.control("Continue")).toBeVisible();
   await look("damage");

@@ -37,10 +37,7 @@ test("3 and 4. an added lamp shows its firmware on Home, and cannot be added aga
   const row = within(screen.getByTestId(`found-${mac(7)}`));
   expect(row.getByText("Added")).toBeOnTheScreen();
   await phone.tapText(mac(7));
-  expect([screen.queryByText("Add lamp"), screen.getByText("In no group")]).toEqual([
-    null,
-    expect.anything(),
-  ]);
+  expect([screen.queryByText("Add lamp"), screen.getByText("Unbind")]).toEqual([null, expect.anything()]);
 });
 
 test("5. the add control is disabled at four segments", async () => {
@@ -120,7 +117,10 @@ test("10. a lamp without current fails its test after 5 s, and the history keeps
 
   await phone.relaunch();
   await phone.tap("Pole 1", "Test");
-  expect(screen.getByTestId("test-result")).toHaveTextContent(/Fail · 0\.00 A/);
+  // The other result is from the check that ended its binding.
+  const [newest, ...older] = screen.getAllByTestId("test-result");
+  expect(newest).toHaveTextContent(/Fail · 0\.00 A/);
+  expect(older).toHaveLength(1);
 });
 
 test("11. a write to three lamps with one off gives 2 ok and 1 timeout, with Retry", async () => {
@@ -135,7 +135,7 @@ test("11. a write to three lamps with one off gives 2 ok and 1 timeout, with Ret
   expect([1, 2, 3].map((n) => phone.lamp(n).mode)).toEqual(["time", null, "time"]);
 
   await phone.set(2, { reachable: true });
-  await phone.tap("Retry Pole 2");
+  await phone.tap("Retry");
   expect(screen.queryByTestId("run-summary")).toBeNull();
   await phone.wait(2500);
   expect(screen.getByTestId("group-status")).toHaveTextContent(/3 of 3 confirmed/);

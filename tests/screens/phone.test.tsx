@@ -58,6 +58,8 @@ test("Android's Back key closes a sheet, asks before typed changes are dropped, 
 
 test("a walk goes on, on the one engine, when Android mounts the app anew", async () => {
   await phone.installGroup(1);
+  await phone.tap("Lamp Control", "Save");
+  await phone.wait(2500);
   await phone.set(1, { reachable: false });
   await phone.tap("Power Mode", "Low", "Stop", "Update as I walk");
   const { street } = phone;

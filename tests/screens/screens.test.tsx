@@ -29,6 +29,7 @@ describe("Scan & Add", () => {
   test("lights a lamp before it is bound, and suggests the next name in the last group", async () => {
     await phone.install(8);
     await phone.bind(7, "Main Street");
+    await phone.wait(30_000);
     await phone.tap("Scan");
     await phone.wait(1500);
     await phone.tap(`Identify ${mac(8)}`);
@@ -83,29 +84,31 @@ describe("Scan & Add", () => {
 });
 
 describe("Lamp Control", () => {
-  test("keeps one lamp's form filled in until the lamp acknowledges", async () => {
+  test("stores one lamp's schedule at once, and its page has the Retry", async () => {
     await phone.installLamp();
     await phone.set(1, { reachable: false });
     await phone.tap("Lamp Control");
-    phone.type("Start time", "21.45");
+    phone.type("Start time", "۲۲۱۵");
     await phone.tap("Save");
     await phone.wait(10_000);
-    expect(phone.control("Start time")).toHaveDisplayValue("21.45");
+    expect(screen.getByTestId("lamp-status")).toHaveTextContent(/Waiting/);
+    expect(screen.getByTestId("lamp-badges")).not.toHaveTextContent(/Time/);
     await phone.set(1, { reachable: true });
-    phone.type("Start time", "۲۲۱۵");
     await phone.tap("Retry");
     await phone.wait(2500);
     expect(phone.lamp(1).time[0]!.startMinute).toBe(22 * 60 + 15);
     expect(screen.getByTestId("lamp-badges")).toHaveTextContent(/Time/);
   });
 
-  test("sends nothing that was discarded while Bluetooth was off", async () => {
+  test("sends what was saved while Bluetooth was off, and nothing that was discarded", async () => {
     await phone.installLamp();
     await act(async () => phone.street.setPhone({ bluetooth: "off" }));
-    await phone.tap("Lamp Control", "Save", "Discard", "Discard");
+    await phone.tap("Lamp Control", "Save", "Lamp Control");
+    phone.type("Time 1 brightness", "35");
+    await phone.tap("Discard", "Discard");
     await act(async () => phone.street.setPhone({ bluetooth: "on" }));
     await phone.wait(5000);
-    expect(phone.lamp(1).mode).toBeNull();
+    expect(phone.lamp(1).time).toMatchObject([{ brightness: 100 }]);
   });
 
   test("shows the true total, and asks before a schedule that never lights", async () => {
@@ -178,7 +181,8 @@ describe("a run", () => {
   test("of Read Data lists the lowest battery first", async () => {
     await phone.installGroup(2);
     await phone.set(2, { batteryV: 11.5 });
-    await phone.tap("Read Data");
+    await phone.wait(30_000);
+    await phone.tap("Read Data", "Refresh");
     await phone.wait(3000);
     expect(screen.getAllByTestId(/^finding-/)[0]).toHaveTextContent(/Pole 2.*11\.50 V · 0\.0 W.*ok/s);
   });
@@ -210,7 +214,7 @@ test("Mesh Setting shows no timeout for a join that catching up has made since",
   await phone.tap("Add lamps", "All ungrouped", "Add 1 lamp");
   await phone.wait(10_000);
   await phone.set(1, { reachable: true });
-  await phone.tap("Back", "Send to the rest");
+  await phone.tap("Back", "Update as I walk");
   await phone.wait(2500);
   await phone.tap("Mesh Setting");
   expect(screen.getByTestId(`mesh-${mac(1)}`)).toHaveTextContent(/Mesh address/);
@@ -229,7 +233,7 @@ describe("one lamp", () => {
     phone.type("Name", "Harbour");
     await phone.tap("Save");
     await phone.wait(2500);
-    expect([phone.lamp(1).meshAddress, screen.getByText("Confirmed")]).toEqual([
+    expect([phone.lamp(1).meshAddress, screen.getByText("Harbour")]).toEqual([
       expect.any(Number),
       expect.anything(),
     ]);
@@ -283,13 +287,13 @@ describe("one lamp", () => {
     expect(screen.getByText("11.50 V")).not.toHaveStyle({ color: GREY });
   });
 
-  test("is left alone after a test that was retried on a later visit to the page", async () => {
+  test("is left alone after a test that was started again on a later opening of the page", async () => {
     await phone.installLamp();
     await phone.set(1, { fault: "refuse" });
     await phone.tap("Test", "Start");
     await phone.wait(2500);
     await phone.set(1, { fault: null });
-    await phone.tap("Back", "Test", "Retry");
+    await phone.tap("Back", "Test", "Start");
     await phone.wait(3000);
     await phone.tap("Back");
     await phone.wait(500);

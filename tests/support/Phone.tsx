@@ -72,7 +72,7 @@ export const phone = {
       phone.type("Group name", newGroup);
     }
     await phone.tap("Save");
-    await phone.wait(2500);
+    await phone.wait(3500);
   },
 
   /** Ends on the page of a group that has them all. */
