@@ -85,9 +85,10 @@ test("a lamp that answers a check but gives it no verdict needs a visit, until i
   const checked = world.walks.checkAsIWalk(world.group);
   await world.clock.until(() => world.got(1).includes("readData"));
   world.set(1, { fault: "refuse" });
+  await world.clock.until(() => world.testsOf(1) === 1);
+  world.set(1, { fault: null });
   await world.ended(checked);
   expect([world.lamp(1).lit, world.faults(1)]).toEqual([false, ["notAnswering"]]);
-  world.set(1, { fault: null });
   await world.check();
   expect(world.faults(1)).toEqual([]);
 });

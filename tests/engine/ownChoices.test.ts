@@ -108,11 +108,14 @@ describe("a group's choice", () => {
     expect([overridden(world, DUSK), world.holds(2)]).toEqual([[2], DIMMED]);
   });
 
-  test("replaces them all, unless they are kept", async () => {
+  test("replaces every schedule, and takes no lamp out of another mesh", async () => {
     const world = await mixedStreet();
     await world.save(DUSK);
     expect(range(4).map((n) => world.holds(n))).toEqual(Array(4).fill(DUSK));
-    expect(world.words().slice(0, 3)).toEqual(Array(3).fill("Confirmed"));
+    expect([world.words(), world.lamp(4).meshId]).toEqual([
+      ["Confirmed", "Confirmed", "Confirmed", "Custom"],
+      99,
+    ]);
   });
 
   test("with Keep their own writes none of them, and makes each value the pole's own", async () => {
