@@ -7,7 +7,8 @@ import { openEngine, type Engine } from "../Commands/Engine";
 import { messageOf } from "../Lamps/Problem";
 import type { StartupFailure } from "../Pages/Home/UnreadableData";
 import { shareFile } from "../Platform/Files";
-import { readValues, StorageKeys } from "../Storage/StorageKeys";
+import { GuardedStorage } from "../Storage/GuardedStorage";
+import { StorageKeys } from "../Storage/StorageKeys";
 import { systemClock } from "../Time/Clock";
 import { datedFileName } from "../Transfer/NamedFile";
 import { openLampEnvironment } from "./LampEnvironment";
@@ -20,11 +21,11 @@ type Startup = Pick<LampEnvironment, "Banner"> & { shareStoredData: () => Promis
 /** One per process: Android mounts the app anew after a change of font size or language, and JavaScript lives on. */
 export const processStartup = createStore<Startup | "starting" | undefined>(() => undefined);
 
-async function start(environment: LampEnvironment): Promise<void> {
+async function start(environment: LampEnvironment, storage: GuardedStorage): Promise<void> {
   const { transport, protocol, Banner } = environment;
   const keys = new StorageKeys(environment.storagePrefix);
   const shareStoredData = async (): Promise<void> => {
-    const values = Object.fromEntries(await readValues(AsyncStorage, (key) => keys.owns(key)));
+    const values = Object.fromEntries(await storage.readWhatCanBeRead((key) => keys.owns(key)));
     const name = datedFileName("stored-data-", systemClock.now(), "json");
     await shareFile({ name, type: "json", text: JSON.stringify(values, null, 2) });
   };
@@ -33,13 +34,13 @@ async function start(environment: LampEnvironment): Promise<void> {
       transport,
       protocol,
       keys,
-      storage: AsyncStorage,
+      storage,
       clock: systemClock,
       newId: randomUUID,
     });
     processStartup.setState({ Banner, shareStoredData, engine }, true);
   } catch (error) {
-    const failure = { cause: messageOf(error), tryAgain: () => start(environment) };
+    const failure = { cause: messageOf(error), tryAgain: () => start(environment, storage) };
     processStartup.setState({ Banner, shareStoredData, failure }, true);
   }
 }
@@ -49,7 +50,7 @@ export function useStartup(): Startup | undefined {
   useEffect(() => {
     if (processStartup.getState()) return;
     processStartup.setState("starting", true);
-    void openLampEnvironment().then(start);
+    void openLampEnvironment().then((environment) => start(environment, new GuardedStorage(AsyncStorage)));
   }, []);
   return useStore(processStartup, (startup) => (startup === "starting" ? undefined : startup));
 }
