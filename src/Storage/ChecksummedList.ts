@@ -18,6 +18,20 @@ export function encodeList(items: readonly unknown[]): string {
   return `[\n${lineOf(String(items.length).padStart(SHORTEST_TEXT - lines.length))}${lines}\n]`;
 }
 
+export function nameOfList(text: string): string {
+  return String(crc32(text) >>> 0);
+}
+
+/** One list, or as many as it takes to keep each at about `longest`. Each then ends with the name of the next. */
+export function encodeLinkedLists(items: readonly unknown[], longest: number): [string, ...string[]] {
+  const text = encodeList(items);
+  if (text.length <= longest) return [text];
+  // Not counting the opening bracket, the count and the line that is cut.
+  const fitting = Math.max(1, text.slice(0, longest).split("\n").length - 3);
+  const rest = encodeLinkedLists(items.slice(fitting), longest);
+  return [encodeList([...items.slice(0, fitting), nameOfList(rest[0])]), ...rest];
+}
+
 /** The intact items, and whether they are all that there were. */
 export function decodeList(text: string | null | undefined): { items: unknown[]; isWhole: boolean } {
   const items: unknown[] = [];

@@ -1,12 +1,14 @@
 import { str as crc32 } from "crc-32";
 
 import { COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
-import { encodeList } from "./ChecksummedList";
+import { encodeLinkedLists, encodeList, nameOfList } from "./ChecksummedList";
 import type { Change } from "./SiteDraft";
-import type { KeyValueStore, StorageKeys } from "./StorageKeys";
+import { readValues, type KeyValueStore, type StorageKeys } from "./StorageKeys";
 
 const CHANGES_PER_ENTRY = 250;
 const SHORTEST_JOURNAL_TO_FOLD = 32_000;
+/** In characters. Android cannot read back a value of about 2 MB. */
+const LONGEST_VALUE = 1_500_000;
 
 /** The entries that count. Writing it commits a change, and it shows up an entry that has gone missing. */
 export interface JournalRange {
@@ -22,11 +24,23 @@ export interface JournalState {
   /** In characters, as are the collections'. */
   journalLength: number;
   collectionLengths: Map<Collection, number>;
+  /** The further keys of each collection, in use or left behind by a kill. */
+  continuations: Map<Collection, string[]>;
   /** What a fold makes needless. */
   keysToRemove: Set<string>;
   /** To be copied before their keys are written again. */
   damagedValues: Map<string, string>;
+  /** The ids and hwIds whose records were removed, and which must leave the storage at once. */
+  erasedIds: Set<string>;
   isFoldOverdue: boolean;
+}
+
+const NAMING_A_LAMP: Collection[] = ["devices", "observations", "verdicts", "lampNotes"];
+
+export function idsErasedBy(changes: Change[]): string[] {
+  return changes.flatMap(([collection, key, record]) =>
+    record === null && NAMING_A_LAMP.includes(collection) ? key : [],
+  );
 }
 
 function encodeJournalRange({ first, last }: JournalRange): string {
@@ -51,9 +65,13 @@ export class Journal {
 
   /** Folding waits for the journal to reach a quarter of what it would rewrite, which keeps its cost per change flat. */
   get isFoldDue(): boolean {
-    const { behind, collectionLengths, journalLength, isFoldOverdue } = this.state;
+    const { behind, collectionLengths, journalLength, erasedIds, isFoldOverdue } = this.state;
     const toRewrite = [...behind].reduce((sum, name) => sum + (collectionLengths.get(name) ?? 0), 0);
-    return isFoldOverdue || journalLength >= Math.max(SHORTEST_JOURNAL_TO_FOLD, toRewrite / 4);
+    return (
+      isFoldOverdue ||
+      erasedIds.size > 0 ||
+      journalLength >= Math.max(SHORTEST_JOURNAL_TO_FOLD, toRewrite / 4)
+    );
   }
 
   /** `site` is the one that the changes apply to. */
@@ -71,6 +89,7 @@ export class Journal {
     await this.commit({ first, last });
     state.journalLength += length;
     for (const [collection] of changes) state.behind.add(collection);
+    for (const id of idsErasedBy(changes)) state.erasedIds.add(id);
   }
 
   /** Rewrites the collections that are behind, and empties the journal. */
@@ -80,10 +99,9 @@ export class Journal {
       if (text) await storage.setItem(keys.damagedCopy(key, crc32(text) >>> 0), text);
       state.damagedValues.delete(key);
     }
+    if (state.erasedIds.size > 0) await this.eraseFromDamagedCopies([...state.erasedIds]);
     for (const collection of state.range ? state.behind : COLLECTIONS) {
-      const text = encodeList([...site[collection]]);
-      await storage.setItem(keys.collection(collection), text);
-      state.collectionLengths.set(collection, text.length);
+      await this.writeCollection(collection, [...site[collection]]);
       state.behind.delete(collection);
     }
     const last = state.range?.last ?? 0;
@@ -92,8 +110,33 @@ export class Journal {
     state.journalLength = 0;
     if (state.keysToRemove.size > 0) await storage.multiRemove([...state.keysToRemove]);
     state.keysToRemove.clear();
+    state.erasedIds.clear();
     state.isFoldOverdue = false;
     return range;
+  }
+
+  /** The first key is written last, and its continuations have new names, so a kill leaves the old ones whole. */
+  private async writeCollection(collection: Collection, records: unknown[]): Promise<void> {
+    const { state, storage, keys } = this;
+    const [first, ...rest] = encodeLinkedLists(records, LONGEST_VALUE);
+    const continuations = new Map(
+      rest.map((text) => [keys.continuation(collection, nameOfList(text)), text]),
+    );
+    for (const [key, text] of continuations) await storage.setItem(key, text);
+    await storage.setItem(keys.collection(collection), first);
+    const stale = state.continuations.get(collection)?.filter((key) => !continuations.has(key)) ?? [];
+    if (stale.length > 0) await storage.multiRemove(stale);
+    state.continuations.set(collection, [...continuations.keys()]);
+    state.collectionLengths.set(collection, first.length);
+  }
+
+  private async eraseFromDamagedCopies(ids: string[]): Promise<void> {
+    const { storage, keys } = this;
+    for (const [key, text] of await readValues(storage, (each) => keys.isDamagedCopy(each))) {
+      const lines = text?.split("\n") ?? [];
+      const kept = lines.filter((line) => !ids.some((id) => line.includes(`${id}"`)));
+      if (kept.length < lines.length) await storage.setItem(key, kept.join("\n"));
+    }
   }
 
   private async commit(range: JournalRange): Promise<void> {

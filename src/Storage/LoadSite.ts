@@ -1,7 +1,7 @@
 import { Problem } from "../Lamps/Problem";
 import { COLLECTIONS, type Site } from "../Lamps/Site";
 import { phoneTimeOf, systemClock, type Clock } from "../Time/Clock";
-import type { JournalState } from "./Journal";
+import { idsErasedBy, type JournalState } from "./Journal";
 import { readOlderFormat } from "./Migration/ReadOlderFormat";
 import { journalEntriesIn, olderKeysIn, readJournaled } from "./ReadJournaled";
 import { readValues, type KeyValueStore, type StorageKeys } from "./StorageKeys";
@@ -32,6 +32,8 @@ export async function loadSite(
   const olderKeys = olderKeysIn(values, keys);
   const entries = journalEntriesIn(values, keys);
   const lengthOf = (key: string): number => values.get(key)?.length ?? 0;
+  const continuationsOf = (name: string): string[] =>
+    [...values.keys()].filter((key) => key.startsWith(keys.continuation(name, "")));
   const isLive = (entry: number): boolean =>
     range !== undefined && entry >= range.first && entry <= range.last;
   return {
@@ -47,9 +49,11 @@ export async function loadSite(
         .filter(isLive)
         .reduce((sum, entry) => sum + lengthOf(keys.journalEntry(entry)), 0),
       collectionLengths: new Map(COLLECTIONS.map((name) => [name, lengthOf(keys.collection(name))])),
+      continuations: new Map(COLLECTIONS.map((name) => [name, continuationsOf(name)])),
       keysToRemove: new Set([...olderKeys, ...entries.map((entry) => keys.journalEntry(entry))]),
       damagedValues: new Map([...stored.damagedKeys].map((key) => [key, values.get(key) ?? ""])),
-      isFoldOverdue: damagedParts.length > 0 || olderKeys.length > 0,
+      erasedIds: new Set(idsErasedBy(changes)),
+      isFoldOverdue: damagedParts.length > 0 || olderKeys.length > 0 || !entries.every(isLive),
     },
   };
 }

@@ -43,7 +43,11 @@ export function readJournaled<Name extends string>(
     if (!isWhole) stored.noteDamage(part, key);
     return items as Item[];
   };
-  for (const name of stored.names) stored.tables[name] = new Map(readList(keys.collection(name), name));
+  const readRecords = (name: Name, key: string): [string, unknown][] =>
+    readList<[string, unknown] | string>(key, name).flatMap((item) =>
+      typeof item === "string" ? readRecords(name, keys.continuation(name, item)) : [item],
+    );
+  for (const name of stored.names) stored.tables[name] = new Map(readRecords(name, keys.collection(name)));
   const changes: [Name, string, unknown][] = [];
   for (let entry = range.first; entry <= range.last; entry++)
     changes.push(...readList<[Name, string, unknown]>(keys.journalEntry(entry), "journal"));

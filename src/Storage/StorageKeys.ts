@@ -34,6 +34,11 @@ export class StorageKeys {
     return `${this.prefix}:v${this.version}:${collection}`;
   }
 
+  /** Of a collection that is too long for one key. */
+  continuation(collection: string, name: string): string {
+    return `${this.collection(collection)}:${name}`;
+  }
+
   journalEntry(entry: number): string {
     return `${this.prefix}:v${this.version}:journal:${entry}`;
   }
@@ -41,6 +46,10 @@ export class StorageKeys {
   /** The checksum keeps a second damage to the same key from overwriting the first one's copy. */
   damagedCopy(key: string, checksum: number): string {
     return `${this.prefix}:damaged:${checksum}${key.slice(this.prefix.length)}`;
+  }
+
+  isDamagedCopy(key: string): boolean {
+    return key.startsWith(`${this.prefix}:damaged:`);
   }
 
   owns(key: string): boolean {
