@@ -8,6 +8,9 @@ import { removeLampRecords } from "./DeviceEdits";
 import { addBlankGroup, tellGroupNamesApart } from "./GroupEdits";
 import { editObservation } from "./ObservationEdits";
 
+/** Without a date, it is no choice, and any file's name replaces it. */
+export const RECOVERED_GROUP_NAME = "Recovered group";
+
 function idsWithSegments(site: Site, kind: Owner["kind"]): string[] {
   const prefix = segmentsKey({ kind, id: "" });
   return [...site.segments.keys()].flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
@@ -22,7 +25,7 @@ function restoreLostGroups(draft: SiteDraft): Set<string> {
   ];
   const lostIds = new Set(named.filter((id) => !site.groups.has(id)));
   for (const id of lostIds) {
-    addBlankGroup(draft, id, "Recovered group");
+    addBlankGroup(draft, id, RECOVERED_GROUP_NAME);
     const { time, photo } = site.segments.get(segmentsKey({ kind: "group", id })) ?? {};
     if (!time || !photo) draft.editGroup(id, { mode: (time ?? photo)?.mode ?? null });
   }

@@ -8,23 +8,25 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import type { StoredPart } from "../../Storage/StoredTables";
 import type { Navigator } from "../Routes";
+import { SaveCopy } from "./UnreadableData";
 
 const HISTORY_NAMES: Partial<Record<StoredPart, string>> = {
   commandLog: "the command log",
   readings: "readings",
   testResults: "test history",
   defaults: "default parameters",
-  findings: "the list of poles to repair",
-  phoneNotes: "a round's progress",
+  verdicts: "the list of poles to repair",
+  earlierSchedules: "earlier schedules",
+  removals: "the list of what was removed",
+  phoneNotes: "the date of the last export",
 };
 
 const CONFIGURATION_NAMES: Partial<Record<StoredPart, string>> = {
   groups: "groups",
   devices: "lamps",
-  timeSegments: "Time schedules",
-  photoSegments: "Photo schedules",
-  lampNotes: "what the lamps confirmed",
-  owedLeaves: "owed mesh leaves",
+  segments: "schedules",
+  observations: "what the lamps confirmed",
+  lampNotes: "pending writes and a round's progress",
   journal: "recent changes",
 };
 
@@ -32,7 +34,6 @@ const CONFIGURATION_NAMES: Partial<Record<StoredPart, string>> = {
 export function DamageNotice({ navigation }: { navigation: Navigator }): ReactElement | undefined {
   const { siteActions, shareStoredData } = useEngine();
   const parts = phoneNotesOf(useSite()).damagedParts;
-  const saveCopy = useAction(shareStoredData);
   const dismiss = useAction(() => siteActions.dismissDamage());
   if (!parts) return undefined;
 
@@ -53,7 +54,7 @@ export function DamageNotice({ navigation }: { navigation: Navigator }): ReactEl
       {costsConfiguration && (
         <Button look="link" label="Go to import" onPress={() => navigation.navigate("Settings")} />
       )}
-      <Button look="link" label="Save a copy of the data" onPress={saveCopy} />
+      <SaveCopy look="link" saveCopy={shareStoredData} />
     </Notice>
   );
 }
