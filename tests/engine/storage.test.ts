@@ -1,23 +1,16 @@
 import { bindDevice } from "../../src/Edits/DeviceEdits";
-import { addLogEntry } from "../../src/Edits/HistoryEdits";
-import {
-  KEPT_LOG_ENTRIES,
-  MAX_GROUPS,
-  MAX_LAMP_NAME,
-  MAX_LAMPS,
-  MAX_TEXT_FROM_LAMP,
-} from "../../src/Lamps/Limits";
-import { SETTINGS } from "../../src/Lamps/Records";
-import { COLLECTIONS } from "../../src/Lamps/Site";
+import { KEPT_LOG_ENTRIES, MAX_GROUPS, MAX_LAMP_NAME, MAX_LAMPS } from "../../src/Lamps/Limits";
+import { COLLECTIONS, type Site } from "../../src/Lamps/Site";
 import { groupTarget } from "../../src/Lamps/Target";
+import { GuardedStorage } from "../../src/Storage/GuardedStorage";
 import { loadSite } from "../../src/Storage/LoadSite";
-import { fillSite } from "../support/largeSite";
+import { fillSite, makeRecordsLargest } from "../support/largeSite";
 import { MemoryStorage } from "../support/MemoryStorage";
 import { DEFAULTS, DUSK, EVENING, mac, range } from "../support/samples";
 import { KEYS, World } from "../support/World";
 
 const QUIET_MS = 5000;
-const stored = async (world: World) => (await loadSite(world.storage, KEYS)).site;
+const stored = async (world: World) => (await loadSite(world.storage, KEYS, world.clock)).site;
 
 async function siteOf(lamps: number, groups: number, idPrefix?: string, name?: (n: number) => string) {
   const world = await World.open(0, { idPrefix });
@@ -29,9 +22,9 @@ async function siteOf(lamps: number, groups: number, idPrefix?: string, name?: (
 test("a folded site is one versioned key of JSON per collection", async () => {
   const world = await siteOf(20, 1);
   expect([...world.storage.values.keys()].sort()).toEqual(
-    [...COLLECTIONS, "journalRange"].map((name) => `site:v2:${name}`).sort(),
+    [...COLLECTIONS, "journalRange"].map((name) => `site:v3:${name}`).sort(),
   );
-  expect(JSON.parse(world.storage.values.get("site:v2:devices")!)).toHaveLength(21);
+  expect(JSON.parse(world.storage.values.get("site:v3:devices")!)).toHaveLength(21);
   expect(await stored(world)).toEqual(world.site);
 });
 
@@ -46,7 +39,7 @@ describe.each(["fails", "is the app's last"] as const)("when any one write %s", 
       "binding into a new group",
       2,
       (world) =>
-        world.edits.bind({ hwId: mac(99), name: "", defaults: DEFAULTS, group: { newName: "Quay" } }),
+        world.edits.bind({ hwId: mac(99), name: "Gate", defaults: DEFAULTS, group: { newName: "Quay" } }),
     ],
     [
       "saving a schedule for two groups",
@@ -56,11 +49,7 @@ describe.each(["fails", "is the app's last"] as const)("when any one write %s", 
           alsoGroupIds: [...world.site.groups.keys()].slice(1),
         }),
     ],
-    [
-      "moving a lamp",
-      2,
-      (world) => world.edits.join([...world.site.groups.keys()][1]!, [world.device(1).id], world.alone(1)),
-    ],
+    ["moving a lamp", 2, (world) => world.move([1], [...world.site.groups.keys()][1]!)],
     ["unbinding", 2, (world) => world.edits.unbindAnyway(world.device(1))],
     ["deleting the only group, whose key shrinks", 1, (world) => world.edits.deleteGroup(groupId(world))],
     ["a large import over known lamps", 2, (world) => world.import(otherPhonesFile)],
@@ -106,7 +95,7 @@ test("a kill at any write of a run never leaves a lamp's record ahead of the lam
     await world.clock.advance(20_000);
     await world.restart();
     for (const n of [1, 2]) {
-      if (world.device(n).mode) expect(world.holds(n)).toEqual(EVENING);
+      if (world.observed(n).schedule?.value) expect(world.holds(n)).toEqual(EVENING);
       else if (world.holds(n)) expect(world.status(n).word).toBe("Unsure");
       expect(world.log(n).map(({ status }) => status)).not.toContain("pending");
     }
@@ -124,49 +113,150 @@ test("a record that could not be loaded is not stored", async () => {
 });
 
 test("data from a newer version asks for an update, and nothing is written", async () => {
-  const storage = new MemoryStorage([...(await siteOf(1, 1)).storage.values, ["site:v3:groups", "[]"]]);
+  const storage = new MemoryStorage([...(await siteOf(1, 1)).storage.values, ["site:v4:groups", "[]"]]);
   const world = new World({ storage });
   await expect(world.restart()).rejects.toThrow("Update the app");
   await world.clock.advance(QUIET_MS);
   expect(world.storage.values).toEqual(storage.values);
 });
 
-test("at every limit, with the longest names, errors and notes, no value passes 1.8 MB", async () => {
+test("at every limit, with the worst of every record, no value passes 1.8 MB", async () => {
   const world = await siteOf(MAX_LAMPS, MAX_GROUPS, undefined, () => "💡".repeat(MAX_LAMP_NAME));
-  const longIds = world.export().replace(/"00000000-/g, `"${"x".repeat(36)}-`);
   const long = await World.open(0);
-  await long.import(longIds);
-  const error = "語".repeat(MAX_TEXT_FROM_LAMP);
+  await long.import(world.export().replace(/"00000000-/g, `"${"x".repeat(36)}-`));
   for (const each of [world, long]) {
-    await each.engine.store.change((draft) => {
-      for (const device of [...draft.site.devices.values()]) {
-        draft.editNotes(device.id, { lastError: error, reportedDoneAt: draft.now });
-        for (const setting of SETTINGS) {
-          const held = {
-            schedule: { value: DUSK, origin: "elsewhere" },
-            powerMode: { value: "intelligent", origin: "elsewhere" },
-          } as const;
-          const own = held[setting as "schedule"];
-          draft.editSettingNotes(device.id, setting, {
-            checkedAt: draft.now,
-            doubt: "unanswered",
-            isOrdered: true,
-            own,
-            alsoExpected: own,
-          });
-        }
-        for (let count = 0; count < 3; count++)
-          addLogEntry(draft, device, { command: "photoSchedule", status: "failed", error });
-      }
-    });
+    await each.engine.store.change(makeRecordsLargest);
     await each.clock.advance(QUIET_MS);
-    expect([each.site.commandLog.size, each.storage.values.size]).toEqual([
-      KEPT_LOG_ENTRIES,
-      COLLECTIONS.length + 1,
-    ]);
+    expect(each.site.commandLog.size).toBe(KEPT_LOG_ENTRIES);
+    expect([...each.storage.values.keys()].filter((key) => key.includes("journal:"))).toEqual([]);
     expect(each.storage.largestBytes).toBeLessThan(1_800_000);
   }
-  await expect(world.engine.store.change((draft) => bindDevice(draft, mac(5000), ""))).rejects.toThrow(
+  await expect(world.engine.store.change((draft) => bindDevice(draft, mac(5000), "Gate"))).rejects.toThrow(
     "1000 lamps, which is the limit",
   );
+});
+
+describe("a collection that is too long for one key", () => {
+  /** Few records, so that the test is quick. */
+  const putRecords = (world: World, count: number, letter: string) =>
+    world.engine.store.change((draft) => {
+      for (const id of [...draft.site.defaults.keys()].slice(count)) draft.remove("defaults", id);
+      for (const n of range(count))
+        if (n === 1 || !draft.site.defaults.has(`${n}`))
+          draft.put("defaults", `${n}`, { json: letter.repeat(400_000), readAt: draft.now });
+      draft.remove("defaults", "2");
+    });
+  async function longSite() {
+    const world = await World.open(0);
+    await putRecords(world, 9, "a");
+    await world.clock.advance(QUIET_MS);
+    return world;
+  }
+  const continuations = (world: World) =>
+    [...world.storage.values.keys()].filter((key) => key.includes("defaults:"));
+  const outline = ({ defaults }: Site) => [...defaults].map(([id, { json }]) => `${id} ${json[0]}`);
+
+  test("is whole after a kill at any write, and leaves no key behind when it shrinks", async () => {
+    for (const doomed of range(6)) {
+      const world = await longSite();
+      expect(continuations(world)).toHaveLength(2);
+      await putRecords(world, 6, "b");
+      const before = outline(world.site);
+      let count = 0;
+      world.storage.beforeWrite = () => ++count === doomed && new Promise(() => {});
+      await world.clock.advance(QUIET_MS);
+      await world.restart();
+      await world.clock.advance(QUIET_MS);
+      expect([outline(await stored(world)), continuations(world).length]).toEqual([before, 1]);
+    }
+  });
+
+  test("is found damaged without one of its keys", async () => {
+    const world = await longSite();
+    world.storage.values.delete(continuations(world).at(-1)!);
+    const { site, damagedParts } = await loadSite(world.storage, KEYS, world.clock);
+    expect([site.defaults.size, damagedParts]).toEqual([6, ["defaults"]]);
+  });
+});
+
+describe("after a read that fails as on iOS", () => {
+  async function unreadableSite() {
+    const { storage, clock, site } = await siteOf(20, 1);
+    storage.unreadableKeys.add("site:v3:devices");
+    return { storage, clock, site, guarded: new GuardedStorage(storage) };
+  }
+
+  test("trying again opens no empty site, a copy has the rest, and the next start has every lamp", async () => {
+    const { storage, clock, site, guarded } = await unreadableSite();
+    await expect(loadSite(guarded, KEYS, clock)).rejects.toThrow("Failed to read");
+    await expect(loadSite(guarded, KEYS, clock)).rejects.toThrow("Close the app fully");
+    expect((await guarded.readWhatCanBeRead(() => true)).get("site:v3:groups")).toContain("Street 1");
+    expect((await loadSite(storage.afterKill(), KEYS, clock)).site).toEqual(site);
+  });
+
+  test("while a copy is saved, nothing more is written", async () => {
+    const { storage, clock, site, guarded } = await unreadableSite();
+    expect((await guarded.readWhatCanBeRead(() => true)).get("site:v3:devices")).toBeNull();
+    await expect(guarded.setItem("site:v3:journal:9", "[]")).rejects.toThrow("Close the app fully");
+    await expect(guarded.multiRemove(["site:v3:groups"])).rejects.toThrow("Close the app fully");
+    expect((await loadSite(storage.afterKill(), KEYS, clock)).site).toEqual(site);
+  });
+});
+
+test("after a read that fails and drops no key, trying again opens the site", async () => {
+  const { storage, clock, site } = await siteOf(20, 1);
+  const guarded = new GuardedStorage(storage);
+  jest.spyOn(storage, "multiGet").mockRejectedValueOnce(new Error("database is locked"));
+  await expect(loadSite(guarded, KEYS, clock)).rejects.toThrow("database is locked");
+  expect((await loadSite(guarded, KEYS, clock)).site).toEqual(site);
+});
+
+describe("Unbind erases the lamp from the storage", () => {
+  /** Its records are in the collections, in the journal and in damaged copies. */
+  async function usedLamp() {
+    const world = await World.withGroup(2);
+    await world.edits.renameLamp(world.device(1).id, "Mayor's Gate");
+    await world.save(EVENING);
+    await world.check();
+    await world.edits.removeAnyway(world.device(1).id);
+    await world.move([1], world.group.id);
+    await world.clock.until(() => world.isIdle);
+    for (const name of ["commandLog", "devices", "observations"]) {
+      const key = `site:v3:${name}`;
+      world.storage.values.set(key, world.storage.values.get(key)!.replace(/^\[\n\[/, "[\n#"));
+    }
+    await world.restart();
+    await world.clock.advance(QUIET_MS);
+    await world.save(DUSK, world.alone(1));
+    const { id, hwId, name } = world.device(1);
+    const keysWith = (text: string) =>
+      [...world.storage.values].flatMap(([key, value]) => (value?.includes(text) ? key : []));
+    expect(keysWith(hwId).join()).toMatch(/damaged.*journal|journal.*damaged/);
+    return { world, keysWith, traces: () => [id, name, hwId].flatMap(keysWith) };
+  }
+
+  test("at once, and leaves the other lamp in the damaged copies", async () => {
+    const { world, keysWith, traces } = await usedLamp();
+    await world.clock.finish(world.edits.unbind(world.device(1)));
+    await world.clock.advance(QUIET_MS);
+    expect([world.device(1), traces()]).toEqual([undefined, []]);
+    expect(keysWith(world.hwId(2)).join()).toContain("damaged");
+  });
+
+  test("but for the mesh place that it has yet to leave, also after a kill at any write", async () => {
+    for (const doomed of range(30)) {
+      const { world, traces } = await usedLamp();
+      const address = world.address(1);
+      await world.edits.unbindAnyway(world.device(1));
+      let count = 0;
+      world.storage.beforeWrite = () => ++count === doomed && new Promise(() => {});
+      await world.clock.advance(QUIET_MS);
+      await world.restart();
+      await world.clock.advance(QUIET_MS);
+      expect([doomed, traces()]).toEqual([doomed, ["site:v3:observations"]]);
+      expect(world.observed(1)).toEqual({
+        mesh: expect.objectContaining({ value: { groupId: world.group.id, address } }),
+      });
+    }
+  });
 });

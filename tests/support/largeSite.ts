@@ -4,7 +4,19 @@ import { createGroup } from "../../src/Edits/GroupEdits";
 import { judgeBatteryAtRest, judgeTest, recordWholeCheck } from "../../src/Edits/HealthEdits";
 import { addLogEntry, addReading, addTestResult, saveDefaults } from "../../src/Edits/HistoryEdits";
 import { recordDrift, recordHeld, recordSync } from "../../src/Edits/ObservationEdits";
-import { KEPT_READINGS, KEPT_TESTS } from "../../src/Lamps/Limits";
+import {
+  KEPT_EARLIER_SCHEDULES,
+  KEPT_FORMER_HW_IDS,
+  KEPT_OLDER_CHOICES,
+  KEPT_OWED_LEAVES,
+  KEPT_READINGS,
+  KEPT_REMOVALS,
+  KEPT_TESTS,
+  MAX_TEXT_FROM_LAMP,
+} from "../../src/Lamps/Limits";
+import { VERDICT_KINDS } from "../../src/Lamps/Observations";
+import { DATED_FIELDS, SETTINGS } from "../../src/Lamps/Records";
+import { removalKey, segmentsKey } from "../../src/Lamps/Site";
 import type { SiteDraft } from "../../src/Storage/SiteDraft";
 import { DUSK, EVENING, mac, range } from "./samples";
 
@@ -59,4 +71,75 @@ export function fillSite(draft: SiteDraft, lamps: number, groups: number, name =
       addLogEntry(draft, draft.device(id), { command, status: "ok", error: null });
   }
   return groupIds[0]!;
+}
+
+/** Gives every record all the fields that it can have, with ids as long as the site's own. */
+export function makeRecordsLargest(draft: SiteDraft) {
+  const at = draft.now;
+  const groupId = [...draft.site.groups.keys()][0]!;
+  const text = "語".repeat(MAX_TEXT_FROM_LAMP);
+  const each = <Key extends string, Value>(keys: readonly Key[], value: Value) =>
+    Object.fromEntries(keys.map((key) => [key, value]));
+  const [time, photo] = [EVENING, DUSK].map((schedule) => ({
+    ...schedule,
+    segments: schedule.segments.map((segment) => ({ id: groupId, ...segment })),
+  })) as [typeof EVENING, typeof DUSK];
+  const choices = {
+    mode: "photo" as const,
+    powerMode: "intelligent" as const,
+    chosenAt: each(DATED_FIELDS, at),
+    olderChoices: range(KEPT_OLDER_CHOICES).map(() => ({ checksum: -(2 ** 31), until: at })),
+  };
+  const history = { at, heardAt: at, since: at, heldChoiceAt: at };
+  const worst = <Value>(value: Value) => ({
+    value,
+    lost: value,
+    ...history,
+    doubt: "unanswered" as const,
+    unkeptAt: at,
+  });
+  const place = { groupId, address: 65_535 };
+
+  for (const id of [...draft.site.groups.keys()]) {
+    draft.editGroup(id, choices);
+    draft.put("segments", segmentsKey({ kind: "group", id }), { time, photo });
+    draft.put("earlierSchedules", id, {
+      replaced: range(KEPT_EARLIER_SCHEDULES).map(() => ({ schedule: DUSK, from: at, until: at })),
+      lastSave: { id, before: photo, after: photo },
+    });
+  }
+  for (const device of [...draft.site.devices.values()]) {
+    const { id, hwId } = device;
+    draft.editDevice(id, { ...choices, formerHwIds: range(KEPT_FORMER_HW_IDS).map(() => hwId) });
+    draft.put("segments", segmentsKey({ kind: "lamp", id }), { time, photo });
+    const drift = { seconds: -999_999_999, at };
+    draft.put("observations", hwId, {
+      schedule: worst(photo),
+      powerMode: worst("intelligent"),
+      clock: { ...worst(-720), lost: undefined },
+      mesh: worst(place),
+      firmware: text,
+      answeredAt: at,
+      syncedAt: at,
+      drift,
+      correctedDrift: drift,
+    });
+    draft.put(
+      "verdicts",
+      hwId,
+      each(VERDICT_KINDS, { isFault: false, at, figure: 12.345, isReported: true }),
+    );
+    draft.put("lampNotes", hwId, {
+      orderedAt: each(SETTINGS, at),
+      leaveSentAt: at,
+      refusesReadBack: true,
+      lastFailure: { reason: text, at },
+      walk: { outcome: "answered", at },
+    });
+    for (let count = 0; count < 3; count++)
+      addLogEntry(draft, device, { command: "photoSchedule", status: "failed", error: text });
+  }
+  for (const n of range(KEPT_OWED_LEAVES))
+    draft.put("observations", mac(10_000 + n), { mesh: { value: place, ...history } });
+  for (const n of range(KEPT_REMOVALS)) draft.put("removals", removalKey("group", `${groupId}${n}`), { at });
 }
