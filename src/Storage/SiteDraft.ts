@@ -105,9 +105,10 @@ export class SiteDraft {
   }
 
   private editable(collection: Collection): Map<string, unknown> {
-    let copy = this.copies.get(collection);
-    if (!copy) {
-      copy = new Map<string, unknown>(this.site[collection]);
+    const copy = this.copies.get(collection) ?? new Map<string, unknown>();
+    if (!this.copies.has(collection)) {
+      // Faster than the constructor, and this copy is most of what an edit costs on a large site.
+      this.site[collection].forEach((record, key) => copy.set(key, record));
       this.copies.set(collection, copy);
       this.site = { ...this.site, [collection]: copy };
     }
