@@ -62,8 +62,6 @@ function lighting(
   const [only, other] = MODES.flatMap((mode) => oldSchedule(old, `device:${device.id}`, mode) ?? []);
   const lastHeld = own?.value ?? (setting === "schedule" && !other ? only : undefined);
   const wasOverruledAlone = doubt === "unanswered" && alsoExpected?.origin === "alone";
-  // An order also stood for a lamp that was known to hold the value, which today is owed nothing.
-  const isOpen = chosen.value !== undefined && (doubt !== undefined || !sameValue(value, chosen.value));
   return {
     held: value ?? (isBlank && (checkedAt || doubt === "file") ? null : undefined),
     chosen: wasOnceChosen ? { value, at: UNDATED } : chosen,
@@ -71,7 +69,7 @@ function lighting(
     alsoExpected: alsoExpected?.origin ? undefined : alsoExpected?.value,
     // A new controller inherits a value from elsewhere as a reset one does.
     lost: wasReset || (own && !value && !chosen.value) ? (lastHeld ?? chosen.value) : undefined,
-    isOrdered: isOrdered && isOpen && !isElsewhere && !wasOverruledAlone,
+    isOrdered: isOrdered && chosen.value !== undefined && !isElsewhere && !wasOverruledAlone,
   };
 }
 
@@ -93,7 +91,7 @@ function mesh(
     isLeft: strangers && !former,
     alsoExpected: joined && former,
     lost: wasReset ? ofGroup : undefined,
-    isOrdered: isOrdered && ofGroup && (doubt !== undefined || !joined),
+    isOrdered: isOrdered && ofGroup !== undefined,
   };
 }
 
@@ -125,6 +123,22 @@ function observationOf(
     heardAt: doubt === "file" ? undefined : (checkedAt ?? UNDATED),
     ...rest,
   };
+}
+
+/**
+ * An order also stood, unseen, for a value that the lamp was known to hold. Today that is owed only with a join,
+ * which orders everything, and then only to a lamp that was shown as owed something.
+ */
+function ordersThatStand(
+  settings: Record<Setting, OldSetting<SettingValue>>,
+  notes: OldLampNotes,
+): Setting[] {
+  const ordered = SETTINGS.filter((setting) => settings[setting].isOrdered);
+  const shown = ordered.filter((setting) => {
+    const { held, chosen } = settings[setting];
+    return setting === "clock" || notes[setting].doubt || !sameValue(held, chosen.value);
+  });
+  return shown.length > 0 && ordered.includes("mesh") ? ordered : shown;
 }
 
 /** `site` has the groups and the lamp's own schedules already. */
@@ -159,10 +173,9 @@ export function migrateObservations(
   });
   // The old formats date no order, and an earlier date would let older evidence end it.
   const now = new Date(time.now).toISOString();
-  const ordered = SETTINGS.filter((setting) => settings[setting].isOrdered);
   return {
     observations,
     olderChoices,
-    orderedAt: Object.fromEntries(ordered.map((each) => [each, now])),
+    orderedAt: Object.fromEntries(ordersThatStand(settings, lamp.notes).map((each) => [each, now])),
   };
 }
