@@ -30,17 +30,19 @@ export interface JournalState {
   keysToRemove: Set<string>;
   /** To be copied before their keys are written again. */
   damagedValues: Map<string, string>;
-  /** The ids and hwIds whose records were removed, and which must leave the storage at once. */
+  /** Of unbound lamps, which must leave the storage at once. */
   erasedIds: Set<string>;
   isFoldOverdue: boolean;
 }
 
 const NAMING_A_LAMP: Collection[] = ["devices", "observations", "verdicts", "lampNotes"];
 
+/** The id and the hwId of each lamp that these changes unbind. */
 export function idsErasedBy(changes: Change[]): string[] {
-  return changes.flatMap(([collection, key, record]) =>
-    record === null && NAMING_A_LAMP.includes(collection) ? key : [],
+  const removals = changes.filter(
+    ([collection, , record]) => record === null && NAMING_A_LAMP.includes(collection),
   );
+  return removals.some(([collection]) => collection === "devices") ? removals.map(([, key]) => key) : [];
 }
 
 function encodeJournalRange({ first, last }: JournalRange): string {

@@ -1,6 +1,6 @@
 import { Problem } from "../Lamps/Problem";
 import { COLLECTIONS, type Site } from "../Lamps/Site";
-import { phoneTimeOf, systemClock, type Clock } from "../Time/Clock";
+import { phoneTimeOf, type Clock } from "../Time/Clock";
 import { idsErasedBy, type JournalState } from "./Journal";
 import { readOlderFormat } from "./Migration/ReadOlderFormat";
 import { journalEntriesIn, olderKeysIn, readJournaled } from "./ReadJournaled";
@@ -15,11 +15,7 @@ export interface LoadedSite {
 }
 
 /** Reads and checks everything, and writes nothing. */
-export async function loadSite(
-  storage: KeyValueStore,
-  keys: StorageKeys,
-  clock: Clock = systemClock,
-): Promise<LoadedSite> {
+export async function loadSite(storage: KeyValueStore, keys: StorageKeys, clock: Clock): Promise<LoadedSite> {
   const values = await readValues(storage, (key) => keys.versionOf(key) !== undefined);
   if ([...values.keys()].some((key) => (keys.versionOf(key) ?? 0) > keys.version))
     throw new Problem("The stored data is from a newer version of this app. Update the app to open it.");
