@@ -11,7 +11,7 @@ import type { GroupOrSite } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { dayAndMonth } from "../../Wording/Phrases";
 import { useRound } from "./useRound";
-import { WalkedPastQuestion } from "./WalkedPastQuestion";
+import { WalkedPastQuestion } from "./FinishRound";
 
 function OpenRound({ target, round }: { target: GroupOrSite; round: RoundProgress }): ReactElement {
   const { walkActions } = useEngine();
