@@ -22,6 +22,7 @@ import { Scan } from "./Pages/Scan/Scan";
 import { Document } from "./Pages/Settings/Document";
 import { GroupSettings } from "./Pages/Settings/GroupSettings";
 import { Settings } from "./Pages/Settings/Settings";
+import { FinishRound } from "./Pages/Walk/FinishRound";
 import { NeedsVisit } from "./Pages/Walk/NeedsVisit";
 import { usePalette } from "./Providers/Theme";
 
@@ -40,6 +41,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Scan" component={Scan} />
         <Stack.Screen name="AddLamp" component={AddLamp} />
         <Stack.Screen name="GroupDetail" component={GroupDetail} />
+        <Stack.Screen name="FinishRound" component={FinishRound} />
         <Stack.Screen name="NeedsVisit" component={NeedsVisit} />
         <Stack.Screen name="MeshSetting" component={MeshSetting} />
         <Stack.Screen name="AddMembers" component={AddMembers} />

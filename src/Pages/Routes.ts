@@ -10,6 +10,7 @@ export type Routes = {
   Scan: undefined;
   AddLamp: { hwId: string };
   GroupDetail: { groupId: string };
+  FinishRound: { target: GroupOrSite };
   NeedsVisit: { target: GroupOrSite; back: string };
   MeshSetting: { groupId: string; back: string };
   AddMembers: { groupId: string };

@@ -1,14 +1,10 @@
-import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
 
-import type { FinishQuestion } from "../../Commands/Actions/WalkActions";
-import { ButtonPair } from "../../Components/Buttons";
+import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { FieldError } from "../../Components/Field";
-import { layout } from "../../Components/Layout";
-import { Overlay } from "../../Components/Overlay";
-import { PageList } from "../../Components/Page";
+import { Page, PageList } from "../../Components/Page";
+import { PageHeader } from "../../Components/PageHeader";
 import { ChoiceRow } from "../../Components/Rows";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
@@ -16,31 +12,30 @@ import type { Device } from "../../Lamps/Records";
 import { groupOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampLabel, useSite } from "../../Providers/EngineState";
-import { SIZE, usePalette } from "../../Providers/Theme";
-import { counted } from "../../Wording/Phrases";
+import { counted, nameOfTarget } from "../../Wording/Phrases";
+import type { PageProps } from "../Routes";
+import { useRound } from "./useRound";
 
-const TITLE = "Which did you walk past?";
-
-/** What Finish asks. It takes the whole screen, since there may be a thousand lamps to choose from. */
-export function WalkedPastQuestion({
-  question,
-  onClose,
-}: {
-  question: FinishQuestion;
-  onClose: () => void;
-}): ReactElement {
+/** What Finish asks. It is a page and not a dialog, since there may be a thousand lamps to choose from. */
+export function FinishRound({ navigation, route }: PageProps<"FinishRound">): ReactElement {
+  const { target } = route.params;
   const { walkActions } = useEngine();
   const site = useSite();
   const labelOf = useLampLabel();
-  const palette = usePalette();
-  const { top, bottom } = useSafeAreaInsets();
+  const [question] = useState(() => walkActions.finishQuestion(target));
   const [tickedIds, setTickedIds] = useState(() => new Set(question.likelyWalkedPastIds));
   // Sorted once, so that a tick moves no row.
   const [lamps] = useState(() =>
     [...question.unchecked].sort((a, b) => Number(tickedIds.has(b.id)) - Number(tickedIds.has(a.id))),
   );
-  const [error, setError] = useState<string>();
-  const finish = useAction(() => walkActions.finishRound(question, [...tickedIds]).then(onClose), setError);
+  const finish = useAction(() => walkActions.finishRound(question, [...tickedIds]));
+
+  // By this page's Finish, or because the walk has reached the last lamp meanwhile.
+  const round = useRound(target);
+  const hasEnded = useIsFocused() && !round;
+  useEffect(() => {
+    if (hasEnded) navigation.goBack();
+  }, [hasEnded, navigation]);
 
   const toggle = (id: string): void => {
     const ids = new Set(tickedIds);
@@ -50,43 +45,32 @@ export function WalkedPastQuestion({
   const renderLamp = ({ item: device }: { item: Device }): ReactElement => (
     <ChoiceRow
       role="checkbox"
+      filled={false}
       label={labelOf(device)}
-      detail={question.target.kind === "site" ? groupOf(site, device)?.name : undefined}
+      detail={target.kind === "site" ? groupOf(site, device)?.name : undefined}
       chosen={tickedIds.has(device.id)}
       onPress={() => toggle(device.id)}
     />
   );
 
   return (
-    <Overlay title={TITLE} onClose={onClose}>
-      <View style={[layout.fill, { backgroundColor: palette.page, paddingTop: top, paddingBottom: bottom }]}>
-        <View style={styles.column}>
-          <PageList data={lamps} renderItem={renderLamp}>
-            <ThemedText kind="heading" centred style={styles.title}>
-              {TITLE}
-            </ThemedText>
-            <ThemedText centred>
-              {`${counted(lamps.length, "lamp")} gave no check. Tick those that you walked past. The rest stay as they were.`}
-            </ThemedText>
-          </PageList>
-          <View style={[styles.footer, { backgroundColor: palette.card }]}>
-            {error !== undefined && <FieldError>{error}</FieldError>}
-            <Hint centred>
-              {`${tickedIds.size > 0 ? counted(tickedIds.size, "pole") : "No pole"} will be listed as Not answering.`}
-            </Hint>
-            <ButtonPair
-              first={{ label: "Cancel", onPress: onClose }}
-              second={{ look: "main", icon: "flag-checkered", label: "Finish", onPress: finish }}
-            />
-          </View>
-        </View>
-      </View>
-    </Overlay>
+    <Page
+      header={
+        <PageHeader back={target.kind === "site" ? "Home" : nameOfTarget(site, target)} title="Unchecked" />
+      }
+      footer={
+        <>
+          <Hint centred>
+            {`${tickedIds.size > 0 ? counted(tickedIds.size, "pole") : "No pole"} will be listed as Not answering.`}
+          </Hint>
+          <Button look="main" icon="flag-checkered" label="Finish" onPress={finish} />
+        </>
+      }
+    >
+      <PageList data={lamps} renderItem={renderLamp}>
+        <ThemedText kind="section">Which did you walk past?</ThemedText>
+        <Hint>{`${counted(lamps.length, "lamp")} gave no check. Those that you do not tick stay as they were.`}</Hint>
+      </PageList>
+    </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
-  title: { paddingTop: SIZE.margin },
-  footer: { paddingHorizontal: SIZE.margin, paddingVertical: 8, gap: 6 },
-});
