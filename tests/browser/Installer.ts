@@ -12,7 +12,7 @@ declare const street: Street;
 let pickedFiles = 0;
 
 /** The MAC of the demo's lamp at pole `n`. */
-export const pole = (n: number) => `C4:7F:51:00:00:${String(n).padStart(2, "0")}`;
+export const pole = (n: number) => `C4:7F:51:00:${String(n).padStart(4, "0").replace(/\d\d/, "$&:")}`;
 
 /** Someone using the demo. Earlier pages stay in the DOM, so only what is visible counts. */
 export class Installer {

@@ -24,24 +24,25 @@ for (const gapMs of [40, 300]) {
       await user.press(user.byId(`found-${pole(1)}`));
       await user.tap("No group", "Save");
       await expect(user.byId(/^device-/)).toHaveCount(1);
-      expect([await count(1, "startTest"), await user.byId(/^found-/).count()]).toEqual([1, 0]);
+      await expect(user.control("Stop")).toBeHidden();
+      // Identify, the tap on its row, and its check.
+      expect([await count(1, "startTest"), await user.byId(/^found-/).count()]).toEqual([3, 0]);
     });
 
     await test.step("import and export", async () => {
       await user.tap("Settings");
       await user.importFile(streetFile(4, ["Harbour Road", "Old Town", "Quay"]));
       await user.tap("Replace");
-      await expect(user.text("Imported 3 groups and 4 lamps")).toBeVisible();
+      await expect(user.text("Added 3 groups and 3 lamps")).toBeVisible();
       await user.importFile(streetFile(4, ["Harbour Road"]).replaceAll("Pole", "Mast"));
       await user.tap("Skip");
       await expect(user.text("(2 of 4)")).toBeVisible();
       await user.tap("Apply to all");
       await expect(user.control("Apply to all")).toBeChecked();
       await user.tap("Skip");
-      await expect(user.text("Nothing was taken")).toBeVisible();
+      await expect(user.text("changed no setting")).toBeVisible();
       await user.importFile(await user.exportFile());
-      await user.tap("Take the newer of all");
-      await expect(user.text("Nothing was taken")).toBeVisible();
+      await expect(user.text("changed no setting")).toBeVisible();
       expect(downloads).toBe(1);
     });
 
@@ -73,7 +74,7 @@ for (const gapMs of [40, 300]) {
       await expect.poll(() => count(4, "timeSchedule")).toBe(2);
       await summary("3 ok · 1 failed");
       await user.setLamp(4, { fault: null });
-      await user.tap("Send to the rest");
+      await user.tap("Update as I walk");
       await summary("1 ok");
       await user.tap("Power Mode", "Intelligent");
       await summary("4 ok");
@@ -92,7 +93,8 @@ for (const gapMs of [40, 300]) {
       await user.tap("Back", "Check as I walk");
       await expect(user.text("3 of 4 checked")).toBeVisible();
       await user.tap("Stop");
-      await expect(user.text("paused")).toBeVisible();
+      await user.tap("Finish", "Pole 4");
+      await expect(user.control("Pole 4")).toBeChecked();
       await user.tap("Finish");
       await expect(user.byId("needs-visit")).toContainText("1 needs a visit");
       await user.tap("Share report");
@@ -118,7 +120,7 @@ for (const gapMs of [40, 300]) {
       await expect(user.byId("lamp-status")).toContainText("Confirmed");
       await user.tap("Lamp Control", "Photo", "Save");
       await expect(user.byId("lamp-status")).toContainText("Custom");
-      await user.tap("Move to group", "Weir", "Replace");
+      await user.tap("Move to group", "Weir", "Move anyway");
       await expect(user.byId("lamp-status")).toContainText("Confirmed");
       await user.tap("Replace controller");
       await user.press(user.byId(`found-${pole(5)}`));

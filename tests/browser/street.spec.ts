@@ -130,6 +130,7 @@ test("a round survives Stop and a restart, and an early Finish lists only the po
   await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/Pole 3/]);
   await expect(page.getByRole("checkbox").first()).toBeChecked();
   await user.tap("Finish");
+  await expect(user.byId("needs-visit")).toContainText("2 need a visit");
   await expect(user.byId("round-status")).toBeHidden();
   await user.tap("2 need a visit");
   await expect(user.byId(/^visit-/)).toHaveText([/Pole 3.*Not answering/, /Pole 7.*Dark/]);
@@ -149,7 +150,7 @@ test("Finish asks about a thousand unchecked lamps with its buttons in view", as
   await user.tap("Check as I walk");
   await expect(user.text("5 of 1000 checked")).toBeVisible();
   await user.tap("Finish");
-  for (const name of ["Pole 6", "Cancel", "Finish"])
+  for (const name of ["Pole 6", "Back", "Finish"])
     await expect(user.control(name)).toBeInViewport({ ratio: 1 });
   await user.tap("Pole 6", "Finish");
   await expect(user.byId("needs-visit")).toContainText("1 needs a visit");

@@ -35,7 +35,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await expect(user.control("Skip")).toBeVisible();
   await look("conflict");
   await user.tap("Apply to all", "Skip");
-  await expect(user.text("Imported 2 groups")).toBeVisible();
+  await expect(user.text("Added 2 groups")).toBeVisible();
   await look("settings");
   await user.tap("Group settings");
   await look("groups");
@@ -101,7 +101,14 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("mesh");
   await user.tap("Add lamps", "Pole 6");
   await look("add-members");
-  await user.tap("Back", "Back");
+  await user.tap("Back", "Move lamps");
+  await user.control("From").fill("Pole 1");
+  await user.control("To").fill("Pole 2");
+  await look("move-lamps");
+  await user.tap("Back", "Back", "Lamp Control", "Photo", "Save", "Lamp Control", "Earlier schedules");
+  await look("earlier");
+  await user.tap("Back");
+  await expect(user.control("Stop")).toBeHidden();
 
   await user.openMember(2);
   await look("lamp");

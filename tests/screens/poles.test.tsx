@@ -236,13 +236,13 @@ describe("Finish", () => {
   }
   const ticks = () => screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
 
-  test("puts the likely poles first and ticked, can be cancelled, and lists only what is ticked", async () => {
+  test("puts the likely poles first and ticked, has a way back, and lists only what is ticked", async () => {
     await checkWithout(5, [1, 3, 5]);
     expect(screen.getByText(/^2 of 5 checked since \d+ \w+$/)).toBeOnTheScreen();
     await phone.tap("Finish");
     expect(ticks()).toEqual(["Pole 3", "Pole 1", "Pole 5"]);
     expect(screen.getAllByRole("checkbox", { checked: true })).toEqual([phone.control("Pole 3")]);
-    await phone.tap("Cancel");
+    await phone.tap("Back");
     expect(screen.getByText(/^2 of 5 checked/)).toBeOnTheScreen();
     await phone.tap("Finish", "Pole 5", "Finish");
     expect(screen.queryByTestId("round-status")).toBeNull();
