@@ -1,11 +1,16 @@
-import { choicesOf, chosenLighting, chosenMesh, lightingOf, ownerOf, type Choices } from "../Lamps/Choices";
-import { earlierSchedulesOf } from "../Lamps/EarlierSchedules";
-import { KEPT_EARLIER_SCHEDULES, KEPT_OLDER_CHOICES } from "../Lamps/Limits";
-import { valuesOfGroup } from "../Lamps/Overrides";
+import {
+  choicesOf,
+  chosenLighting,
+  chosenMesh,
+  keptValue,
+  lightingOf,
+  ownerOf,
+  type Choices,
+} from "../Lamps/Choices";
+import { KEPT_OLDER_CHOICES } from "../Lamps/Limits";
 import {
   CHOICE_FIELDS,
   LIGHTING_SETTINGS,
-  MODES,
   type ChoiceDates,
   type Device,
   type Group,
@@ -13,19 +18,25 @@ import {
   type OlderChoice,
 } from "../Lamps/Records";
 import { withoutSegmentIds } from "../Lamps/Schedule";
-import { segmentsKey, type Owner, type Site } from "../Lamps/Site";
-import { checksumOfValue, sameJson, sameValue, type SettingValue } from "../Lamps/Values";
+import { segmentsKey, type Owner } from "../Lamps/Site";
+import { checksumOfValue, sameJson } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { latest, pastDate } from "../Time/Dates";
+import { keepReplacedSchedules, storedSchedulesOf } from "./EarlierScheduleEdits";
 
 function recordOf(draft: SiteDraft, { kind, id }: Owner): Group | Device {
   return kind === "group" ? draft.group(id) : draft.device(id);
 }
 
-function valuesInForce(site: Site, record: Group | Device): SettingValue[] {
-  if (!("hwId" in record)) return valuesOfGroup(site, record);
-  const chosen = LIGHTING_SETTINGS.map((setting) => chosenLighting(site, record, setting));
-  return [...chosen, chosenMesh(site, record)].flatMap(({ value }) => value ?? []);
+/** Of the values as a controller keeps them, since that is how they will be found on a lamp. */
+function checksumsInForce({ site, context }: SiteDraft, record: Group | Device): number[] {
+  const isLamp = "hwId" in record;
+  const lighting = LIGHTING_SETTINGS.map((setting) => {
+    const { value } = isLamp ? chosenLighting(site, record, setting) : lightingOf(site, record, setting);
+    return keptValue(value, context);
+  });
+  const mesh = isLamp ? chosenMesh(site, record).value : undefined;
+  return [...lighting, mesh].flatMap((value) => (value ? checksumOfValue(value) : []));
 }
 
 export function addOlderChoices(draft: SiteDraft, owner: Owner, added: OlderChoice[]): void {
@@ -38,25 +49,46 @@ export function addOlderChoices(draft: SiteDraft, owner: Owner, added: OlderChoi
   else draft.editDevice(owner.id, { olderChoices });
 }
 
-function keepReplacedSchedules(draft: SiteDraft, siteBefore: Site, before: Group): void {
-  const [was, is] = [choicesOf(siteBefore, before), choicesOf(draft.site, draft.group(before.id))];
-  const inForce = lightingOf(draft.site, draft.group(before.id), "schedule").value;
-  const justReplaced = [
-    lightingOf(siteBefore, before, "schedule"),
-    ...MODES.flatMap((mode) =>
-      sameValue(was[mode], is[mode]) ? [] : { value: was[mode], at: latest(before.chosenAt[mode]) },
-    ),
-  ].flatMap(({ value, at }) =>
-    value ? { schedule: withoutSegmentIds(value), from: at, until: draft.now } : [],
-  );
-  const replaced = [...justReplaced, ...earlierSchedulesOf(draft.site, before.id)]
-    .filter(
-      ({ schedule }, place, all) => all.findIndex((each) => sameValue(each.schedule, schedule)) === place,
-    )
-    .filter(({ schedule }) => !sameValue(schedule, inForce))
-    .slice(0, KEPT_EARLIER_SCHEDULES);
-  if (!sameJson(replaced, earlierSchedulesOf(draft.site, before.id)))
-    draft.put("earlierSchedules", before.id, { ...draft.site.earlierSchedules.get(before.id), replaced });
+function putSchedules(draft: SiteDraft, owner: Owner, { time, photo }: Choices): void {
+  const key = segmentsKey(owner);
+  const schedules = { time: time ?? undefined, photo: photo ?? undefined };
+  if (!time && !photo) draft.remove("segments", key);
+  else if (!sameJson(schedules, draft.site.segments.get(key))) draft.put("segments", key, schedules);
+}
+
+function putGroupChoices(
+  draft: SiteDraft,
+  group: Group,
+  change: Partial<Choices>,
+  chosenAt: ChoiceDates,
+): void {
+  const schedulesBefore = storedSchedulesOf(draft.site, group);
+  const choices = { ...choicesOf(draft.site, group), ...change };
+  putSchedules(draft, ownerOf(group), choices);
+  draft.editGroup(group.id, { mode: choices.mode, powerMode: choices.powerMode, chosenAt });
+  if (change.name !== undefined) draft.editGroup(group.id, { name: change.name, chosenName: undefined });
+  keepReplacedSchedules(draft, group.id, schedulesBefore);
+}
+
+function putLampChoices(
+  draft: SiteDraft,
+  device: Device,
+  change: Partial<Choices>,
+  chosenAt: ChoiceDates,
+): void {
+  const choices = { ...choicesOf(draft.site, device), ...change };
+  const { name, groupId, hwId, mode, powerMode } = choices;
+  const isGroupDeleted = groupId !== null && !draft.site.groups.has(groupId);
+  putSchedules(draft, ownerOf(device), choices);
+  draft.editDevice(device.id, {
+    name,
+    hwId: hwId ?? device.hwId,
+    groupId: isGroupDeleted ? null : groupId,
+    deletedGroupId: isGroupDeleted ? groupId : undefined,
+    mode,
+    powerMode,
+    chosenAt,
+  });
 }
 
 /** Every choice is stored through here, whether the user or a file made it. */
@@ -66,40 +98,16 @@ export function putChoices(
   change: Partial<Choices>,
   dates: ChoiceDates,
 ): void {
-  const before = recordOf(draft, owner);
-  // The draft edits its collections in place.
-  const key = segmentsKey(owner);
-  const siteBefore = { ...draft.site, segments: new Map([[key, draft.site.segments.get(key) ?? {}]]) };
-  const valuesBefore = valuesInForce(draft.site, before);
-  const { name, groupId, hwId, mode, time, photo, powerMode } = {
-    ...choicesOf(draft.site, before),
-    ...change,
-  };
-  const shared = { mode, powerMode, chosenAt: { ...before.chosenAt, ...dates } };
+  const record = recordOf(draft, owner);
+  const before = checksumsInForce(draft, record);
+  const chosenAt = { ...record.chosenAt, ...dates };
+  if ("hwId" in record) putLampChoices(draft, record, change, chosenAt);
+  else putGroupChoices(draft, record, change, chosenAt);
 
-  const schedules = { time: time ?? undefined, photo: photo ?? undefined };
-  if (!time && !photo) draft.remove("segments", key);
-  else if (!sameJson(schedules, draft.site.segments.get(key))) draft.put("segments", key, schedules);
-  if ("hwId" in before) {
-    const exists = groupId === null || draft.site.groups.has(groupId);
-    const membership = { groupId: exists ? groupId : null, deletedGroupId: exists ? undefined : groupId };
-    draft.editDevice(owner.id, { ...shared, ...membership, name, hwId: hwId ?? before.hwId });
-  } else {
-    draft.editGroup(
-      owner.id,
-      change.name === undefined ? shared : { ...shared, name, chosenName: undefined },
-    );
-    keepReplacedSchedules(draft, siteBefore, before);
-  }
-
-  const values = valuesInForce(draft.site, recordOf(draft, owner));
+  const after = checksumsInForce(draft, recordOf(draft, owner));
   const until = latest(...Object.values(dates)) || draft.now;
-  const replaced = valuesBefore.filter((old) => !values.some((value) => sameValue(old, value)));
-  addOlderChoices(
-    draft,
-    owner,
-    replaced.map((value) => ({ checksum: checksumOfValue(value), until })),
-  );
+  const replaced = before.flatMap((checksum) => (after.includes(checksum) ? [] : { checksum, until }));
+  addOlderChoices(draft, owner, replaced);
 }
 
 /** Later than the choices that it replaces, also where another phone's clock was a little ahead. */
@@ -111,24 +119,23 @@ export function dateOfNewChoice(
   return new Date(Math.max(now, previous + 1)).toISOString();
 }
 
+function withoutIds(value: Choices[keyof Choices] | undefined): typeof value {
+  return value && typeof value === "object" ? withoutSegmentIds(value) : value;
+}
+
 /** The user's choices. Only those that change something are stored and dated. */
 export function choose(draft: SiteDraft, record: Group | Device, change: Partial<Choices>): void {
   const owner = ownerOf(record);
-  const latestRecord = recordOf(draft, owner);
-  const bare = (value: Choices[keyof Choices]): unknown =>
-    value && typeof value === "object" ? withoutSegmentIds(value) : value;
-  const present = choicesOf(draft.site, latestRecord);
+  const stored = recordOf(draft, owner);
+  const present = choicesOf(draft.site, stored);
   const fields = CHOICE_FIELDS.filter(
-    (field) => change[field] !== undefined && !sameJson(bare(change[field]), bare(present[field])),
+    (field) =>
+      change[field] !== undefined && !sameJson(withoutIds(change[field]), withoutIds(present[field])),
   );
   if (fields.length === 0) return;
-  const at = dateOfNewChoice(draft, ...Object.values(latestRecord.chosenAt));
-  putChoices(
-    draft,
-    owner,
-    Object.fromEntries(fields.map((field) => [field, bare(change[field] ?? null)])),
-    Object.fromEntries(fields.map((field) => [field, at])),
-  );
+  const at = dateOfNewChoice(draft, ...Object.values(stored.chosenAt));
+  const values = Object.fromEntries(fields.map((field) => [field, withoutIds(change[field])]));
+  putChoices(draft, owner, values, Object.fromEntries(fields.map((field) => [field, at])));
 }
 
 /** The choices that put this value in force. */
