@@ -1,10 +1,10 @@
 // The only edits that take a lamp's word for what it holds.
 
 import { groupFollowedBy } from "../Lamps/Choices";
-import { isClockWrong, lampNeeds, type Need } from "../Lamps/LampNeeds";
+import { isClockWrong, lampNeeds, type LampNeeds, type Need } from "../Lamps/LampNeeds";
 import { usableSchedule, type MeshPlace, type SettingsReport } from "../Lamps/LampReports";
 import type { Observation } from "../Lamps/Observations";
-import { LIGHTING_SETTINGS, type Device, type Setting } from "../Lamps/Records";
+import { LIGHTING_SETTINGS, SETTINGS, type Device, type Setting } from "../Lamps/Records";
 import { notesOf, observationsOf, type Site } from "../Lamps/Site";
 import {
   checksumOfValue,
@@ -20,6 +20,7 @@ import { orderEverything, orderUnlessHeld, setOrder } from "./Orders";
 
 /** More than any change of time zone. */
 const DAYS_OFF_S = 36 * 3600;
+const UNKNOWN_MESH: MeshValue = { groupId: null, address: null };
 
 /** `null` is a blank, a clock that is wrong, or no mesh. */
 export type HeldValues = { [S in Setting]?: SettingValues[S] | null };
@@ -52,67 +53,77 @@ export function valuesOfReport(site: Site, device: Device, report: SettingsRepor
   };
 }
 
-interface Sighting {
-  value: SettingValue | null;
-  /** No later than the choices: it is from the factory, or from a choice that has been replaced. */
-  isOld: boolean;
-  /** The lamp has lost what it held. */
-  isReset: boolean;
+/**
+ * Where a value that was not on record comes from. `thisPhone` sent it for a choice that has been replaced since.
+ * An `old` one is from the factory, or from such a choice on another phone.
+ */
+type Origin = "reset" | "thisPhone" | "old" | "elsewhere";
+
+function originOf(site: Site, device: Device, needs: LampNeeds, held: HeldValues, setting: Setting): Origin {
+  const value = held[setting];
+  const isOutsideMesh = held.mesh === null && !!needs.mesh.chosen.value;
+  const hasLostMesh = isOutsideMesh && !!needs.mesh.observed.value && !needs.mesh.observed.doubt;
+  const isBlankLighting = value === null && (setting === "schedule" || setting === "powerMode");
+  if (isBlankLighting || (hasLostMesh && setting !== "clock")) return "reset";
+
+  const { at, doubt } = needs[setting].observed;
+  const asOlderChoice = [device, groupFollowedBy(site, device)]
+    .flatMap((owner) => owner?.olderChoices ?? [])
+    .filter(({ checksum }) => value && checksum === checksumOfValue(value));
+  if (asOlderChoice.length > 0 && doubt === "unanswered") return "thisPhone";
+  return isOutsideMesh || asOlderChoice.some(({ until }) => until > latest(at)) ? "old" : "elsewhere";
+}
+
+/** The dates of a value that was not on record, and what the lamp is still to get back. */
+function historyOfNewValue(
+  { observed, isOrdered }: Need<SettingValue>,
+  origin: Origin,
+  now: string,
+): Observation<SettingValue> {
+  const { value, heldChoiceAt, lost } = observed;
+  if (origin === "reset") return { since: UNDATED, lost: lost ?? value ?? undefined };
+  if (origin === "thisPhone") return { since: UNDATED, lost };
+  if (origin === "old") return { since: UNDATED, heldChoiceAt, lost };
+  return { since: now, heldChoiceAt, lost: isOrdered ? lost : undefined };
 }
 
 function observationAfter(
-  { observed, chosen, state, isOrdered }: Need<SettingValue>,
-  { value, isOld, isReset }: Sighting,
+  need: Need<SettingValue>,
+  value: SettingValue | null,
+  origin: Origin,
   now: string,
 ): Observation<SettingValue> {
-  const isSame = sameValue(value, observed.value);
-  const { since = UNDATED, ...rest }: Observation<SettingValue> = isSame
-    ? observed
-    : isReset
-      ? { lost: observed.lost ?? observed.value ?? undefined }
-      : {
-          since: isOld ? UNDATED : now,
-          heldChoiceAt: observed.heldChoiceAt,
-          lost: isOld || isOrdered ? observed.lost : undefined,
-        };
+  const { observed, chosen, state } = need;
+  // A mesh that was no known group's may since have become known.
+  const isKnown =
+    sameValue(value, observed.value) || (value !== null && sameValue(observed.value, UNKNOWN_MESH));
+  const history = isKnown ? observed : historyOfNewValue(need, origin, now);
+  const { since = UNDATED, heldChoiceAt, lost, unkeptAt } = history;
   // A schedule that lights alike keeps the shape, and the ids, that it has on record.
-  const kept = isSame && value && typeof value === "object" && "mode" in value ? observed.value : value;
-  const seen = { value: kept, at: now, heardAt: now };
-  if (sameValue(value, chosen.value))
-    return { ...seen, since: earliest(since, chosen.at), heldChoiceAt: chosen.at };
-  const { heldChoiceAt, lost, unkeptAt } = rest;
-  return { ...seen, since, heldChoiceAt, lost, unkeptAt: state === "free" ? undefined : unkeptAt };
+  const keepsShape = isKnown && typeof value === "object" && value !== null && "mode" in value;
+  const seen = { value: keepsShape ? observed.value : value, at: now, heardAt: now };
+  return sameValue(value, chosen.value)
+    ? { ...seen, since: earliest(since, chosen.at), heldChoiceAt: chosen.at }
+    : { ...seen, since, heldChoiceAt, lost, unkeptAt: state === "free" ? undefined : unkeptAt };
 }
 
 /** The lamp has acknowledged or reported these values. */
 export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): void {
-  const { site, now } = draft;
   const { id, hwId } = device;
-  const needs = lampNeeds(site, device, draft.context);
-  const olderChoices = [device, groupFollowedBy(site, device)].flatMap((owner) => owner?.olderChoices ?? []);
-  const isOutsideMesh = held.mesh === null && !!needs.mesh.chosen.value;
-  const hasLostMesh = isOutsideMesh && !needs.mesh.observed.doubt && !!needs.mesh.observed.value;
-
-  for (const [setting, value] of Object.entries(held) as [Setting, SettingValue | null][]) {
-    const need: Need<SettingValue> = needs[setting];
-    const wasChosenMeanwhile = olderChoices.some(
-      ({ checksum, until }) =>
-        value && checksum === checksumOfValue(value) && until > latest(need.observed.at),
-    );
-    // A mesh that was no known group's may since have become known.
-    const wasUnknownMesh = setting === "mesh" && value && needs.mesh.observed.value?.groupId === null;
-    const observed = wasUnknownMesh ? { ...need.observed, value } : need.observed;
-    const isLighting = setting === "schedule" || setting === "powerMode";
-    const isReset = setting !== "clock" && (hasLostMesh || (isLighting && value === null));
-    const sighting = { value, isOld: isOutsideMesh || wasChosenMeanwhile, isReset };
-    draft.editObservations(hwId, { [setting]: observationAfter({ ...need, observed }, sighting, now) });
-    if (setting !== "clock" && sameValue(value, need.chosen.value)) setOrder(draft, hwId, setting, false);
+  const needs = lampNeeds(draft.site, device, draft.context);
+  for (const setting of SETTINGS) {
+    const value = held[setting];
+    if (value === undefined) continue;
+    const origin = originOf(draft.site, device, needs, held, setting);
+    draft.editObservations(hwId, { [setting]: observationAfter(needs[setting], value, origin, draft.now) });
+    const isOrderDone = setting !== "clock" && sameValue(value, needs[setting].chosen.value);
+    if (isOrderDone) setOrder(draft, hwId, setting, false);
   }
 
   if (needs.mesh.isOrdered)
     for (const setting of LIGHTING_SETTINGS) if (setting in held) orderUnlessHeld(draft, id, setting);
   const hasLeft = held.mesh !== undefined && held.mesh?.groupId !== device.groupId;
-  if (hasLeft && notesOf(site, hwId).leaveSentAt) moveDevice(draft, id, null);
+  if (hasLeft && notesOf(draft.site, hwId).leaveSentAt) moveDevice(draft, id, null);
 }
 
 export function recordSync(draft: SiteDraft, hwId: string): void {
