@@ -110,6 +110,10 @@ export class LampConnection {
     }
   }
 
+  frameCountOf(request: Request): number {
+    return this.framesOf(request, 0).length;
+  }
+
   decodeReply<C extends ReadCommand>(command: C, acknowledgements: string[]): Replies[C] {
     return this.linkProtocol.decodeReply(command, acknowledgements);
   }
@@ -120,7 +124,7 @@ export class LampConnection {
     await this.letLateRepliesPass();
     this.throwIfUnusable();
     const startedAt = clock.monotonicMs();
-    const frameCount = this.framesOf(request, 0).length;
+    const frameCount = this.frameCountOf(request);
     const acknowledgements: string[] = [];
     try {
       for (let index = 0; index < frameCount; index++) {

@@ -121,6 +121,8 @@ export class SettingsContact extends LampContact implements ContactState {
         // From here on the lamp may hold either value, whatever becomes of the app.
         editObservation(draft, device.hwId, setting, { doubt: "unanswered" });
         if (leave?.unlists) draft.editNotes(device.hwId, { leaveSentAt: draft.now });
+        // A value that is left half written would otherwise be taken for a change made elsewhere.
+        if (this.connection.frameCountOf(request) > 1) setOrder(draft, device.hwId, setting, true);
         const logId = addLogEntry(draft, device, {
           command: request.command,
           status: "pending",
