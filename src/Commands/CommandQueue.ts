@@ -33,7 +33,7 @@ import {
   type UnfinishedLamp,
 } from "./Run";
 import type { RunChange, RunList } from "./RunList";
-import { basisOf, hwIdsAffectedBy, isDue, upkeepOf } from "./RunUpkeep";
+import { basisOf, hwIdsAffectedBy, isDue, isOvertaken, upkeepOf } from "./RunUpkeep";
 import { SettingsContact } from "./SettingsContact";
 
 const TICK_MS = 250;
@@ -320,6 +320,7 @@ export class CommandQueue {
     const run = this.runServing(runId, progress);
     if (!run) return;
     const basis = basisOf(this.setup.store, run, lamp);
+    if (isOvertaken(run, progress.basis, basis)) return this.setup.runs.update(runId, { drop: [lamp.hwId] });
     const ending = { walks: run.walks, isCancelled: connection.isCancelled, hasAnswered };
     const next = afterContact({ ...progress, basis }, result, ending, this.now);
     const isFinal = result?.status !== "ok" && result?.isFinal;

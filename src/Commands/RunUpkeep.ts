@@ -51,9 +51,15 @@ export function isDue({ site, context }: Knowledge, run: Request, lamp: LampRefe
   return isInScope(site, run, lamp) && (!device || !rule || rule(site, device, context, run.walks));
 }
 
+/** A newer choice came while a write was under way, so its result would be about another value. */
+export function isOvertaken({ operation }: Request, atStart: Basis, atEnd: Basis): boolean {
+  const { forces } = OPERATIONS[operation];
+  return forces !== undefined && forces !== "mesh" && atStart.choices !== atEnd.choices;
+}
+
 /** The one rule for every result: it stands until the lamp is observed again, or a setting that it is about changes. */
 function stillStands(knowledge: Knowledge, run: Run, { lamp, stage, basis }: LampProgress): boolean {
-  if (stage === "sending") return true;
+  if (stage === "sending") return lamp.id === undefined || boundDevice(knowledge.site, lamp) !== undefined;
   if (!isInScope(knowledge.site, run, lamp)) return false;
   const { choices, states, observations } = basisOf(knowledge, run, lamp);
   if (stage === "ended")
