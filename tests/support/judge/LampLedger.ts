@@ -1,0 +1,77 @@
+import type { SimulatedLamp } from "../../../src/Simulator/SimulatedLamp";
+import type { World } from "../World";
+import { JUDGED_SETTINGS, valuesIn, type JudgedSetting, type Values } from "./LampValues";
+
+/** One value of one setting, for as long as the lamp held it. */
+export interface Span {
+  value: string | null;
+  from: number;
+  until: number;
+  /** Without one, the factory or a stranger. */
+  writer?: World;
+  /** When a phone first read it. */
+  seenAt?: number;
+}
+
+/** All that has really happened to one lamp. A slow lamp counts as holding what it is about to apply. */
+export class LampLedger {
+  readonly spans = {} as Record<JudgedSetting, Span[]>;
+  /** What it has been at some time: its faults, "dark", "flat", "away", "slow" and "walkedPast". */
+  readonly troubles = new Set<string>();
+  /** Until when something other than a phone's own fault could keep it from answering. */
+  troubledUntil = -Infinity;
+  appliesLastWriteAt = -Infinity;
+  settled: Pick<SimulatedLamp, "memory" | "aheadOfUtcMs">;
+
+  constructor(
+    readonly n: number,
+    readonly real: SimulatedLamp,
+  ) {
+    this.settled = { memory: { ...real.memory }, aheadOfUtcMs: real.aheadOfUtcMs };
+    for (const setting of JUDGED_SETTINGS)
+      this.spans[setting] = [{ value: valuesIn(real.memory)[setting], from: 0, until: Infinity, seenAt: 0 }];
+  }
+
+  get hwId() {
+    return this.real.hwId;
+  }
+
+  held(setting: JudgedSetting) {
+    return this.spans[setting].at(-1)!;
+  }
+
+  changesTo(values: Values) {
+    return JUDGED_SETTINGS.filter((setting) => values[setting] !== this.held(setting).value);
+  }
+
+  noteState({ memory, aheadOfUtcMs }: SimulatedLamp, now: number, writer?: World) {
+    const values = valuesIn(memory);
+    this.settled = { memory: { ...memory }, aheadOfUtcMs };
+    for (const setting of this.changesTo(values)) {
+      this.held(setting).until = now;
+      this.spans[setting].push({ value: values[setting], from: now, until: Infinity, writer });
+    }
+  }
+
+  noteRead(now: number) {
+    for (const setting of JUDGED_SETTINGS) this.held(setting).seenAt ??= now;
+  }
+
+  noteTroubles(now: number) {
+    const { fault, reachable, zeroCurrent, batteryV, applyDelayMs } = this.real;
+    const present = [
+      fault,
+      !reachable && "away",
+      zeroCurrent && "dark",
+      batteryV < 11 && "flat",
+      applyDelayMs > 1000 && "slow",
+    ];
+    for (const trouble of present) if (trouble) this.troubles.add(trouble);
+    if (fault || !reachable) this.troubledUntil = Infinity;
+    else this.troubledUntil = Math.min(this.troubledUntil, now);
+  }
+
+  hasBeen(...troubles: string[]) {
+    return troubles.some((trouble) => this.troubles.has(trouble));
+  }
+}

@@ -1,0 +1,64 @@
+import type { LampLedger } from "./LampLedger";
+import { JUDGED_SETTINGS } from "./LampValues";
+import type { PhoneLedger } from "./PhoneLedger";
+import { isToBeUpdated, type LampRow } from "./PhoneScreens";
+
+/** The app lets a clock be 60 s off, and the phone's own may be a little off too. */
+export const CLOCK_TOLERANCE_S = 80;
+/** An answer is dated when it arrives. */
+const TRAVEL_MS = 1000;
+
+/** The troubles that can be behind each finding. */
+const CAUSES = {
+  dark: ["dark"],
+  lowBattery: ["flat"],
+  batteryTooHigh: [],
+  notAnswering: ["walkedPast", "refuse"],
+  wontKeepSettings: ["refuse", "forget", "slow"],
+  notCheckedYet: ["walkedPast", "refuse", "swapped"],
+};
+
+export function clockErrorS({ world }: PhoneLedger, { settled }: LampLedger) {
+  const aheadOfPhoneMs = (settled.aheadOfUtcMs ?? Infinity) - world.clock.offsetMin * 60_000;
+  return Math.abs(aheadOfPhoneMs - world.clockErrorMs) / 1000;
+}
+
+/** It holds all that is chosen, or did at the date shown if it has changed unseen since. */
+export function* untruthsInConfirmed(
+  phone: PhoneLedger,
+  lamp: LampLedger,
+  row: LampRow,
+  trustsDates: boolean,
+) {
+  if (row.word !== "Confirmed") return;
+  const isUpToDate = phone.isUpToDateOn(lamp);
+  for (const setting of JUDGED_SETTINGS) {
+    const { value } = phone.wanted(lamp, setting);
+    if (!value) continue;
+    if (isUpToDate && lamp.held(setting).value !== value) yield `Confirmed without the ${setting}`;
+    const heldThen = lamp.spans[setting].some(
+      (span) => span.value === value && span.until >= Date.parse(row.asOf!) - TRAVEL_MS,
+    );
+    if (!heldThen && trustsDates && !lamp.hasBeen("forget") && lamp.real.applyDelayMs === 0)
+      yield `Confirmed as of a date when it lacked the ${setting}`;
+  }
+  const followsClock = /^from \d/.test(phone.wanted(lamp, "schedule").value ?? "");
+  if (isUpToDate && followsClock && clockErrorS(phone, lamp) > CLOCK_TOLERANCE_S)
+    yield "Confirmed without the time";
+}
+
+export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRow) {
+  for (const { kind } of row.findings) if (!lamp.hasBeen(...CAUSES[kind])) yield `blamed for ${kind}`;
+  if (row.word !== "Confirmed" && row.word !== "No schedule" && row.text === "")
+    yield `${row.word} with no reason`;
+  if (row.word === "Confirmed" && /Owed|elsewhere|No answer|Not in range|file/.test(row.text))
+    yield `Confirmed beside "${row.text}"`;
+  if (!phone.isUpToDateOn(lamp) || isToBeUpdated(row)) return;
+
+  for (const setting of JUDGED_SETTINGS) {
+    const { value } = phone.wanted(lamp, setting);
+    const differs = !!value && value !== lamp.held(setting).value;
+    if (differs !== row.elsewhere.includes(setting))
+      yield `${row.word}, though its ${setting} ${differs ? "differs" : "is the chosen one"}`;
+  }
+}

@@ -1,0 +1,62 @@
+import { FAULTS, FLAT_BATTERY_V } from "../../../src/Simulator/SimulatedLamp";
+import { EVENING } from "../samples";
+import type { Moves, Scene } from "./Scene";
+
+const HOUR = 3_600_000;
+
+/** What goes wrong with a lamp, the radio or the phone. */
+export const TROUBLES: Moves = {
+  fault: ({ world, lamp, pick }) => world.set(lamp.n, { fault: pick(FAULTS) }),
+  loseAcks: ({ world, lamp }) => world.set(lamp.n, { fault: "lostAck" }),
+  leaveRange: ({ world, lamp }) => world.set(lamp.n, { reachable: false }),
+  mend: ({ world, lamp }) => world.set(lamp.n, { fault: null, reachable: true }),
+  wearOut: ({ world, lamp, pick }) =>
+    world.set(lamp.n, { zeroCurrent: pick([true, false]), batteryV: pick([FLAT_BATTERY_V, 12.6, 12.6]) }),
+  bluetooth: ({ world, pick }) => world.street.setPhone({ bluetooth: pick(["on", "on", "off"]) }),
+  background: ({ world, pick }) => world.engine.setForeground(pick([true, true, false])),
+  travel: ({ world, pick }) => (world.clock.offsetMin = pick([60, 120])),
+  fillDisk({ world, pick }) {
+    let writesLeft = pick([0, 1, 2, 3]);
+    world.storage.beforeWrite = () => writesLeft-- === 0 && Promise.reject(new Error("disk full"));
+  },
+  kill: ({ judge, phone }) => judge.restart(phone),
+};
+
+export const WRONG_CLOCKS: Moves = {
+  jumpPhoneClock({ judge, phone, world, pick }) {
+    const errorMs = pick([0, 10_000, 3 * HOUR, -3 * HOUR]);
+    // A phone can tell that its clock was set back, but not that it was set forward.
+    if (errorMs > world.clockErrorMs + 60_000)
+      for (const lamp of judge.lamps) judge.noteChangeUnseen(lamp, [phone]);
+    judge.trustsDates &&= errorMs === 0;
+    world.clockErrorMs = errorMs;
+  },
+};
+
+/** Nobody else can reach a lamp while a phone is linked to it. */
+function byStranger(change: (scene: Scene) => unknown) {
+  return (scene: Scene) => {
+    const { judge, world, lamp } = scene;
+    if (world.street.linkedLamps.has(lamp.real) || judge.now <= lamp.appliesLastWriteAt) return;
+    change(scene);
+    lamp.noteState(lamp.real, judge.now);
+    judge.noteChangeUnseen(lamp);
+  };
+}
+
+export const CHANGES_ELSEWHERE: Moves = {
+  reset: byStranger(({ world, lamp }) => world.street.reset(lamp.hwId)),
+  alterSchedule: byStranger(({ world, lamp, pick }) =>
+    world.alterSchedule(
+      lamp.n,
+      pick([EVENING, { ...EVENING, startMinute: 33 }, { ...EVENING, startMinute: 44 }]),
+    ),
+  ),
+  alterPowerMode: byStranger(({ world, lamp, pick }) =>
+    world.street.alter(lamp.hwId, { powerMode: pick(["intelligent", "intelligent", "low"]) }),
+  ),
+  alterAddress: byStranger(
+    ({ world, lamp }) => lamp.real.memory.meshId && world.street.alter(lamp.hwId, { meshAddress: 7 }),
+  ),
+  alterMesh: byStranger(({ world, lamp }) => world.street.alter(lamp.hwId, { meshId: 99, meshAddress: 7 })),
+};
