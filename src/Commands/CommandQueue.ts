@@ -281,12 +281,12 @@ export class CommandQueue {
     connection: LampConnection,
     dial: DialEnding,
   ): Promise<void> {
-    if (connection.isCancelled) return this.finish(run.id, progress, STOPPED, { connection });
+    if (connection.isCancelled) return this.finish(run.id, progress, STOPPED, connection);
     const isPhonesFault = dial === "noRoom" || connection.cutBy instanceof PausedByPhone;
     const next = isPhonesFault ? waitingAgain(progress, this.now) : afterFailedDial(progress, this.now);
     if ("stage" in next) return this.setup.runs.update(run.id, { set: [next] });
     await this.setup.store.record((draft) => recordUnreached(draft, run, progress.lamp, next));
-    await this.finish(run.id, progress, next, { connection });
+    await this.finish(run.id, progress, next, connection);
   }
 
   private async makeContact(run: Run, progress: UnfinishedLamp, connection: LampConnection): Promise<void> {
@@ -303,7 +303,7 @@ export class CommandQueue {
     const setup = { ...this.setup, onSample: liveTest.listenerFor(run) };
     const lamp = new SettingsContact(setup, connection, progress.lamp, { ...progress.found });
     const result = await performOperation(lamp, run.operation);
-    await this.finish(run.id, { ...progress, found: lamp.found }, result, lamp);
+    await this.finish(run.id, { ...progress, found: lamp.found }, result, connection);
     await liveTest.follow(run.id, lamp);
   }
 
@@ -312,8 +312,9 @@ export class CommandQueue {
     runId: number,
     progress: UnfinishedLamp,
     result: LampResult | undefined,
-    { connection, hasAnswered = false }: { connection: LampConnection; hasAnswered?: boolean },
+    connection: LampConnection,
   ): Promise<void> {
+    const { hasAnswered } = connection;
     const { lamp } = progress;
     const walk = this.runServing(runId, progress);
     if (walk?.walks && result) await this.onWalkOutcome(walk, lamp.hwId, walkOutcomeOf(result, hasAnswered));

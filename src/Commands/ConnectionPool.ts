@@ -35,6 +35,10 @@ export class ConnectionPool {
     return this.connections.has(hwId);
   }
 
+  hasAnswered(hwId: string): boolean {
+    return this.connections.get(hwId)?.hasAnswered ?? false;
+  }
+
   cancel(hwId: string): void {
     this.connections.get(hwId)?.cancel();
   }

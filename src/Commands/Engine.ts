@@ -81,7 +81,7 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
     runs: runs.state,
     liveSample: liveTest.lastSample,
     lampActions: new LampActions(store, queue),
-    walkActions: new WalkActions({ store, queue, runs, protocol }),
+    walkActions: new WalkActions({ store, queue, runs, pool, protocol }),
     siteActions: new SiteActions(store, queue),
     fileActions: new FileActions(store, protocol.hwIdFormat),
     isLinked: (hwId) => pool.has(hwId),

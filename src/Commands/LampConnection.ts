@@ -49,6 +49,8 @@ export class LampConnection {
   /** Why the link can no longer be used. */
   cutBy?: Error;
   isCancelled = false;
+  /** To a command, with an acknowledgement or a refusal. */
+  hasAnswered = false;
   private linkProtocol: LinkProtocol;
   private readonly whenCut: Promise<never>;
   private reject: (reason: Error) => void = () => undefined;
@@ -133,6 +135,7 @@ export class LampConnection {
           (sequence) => this.framesOf(request, sequence)[index] ?? "",
           onAttempt,
         );
+        this.hasAnswered = true;
         if (answer.isRefusal) {
           const text = refusalText(answer.text);
           return { isRefusal: true, text, changedNothing: index === 0 && answer.attempts === 1 };

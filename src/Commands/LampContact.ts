@@ -32,7 +32,6 @@ function logEndingOfError(error: unknown): LogEnding {
 export class LampContact {
   /** The first thing that went wrong. */
   failure?: Failure;
-  hasAnswered = false;
   private readonly heldBack: ((draft: SiteDraft) => unknown)[] = [];
 
   constructor(
@@ -94,7 +93,6 @@ export class LampContact {
       if (!isRepeated || ending.error !== INTERRUPTED) await log(ending);
       throw error;
     });
-    this.hasAnswered = true;
     if (isRepeated && !answer.isRefusal) return answer;
     this.recordSoon((draft, { hwId }) => {
       draft.editObservations(hwId, { answeredAt: draft.now });

@@ -4,14 +4,13 @@ import { isUnsettled, lampNeeds } from "../../Lamps/LampNeeds";
 import { sortByName } from "../../Lamps/Names";
 import { SETTINGS, type Device, type WalkOutcome } from "../../Lamps/Records";
 import { countsAsChecked, likelyWalkedPast, roundOf, walkNoteOf } from "../../Lamps/Round";
-import { devicesByHwId, notesOf, observationsOf, verdictsOf } from "../../Lamps/Site";
+import { devicesByHwId, notesOf, verdictsOf } from "../../Lamps/Site";
 import { includesLamp, lampsOf, type GroupOrSite, type Target } from "../../Lamps/Target";
 import type { LampProtocol } from "../../Protocol/LampProtocol";
 import type { SiteStore } from "../../Storage/SiteStore";
-import { SECOND } from "../../Time/Clock";
 import type { CommandQueue } from "../CommandQueue";
+import type { ConnectionPool } from "../ConnectionPool";
 import { mayBeSentUnread } from "../ContactPlan";
-import { VERDICT_SECONDS } from "../Operations/TestLamp";
 import { isActiveWalk, type Run } from "../Run";
 import type { RunList } from "../RunList";
 import { canReadBack } from "../SettingsContact";
@@ -20,6 +19,7 @@ interface WalkSetup {
   store: SiteStore;
   queue: CommandQueue;
   runs: RunList;
+  pool: ConnectionPool;
   protocol: LampProtocol;
 }
 
@@ -55,7 +55,7 @@ export class WalkActions {
     const lamps = lampsOf(site, [target]);
     const isAnswering = ({ hwId }: Device): boolean =>
       this.checkingWalks().some((walk) => walk.lamps.get(hwId)?.stage === "sending") &&
-      context.now - Date.parse(observationsOf(site, hwId).answeredAt ?? "") <= (VERDICT_SECONDS + 1) * SECOND;
+      this.setup.pool.hasAnswered(hwId);
     const unchecked = sortByName(
       roundOf(site, lamps, context.now).unchecked.filter((lamp) => !isAnswering(lamp)),
     );
