@@ -2,7 +2,15 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { OPERATIONS } from "../../Commands/Operations/OperationTable";
-import { failureOf, isForOneLamp, isRunning, succeeded, unfinishedLamps, type Run } from "../../Commands/Run";
+import {
+  failureOf,
+  isForOneLamp,
+  isRunning,
+  resultOf,
+  succeeded,
+  unfinishedLamps,
+  type Run,
+} from "../../Commands/Run";
 import { summarizeRun } from "../../Commands/RunSummary";
 import type { Knowledge } from "../../Commands/RunUpkeep";
 import { roundOf } from "../../Lamps/Round";
@@ -60,10 +68,13 @@ function tellEnd(run: Run, { site, context }: Knowledge, isShown: boolean): void
   const failure = isForOneLamp(run) ? failureOf(first) : undefined;
   const remarks = remarksOn(summary, { namesMisses: !failure });
   const isNews = run.lamps.size > 1 || remarks.length > 0 || (failure && failure.status !== "stopped");
+  const isListed = failure?.status === "failed" && resultOf(first)?.found?.isChecked;
   const notice: NoticeProps = {
     title: `${nameOfTargets(site, run.targets)}: ${failure?.reason ?? countsText(summary)}`,
     text: [
-      OPERATIONS[run.operation].title + (failure ? `: ${failure.status}` : ""),
+      isListed
+        ? "It needs a visit"
+        : OPERATIONS[run.operation].title + (failure ? `: ${failure.status}` : ""),
       ...remarks,
       ...(failure && run.operation === "unbind" ? ["It is still bound"] : []),
     ].join(". "),
