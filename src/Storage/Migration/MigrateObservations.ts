@@ -12,7 +12,7 @@ import {
   type Setting,
 } from "../../Lamps/Records";
 import type { Site } from "../../Lamps/Site";
-import { checksumOfValue, sameValue, type MeshValue, type SettingValue } from "../../Lamps/Values";
+import { checksumOfValue, sameJson, sameValue, type MeshValue, type SettingValue } from "../../Lamps/Values";
 import type { PhoneTime } from "../../Time/Clock";
 import { UNDATED } from "../../Time/Dates";
 import {
@@ -136,7 +136,9 @@ function ordersThatStand(
   const ordered = SETTINGS.filter((setting) => settings[setting].isOrdered);
   const shown = ordered.filter((setting) => {
     const { held, chosen } = settings[setting];
-    return setting === "clock" || notes[setting].doubt || !sameValue(held, chosen.value);
+    // A lamp that was moved out of its group and back has no address there, whatever place it has yet to leave.
+    const isSame = setting === "mesh" ? sameJson : sameValue;
+    return setting === "clock" || notes[setting].doubt || !isSame(held, chosen.value);
   });
   return shown.length > 0 && ordered.includes("mesh") ? ordered : shown;
 }
