@@ -102,6 +102,8 @@ describe("Finish", () => {
     world.set(2, { reachable: false });
     const runId = await world.walks.checkAsIWalk(WHOLE_SITE);
     await world.clock.until(() => world.testsOf(1) === 2);
+    await world.clock.advance(4000);
+    expect(world.walks.finishQuestion(WHOLE_SITE).unchecked).toEqual([world.device(2)]);
     await world.finish();
     expect([await world.ended(runId), world.faults(1), checked(world)]).toEqual([["failed"], ["dark"], []]);
   });
