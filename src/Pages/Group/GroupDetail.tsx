@@ -10,7 +10,7 @@ import { PageHeader } from "../../Components/PageHeader";
 import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
 import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { groupTarget } from "../../Lamps/Target";
-import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
+import { useLampLabel, useLampSummaries, useNameOf, useSite } from "../../Providers/EngineState";
 import { useCurrentRun } from "../../Providers/RunState";
 import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
@@ -39,8 +39,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   );
   // After a choice for several groups, the walk is for all of them.
   const walks = useWalkButtons(target, tally, run && WRITES.includes(run.operation) ? run.targets : [target]);
-  const group = site.groups.get(groupId);
-  const back = group?.name ?? "";
+  const back = useNameOf(target);
   const openLamp = useCallback(
     (deviceId: string) => navigation.navigate("DeviceDetail", { deviceId, back }),
     [navigation, back],
@@ -49,9 +48,15 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
     () => navigation.navigate("MeshSetting", { groupId, back }),
     [navigation, groupId, back],
   );
+  const group = site.groups.get(groupId);
   if (!group) return null;
 
   const isEmpty = lamps.length === 0;
+  const { check, update } = walks;
+  // A walk before there is a schedule would have to be walked again.
+  const next = lacksSchedule(group, tally) && !walks.isInRound ? "schedule" : (walks.filled ?? "check");
+  const lookOf = (step: typeof next): "main" | "plain" =>
+    step === next && !walks.isWalking ? "main" : "plain";
   const renderMember = ({ item }: { item: LampSummary }): ReactElement => (
     <MemberRow
       site={site}
@@ -86,14 +91,19 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
       }
       shownRunId={run?.id}
       footer={
-        isEmpty || walks.check.disabled ? undefined : <ButtonPair first={walks.check} second={walks.update} />
+        isEmpty || check.disabled ? undefined : (
+          <ButtonPair
+            first={{ ...check, look: lookOf("check") }}
+            second={update && { ...update, look: lookOf("update") }}
+          />
+        )
       }
     >
       <PageList data={rows} keyExtractor={({ device }) => device.id} renderItem={renderMember}>
         <GroupOverview site={site} group={group} lamps={lamps} tally={tally}>
           {lacksSchedule(group, tally) && (
             <Button
-              look={walks.filled || walks.isWalking ? "plain" : "main"}
+              look={lookOf("schedule")}
               label="Set a schedule"
               onPress={() => navigation.navigate("LampControl", { target })}
             />
