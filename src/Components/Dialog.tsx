@@ -8,6 +8,11 @@ import { ThemedText } from "./ThemedText";
 import { Card, layout } from "./Layout";
 import { Overlay, type OverlayProps } from "./Overlay";
 
+/** Lists and paragraphs are hard to read when centred. */
+export function DialogText({ text }: { text: string }): ReactElement {
+  return <ThemedText centred={!text.includes("\n")}>{text}</ThemedText>;
+}
+
 /** Android dims the page instead of blurring it. */
 export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: string }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -28,7 +33,7 @@ export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: s
             <ThemedText kind="heading" centred>
               {overlay.title}
             </ThemedText>
-            {text !== undefined && <ThemedText centred>{text}</ThemedText>}
+            {text !== undefined && <DialogText text={text} />}
             {children}
           </Card>
         </ScrollView>

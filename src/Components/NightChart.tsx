@@ -11,7 +11,9 @@ import { FONT, usePalette } from "../Providers/Theme";
 import { useTextColour } from "./ThemedText";
 
 const TOP = 17;
-const SIZES = { full: { floor: 72, height: 92 }, small: { floor: 41, height: 42 } };
+const SIZES = { full: { floor: 72, height: 92 }, small: { floor: 39, height: 40 } };
+/** Pale under a line, so that a row's bar is not taken for a button. */
+const SMALL_BAR_OPACITY = 0.3;
 /** Nobody knows how long the night is, so a Photo schedule gets a token gap before the morning. */
 const UNLIT_SHARE = 0.18;
 const LABEL_WIDTH_PERCENT = 14;
@@ -74,6 +76,7 @@ export const NightChart = memo(function NightChart({
 }: NightChartProps): ReactElement {
   const { floor, height: chartHeight } = SIZES[size];
   const [textColour, faintColour] = [useTextColour("text"), useTextColour("faint")];
+  const accentColour = useTextColour("accent");
   const palette = usePalette();
   const bars = barsOf(schedule);
   return (
@@ -81,21 +84,25 @@ export const NightChart = memo(function NightChart({
       <Svg width="100%" height={chartHeight}>
         {bars.map(({ left, width, brightness }, index) => {
           const height = ((floor - TOP) * brightness) / MAX_BRIGHTNESS;
+          const barWidth = `${Math.max(0, width - 0.5)}%`;
           return (
             <G key={index}>
               <Rect
                 x={`${left}%`}
                 y={floor - height}
-                width={`${Math.max(0, width - 0.5)}%`}
+                width={barWidth}
                 height={height}
-                rx={3}
+                rx={size === "full" ? 3 : 0}
                 fill={palette.lamplight}
-                opacity={0.5 + brightness / 200}
+                opacity={size === "full" ? 0.5 + brightness / 200 : SMALL_BAR_OPACITY}
               />
+              {size === "small" && (
+                <Rect x={`${left}%`} y={floor - height - 1} width={barWidth} height={2} fill={accentColour} />
+              )}
               {width >= LABEL_WIDTH_PERCENT / 2 && (
                 <Text
                   x={`${Math.min(95, Math.max(6, left + width / 2))}%`}
-                  y={floor - height - 4}
+                  y={floor - height - 5}
                   textAnchor="middle"
                   fill={textColour}
                   fontFamily={FONT.medium}

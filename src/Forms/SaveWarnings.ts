@@ -1,7 +1,6 @@
 // What the user is told before a choice replaces something.
 
-import type { Knowledge } from "../Commands/RunUpkeep";
-import { groupFollowedBy, lightingOf } from "../Lamps/Choices";
+import { groupFollowedBy, lightingOf, type LampContext } from "../Lamps/Choices";
 import { sortByName } from "../Lamps/Names";
 import { overrideOf, type Override } from "../Lamps/Overrides";
 import type { Device, Group, LightingValue } from "../Lamps/Records";
@@ -10,6 +9,11 @@ import type { GroupOrLamp } from "../Lamps/Target";
 import { sameValue, settingOf } from "../Lamps/Values";
 import { NAMES_IN_A_WARNING, SETTING_NAMES, someNames } from "../Wording/Phrases";
 import { briefValue } from "../Wording/ScheduleText";
+
+interface Knowledge {
+  site: Site;
+  context: LampContext;
+}
 
 /** Whether choosing this value for one lamp ends its following its group. */
 export function makesCustom(site: Site, target: GroupOrLamp, value: LightingValue): boolean {
@@ -29,7 +33,7 @@ export function listByValue(entries: { group: Group; value: LightingValue }[]): 
     groupsByText.set(text, [...(groupsByText.get(text) ?? []), group]);
   }
   return [...groupsByText]
-    .map(([text, groups]) => `${someNames(groups, NAMES_IN_A_WARNING)}: ${text}`)
+    .map(([text, groups]) => `• ${someNames(groups, NAMES_IN_A_WARNING)}: ${text}`)
     .join("\n");
 }
 
@@ -42,7 +46,7 @@ export function replacedText(site: Site, alsoGroupIds: string[], value: Lighting
     return group && present && !sameValue(present, value) ? { group, value: present } : [];
   });
   return replaced.length > 0
-    ? `This replaces the ${SETTING_NAMES[setting]} of\n${listByValue(replaced)}`
+    ? `This replaces the ${SETTING_NAMES[setting]} of:\n${listByValue(replaced)}`
     : undefined;
 }
 

@@ -56,6 +56,7 @@ export function AlsoApplyTo({
             <ChoiceRow
               key={group.id}
               role="checkbox"
+              filled={false}
               label={group.name}
               detail={value ? `Now ${briefValue(value)}` : `No ${SETTING_NAMES[setting]} yet`}
               chosen={isChosen}

@@ -55,7 +55,7 @@ export function EarlierSchedules(props: EarlierSchedulesProps): ReactElement | u
     const answer = await askBeforeChoice(ask, {
       yes: "Undo last Save",
       warnings: [
-        `This brings back\n${listByValue(undone)}`,
+        `This brings back:\n${listByValue(undone)}`,
         typedForms.length > 0 && "What you typed here will not be kept.",
       ],
       overrides: undone.flatMap(({ group, value }) => overridesInGroups(store, [group.id], value)),

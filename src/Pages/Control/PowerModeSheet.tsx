@@ -3,10 +3,11 @@ import { View } from "react-native";
 
 import { Notice } from "../../Components/Cards";
 import { Answers, useOpenQuestion } from "../../Components/ConfirmHost";
+import { DialogText } from "../../Components/Dialog";
 import { layout } from "../../Components/Layout";
 import { ChoiceRow } from "../../Components/Rows";
 import { Sheet } from "../../Components/Sheet";
-import { ThemedText } from "../../Components/ThemedText";
+import { useAnnouncement } from "../../Components/useAnnouncement";
 import { useAction } from "../../Components/useAction";
 import { overridesInGroups, replacedText } from "../../Forms/SaveWarnings";
 import { settingOfLamp } from "../../Forms/SettingOfLamp";
@@ -48,6 +49,7 @@ export function PowerModeSheet({
   const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);
   // Asked inside the sheet: iOS does not present a dialog while it shows or dismisses another.
   const [question, ask] = useOpenQuestion();
+  useAnnouncement(question && `${question.title} ${question.text}`);
   const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
   const current = device
     ? settingOfLamp(site, device, "powerMode", context)
@@ -69,9 +71,7 @@ export function PowerModeSheet({
   if (question)
     return (
       <Sheet title={question.title} onClose={onClose}>
-        <ThemedText centred role="alert">
-          {question.text}
-        </ThemedText>
+        <DialogText text={question.text} />
         <Answers {...question} />
       </Sheet>
     );

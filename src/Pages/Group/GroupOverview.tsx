@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack } from "../../Components/Layout";
@@ -11,6 +12,9 @@ import type { Site } from "../../Lamps/Site";
 import { explainTally } from "../../Wording/StatusText";
 import { useRound } from "../Walk/useRound";
 import { GroupBadges } from "./GroupLabels";
+
+/** In a lower window the drawing would push the lamps themselves out of view. */
+const DRAWING_WINDOW_HEIGHT = 720;
 
 const POLE_STATES: Record<StatusWord, PoleState> = {
   Unsure: "unsure",
@@ -34,14 +38,16 @@ export function GroupOverview({ site, group, lamps, tally, children }: GroupOver
   const poleStateOf = ({ device, status, findings }: LampSummary): PoleState =>
     findings.length > 0 ? "faulty" : unchecked.has(device) ? "unchecked" : POLE_STATES[status.word];
   const explanation = explainTally(tally);
+  const hasDrawing = useWindowDimensions().height >= DRAWING_WINDOW_HEIGHT && lamps.length > 0;
+  const Frame = hasDrawing ? Card : View;
   return (
-    <Card>
-      {lamps.length > 0 && <StreetDrawing poles={lamps.map(poleStateOf)} />}
+    <Frame style={{ gap: 8 }}>
+      {hasDrawing && <StreetDrawing poles={lamps.map(poleStateOf)} />}
       <HorizontalStack wrap centred>
         <GroupBadges site={site} group={group} tally={tally} />
       </HorizontalStack>
       {explanation !== "" && <Hint centred>{explanation}</Hint>}
       {children}
-    </Card>
+    </Frame>
   );
 }

@@ -68,7 +68,7 @@ export function LampPicker({ picking, detailOf }: LampPickerProps): ReactElement
           <View key={end} style={layout.fill}>
             <Field
               label={end}
-              placeholder={examples[end]}
+              placeholder={examples[end] && `e.g. ${examples[end]}`}
               autoCapitalize="none"
               returnKeyType="done"
               value={range[end]}

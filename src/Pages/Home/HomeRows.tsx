@@ -39,7 +39,10 @@ export function GroupRow({ site, group, tally, onSetSchedule, ...row }: GroupRow
     <Card style={layout.bare}>
       <Row {...row}>
         <VerticalStack style={styles.group}>
-          <ThemedText kind="row">{group.name}</ThemedText>
+          <HorizontalStack spread>
+            <ThemedText kind="row">{group.name}</ThemedText>
+            <Icon name="chevron-right" />
+          </HorizontalStack>
           <HorizontalStack wrap>
             <GroupBadges site={site} group={group} tally={tally} />
           </HorizontalStack>
@@ -55,7 +58,6 @@ export function GroupRow({ site, group, tally, onSetSchedule, ...row }: GroupRow
           {explanation !== "" && <Hint>{explanation}</Hint>}
           <Hint>{`${counted(tally.lamps, "lamp")} · ${lastSync}`}</Hint>
         </VerticalStack>
-        <Icon name="chevron-right" />
       </Row>
       {lacksSchedule(group, tally) && (
         <ActionRow
