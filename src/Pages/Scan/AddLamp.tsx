@@ -10,6 +10,7 @@ import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
+import { StatusLabel } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
@@ -108,7 +109,11 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
               onPress={inspected ? () => lampActions.identify(hwId) : inspect}
             />
           </HorizontalStack>
-          {!isStuck && <IdentifyStatus progress={progress} otherwise="Identify lights it again" />}
+          {!isStuck && (
+            <IdentifyStatus progress={progress}>
+              <StatusLabel icon="lightbulb-outline" tone="faint" word="Identify lights it again" />
+            </IdentifyStatus>
+          )}
         </Card>
         {isStuck && <RunCard run={run} />}
         <Field

@@ -59,6 +59,7 @@ const FoundRow = memo(function FoundRow({
 }: FoundRowProps): ReactElement {
   const { lampActions } = useEngine();
   const { accent } = usePalette();
+  const signal = <Hint>{isSilent ? "Silent" : `${isLive ? "" : "Was "}${rssi} dBm`}</Hint>;
   const isHeardAgain = !isSilent && failureOf(identifying)?.reason === NOT_HEARD.reason;
   return (
     <Card testID={`found-${hwId}`} style={[layout.bare, styles.card, isStrongest && { borderColor: accent }]}>
@@ -88,10 +89,13 @@ const FoundRow = memo(function FoundRow({
             </HorizontalStack>
             <Hint>{hwId}</Hint>
             {/* In one place, so that Identify moves no row. */}
-            <HorizontalStack wrap spread style={styles.lastLine}>
-              <Hint>{isSilent ? "Silent" : `${isLive ? "" : "Was "}${rssi} dBm`}</Hint>
-              {identifying && !isHeardAgain && <IdentifyStatus progress={identifying} />}
-            </HorizontalStack>
+            <View style={styles.lastLine}>
+              {identifying && !isHeardAgain ? (
+                <IdentifyStatus progress={identifying}>{signal}</IdentifyStatus>
+              ) : (
+                signal
+              )}
+            </View>
           </VerticalStack>
         </Row>
         <IconButton

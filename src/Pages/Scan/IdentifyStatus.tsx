@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 
 import { LIT_SECONDS } from "../../Commands/Operations/TestLamp";
 import { failureOf, resultOf, type LampProgress, type Run } from "../../Commands/Run";
@@ -13,12 +13,12 @@ export function identifyRunOf(runs: Run[], hwId: string): Run | undefined {
 
 interface IdentifyStatusProps {
   progress: LampProgress | undefined;
-  /** What to say once the lamp has gone out again. */
-  otherwise?: string;
+  /** What stands in its place once the lamp has gone out again. */
+  children?: ReactNode;
 }
 
 /** Marks the lamp that has been lit for as long as that lasts, or says why it could not be. */
-export function IdentifyStatus({ progress, otherwise }: IdentifyStatusProps): ReactElement | null {
+export function IdentifyStatus({ progress, children }: IdentifyStatusProps): ReactNode {
   const { clock } = useEngine();
   const now = useTicking(() => clock.monotonicMs());
   const failure = failureOf(progress);
@@ -27,7 +27,5 @@ export function IdentifyStatus({ progress, otherwise }: IdentifyStatusProps): Re
   if (litAt === undefined) return <StatusLabel {...RESULT_LABELS.sending} word="Lighting it…" />;
   if (now - litAt < LIT_SECONDS * SECOND)
     return <StatusLabel icon="lightbulb-on" tone="accent" word="Should be lit now" />;
-  return otherwise === undefined ? null : (
-    <StatusLabel icon="lightbulb-outline" tone="faint" word={otherwise} />
-  );
+  return children;
 }

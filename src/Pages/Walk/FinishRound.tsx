@@ -12,6 +12,7 @@ import type { Device } from "../../Lamps/Records";
 import { groupOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampLabel, useSite } from "../../Providers/EngineState";
+import { useActiveWalk } from "../../Providers/RunState";
 import { counted, nameOfTarget } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
 import { useRound } from "./useRound";
@@ -30,6 +31,8 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
   );
   const finish = useAction(() => walkActions.finishRound(question, [...tickedIds]));
 
+  // The page before shows how the walk ended, so that needs no toast.
+  const walk = useActiveWalk(target, "check");
   // By this page's Finish, or because the walk has reached the last lamp meanwhile.
   const round = useRound(target);
   const hasEnded = useIsFocused() && !round;
@@ -58,6 +61,7 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
       header={
         <PageHeader back={target.kind === "site" ? "Home" : nameOfTarget(site, target)} title="Unchecked" />
       }
+      shownRunId={walk?.id}
       footer={
         <>
           <Hint centred>

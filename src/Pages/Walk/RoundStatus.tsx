@@ -34,7 +34,7 @@ export function RoundStatus({ target }: { target: GroupOrSite }): ReactElement |
         </ThemedText>
         <ProgressBar done={done} total={total} />
       </VerticalStack>
-      <Button isCompact label="Finish" icon="flag-checkered" onPress={finish} />
+      <Button isCompact label="Finish" onPress={finish} />
     </HorizontalStack>
   );
 }
