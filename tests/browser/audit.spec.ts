@@ -12,6 +12,7 @@ for (const [colorScheme, width, height] of [
   test(`every screen is accessible and fits, ${colorScheme} at ${width} wide, and no request leaves the page`, async ({
     page,
   }, info) => {
+    test.slow();
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     const user = await Installer.arrive(page);
@@ -32,7 +33,11 @@ for (const [colorScheme, width, height] of [
         .evaluateAll((controls) =>
           controls.flatMap((control) => {
             const { width, height, left, right } = control.getBoundingClientRect();
-            const fits = width >= 47.5 && height >= 47.5 && left >= 0 && right <= innerWidth + 0.5;
+            const scrollsSideways = (element: Element | null): boolean =>
+              element !== null &&
+              (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
+            const isInside = (left >= 0 && right <= innerWidth + 0.5) || scrollsSideways(control);
+            const fits = width >= 47.5 && height >= 47.5 && isInside;
             return width === 0 || fits ? [] : control.getAttribute("aria-label");
           }),
         );

@@ -83,7 +83,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("faults");
   await user.setLamp(4, { zeroCurrent: true });
   await user.alterLamp(2, { powerMode: "low" });
-  await user.tap("Done", "Simulated street", "Check as I walk");
+  await user.tap("Done", "Simulated street", "Stop", "Check as I walk");
   await expect(user.text("4 of 5 checked")).toBeVisible();
   await look("round");
   await user.tap("Finish");
