@@ -4,11 +4,12 @@ import { choicesOf, lightingOf, type LampContext } from "../Lamps/Choices";
 import { lampNeeds, wasGivenByChoice, type Need } from "../Lamps/LampNeeds";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
 import { meshAddressOf } from "../Lamps/MeshAddress";
-import { VERDICT_KINDS } from "../Lamps/Observations";
+import { VERDICT_KINDS, type Verdicts } from "../Lamps/Observations";
 import {
   DATED_FIELDS,
   LIGHTING_SETTINGS,
   SETTINGS,
+  type ChoiceDates,
   type Device,
   type Group,
   type LightingValue,
@@ -37,15 +38,16 @@ function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSeg
     const ownerType = "hwId" in owner ? "device" : "group";
     const held = "hwId" in owner ? observationsOf(site, owner.hwId).schedule?.value : undefined;
     const schedule: Schedule | null = held?.mode === mode ? held : choicesOf(site, owner)[mode];
-    return (schedule?.segments ?? []).map(({ id: givenId, durationMin, brightness }, place): FileSegment => {
+    if (!schedule) return [];
+    const ownerCode = crc32(`${ownerType} ${owner.id}`) >>> 0;
+    return schedule.segments.map(({ id: givenId, durationMin, brightness }, place): FileSegment => {
       let id = givenId;
-      for (let attempt = 0; id === undefined || takenIds.has(id); attempt++)
-        id = `${mode}-${crc32(`${ownerType} ${owner.id} ${attempt}`) >>> 0}-${place + 1}`;
+      for (let code = ownerCode; id === undefined || takenIds.has(id); code++)
+        id = `${mode}-${code}-${place + 1}`;
       takenIds.add(id);
-      const start = schedule?.mode === "time" && {
-        startMinute: startOfSegment(schedule, place) % MINUTES_PER_DAY,
-      };
-      return { id, ownerType, ownerId: owner.id, index: place + 1, ...start, durationMin, brightness };
+      const startMinute =
+        schedule.mode === "time" ? startOfSegment(schedule, place) % MINUTES_PER_DAY : undefined;
+      return { id, ownerType, ownerId: owner.id, index: place + 1, startMinute, durationMin, brightness };
     });
   });
 }
@@ -65,9 +67,11 @@ export function checksumOfChoices(site: Site, device: Device): number {
   return crc32([device.groupId, ...chosen.map(keyOfValue)].join());
 }
 
-function historyOf({ chosenAt, olderChoices }: Group | Device): object {
-  const dates = DATED_FIELDS.map((field) => [field, chosenAt[field] || undefined]);
-  return { chosenAt: Object.fromEntries(dates), olderChoices };
+/** Also for a record without any, since it vouches that a choice with no date is old. */
+function datesOf({ chosenAt }: Group | Device): ChoiceDates {
+  const dates: ChoiceDates = {};
+  for (const field of DATED_FIELDS) if (chosenAt[field]) dates[field] = chosenAt[field];
+  return dates;
 }
 
 function exportGroup(group: Group): object {
@@ -84,7 +88,8 @@ function exportGroup(group: Group): object {
     scheduleEditedAt: latest(chosenAt.mode, chosenAt.time, chosenAt.photo) || undefined,
     powerModeEditedAt: chosenAt.powerMode || undefined,
     chosenName,
-    ...historyOf(group),
+    chosenAt: datesOf(group),
+    olderChoices: group.olderChoices,
   };
 }
 
@@ -126,10 +131,11 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
   const heldMode = schedule.observed.value?.mode ?? null;
   const chosen = SETTINGS.map((setting) => needs[setting]).filter(({ state }) => state !== "free");
   const isDone = schedule.state === "held" && chosen.every(({ state }) => state === "held");
-  const verdicts = VERDICT_KINDS.flatMap((kind) => {
+  const verdicts: Verdicts = {};
+  for (const kind of VERDICT_KINDS) {
     const verdict = verdictsOf(site, hwId)[kind];
-    return verdict ? [[kind, { isFault: verdict.isFault, at: verdict.at }]] : [];
-  });
+    if (verdict) verdicts[kind] = { isFault: verdict.isFault, at: verdict.at };
+  }
   return {
     id,
     hwId,
@@ -150,7 +156,8 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
     ownPowerMode,
     spareSchedule: heldMode && heldMode !== device.mode ? bare(choicesOf(site, device)[heldMode]) : undefined,
     confirmedAt: (isDone && chosen.map(({ observed }) => observed.at ?? UNDATED).sort()[0]) || undefined,
-    ...historyOf(device),
+    chosenAt: datesOf(device),
+    olderChoices: device.olderChoices,
     observations: {
       choices: checksumOfChoices(site, device),
       schedule: exportObservation(schedule, true),
@@ -158,7 +165,7 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
       clock: exportObservation(clock),
       mesh: exportObservation(mesh),
     },
-    verdicts: verdicts.length > 0 ? Object.fromEntries(verdicts) : undefined,
+    verdicts,
   };
 }
 
@@ -192,6 +199,6 @@ export function exportSite(wholeSite: Site, context: LampContext): NamedFile {
   return {
     name: datedFileName("", context.now, "json"),
     type: "json",
-    text: `${JSON.stringify(file, null, 2)}\n`,
+    text: `${JSON.stringify(file, null, "\t")}\n`,
   };
 }

@@ -124,10 +124,18 @@ function addObservations(
     chosen: Chosen<Value>,
     { isElsewhere = false, at = confirmedAt ?? inFile.lastSeenAt } = {},
   ): Observation<Value> | undefined => {
-    const seen = { value: value ?? history?.value, at: known(history ? history.at : at) };
-    const kept = history && { ...history, ...seen, unkeptAt: known(history.unkeptAt) };
-    if ((kept && !wasEditedByHand) || value === null || value === undefined) return kept;
-    return observationWithoutHistory(seen, chosen, isElsewhere);
+    if (value !== null && value !== undefined && (!history || wasEditedByHand))
+      return observationWithoutHistory({ value, at: known(history ? history.at : at) }, chosen, isElsewhere);
+    if (!history) return undefined;
+    const { since, heldChoiceAt, lost, unkeptAt } = history;
+    return {
+      value: value ?? history.value,
+      at: known(history.at),
+      since,
+      heldChoiceAt,
+      lost,
+      unkeptAt: known(unkeptAt),
+    };
   };
 
   const place =
@@ -156,7 +164,8 @@ function addObservations(
   const verdicts: Verdicts = {};
   for (const kind of VERDICT_KINDS) {
     const verdict = inFile.verdicts?.[kind];
-    if (verdict && known(verdict.at)) verdicts[kind] = { ...verdict, isReported: true };
+    if (verdict && known(verdict.at))
+      verdicts[kind] = { isFault: verdict.isFault, at: verdict.at, isReported: true };
   }
   site.verdicts.set(hwId, verdicts);
 }

@@ -53,12 +53,17 @@ const id = text(ID_RULE).regex(/^[\w.:-]{1,64}$/, ID_RULE);
 // A time without a zone would mean another instant on every phone. A zone can carry a year past four digits.
 const TIME_RULE = "must be an ISO date with its time zone, such as 2027-01-06T20:15:00Z";
 const ISO_SHAPE = /^(?:\d{4}|[+-]\d{6})-?\d\d-?\d\d(?:[T ][\d:.,]{4,18}(?:Z|[+-]\d\d(?::?\d\d)?))?$/;
-const isoTime = text(TIME_RULE)
-  .toUpperCase()
-  .regex(ISO_SHAPE, TIME_RULE)
-  .transform((typed) => parseISO(/[T ]/.test(typed) ? typed : `${typed}T00:00Z`))
-  .pipe(z.date({ error: TIME_RULE }))
-  .transform((date) => date.toISOString());
+const AS_STORED = z.regexes.datetime({ precision: 3 });
+
+/** `UNDATED` if it is no date. A file has tens of thousands, nearly all of which need no parsing. */
+function storedDate(typed: string): string {
+  if (AS_STORED.test(typed)) return typed;
+  const spelling = typed.trim().toUpperCase();
+  if (!ISO_SHAPE.test(spelling)) return UNDATED;
+  return parseISO(/[T ]/.test(spelling) ? spelling : `${spelling}T00:00Z`).toJSON() ?? UNDATED;
+}
+
+const isoTime = z.string({ error: TIME_RULE }).overwrite(storedDate).min(1, TIME_RULE);
 
 /** A field that the app adds to the format's core. `null` is as good as leaving it out. */
 function added<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>> {
@@ -71,16 +76,15 @@ function added<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>>
 const flag = z.boolean({ error: "must be true or false" });
 const FIRMWARE_RULE = `must be text of at most ${MAX_TEXT_FROM_LAMP} characters`;
 
-/** An object with any of these keys. */
+/** An object with any of these keys. Unlike a record, it ignores others. */
 function anyOf<Key extends string, T>(
   keys: readonly Key[],
   schema: z.ZodType<T>,
 ): z.ZodType<Partial<Record<Key, T>>> {
-  const fields: z.ZodType = z.object(Object.fromEntries(keys.map((key) => [key, added(schema)])));
+  const fields: z.ZodType = z.object(Object.fromEntries(keys.map((key) => [key, schema.optional()])));
   return fields as z.ZodType<Partial<Record<Key, T>>>;
 }
 
-const dateOrUndated = z.union([z.literal(UNDATED), isoTime]);
 const schedule = scheduleSchema.refine(fitsTheNight).transform(withoutSegmentIds);
 const powerMode = oneOf(POWER_MODES);
 const origin = z.enum(["alone", "elsewhere"]);
@@ -106,10 +110,17 @@ export const fileGroupSchema = z.object({
 });
 export type FileGroup = z.infer<typeof fileGroupSchema>;
 
-function observation<Value>(value: z.ZodType<Value>): z.ZodType<Observation<Value> | undefined> {
-  const date = dateOrUndated.optional();
-  const fields = { value: value.nullish(), lost: value.optional() };
-  return added(z.object({ ...fields, at: date, since: date, heldChoiceAt: date, unkeptAt: date }));
+function observation<Value>(value: z.ZodType<Value>): z.ZodOptional<z.ZodType<Observation<Value>>> {
+  const dates = {
+    at: isoTime,
+    since: isoTime,
+    heldChoiceAt: isoTime.or(z.literal(UNDATED)),
+    unkeptAt: isoTime,
+  };
+  return z
+    .object({ value: value.nullable(), lost: value, ...dates })
+    .partial()
+    .optional();
 }
 
 /** Its hwIds are still as typed, since only the protocol can read them. */
@@ -143,13 +154,11 @@ export const fileDeviceSchema = z.object({
   confirmedAt: added(isoTime),
   observations: added(
     z.object({
-      choices: added(z.int()),
-      schedule: observation(schedule).optional(),
-      powerMode: observation(powerMode).optional(),
-      clock: observation(z.number()).optional(),
-      mesh: observation(
-        z.object({ groupId: id.nullable(), address: meshAddressSchema.nullable() }),
-      ).optional(),
+      choices: z.int().optional(),
+      schedule: observation(schedule),
+      powerMode: observation(powerMode),
+      clock: observation(z.number()),
+      mesh: observation(z.object({ groupId: id.nullable(), address: meshAddressSchema.nullable() })),
     }),
   ),
   verdicts: added(anyOf(VERDICT_KINDS, z.object({ isFault: flag, at: isoTime }))),

@@ -144,9 +144,10 @@ function importPoles(
 function closeOrders(draft: SiteDraft, before: Site, device: Device): void {
   const { hwId } = device;
   const old = before.devices.get(device.id);
-  if (old?.groupId !== device.groupId) draft.editNotes(hwId, { leaveSentAt: undefined });
-  const { orderedAt } = notesOf(draft.site, hwId);
-  if (!orderedAt || !old) return;
+  if (!old) return;
+  if (old.groupId !== device.groupId) draft.editNotes(hwId, { leaveSentAt: undefined });
+  const { orderedAt = {} } = notesOf(draft.site, hwId);
+  if (!SETTINGS.some((setting) => orderedAt[setting])) return;
   const [was, is] = [lampNeeds(before, old, draft.context), lampNeeds(draft.site, device, draft.context)];
   for (const setting of SETTINGS) {
     const { chosen, observed } = is[setting];
@@ -160,10 +161,10 @@ function closeOrders(draft: SiteDraft, before: Site, device: Device): void {
 }
 
 /** Merges the file into the site. Gives the file's poles whose controller this phone has on another pole. */
-export function importFile(draft: SiteDraft, file: Site, answers: ImportAnswers): Device[] {
-  const before = draft.site;
-  // Planned again, since lamps may have answered while the user was choosing.
-  const plan = planImport(before, file, draft.context.now);
+export function importFile(draft: SiteDraft, asked: ImportPlan, answers: ImportAnswers): Device[] {
+  const [before, file] = [draft.site, asked.file];
+  // Lamps may have answered while the user was choosing.
+  const plan = asked.phone === before ? asked : planImport(before, file, draft.context.now);
   const removed = answers.removes ? plan.removedInFile : [];
   unbindDevices(draft, removed.filter(isLamp));
   for (const record of removed) if (!isLamp(record)) deleteGroup(draft, record.id);

@@ -45,10 +45,11 @@ export function importOutcomeOf(
     const { word, reportedDoneAt } = lampStatus(site, device, context);
     return reportedDoneAt ? "Reported done" : word;
   };
-  const needsVisit = (site: Site, { id }: Device): boolean => {
-    const device = site.devices.get(id);
-    return !!device && findingsOf(site, device).length > 0;
-  };
+  const toVisit = (site: Site): Set<string> =>
+    new Set(
+      [...site.devices.values()].flatMap((device) => (findingsOf(site, device).length > 0 ? device.id : [])),
+    );
+  const [wasToVisit, isToVisit] = [toVisit(before), toVisit(after)];
 
   const lamps = [...after.devices.values()];
   const newStatuses = new Map<OutcomeWord, number>();
@@ -62,8 +63,8 @@ export function importOutcomeOf(
     changed: recordsOf(after).filter(hasChanged),
     removed: recordsOf(before).filter((record) => !twinIn(after, record)),
     newStatuses,
-    newlyNeedVisit: lamps.filter((device) => needsVisit(after, device) && !needsVisit(before, device)),
-    noLongerNeedVisit: lamps.filter((device) => needsVisit(before, device) && !needsVisit(after, device)),
+    newlyNeedVisit: lamps.filter(({ id }) => isToVisit.has(id) && !wasToVisit.has(id)),
+    noLongerNeedVisit: lamps.filter(({ id }) => wasToVisit.has(id) && !isToVisit.has(id)),
     numberedGroups: [...after.groups.values()].filter(
       ({ id, name, chosenName }) => chosenName && name !== before.groups.get(id)?.name,
     ),

@@ -1,4 +1,6 @@
 import { controllersOf } from "../Edits/DeviceEdits";
+
+import { RECOVERED_GROUP_NAME } from "../Edits/RepairSite";
 import { choicesOf, ownerOf, type Choices } from "../Lamps/Choices";
 import { CHOICE_FIELDS, type ChoiceField, type Device, type Group } from "../Lamps/Records";
 import { removalKey, segmentsKey, type Site } from "../Lamps/Site";
@@ -14,7 +16,8 @@ export interface Comparison {
   isSame: boolean;
   onPhone: Choices[ChoiceField];
   inFile: Choices[ChoiceField];
-  onPhoneAt?: string;
+  onPhoneAt: string;
+  /** `undefined` where the file gives no date. */
   inFileAt?: string;
   /** `undefined` where the dates do not tell. */
   newer?: Side;
@@ -58,27 +61,34 @@ export function removalKeysOf(record: Group | Device): string[] {
     : [removalKey("group", record.id)];
 }
 
-function compare(
-  field: ChoiceField,
-  site: Site,
-  file: Site,
-  { onPhone, inFile }: Pick<Match, "onPhone" | "inFile">,
+function neverChose(field: ChoiceField, value: Choices[ChoiceField], at: string | undefined): boolean {
+  return !at && (field === "name" ? value === RECOVERED_GROUP_NAME : value === null && field !== "groupId");
+}
+
+function newerSide(
+  { field, onPhone, inFile, onPhoneAt, inFileAt }: Comparison,
   now: number,
-): Comparison {
-  const [mine, theirs] = [choicesOf(site, onPhone)[field], choicesOf(file, inFile)[field]];
-  const onPhoneAt = onPhone.chosenAt[field] ?? UNDATED;
-  const inFileAt = inFile.chosenAt[field];
-  const neverChose = (value: unknown, at: string | undefined): boolean =>
-    value === null && !at && field !== "groupId";
-  const isSame = sameValue(mine as SettingValue | null, theirs as SettingValue | null);
-  const isTold = inFileAt !== undefined && inFileAt !== onPhoneAt && !isInFuture(onPhoneAt, now);
-  const byDate = isTold ? (inFileAt > onPhoneAt ? "file" : "phone") : undefined;
-  const newer = neverChose(theirs, inFileAt) ? "phone" : neverChose(mine, onPhoneAt) ? "file" : byDate;
-  return { field, isSame, onPhone: mine, inFile: theirs, onPhoneAt, inFileAt, newer };
+): Side | undefined {
+  if (neverChose(field, inFile, inFileAt)) return "phone";
+  if (neverChose(field, onPhone, onPhoneAt)) return "file";
+  if (inFileAt === undefined || inFileAt === onPhoneAt || isInFuture(onPhoneAt, now)) return undefined;
+  return inFileAt > onPhoneAt ? "file" : "phone";
 }
 
 function match(site: Site, file: Site, onPhone: Group | Device, inFile: Group | Device, now: number): Match {
-  const comparisons = CHOICE_FIELDS.map((field) => compare(field, site, file, { onPhone, inFile }, now));
+  const [mine, theirs] = [choicesOf(site, onPhone), choicesOf(file, inFile)];
+  const comparisons = CHOICE_FIELDS.map((field) => {
+    const comparison: Comparison = {
+      field,
+      isSame: sameValue(mine[field] as SettingValue, theirs[field] as SettingValue),
+      onPhone: mine[field],
+      inFile: theirs[field],
+      onPhoneAt: onPhone.chosenAt[field] ?? UNDATED,
+      inFileAt: inFile.chosenAt[field],
+    };
+    comparison.newer = newerSide(comparison, now);
+    return comparison;
+  });
   // A lamp's schedule that neither side has in force changes nothing at the pole.
   const isSpare = ({ field }: Comparison): boolean =>
     "hwId" in onPhone &&

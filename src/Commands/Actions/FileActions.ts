@@ -38,10 +38,10 @@ export class FileActions {
     return plan;
   }
 
-  applyImport({ file }: ImportPlan, answers: ImportAnswers): Promise<ImportOutcome> {
+  applyImport(plan: ImportPlan, answers: ImportAnswers): Promise<ImportOutcome> {
     return this.store.change((draft) => {
       const before = draft.site;
-      const controllersInUse = importFile(draft, file, answers);
+      const controllersInUse = importFile(draft, plan, answers);
       return importOutcomeOf(before, draft.site, draft.context, controllersInUse);
     });
   }
