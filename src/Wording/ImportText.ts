@@ -42,17 +42,17 @@ export function countRecords(records: Records): string {
 }
 
 export function describeRemovals(removedInFile: Records, removedOnPhone: Records): string {
-  const list = (records: Records): string => `${countRecords(records)}: ${someNames(records)}.`;
   return [
-    removedInFile.length > 0 && `The file's phone has removed ${list(removedInFile)}`,
-    removedOnPhone.length > 0 && `This phone has removed what the file still has, ${list(removedOnPhone)}`,
+    removedInFile.length > 0 &&
+      `The file's phone has removed ${countRecords(removedInFile)} that this phone has: ${someNames(removedInFile)}.`,
+    removedOnPhone.length > 0 &&
+      `This phone has removed ${countRecords(removedOnPhone)} that the file has: ${someNames(removedOnPhone)}.`,
   ]
     .filter(Boolean)
     .join("\n\n");
 }
 
 const OUTCOME_LINES = {
-  added: (added) => `Added ${countRecords(added)}.`,
   changed: (changed) => `Changed ${countRecords(changed)}: ${someNames(changed)}.`,
   removed: (removed) => `Removed ${countRecords(removed)}.`,
   newlyNeedVisit: (lamps) => `${needVisitText(lamps.length)}: ${someNames(lamps)}.`,
@@ -64,12 +64,14 @@ const OUTCOME_LINES = {
 } satisfies Record<string, (records: Records) => string>;
 type OutcomeKind = keyof typeof OUTCOME_LINES;
 
-/** One line for each kind of change, and none if nothing changed. */
+/** With one line of text for each kind of change. */
 export function describeOutcome(
-  outcome: Record<OutcomeKind, Records> & { newStatuses: ReadonlyMap<string, number> },
-): string[] {
+  outcome: Record<OutcomeKind | "added", Records> & { newStatuses: ReadonlyMap<string, number> },
+): { title: string; lines: string[] } {
   const statuses = [...outcome.newStatuses].map(([word, count]) => `${count} ${word}`).join(", ");
   const kinds = (Object.keys(OUTCOME_LINES) as OutcomeKind[]).filter((kind) => outcome[kind].length > 0);
   const lines = kinds.map((kind) => OUTCOME_LINES[kind](outcome[kind]));
-  return statuses ? [...lines, `New statuses: ${statuses}.`] : lines;
+  if (statuses) lines.push(`New statuses: ${statuses}.`);
+  const imported = countRecords(outcome.added) || (lines.length > 0 && "the file's changes");
+  return { title: imported ? `Imported ${imported}` : "No setting or status has changed", lines };
 }

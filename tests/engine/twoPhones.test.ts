@@ -22,7 +22,7 @@ const writes = (world: World) => range(world.street.lamps.size).flatMap((n) => w
 async function outcomeOf(world: World, text: string) {
   const plan = planOf(world, text);
   const conflicts = new Map(plan.conflicts.map(({ key }) => [key, "newer" as const]));
-  return describeOutcome(await world.files.applyImport(plan, { conflicts }));
+  return describeOutcome(await world.files.applyImport(plan, { conflicts })).lines;
 }
 
 async function phoneWith(first: World, idPrefix?: string) {
@@ -512,7 +512,7 @@ describe("a replaced controller that is fitted to another pole", () => {
   test("stays where it is after a Skip, and the outcome says so", async () => {
     const [first, second] = await refitted();
     const outcome = await second.files.applyImport(planOf(second, first.export()), { conflicts: new Map() });
-    expect([poleNames(second), describeOutcome(outcome)]).toEqual([
+    expect([poleNames(second), describeOutcome(outcome).lines]).toEqual([
       ["Pole 1"],
       ["The file's controller for Pole 9 is on another pole here, and stays there."],
     ]);

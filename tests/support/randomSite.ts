@@ -81,6 +81,8 @@ export async function playStep(world: World, { kind, pole, group, schedule, powe
 
 export async function playSteps(steps: Step[]) {
   const world = await World.withGroup(POLES, undefined, 2);
+  await world.save(EVENING);
+  await world.ended(world.lamps.setPowerMode(world.group, "medium"));
   for (const each of steps) await playStep(world, each);
   return world;
 }

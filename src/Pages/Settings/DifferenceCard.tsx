@@ -21,7 +21,11 @@ export function DifferenceCard({ plan, conflict, difference }: DifferenceCardPro
     ["file", "The file", conflict.inFile, difference.inFileAt],
   ] as const;
   return (
-    <Card accessible style={[styles.card, { backgroundColor: usePalette().page }]}>
+    <Card
+      testID={`difference-${difference.field}`}
+      accessible
+      style={[styles.card, { backgroundColor: usePalette().page }]}
+    >
       <ThemedText kind="label">{CHOICE_TITLES[difference.field]}</ThemedText>
       <HorizontalStack style={styles.sides}>
         {sides.map(([side, name, record, at]) => (

@@ -33,13 +33,8 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
 
   const apply = useAction(async (plan: ImportPlan, answers: ImportAnswers) => {
     setUndecided(undefined);
-    const lines = describeOutcome(await fileActions.applyImport(plan, answers));
-    setReport({
-      icon: "check",
-      tone: "good",
-      title: lines.length > 0 ? "Imported" : "The import changed no setting or status",
-      text: lines.join("\n") || undefined,
-    });
+    const { title, lines } = describeOutcome(await fileActions.applyImport(plan, answers));
+    setReport({ icon: "check", tone: "good", title, text: lines.join("\n\n") || undefined });
   }, refuse);
 
   const importConfig = useAction(async () => {
