@@ -10,7 +10,7 @@ import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { PausedRunNotice, RunSummary } from "../../Components/Runs/RunCard";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { lampStatus } from "../../Lamps/LampStatus";
+import { lampStatus, type LampStatus } from "../../Lamps/LampStatus";
 import { tallyLamps } from "../../Lamps/LampSummary";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
@@ -32,6 +32,7 @@ import { useWalkButtons } from "./useWalkButtons";
 interface MeshRowProps {
   site: Site;
   device: Device;
+  status: LampStatus;
   name: string;
   isMember: boolean;
   /** Its latest join or leave. */
@@ -39,10 +40,9 @@ interface MeshRowProps {
   onRemove: () => void;
 }
 
-function MeshRow({ site, device, name, isMember, run, onRemove }: MeshRowProps): ReactElement {
+function MeshRow({ site, device, status, name, isMember, run, onRemove }: MeshRowProps): ReactElement {
   const { siteActions } = useEngine();
   const obstacle = useObstacle();
-  const status = lampStatus(site, device, useLampContext());
   const remove = useAction((isForced: boolean) => {
     onRemove();
     return isForced ? siteActions.removeAnyway(device.id) : siteActions.leave(device);
@@ -82,6 +82,7 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
   const { groupId, back } = route.params;
   const target = groupTarget(groupId);
   const site = useSite();
+  const context = useLampContext();
   const labelOf = useLampLabel();
   const members = useLampSummaries(target);
   const { update } = useWalkButtons(target, tallyLamps(site, members));
@@ -107,6 +108,7 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
     <MeshRow
       site={site}
       device={item}
+      status={lampStatus(site, item, context)}
       name={labelOf(item)}
       isMember={item.groupId === groupId}
       run={runs.find((run) => run.lamps.has(item.hwId))}
