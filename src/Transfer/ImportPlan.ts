@@ -62,6 +62,8 @@ export function removalKeysOf(record: Group | Device): string[] {
 }
 
 function neverChose(field: ChoiceField, value: Choices[ChoiceField], at: string | undefined): boolean {
+  // A missing schedule never wins, since a newer choice of its mode would be left without one.
+  if (field === "time" || field === "photo") return value === null;
   return !at && (field === "name" ? value === RECOVERED_GROUP_NAME : value === null && field !== "groupId");
 }
 

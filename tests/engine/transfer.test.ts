@@ -49,7 +49,7 @@ test("export, delete everything and import restores any site, as does a new phon
     expect(await world.import(text)).toEqual([]);
     expect(undated(world.export())).toEqual(undated(text));
   });
-  await fc.assert(property, { seed: 20270106, numRuns: Number(process.env.RUNS ?? 40) });
+  await fc.assert(property, { seed: 20270106, numRuns: 40 });
 });
 
 test.each(readdirSync("tests/fixtures").filter((name) => name.startsWith("export-")))(

@@ -292,6 +292,19 @@ describe("a difference", () => {
     expect([second.holds(1), second.words()]).toEqual([EVENING, ["Confirmed"]]);
   });
 
+  test("that is replaced with no schedule at all leaves none to send, on any phone", async () => {
+    const first = await World.withGroup(1);
+    const blank = first.export();
+    await awayFromLamps(first, () => first.save(SHORT));
+    const second = await phoneWith(first);
+    await first.import(blank, "replace");
+    await second.import(first.export(), "newer");
+    for (const phone of [first, second, await phoneWith(second, "cccccccc")]) {
+      await phone.catchUp();
+      expect([phone.holds(1), phone.words()]).toEqual([undefined, ["No schedule"]]);
+    }
+  });
+
   test("that is skipped dates nothing, while the file's newer observations come in", async () => {
     const [first, second] = await twoPhones(1);
     await second.save(SHORT);
@@ -561,5 +574,5 @@ test("Take the newer of all obeys its four laws, whatever three phones have done
       expect(phone.site).toEqual(merged);
     }
   });
-  await fc.assert(property, { seed: 20270106, numRuns: Number(process.env.RUNS ?? 40) });
+  await fc.assert(property, { seed: 20270106, numRuns: 40 });
 });
