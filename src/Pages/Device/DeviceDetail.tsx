@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
 import { OPERATIONS } from "../../Commands/Operations/OperationTable";
-import { failureOf, hasFailures, isRunning, type Run } from "../../Commands/Run";
+import { failureOf, hasFailures, isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { useConfirm } from "../../Components/ConfirmHost";
@@ -73,6 +73,11 @@ function isAboutSettingsOf({ operation, walks, lamps }: Run, deviceId: string): 
   );
 }
 
+/** A check that found a fault has done its work, and the lamp's findings tell of it. */
+function isStillToBeDone({ lamps }: Run): boolean {
+  return [...lamps.values()].some((progress) => failureOf(progress) && !resultOf(progress)?.found?.isChecked);
+}
+
 export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): ReactElement | null {
   const { deviceId, back } = route.params;
   const target = lampTarget(deviceId);
@@ -82,7 +87,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const { checkThisPole } = useWalkActions();
   const endedBeforeOpening = useEndedBeforeOpening();
   const run = useCurrentRun(
-    (each) => isAboutSettingsOf(each, deviceId) && (!endedBeforeOpening(each) || hasFailures(each)),
+    (each) => isAboutSettingsOf(each, deviceId) && (!endedBeforeOpening(each) || isStillToBeDone(each)),
   );
   const lastIdentify = useRunFor(target, ["identify"]);
   const identify = lastIdentify && !endedBeforeOpening(lastIdentify) ? lastIdentify : undefined;
@@ -125,12 +130,13 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
       }
     >
       <PageScroll ref={scroll}>
-        <LampStanding site={site} lamp={lamp} shownFailure={failureOf(run?.lamps.get(hwId))?.reason} />
-        {run && (
-          <RunCard run={run} page={target}>
-            <GoAheadAnyway device={device} run={run} />
-          </RunCard>
-        )}
+        <LampStanding site={site} lamp={lamp} shownFailure={failureOf(run?.lamps.get(hwId))?.reason}>
+          {run && (
+            <RunCard run={run} page={target}>
+              <GoAheadAnyway device={device} run={run} />
+            </RunCard>
+          )}
+        </LampStanding>
         <HeldScheduleCard status={lamp.status} />
         <ActionGrid
           target={target}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { Button } from "../../Components/Buttons";
 import { Hint, Notice, StatusCard } from "../../Components/Cards";
@@ -24,10 +24,12 @@ interface LampStandingProps {
   lamp: LampSummary;
   /** The reason that the page's run gives already. */
   shownFailure: string | undefined;
+  /** Stands right under the status, where a small phone shows it too. */
+  children: ReactNode;
 }
 
 /** Its status and health, and the way to put its settings right. */
-export function LampStanding({ site, lamp, shownFailure }: LampStandingProps): ReactElement {
+export function LampStanding({ site, lamp, shownFailure, children }: LampStandingProps): ReactElement {
   const navigation = useNavigation<Navigator>();
   const { lampActions } = useEngine();
   const { updateThisLamp } = useWalkActions();
@@ -41,7 +43,7 @@ export function LampStanding({ site, lamp, shownFailure }: LampStandingProps): R
     <>
       <StatusCard testID="lamp-status" {...lampStatusLabel(lamp)} />
       {explanation !== "" && <Hint centred>{explanation}</Hint>}
-      {groupsValues !== "" && <Hint centred>{groupsValues}</Hint>}
+      {children}
       {findings.length > 0 && (
         <Notice tone="bad" icon="wrench-outline" title="Needs a visit">
           <Findings site={site} lamp={lamp} />
@@ -63,6 +65,7 @@ export function LampStanding({ site, lamp, shownFailure }: LampStandingProps): R
           }
         />
       )}
+      {groupsValues !== "" && <Hint centred>{groupsValues}</Hint>}
       {groupId !== null && status.own.length + status.elsewhere.length > 0 && (
         <Button icon="backup-restore" label="Use the group's settings" onPress={returnToGroup} />
       )}

@@ -3,13 +3,14 @@ import { z } from "zod";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/LampResult";
-import { hasFailures, type Run } from "../../Commands/Run";
+import { failureOf, hasFailures, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageScroll } from "../../Components/Page";
 import { TargetPageHeader } from "../../Components/PageHeader";
-import { RunSummary } from "../../Components/Runs/RunCard";
+import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
+import { RunCard } from "../../Components/Runs/RunCard";
 import { FINDING_ICONS } from "../../Components/StatusLabels";
 import { findingsOf, type Finding } from "../../Lamps/LampHealth";
 import type { Device, Reading } from "../../Lamps/Records";
@@ -76,6 +77,7 @@ interface ReadingPageProps {
 function ReadingPage({ target, run, canRefresh, children }: ReadingPageProps): ReactElement {
   const { lampActions } = useEngine();
   const isEmpty = lampsOf(useSite(), [target]).length === 0;
+  const failed = target.kind === "lamp" && [...(run?.lamps.values() ?? [])].find(failureOf);
   return (
     <Page
       header={<TargetPageHeader target={target} title={TITLE} />}
@@ -84,7 +86,7 @@ function ReadingPage({ target, run, canRefresh, children }: ReadingPageProps): R
         isEmpty ? undefined : (
           <>
             {/* Beside its button, since a long reading would push a failure out of view. */}
-            {run && target.kind === "lamp" && hasFailures(run) && <RunSummary run={run} />}
+            {run && failed && <LampProgressRow runId={run.id} progress={failed} />}
             <Button
               look="main"
               icon="refresh"
@@ -181,6 +183,7 @@ function LampData({ target, device: { id, hwId } }: { target: GroupOrLamp; devic
             ["Read at", defaults ? dateTimeToSecond(defaults.readAt) : "Never"],
           ]}
         />
+        {run && !isOutOfTouch && <RunCard run={run} />}
       </PageScroll>
     </ReadingPage>
   );
