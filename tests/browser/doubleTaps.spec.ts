@@ -33,16 +33,16 @@ for (const gapMs of [40, 300]) {
       await user.tap("Settings");
       await user.importFile(streetFile(4, ["Harbour Road", "Old Town", "Quay"]));
       await user.tap("Replace");
-      await expect(user.text("Added 3 groups and 3 lamps")).toBeVisible();
+      await expect(user.text("Imported 3 groups and 3 lamps")).toBeVisible();
       await user.importFile(streetFile(4, ["Harbour Road"]).replaceAll("Pole", "Mast"));
       await user.tap("Skip");
       await expect(user.text("(2 of 4)")).toBeVisible();
       await user.tap("Apply to all");
       await expect(user.control("Apply to all")).toBeChecked();
       await user.tap("Skip");
-      await expect(user.text("changed no setting")).toBeVisible();
+      await expect(user.text("No setting or status has changed")).toBeVisible();
       await user.importFile(await user.exportFile());
-      await expect(user.text("changed no setting")).toBeVisible();
+      await expect(user.text("No setting or status has changed")).toBeVisible();
       expect(downloads).toBe(1);
     });
 

@@ -43,7 +43,7 @@ test("move to a second phone by export and import", async ({ page, browser }) =>
   await second.importFile(file.slice(0, 300));
   await expect(second.text("cut short")).toBeVisible();
   await second.importFile(`\uFEFF${file.replaceAll("\n", "\r\n")}`);
-  await expect(second.text("Added 1 group and 1 lamp")).toBeVisible();
+  await expect(second.text("Imported 1 group and 1 lamp")).toBeVisible();
   expect({ ...JSON.parse(await second.exportFile()), exportedAt: "" }).toEqual({
     ...JSON.parse(file),
     exportedAt: "",

@@ -35,7 +35,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await expect(user.control("Skip")).toBeVisible();
   await look("conflict");
   await user.tap("Apply to all", "Skip");
-  await expect(user.text("Added 2 groups")).toBeVisible();
+  await expect(user.text("Imported 2 groups")).toBeVisible();
   await look("settings");
   await user.tap("Group settings");
   await look("groups");

@@ -168,6 +168,23 @@ describe("a lamp's page", () => {
     expect(screen.queryByText("Needs a visit")).toBeNull();
   });
 
+  test("asks before Check this pole sends the settings to a lamp that cannot report them", async () => {
+    await phone.installGroup(1);
+    await phone.set(1, { readsBack: false });
+    await phone.tap("Lamp Control", "Save");
+    await phone.wait(4000);
+    await act(async () => phone.street.alter(mac(1), { mode: null, time: [] }));
+    await phone.tapText("Pole 1");
+    await phone.tap("Check this pole");
+    expect(screen.getByText(/^Pole 1 cannot report its settings/)).toBeOnTheScreen();
+    await phone.tap("Cancel");
+    await phone.wait(4000);
+    expect(phone.lamp(1).mode).toBeNull();
+    await phone.tap("Check this pole", "Send again");
+    await phone.wait(4000);
+    expect(phone.lamp(1).mode).toBe("time");
+  });
+
   test("calls what only a file has told reported", async () => {
     await phone.install(1);
     await phone.set(1, { zeroCurrent: true });
@@ -214,6 +231,23 @@ describe("a page that is opened again", () => {
     expect(screen.getByTestId(`finding-${mac(1)}`)).toHaveTextContent(/\d{4}, \d\d:\d\d/);
     expect([screen.queryByText(/\bok\b/), phone.street.frames().length]).toEqual([null, frames]);
   });
+});
+
+test.each([
+  ["Test", "Start"],
+  ["Clock Sync", "Sync"],
+  ["Read Data", "Refresh"],
+])("%s has no %s once its group is empty", async (page, button) => {
+  await phone.installGroup(1);
+  await phone.tap(page);
+  expect(phone.control(button)).toBeEnabled();
+  await phone.tapText("Pole 1");
+  await phone.tap("Unbind", "Unbind");
+  await phone.wait(3000);
+  expect([screen.getByText("This group has no lamps yet."), screen.queryByLabelText(button)]).toEqual([
+    expect.anything(),
+    null,
+  ]);
 });
 
 test("a failed Refresh greys the reading that it could not renew", async () => {

@@ -22,7 +22,10 @@ export const phone = {
 
   /** A new process: the engine and every timer of the last launch die with it. */
   async launch() {
+    // Clearing the timers also sets the fake date back.
+    const now = Date.now();
     jest.clearAllTimers();
+    jest.advanceTimersByTime(now - Date.now());
     processStartup.setState(undefined, true);
     render(<App />);
     await phone.wait(50);
