@@ -2,6 +2,7 @@ import type { LampContext } from "./Choices";
 import { findingsOf, type Finding } from "./LampHealth";
 import type { OwedReason } from "./LampNeeds";
 import { lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
+import { mustGiveUpAddress } from "./MeshAddress";
 import type { Device } from "./Records";
 import { observationsOf, type Site } from "./Site";
 
@@ -12,8 +13,33 @@ export interface LampSummary {
   findings: Finding[];
 }
 
+/** All that a lamp's summary depends on, besides its own record. */
+function inputsOf(site: Site, device: Device, context: LampContext): unknown[] {
+  const { hwId } = device;
+  return [
+    site.groups,
+    site.segments,
+    site.removals,
+    site.observations.get(hwId),
+    site.verdicts.get(hwId),
+    site.lampNotes.get(hwId),
+    mustGiveUpAddress(site, device),
+    context.now,
+    context.utcOffsetMin,
+    context.keptSchedule,
+  ];
+}
+
+const summaries = new WeakMap<Device, { inputs: unknown[]; summary: LampSummary }>();
+
+/** The same object until something about this lamp changes, since a page asks for all its lamps at every result. */
 export function summarizeLamp(site: Site, device: Device, context: LampContext): LampSummary {
-  return { device, status: lampStatus(site, device, context), findings: findingsOf(site, device) };
+  const inputs = inputsOf(site, device, context);
+  const known = summaries.get(device);
+  if (known?.inputs.every((input, place) => input === inputs[place])) return known.summary;
+  const summary = { device, status: lampStatus(site, device, context), findings: findingsOf(site, device) };
+  summaries.set(device, { inputs, summary });
+  return summary;
 }
 
 /** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */

@@ -9,7 +9,6 @@ import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { Site } from "../../Lamps/Site";
-import { sameJson } from "../../Lamps/Values";
 import { explainStatus } from "../../Wording/StatusText";
 
 interface MemberRowProps {
@@ -36,18 +35,10 @@ function MemberRowBody({ site, lamp, name, onOpen, ...inRun }: MemberRowProps): 
   );
 }
 
-const LAMP_RECORDS = ["observations", "verdicts", "lampNotes"] as const;
-
-/** The site is new at every result of any lamp, so only this lamp's part of it is compared. */
-function showsTheSame(
-  { site: siteBefore, lamp: lampBefore, ...before }: MemberRowProps,
-  { site, lamp, ...after }: MemberRowProps,
-): boolean {
-  const { hwId } = lamp.device;
-  return (
-    (Object.keys(after) as (keyof typeof after)[]).every((key) => before[key] === after[key]) &&
-    LAMP_RECORDS.every((records) => siteBefore[records].get(hwId) === site[records].get(hwId)) &&
-    sameJson(lampBefore, lamp)
+/** The site is new at every result of any lamp, but a summary only when its own lamp's records are. */
+function showsTheSame(before: MemberRowProps, after: MemberRowProps): boolean {
+  return (Object.keys(after) as (keyof MemberRowProps)[]).every(
+    (key) => key === "site" || before[key] === after[key],
   );
 }
 

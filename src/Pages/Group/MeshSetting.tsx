@@ -10,8 +10,8 @@ import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { PausedRunNotice, RunSummary } from "../../Components/Runs/RunCard";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { lampStatus, type LampStatus } from "../../Lamps/LampStatus";
-import { tallyLamps } from "../../Lamps/LampSummary";
+import type { LampStatus } from "../../Lamps/LampStatus";
+import { summarizeLamp, tallyLamps } from "../../Lamps/LampSummary";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { notesOf, type Site } from "../../Lamps/Site";
@@ -108,7 +108,7 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
     <MeshRow
       site={site}
       device={item}
-      status={lampStatus(site, item, context)}
+      status={summarizeLamp(site, item, context).status}
       name={labelOf(item)}
       isMember={item.groupId === groupId}
       run={runs.find((run) => run.lamps.has(item.hwId))}
