@@ -26,7 +26,7 @@ function partsOf(name: string): string[] {
   return parts.map((part) => part.replace(/^0+(?=\d)/, ""));
 }
 
-/** How well a name fits what was typed, best first: as it stands, by its parts, or by its last parts. */
+/** Best first: all of a name's parts were typed, or its last ones. */
 const FITS: ((name: string, typed: string) => boolean)[] = [
   (name, typed) => name === typed,
   (name, typed) => name.endsWith(typed),

@@ -126,7 +126,9 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
       footer={
         (shownRun ?? walk) && (
           <>
-            {shownRun && <RunSummary run={shownRun} />}
+            {shownRun && (
+              <RunSummary run={shownRun} page={shownRun.operation === "update" ? target : undefined} />
+            )}
             {walk}
           </>
         )

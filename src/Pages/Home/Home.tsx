@@ -46,7 +46,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const lamps = useLampSummaries(WHOLE_SITE);
   const labelOf = useLampLabel();
   const tally = useMemo(() => tallyLamps(site, lamps), [site, lamps]);
-  const { filled } = useWalkButtons(WHOLE_SITE, tally);
+  const { filled, isWalking } = useWalkButtons(WHOLE_SITE, tally);
   const run = useRunFor(WHOLE_SITE, ["update", "check"]);
   const [typed, setTyped] = useState("");
   const isSearching = typed.trim() !== "";
@@ -119,7 +119,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       shownRunId={isSearching ? undefined : run?.id}
       floating={
         <Button
-          look={filled ? "plain" : "main"}
+          look={filled || isWalking ? "plain" : "main"}
           label="Scan"
           icon="radar"
           style={[styles.scan, { borderColor: palette.lamplight }]}
