@@ -12,7 +12,7 @@ afterEach(() => delete standInProtocol.keptSchedule);
 const SIX = range(6);
 const member = (n: number) => screen.getByTestId(`member-${mac(n)}`);
 const summary = () => screen.getByTestId("run-summary");
-const starts = () => SIX.map((n) => phone.lamp(n).time[0]?.startMinute);
+const starts = (lamps = 6) => range(lamps).map((n) => phone.lamp(n).time[0]?.startMinute);
 const brightnessOf = (n: number) => phone.lamp(n).time[0]?.brightness;
 const filledButtons = () =>
   screen
@@ -207,6 +207,28 @@ describe("Move lamps", () => {
     expect(starts()).toEqual([...Array(5).fill(startOf(1)), startOf(2)]);
     expect(summary()).toHaveTextContent("2 ok");
   });
+});
+
+test("Add lamps says when a name fits lamps of two groups, and a search settles which is meant", async () => {
+  await installGroups(3, 3);
+  await phone.tap("Back");
+  await phone.tapText("Street 3");
+  await phone.tapText("Pole 3");
+  await phone.tap("Rename");
+  phone.type("Name", "\u2800");
+  await phone.tap("Save");
+  expect(screen.getByRole("alert")).toHaveTextContent(/a character that can be seen/);
+  phone.type("Name", "Pole 2");
+  expect(screen.queryByRole("alert")).toBeNull();
+  await phone.tap("Save", "Back", "Back");
+  await phone.tapText("Street 1");
+  await phone.tap("Mesh Setting", "Add lamps");
+  for (const end of ["From", "To"]) phone.type(end, "2");
+  expect(screen.getByRole("alert")).toHaveTextContent(/^From: “2” fits 2 lamps/);
+  phone.type("Search", "street 3");
+  await phone.tap("Add 1 lamp");
+  await phone.wait(4000);
+  expect(starts(3)).toEqual([1, 2, 1].map(startOf));
 });
 
 describe("Group Detail", () => {
