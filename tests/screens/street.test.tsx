@@ -23,7 +23,6 @@ describe("a round", () => {
     await phone.tap("Check as I walk");
     await phone.wait(9000);
     await phone.relaunch();
-    await phone.wait(60_000);
     expect(screen.getByTestId("site-status")).toHaveTextContent(/3 of 4 checked since.*Finish/s);
     await phone.tap("Finish", "Pole 4", "Finish");
     await phone.relaunch();
