@@ -84,7 +84,12 @@ function historyOfNewValue(
   if (origin === "reset") return { since: UNDATED, lost: lost ?? value ?? undefined };
   if (origin === "thisPhone") return { since: UNDATED, lost };
   if (origin === "old") return { since: UNDATED, heldChoiceAt, lost };
-  return { since: now, heldChoiceAt, lost: isOrdered ? lost : undefined };
+  const isFirstSight = value === undefined;
+  return {
+    since: now,
+    heldChoiceAt: isFirstSight ? heldChoiceAt : latest(heldChoiceAt),
+    lost: isOrdered ? lost : undefined,
+  };
 }
 
 function observationAfter(
@@ -104,7 +109,7 @@ function observationAfter(
   const seen = { value: keepsShape ? observed.value : value, at: now, heardAt: now };
   return sameValue(value, chosen.value)
     ? { ...seen, since: earliest(since, chosen.at), heldChoiceAt: chosen.at }
-    : { ...seen, since, heldChoiceAt, lost, unkeptAt: state === "free" ? undefined : unkeptAt };
+    : { ...seen, since, heldChoiceAt, lost, unkeptAt: state === "owed" ? unkeptAt : undefined };
 }
 
 /** The lamp has acknowledged or reported these values. */

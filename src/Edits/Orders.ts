@@ -20,23 +20,27 @@ export function orderUnlessHeld(draft: SiteDraft, deviceId: string, setting: Lig
   setOrder(draft, device.hwId, setting, chosen.value !== undefined && !isHeld);
 }
 
-/** While a join is ordered, so is any setting that its contact finds to differ. */
+/** While a join is ordered, so is any setting that its contact finds to differ. Leaving orders nothing new. */
 export function orderJoin(draft: SiteDraft, deviceId: string): void {
   const { hwId, groupId } = draft.device(deviceId);
   draft.editNotes(hwId, { leaveSentAt: undefined });
   setOrder(draft, hwId, "mesh", groupId !== null);
-  for (const setting of LIGHTING_SETTINGS) orderUnlessHeld(draft, deviceId, setting);
+  const { orderedAt } = notesOf(draft.site, hwId);
+  for (const setting of LIGHTING_SETTINGS)
+    if (groupId !== null || orderedAt?.[setting] !== undefined) orderUnlessHeld(draft, deviceId, setting);
 }
 
-/** Also what it is known to hold. A doubted value that nobody has chosen is forgotten. */
+/** Also what it is known to hold. Where nobody has chosen a value, a doubt is forgotten and a change accepted. */
 export function orderEverything(draft: SiteDraft, device: Device): void {
   orderJoin(draft, device.id);
   const needs = lampNeeds(draft.site, device, draft.context);
   for (const setting of [...LIGHTING_SETTINGS, "mesh"] as const) {
     const { state, chosen, observed } = needs[setting];
     if (chosen.value) setOrder(draft, device.hwId, setting, true);
-    else if (state === "free" && observed.doubt)
+    else if (state !== "owed" && observed.doubt)
       draft.editObservations(device.hwId, { [setting]: undefined });
+    else if (state === "elsewhere")
+      draft.editObservations(device.hwId, { [setting]: { ...observed, heldChoiceAt: observed.since } });
   }
 }
 

@@ -1,7 +1,7 @@
 // The one answer to what a lamp needs now. Status, runs and contacts all follow from it.
 
 import { isInFuture } from "../Time/Clock";
-import { pastDate, UNDATED } from "../Time/Dates";
+import { latest, pastDate, UNDATED } from "../Time/Dates";
 import { chosenLighting, chosenMesh, keptValue, type Chosen, type LampContext } from "./Choices";
 import { MAX_DRIFT_S } from "./Limits";
 import { mustGiveUpAddress } from "./MeshAddress";
@@ -47,6 +47,11 @@ export function wasGivenByChoice({ since = UNDATED, heldChoiceAt = UNDATED }: Ob
   return since <= heldChoiceAt;
 }
 
+/** Its value took the place of one on record, and no choice is known to have brought that about. */
+function hasChangedUnchosen(observed: Observation<unknown>): boolean {
+  return !!observed.value && observed.heldChoiceAt !== undefined && !wasGivenByChoice(observed);
+}
+
 /** Whether a value that differs from the chosen one may be replaced with no order. */
 function isOutdated(observed: Observation<unknown>, choiceAt: string, now: number): boolean {
   const { value, since = UNDATED, heldChoiceAt, unkeptAt } = observed;
@@ -62,9 +67,10 @@ function meshNeed(site: Site, device: Device, now: number): LampNeeds["mesh"] {
   const isOrdered = notesOf(site, device.hwId).orderedAt?.mesh !== undefined;
   const need = { chosen, observed, isOrdered };
   if (!chosen.value) {
-    // A mesh that no choice put it in is somebody else's.
-    const mayBeInOurs = observed.doubt === "unanswered" || (!!observed.value && wasGivenByChoice(observed));
-    return { ...need, state: mayBeInOurs ? "owed" : "free" };
+    // A mesh is somebody else's if no choice put the lamp in it, or a newer one than this phone's.
+    const isNewer = pastDate(observed.heldChoiceAt, now) > latest(chosen.at, device.chosenAt.presence);
+    const isInOurs = !!observed.value && wasGivenByChoice(observed) && !isNewer;
+    return { ...need, state: isInOurs || observed.doubt === "unanswered" ? "owed" : "free" };
   }
   if (!sameValue(observed.value, chosen.value)) {
     const isOwed = isOrdered || isOutdated(observed, chosen.at, now);
@@ -86,7 +92,7 @@ function lightingNeed<S extends LightingSetting>(
   const observed = (observationsOf(site, device.hwId)[setting] ?? {}) as Observation<SettingValues[S]>;
   const isOrdered = notesOf(site, device.hwId).orderedAt?.[setting] !== undefined;
   const need = { chosen, observed, isOrdered };
-  if (!value) return { ...need, state: "free" };
+  if (!value) return { ...need, state: hasChangedUnchosen(observed) ? "elsewhere" : "free" };
   if (!isOrdered && sameValue(observed.value, chosen.value)) return { ...need, state: "held" };
   const isNewOrReset = !!mesh.chosen.value && mesh.observed.value === null;
   const isOwed =
@@ -109,7 +115,7 @@ function reasonToSync(
 function clockNeed(
   site: Site,
   { hwId }: Device,
-  followsClock: boolean,
+  { schedule, mesh }: Pick<LampNeeds, "schedule" | "mesh">,
   context: LampContext,
 ): LampNeeds["clock"] {
   const observations = observationsOf(site, hwId);
@@ -117,7 +123,8 @@ function clockNeed(
   const isOrdered = notesOf(site, hwId).orderedAt?.clock !== undefined;
   const reason = reasonToSync(observations, context);
   const need = { chosen: { value: context.utcOffsetMin, at: UNDATED }, observed, isOrdered };
-  if (!followsClock && !isOrdered && reason !== "clockNotSet") return { ...need, state: "free" };
+  const mustBeRight = schedule.chosen.value?.mode === "time" || reason === "clockNotSet";
+  if (!isOrdered && (!mustBeRight || mesh.state === "elsewhere")) return { ...need, state: "free" };
   const wasNeverSynced = observations.syncedAt === undefined || observed.value === undefined;
   return { ...need, state: isOrdered || wasNeverSynced || reason ? "owed" : "held", reason };
 }
@@ -125,11 +132,10 @@ function clockNeed(
 export function lampNeeds(site: Site, device: Device, context: LampContext): LampNeeds {
   const mesh = meshNeed(site, device, context.now);
   const schedule = lightingNeed(site, device, "schedule", mesh, context);
-  const followsClock = schedule.chosen.value?.mode === "time" && mesh.state !== "elsewhere";
   return {
     schedule,
     powerMode: lightingNeed(site, device, "powerMode", mesh, context),
-    clock: clockNeed(site, device, followsClock, context),
+    clock: clockNeed(site, device, { schedule, mesh }, context),
     mesh,
   };
 }

@@ -15,7 +15,7 @@ export interface Observation<Value> {
   doubt?: "unanswered" | "damage";
   /** The date of the choice that gave it this value, or else of the first sight of it. */
   since?: string;
-  /** The date of the latest choice that it was seen to hold. */
+  /** The date of the latest choice that it was seen to hold. `UNDATED` also once a value on record has changed. */
   heldChoiceAt?: string;
   /** What it held before it was reset. */
   lost?: Value;
