@@ -156,7 +156,9 @@ function closeOrders(draft: SiteDraft, before: Site, device: Device): void {
       sameValue(observed.value, chosen.value) &&
       doneAt !== was[setting].observed.at &&
       latest(doneAt) > latest(orderedAt[setting]);
-    if (isDone || !sameValue(was[setting].chosen.value, chosen.value)) setOrder(draft, hwId, setting, false);
+    // The order is what finishes a value that may be half written.
+    const isReplaced = !sameValue(was[setting].chosen.value, chosen.value) && observed.doubt !== "unanswered";
+    if (isDone || isReplaced) setOrder(draft, hwId, setting, false);
   }
 }
 
