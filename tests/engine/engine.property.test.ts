@@ -33,6 +33,16 @@ const VARIANTS: Record<string, Variant> = {
   },
 };
 
+/** Of one of the lamps. */
+const ODDITIES = fc.constantFrom(
+  {},
+  {},
+  { applyDelayMs: 400 },
+  { applyDelayMs: 900 },
+  { applyDelayMs: 2500 },
+  { readsBack: false },
+);
+
 const FREQUENT = ["saveSchedule", "setPowerMode", "updateAsIWalk", "checkAsIWalk", "move", "mend"];
 const TRADING = ["applyImport", "applyImport", "applyImport", "exportFile"];
 
@@ -73,9 +83,8 @@ test("every action of the engine is a move", async () => {
 test.each(Object.entries(VARIANTS))(
   "with %s, the rules hold, no screen is untrue, and a round settles everything",
   async (_, variant) => {
-    const applyDelays = fc.constantFrom(0, 0, 400, 900, 2500);
-    const property = fc.asyncProperty(stepsOf(variant), applyDelays, async (steps, applyDelayMs) => {
-      const play = await Play.open(variant, applyDelayMs);
+    const property = fc.asyncProperty(stepsOf(variant), ODDITIES, async (steps, oddity) => {
+      const play = await Play.open(variant, oddity);
       for (const step of steps) await play.step(step);
       await play.settle();
     });

@@ -63,3 +63,73 @@ test("a schedule that a catch-up left half written is finished", async () => {
   await installer.catchUp();
   expect([installer.words(), installer.holds(1)]).toEqual([["Confirmed"], dimmed]);
 });
+
+test("a half-written schedule is replaced also if an import has changed the choice", async () => {
+  const [office] = await twoPhones({ controllers: MODBUS_WITH_READ_BACK });
+  const file = office.export();
+  await office.lamps.saveSchedule(office.group, SHORT);
+  await office.clock.until(() => office.got(1).includes("timeSchedule"));
+  await office.restart();
+  await office.import(file, "replace");
+  await office.catchUp();
+  expect([office.words(), office.holds(1)]).toEqual([["Confirmed"], EVENING]);
+});
+
+test("a mode that is chosen again keeps its schedule, though another phone has replaced that with none", async () => {
+  const [office, installer] = await twoPhones();
+  const withoutOwn = office.export();
+  await installer.save(SHORT, installer.alone(1));
+  await office.import(installer.export(), "newer");
+  await office.import(withoutOwn, "replace");
+  await installer.save(DUSK, installer.alone(1));
+  await installer.save(SHORT, installer.alone(1));
+  await installer.import(office.export(), "newer");
+  await installer.catchUp();
+  expect([installer.words(), installer.holds(1)]).toEqual([["Custom"], SHORT]);
+});
+
+test("deleting its group orders nothing over a change made elsewhere", async () => {
+  const world = await World.withGroup(1);
+  await world.save(SHORT, world.alone(1));
+  world.alterSchedule(1, DUSK);
+  await world.check();
+  await world.edits.deleteGroup(world.group.id);
+  await world.catchUp();
+  expect([world.lamp(1).meshId, world.holds(1)]).toEqual([null, DUSK]);
+});
+
+test("an ungrouped lamp is left in the mesh of a newer move that the user has skipped", async () => {
+  const [office, installer] = await twoPhones();
+  await office.edits.removeAnyway(office.device(1).id);
+  await office.catchUp();
+  await installer.ended(installer.move([1], await installer.edits.createGroup("Quay")));
+  await office.import(installer.export(), "skip");
+  await office.check();
+  expect([office.device(1).groupId, office.lamp(1).meshId]).toEqual([null, expect.any(Number)]);
+});
+
+test("a power mode that nobody has chosen is Custom once it is changed elsewhere, until the user accepts it", async () => {
+  const [office] = await twoPhones();
+  office.street.alter(office.hwId(1), { powerMode: "low" });
+  await office.check();
+  expect([office.words(), office.explanation(1)]).toEqual([
+    ["Custom"],
+    expect.stringMatching(/power mode Low/),
+  ]);
+
+  const newcomer = await office.secondPhone("cccccccc");
+  await newcomer.import(office.export());
+  await newcomer.catchUp();
+  expect(newcomer.words()).toEqual(["Custom"]);
+
+  await office.ended(office.lamps.returnToGroupSettings(office.device(1).id));
+  expect([office.words(), office.lamp(1).powerMode]).toEqual([["Confirmed"], "low"]);
+});
+
+test("a lamp that is Moved elsewhere is not given the time", async () => {
+  const [office] = await twoPhones();
+  office.street.alter(office.hwId(1), { meshId: 99 });
+  office.street.lamps.get(office.hwId(1))!.aheadOfUtcMs = null;
+  await office.ended(office.lamps.readData(office.group));
+  expect([office.words(), office.status(1).owed]).toEqual([["Custom"], []]);
+});

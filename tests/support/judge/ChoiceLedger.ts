@@ -1,4 +1,4 @@
-import { FIELDS, MODES, type ChosenValues, type Field } from "./ExportedChoices";
+import { FIELDS, isSchedule, MODES, type ChosenValues, type Field } from "./ExportedChoices";
 import { scheduleText, type ControllerTraits, type JudgedSetting } from "./LampValues";
 
 /** A group or a pole, dated by the judge's clock: 0 is never chosen, and NaN a date that it cannot know. */
@@ -15,6 +15,9 @@ export interface Wanted {
 
 /** How a removal names a record. */
 export const removalName = (id: string, { hwId }: ChosenValues) => hwId ?? id;
+
+/** A group whose mode was replaced with none may still store schedules, which no file shows. */
+export const hidesSchedules = ({ values, dates }: Entry) => !values.hwId && !values.mode && dates.mode !== 0;
 
 export function datesFrom(dateOf: (field: Field) => number) {
   return Object.fromEntries(FIELDS.map((field) => [field, dateOf(field)])) as Entry["dates"];
@@ -44,7 +47,10 @@ export class ChoiceLedger {
     for (const [id, values] of shown) {
       const before = this.entries.get(id);
       const changed = FIELDS.filter((field) => values[field] !== (before?.values[field] ?? null));
-      const dates = datesFrom((field) => (changed.includes(field) ? at : (before?.dates[field] ?? 0)));
+      const dates = datesFrom((field) => {
+        if (before && hidesSchedules(before) && isSchedule(field)) return NaN;
+        return changed.includes(field) ? at : (before?.dates[field] ?? 0);
+      });
       this.entries.set(id, { values, dates });
       this.removals.delete(removalName(id, values));
       changes.push(...(before ? changed.map((field) => `${id} ${field}`) : ["new presence"]));

@@ -6,6 +6,8 @@ export const MODES = ["time", "photo"] as const;
 export const FIELDS = ["name", "groupId", "hwId", "mode", ...MODES, "powerMode"] as const;
 export type Field = (typeof FIELDS)[number];
 
+export const isSchedule = (field: Field) => field === "time" || field === "photo";
+
 /** A group's or a pole's. A schedule is JSON, and `null` is not chosen. Only a pole has a `hwId`. */
 export type ChosenValues = Record<Field, string | null>;
 

@@ -1,5 +1,5 @@
-import { datesFrom, removalName, type ChoiceLedger, type Entry } from "./ChoiceLedger";
-import { FIELDS, type ChosenValues, type Field } from "./ExportedChoices";
+import { datesFrom, hidesSchedules, removalName, type ChoiceLedger, type Entry } from "./ChoiceLedger";
+import { FIELDS, isSchedule, type ChosenValues, type Field } from "./ExportedChoices";
 
 export interface ImportRequest {
   answer: "newer" | "replace" | "skip";
@@ -14,16 +14,21 @@ interface Import extends ImportRequest {
   shown: Map<string, ChosenValues>;
   /** Controllers that have changed poles, so that the judge cannot tell whose they are. */
   swapped: ReadonlySet<string>;
+  /** When a user of any phone last made, bound or restored each record. */
+  addedAt: Map<string, number>;
   now: number;
 }
 
 /** A pole's schedule that neither side has in force raises no question. */
 function differences(mine: Entry, theirs: Entry) {
   const isSpare = (field: Field) =>
-    mine.values.hwId &&
-    (field === "time" || field === "photo") &&
-    ![mine.values.mode, theirs.values.mode].includes(field);
+    mine.values.hwId && isSchedule(field) && ![mine.values.mode, theirs.values.mode].includes(field);
   return FIELDS.filter((field) => mine.values[field] !== theirs.values[field] && !isSpare(field));
+}
+
+/** To have no schedule of a mode is no choice. */
+function dateOf({ values, dates }: Entry, field: Field) {
+  return isSchedule(field) && values[field] === null ? -1 : dates[field];
 }
 
 /** Laws 1 and 3, field by field. */
@@ -32,7 +37,7 @@ function merged(mine: Entry, theirs: Entry, { answer, now }: Import): Entry {
   if (answer === "skip" && asked.length > 0) return mine;
   const entry = structuredClone(mine);
   for (const field of FIELDS) {
-    const isNewer = theirs.dates[field] > mine.dates[field];
+    const isNewer = dateOf(theirs, field) > dateOf(mine, field);
     if (isNewer || (answer === "replace" && asked.includes(field))) {
       entry.values[field] = theirs.values[field];
       entry.dates[field] = isNewer ? theirs.dates[field] : now;
@@ -46,13 +51,15 @@ function counterpart(ledger: ChoiceLedger, id: string, { hwId }: ChosenValues) {
   return ledger.entries.get(id) ?? (hwId ? ledger.pole(hwId) : undefined);
 }
 
-function judgeRemovals({ phone, file, shown, swapped, removes, restores }: Import) {
+function judgeRemovals({ phone, file, shown, swapped, addedAt, removes, restores }: Import) {
   const complaints: string[] = [];
   const shownNames = new Set([...shown].map(([id, values]) => removalName(id, values)));
   for (const [id, { values }] of phone.entries) {
     const name = removalName(id, values);
     const mayGo = removes && (file.removals.has(name) || swapped.has(name));
     if (!shown.has(id) && !mayGo) complaints.push(`${values.name} was removed unasked`);
+    const mustGo = removes && !swapped.has(name) && file.removals.get(name)! > (addedAt.get(name) ?? 0);
+    if (shown.has(id) && mustGo) complaints.push(`the removal of ${values.name} did not travel`);
   }
   for (const [id, { values }] of file.entries) {
     const name = removalName(id, values);
@@ -73,7 +80,8 @@ export function judgeImport(made: Import) {
     const [mine, theirs] = [phone.entries.get(id), counterpart(file, id, values)];
     const expected = mine && theirs ? merged(mine, theirs, made) : (mine ?? theirs);
     const isKnown = expected && ![values, mine?.values].some((each) => swapped.has(each?.hwId ?? ""));
-    const dates = datesFrom((field) => (isKnown ? expected.dates[field] : NaN));
+    const isHidden = (field: Field) => isSchedule(field) && hidesSchedules(expected!);
+    const dates = datesFrom((field) => (isKnown && !isHidden(field) ? expected.dates[field] : NaN));
     for (const field of FIELDS) {
       if (!Number.isNaN(dates[field]) && values[field] !== expected!.values[field])
         complaints.push(`the ${field} of ${values.name} is ${values[field]}, not ${expected!.values[field]}`);
@@ -81,9 +89,12 @@ export function judgeImport(made: Import) {
     entries.set(id, { values, dates });
   }
 
+  for (const [id, values] of shown)
+    if (phone.removals.has(removalName(id, values))) made.addedAt.set(removalName(id, values), now);
   for (const [name, at] of file.removals) if (!phone.removals.has(name)) phone.removals.set(name, at);
   for (const [id, { values }] of phone.entries)
-    if (!shown.has(id)) phone.removals.set(removalName(id, values), now);
+    if (!shown.has(id) && !phone.removals.has(removalName(id, values)))
+      phone.removals.set(removalName(id, values), now);
   for (const [id, values] of shown) phone.removals.delete(removalName(id, values));
   phone.entries = entries;
   return complaints;

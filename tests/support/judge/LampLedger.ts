@@ -20,6 +20,8 @@ export class LampLedger {
   readonly troubles = new Set<string>();
   /** Until when something other than a phone's own fault could keep it from answering. */
   troubledUntil = -Infinity;
+  /** When some phone last bound or restored it. */
+  boundAt = 0;
   appliesLastWriteAt = -Infinity;
   settled: Pick<SimulatedLamp, "memory" | "aheadOfUtcMs">;
 

@@ -16,9 +16,9 @@ export function screensOf(world: World) {
   const { site, context } = world.engine.store;
   const lamps = [...site.devices.values()].map((device) => summarizeLamp(site, device, context));
   const rows = lamps.map(({ device, status, findings }) => {
-    const { word, owed, unsure, elsewhere, asOf } = status;
+    const { word, owed, unsure, elsewhere, asOf, reportedDoneAt } = status;
     const text = explainStatus(site, device, status);
-    return [device.hwId, { word, owed, unsure, elsewhere, asOf, text, findings }] as const;
+    return [device.hwId, { word, owed, unsure, elsewhere, asOf, reportedDoneAt, text, findings }] as const;
   });
   return { rows: new Map(rows), tally: tallyLamps(site, lamps) };
 }

@@ -23,28 +23,26 @@ export function clockErrorS({ world }: PhoneLedger, { settled }: LampLedger) {
   return Math.abs(aheadOfPhoneMs - world.clockErrorMs) / 1000;
 }
 
-/** It holds all that is chosen, or did at the date shown if it has changed unseen since. */
-export function* untruthsInConfirmed(
-  phone: PhoneLedger,
-  lamp: LampLedger,
-  row: LampRow,
-  trustsDates: boolean,
-) {
-  if (row.word !== "Confirmed") return;
-  const isUpToDate = phone.isUpToDateOn(lamp);
+/** A lamp that is Confirmed, or reported done, held all that is chosen at the date shown or later. */
+export function* untruthsInDate(phone: PhoneLedger, lamp: LampLedger, row: LampRow) {
+  const date = row.word === "Confirmed" ? row.asOf : row.reportedDoneAt;
+  if (!date || lamp.hasBeen("forget") || lamp.real.applyDelayMs > 0) return;
   for (const setting of JUDGED_SETTINGS) {
     const { value } = phone.wanted(lamp, setting);
-    if (!value) continue;
-    if (isUpToDate && lamp.held(setting).value !== value) yield `Confirmed without the ${setting}`;
-    const heldThen = lamp.spans[setting].some(
-      (span) => span.value === value && span.until >= Date.parse(row.asOf!) - TRAVEL_MS,
-    );
-    if (!heldThen && trustsDates && !lamp.hasBeen("forget") && lamp.real.applyDelayMs === 0)
-      yield `Confirmed as of a date when it lacked the ${setting}`;
+    const later = lamp.spans[setting].filter(({ until }) => until >= Date.parse(date) - TRAVEL_MS);
+    if (value && !later.some((span) => span.value === value))
+      yield `done as of a date when it lacked the ${setting}`;
+  }
+}
+
+export function* untruthsInConfirmed(phone: PhoneLedger, lamp: LampLedger, row: LampRow) {
+  if (row.word !== "Confirmed" || !phone.isUpToDateOn(lamp)) return;
+  for (const setting of JUDGED_SETTINGS) {
+    const { value } = phone.wanted(lamp, setting);
+    if (value && lamp.held(setting).value !== value) yield `Confirmed without the ${setting}`;
   }
   const followsClock = /^from \d/.test(phone.wanted(lamp, "schedule").value ?? "");
-  if (isUpToDate && followsClock && clockErrorS(phone, lamp) > CLOCK_TOLERANCE_S)
-    yield "Confirmed without the time";
+  if (followsClock && clockErrorS(phone, lamp) > CLOCK_TOLERANCE_S) yield "Confirmed without the time";
 }
 
 export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRow) {
@@ -57,8 +55,11 @@ export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRo
 
   for (const setting of JUDGED_SETTINGS) {
     const { value } = phone.wanted(lamp, setting);
-    const differs = !!value && value !== lamp.held(setting).value;
-    if (differs !== row.elsewhere.includes(setting))
-      yield `${row.word}, though its ${setting} ${differs ? "differs" : "is the chosen one"}`;
+    if (!value) continue;
+    const differs = value !== lamp.held(setting).value;
+    if (differs && !row.elsewhere.includes(setting)) yield `${row.word}, though its ${setting} differs`;
+    // A phone cannot name the mesh of a group that it hears of only later.
+    if (!differs && row.elsewhere.includes(setting) && setting !== "mesh")
+      yield `Changed elsewhere, though its ${setting} is the chosen one`;
   }
 }

@@ -28,7 +28,7 @@ import {
   contradictionsInTally,
   untruthsInNewResult,
 } from "./ResultRules";
-import { untruthsInConfirmed, untruthsInRow } from "./RowRules";
+import { untruthsInConfirmed, untruthsInDate, untruthsInRow } from "./RowRules";
 import { mayBeWritten, mustBeWritten } from "./WriteRules";
 
 /** An export, with what the judge knows its phone to have known. */
@@ -36,6 +36,9 @@ export interface TradedFile {
   text: string;
   choices: ChoiceLedger;
   heldChoiceAt: Dealings["heldChoiceAt"][];
+  /** The lamps that its phone rightly showed as Confirmed. */
+  confirmed: LampLedger[];
+  exportedAt: number;
 }
 
 const withoutItsDate = (text: string) => text.replace(/"exportedAt".*/, "");
@@ -48,6 +51,7 @@ export class StreetJudge {
   /** False once some phone's clock has been wrong: dates then settle nothing. */
   trustsDates = true;
   private readonly firstChosen = new Map<string, Map<string | null | undefined, number>>();
+  private readonly addedAt = new Map<string, number>();
   private readonly lastStates = new Map<PhoneLedger, unknown[]>();
   private readonly judgedResults = new WeakSet<object>();
   private readonly runStarts = new Map<string, number>();
@@ -103,21 +107,26 @@ export class StreetJudge {
 
   export(phone: PhoneLedger): TradedFile {
     const heldChoiceAt = this.lamps.map((lamp) => ({ ...phone.with(lamp).heldChoiceAt }));
-    return { text: phone.world.export(), choices: phone.choices.copy(), heldChoiceAt };
+    return {
+      text: phone.world.export(),
+      choices: phone.choices.copy(),
+      heldChoiceAt,
+      confirmed: this.rightlyConfirmed(phone),
+      exportedAt: this.now,
+    };
   }
 
   /** Holds the import to the four laws. */
   async import(phone: PhoneLedger, file: TradedFile, request: ImportRequest) {
     const { world } = phone;
     const { answer, ...removals } = request;
-    const sure = this.lamps.filter(
-      (lamp) => phone.isUpToDateOn(lamp) && phone.row(lamp)?.word === "Confirmed",
-    );
+    const sure = this.rightlyConfirmed(phone);
+    const before = phone.choices.copy();
     await world.import(file.text, answer, removals);
     const after = world.export();
     const swapped = new Set(this.lamps.flatMap((lamp) => (lamp.hasBeen("swapped") ? lamp.hwId : [])));
     const sides = { phone: phone.choices, file: file.choices, shown: choicesInFile(after) };
-    const breaches = judgeImport({ ...request, ...sides, swapped, now: this.now });
+    const breaches = judgeImport({ ...request, ...sides, swapped, addedAt: this.addedAt, now: this.now });
     this.followChoices(phone, []);
     this.lamps.forEach((lamp, place) => {
       const known = phone.with(lamp).heldChoiceAt;
@@ -129,9 +138,38 @@ export class StreetJudge {
     if (!this.trustsDates) return;
 
     for (const lamp of sure)
-      if (phone.row(lamp)?.word === "Unsure" && !swapped.has(lamp.hwId) && !phone.isLinkedTo(lamp))
+      if (
+        phone
+          .row(lamp)
+          ?.unsure.some(
+            (setting) => setting !== "clock" && before.wanted(lamp.hwId, setting, this.traits).value,
+          ) &&
+        !swapped.has(lamp.hwId) &&
+        !phone.isLinkedTo(lamp)
+      )
         breaches.push(`lamp ${lamp.n} went from Confirmed to Unsure`);
-    if (answer === "newer" && world.isIdle) {
+    for (const lamp of file.confirmed) {
+      const row = phone.row(lamp);
+      for (const setting of JUDGED_SETTINGS) {
+        const { value, from } = lamp.held(setting);
+        const isDone =
+          from < file.exportedAt &&
+          value &&
+          [file.choices, phone.choices].every(
+            (choices) => choices.wanted(lamp.hwId, setting, this.traits).value === value,
+          );
+        const isShownUndone =
+          row && [...row.owed, ...row.elsewhere].includes(setting) && !row.text.includes("Shares");
+        if (
+          isDone &&
+          isShownUndone &&
+          !phone.with(lamp).orders.has(setting) &&
+          !lamp.hasBeen("forget", "slow", "refuse")
+        )
+          breaches.push(`the ${setting} of lamp ${lamp.n} is not reported done`);
+      }
+    }
+    if (answer === "newer" && world.isIdle && phone.choices.entries.size > 0) {
       await world.import(file.text, answer, removals);
       if (withoutItsDate(world.export()) !== withoutItsDate(after))
         breaches.push("a second one changed more");
@@ -165,6 +203,10 @@ export class StreetJudge {
     }
   }
 
+  private rightlyConfirmed(phone: PhoneLedger) {
+    return this.lamps.filter((lamp) => phone.isUpToDateOn(lamp) && phone.row(lamp)?.word === "Confirmed");
+  }
+
   private firstChosenFor(lamp: LampLedger, setting: JudgedSetting) {
     const key = `${lamp.n} ${setting}`;
     if (!this.firstChosen.has(key)) this.firstChosen.set(key, new Map());
@@ -172,12 +214,15 @@ export class StreetJudge {
   }
 
   private followChoices(phone: PhoneLedger, mayChange: string[], isUsersDoing = true) {
+    const unbound = this.lamps.filter(({ hwId }) => !phone.choices.pole(hwId));
     const changes = phone.choices.follow(choicesInFile(phone.world.export()), this.now);
+    for (const { hwId } of unbound) if (phone.choices.pole(hwId)) this.addedAt.set(hwId, this.now);
     const unasked = changes.filter((change) => !mayChange.some((start) => change.startsWith(start)));
     this.complain(phone, "changed unasked", unasked);
     phone.screens = screensOf(phone.world);
     for (const lamp of this.lamps) {
       const dealings = phone.with(lamp);
+      lamp.boundAt = this.addedAt.get(lamp.hwId) ?? 0;
       if (dealings.link && isUsersDoing) dealings.link.wasAnnounced = true;
       if (!phone.row(lamp)) dealings.heldChoiceAt = {};
       for (const setting of JUDGED_SETTINGS) {
@@ -271,7 +316,8 @@ export class StreetJudge {
     const row = phone.row(lamp);
     if (!row) return;
     const about = `lamp ${lamp.n}`;
-    this.complain(phone, about, untruthsInConfirmed(phone, lamp, row, this.trustsDates));
+    this.complain(phone, about, untruthsInConfirmed(phone, lamp, row));
+    if (this.trustsDates) this.complain(phone, about, untruthsInDate(phone, lamp, row));
     this.complain(phone, about, untruthsInRow(phone, lamp, row));
     if (!this.trustsDates || !phone.isUpToDateOn(lamp)) return;
     for (const setting of JUDGED_SETTINGS) {

@@ -16,9 +16,10 @@ function isNewOrReset(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetti
 
 function isOutdated(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting, firstChosen: FirstChosen) {
   const { value } = lamp.held(setting);
-  const { at } = phone.wanted(lamp, setting);
+  const { value: wanted, at: chosenAt } = phone.wanted(lamp, setting);
+  const at = wanted === null ? Math.max(chosenAt, lamp.boundAt) : chosenAt;
   const wasSeenBefore = lamp.spans[setting].some((span) => span.value === value && span.seenAt! <= at);
-  const hasHeldChoice = phone.with(lamp).heldChoiceAt[setting]! >= at;
+  const hasHeldChoice = wanted !== null && phone.with(lamp).heldChoiceAt[setting]! >= at;
   return Number.isNaN(at) || (!hasHeldChoice && (wasSeenBefore || firstChosen.get(value)! <= at));
 }
 
@@ -47,6 +48,7 @@ export function mustBeWritten(
 ) {
   const { value, from, writer } = lamp.held(setting);
   const { lastReadAt } = phone.with(lamp);
+  if (!phone.wanted(lamp, setting).value) return false;
   const isOlder = from < lastReadAt && lastReadAt < phone.wanted(lamp, setting).at;
   return isOlder || (writer === phone.world && !firstChosen.has(value));
 }

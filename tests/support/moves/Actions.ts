@@ -170,7 +170,7 @@ export const ACTIONS: Moves = {
         world.edits.move([pole.id], destination, { keepsOwn }),
       ),
     );
-    order(scene, ordered);
+    order(scene, ordered, destination ? JUDGED_SETTINGS : ["mesh"]);
   },
   leave(scene) {
     const device = scene.world.device(scene.lamp.n);
@@ -181,7 +181,7 @@ export const ACTIONS: Moves = {
     return device && askToLeave(scene, "presence", () => scene.world.edits.unbind(device));
   },
   removeAnyway: (scene) =>
-    scene.pole && changePole(scene, () => scene.world.edits.removeAnyway(scene.pole!.id)),
+    scene.pole && askToLeave(scene, "groupId", () => scene.world.edits.removeAnyway(scene.pole!.id)),
   unbindAnyway: (scene) =>
     scene.pole && changePole(scene, () => scene.world.edits.unbindAnyway(scene.world.device(scene.lamp.n))),
   renameLamp: ({ judge, phone, world, pole, pick }) =>

@@ -1,5 +1,7 @@
 import { groupTarget, WHOLE_SITE } from "../../../src/Lamps/Target";
+import type { LampSetup } from "../../../src/Simulator/SimulatedLamp";
 import type { ControllerTraits } from "../judge/LampValues";
+import type { PhoneLedger } from "../judge/PhoneLedger";
 import { isToBeUpdated } from "../judge/PhoneScreens";
 import { StreetJudge, type TradedFile } from "../judge/StreetJudge";
 import { EVENING, range, seededRandom } from "../samples";
@@ -39,12 +41,12 @@ export class Play {
   ) {}
 
   /** Every phone starts from the first one's file: a group of all lamps, with a schedule, and an empty one. */
-  static async open(variant: Variant, applyDelayMs: number) {
+  static async open(variant: Variant, oddity: Partial<LampSetup>) {
     const first = await World.withGroup(LAMPS, { controllers: variant.controllers });
     await first.edits.createGroup("Harbour");
     await first.save(EVENING);
     await first.restart();
-    first.set(2, { applyDelayMs });
+    first.set(2, oddity);
     const worlds = [first];
     for (const n of range(variant.phones - 1)) worlds.push(await first.secondPhone(String(n).repeat(8)));
     const judge = new StreetJudge(worlds, variant);
@@ -90,10 +92,9 @@ export class Play {
 
     for (const phone of phones) {
       const { world } = phone;
-      await world.finish(WHOLE_SITE, []);
-      await allowSendingAgain({ judge: this.judge, phone, world }, "check");
-      await world.walks.checkAsIWalk(WHOLE_SITE);
-      await this.watchUntilIdle();
+      await this.walkRound(phone);
+      // The first round may have been the first to find that a lamp cannot be read.
+      if (lamps.some(({ real }) => !real.readsBack)) await this.walkRound(phone);
       const bound = lamps.filter((lamp) => phone.row(lamp));
       const unsettled = bound.filter((lamp) => isToBeUpdated(phone.row(lamp)) && !lamp.hasBeen("slow"));
       expect(
@@ -109,7 +110,21 @@ export class Play {
         )
         .map(({ settled: { memory } }) => `${memory.meshId} ${memory.meshAddress}`);
       expect(places).toEqual([...new Set(places)]);
+      const leftInMesh = bound.filter(
+        (lamp) =>
+          !phone.wanted(lamp, "mesh").value && lamp.held("mesh").value && lamp.held("mesh").writer === world,
+      );
+      if (phones.length === 1)
+        expect(leftInMesh.map(({ n }) => `${phone.name} has left lamp ${n} in its mesh`)).toEqual([]);
     }
+  }
+
+  private async walkRound(phone: PhoneLedger) {
+    const { world } = phone;
+    await world.finish(WHOLE_SITE, []);
+    await allowSendingAgain({ judge: this.judge, phone, world }, "check");
+    await world.walks.checkAsIWalk(WHOLE_SITE);
+    await this.watchUntilIdle();
   }
 
   /** Law 2: the phones have had the same files in different orders. */
@@ -125,6 +140,11 @@ export class Play {
     for (const lamp of judge.lamps.filter((each) => !each.hasBeen("swapped"))) {
       const poles = judge.phones.flatMap(({ choices }) => choices.pole(lamp.hwId)?.values ?? []);
       expect(poles).toEqual(poles.map(() => poles[0]));
+    }
+    for (const [id, { values }] of judge.phones[0]!.choices.entries) {
+      const groups = judge.phones.flatMap(({ choices }) => choices.entries.get(id) ?? []);
+      if (values.hwId || groups.some(({ dates }) => Number.isNaN(dates.time))) continue;
+      expect(groups.map((group) => group.values)).toEqual(groups.map(() => values));
     }
   }
 
