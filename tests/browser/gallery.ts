@@ -8,9 +8,10 @@ import { tour } from "./tour";
 /** Each picture is a strip of screens. */
 const STRIPS = {
   overview: ["home", "group", "round", "needs-visit"],
-  binding: ["empty", "scan", "add-lamp", "denied"],
-  schedules: ["time", "also-apply", "power", "walk"],
-  groups: ["group-clocks", "group-data", "group-test", "mesh"],
+  binding: ["empty", "scan", "add-lamp", "scan-next"],
+  schedules: ["time", "also-apply", "earlier", "power"],
+  moves: ["mesh", "move-lamps", "walk", "finish"],
+  groups: ["group-clocks", "group-data", "group-test", "log"],
   lamp: ["lamp", "clock", "test", "data"],
   settings: ["search", "settings", "conflict", "damage"],
 };
