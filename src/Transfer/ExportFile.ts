@@ -183,8 +183,8 @@ export function exportSite(wholeSite: Site, context: LampContext): NamedFile {
   const site: Site = { ...wholeSite, lampNotes: new Map() };
   const groups = orderedGroups(site);
   const devices = [...site.devices.values()].sort(byHwId);
-  // The format has no blank for a group's mode, and says so by having no segments.
-  const owners = [...groups.filter(({ mode }) => mode !== null), ...devices];
+  // The format has no blank for a group's mode, and says so by "time" with no Time segments.
+  const groupsWithMode = groups.filter(({ mode }) => mode !== null);
   const owedLeaves = owedLeavesOf(site).sort(byHwId);
   const removals = [...site.removals].sort().map(([of, { at }]) => ({ of, at }));
   const file = {
@@ -193,8 +193,8 @@ export function exportSite(wholeSite: Site, context: LampContext): NamedFile {
     exportedAt: new Date(context.now).toISOString(),
     groups: groups.map(exportGroup),
     devices: devices.map((device) => exportDevice(site, device, context)),
-    timeSegments: segmentsOf(site, owners, "time"),
-    photoSegments: segmentsOf(site, owners, "photo"),
+    timeSegments: segmentsOf(site, [...groupsWithMode, ...devices], "time"),
+    photoSegments: segmentsOf(site, [...groups, ...devices], "photo"),
     owedLeaves: owedLeaves.length > 0 ? owedLeaves : undefined,
     removals: removals.length > 0 ? removals : undefined,
   };

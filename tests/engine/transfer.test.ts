@@ -367,3 +367,11 @@ describe("importing over a site", () => {
     await expect(world.import(CLEAN)).rejects.toThrow("would make 1003 lamps; the limit is 1000");
   });
 });
+
+test("a Time group that has only a Photo schedule keeps it in the next export", async () => {
+  const world = await World.withGroup(0);
+  await world.save(DUSK);
+  const text = edited((file) => (file.groups[0]!.mode = "time"), world.export());
+  const again = JSON.parse((await imported(text)).export());
+  expect([again.groups[0].mode, again.photoSegments]).toEqual(["time", JSON.parse(text).photoSegments]);
+});
