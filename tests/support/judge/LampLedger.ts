@@ -1,5 +1,6 @@
 import type { SimulatedLamp } from "../../../src/Simulator/SimulatedLamp";
 import type { World } from "../World";
+import type { Wanted } from "./ChoiceLedger";
 import { JUDGED_SETTINGS, valuesIn, type JudgedSetting, type Values } from "./LampValues";
 
 /** One value of one setting, for as long as the lamp held it. */
@@ -16,7 +17,9 @@ export interface Span {
 /** All that has really happened to one lamp. A slow lamp counts as holding what it is about to apply. */
 export class LampLedger {
   readonly spans = {} as Record<JudgedSetting, Span[]>;
-  /** What it has been at some time: its faults, "dark", "flat", "away", "slow" and "walkedPast". */
+  /** By setting and value: the first date at which any phone had chosen it for this lamp. */
+  private readonly firstChosen = new Map<string, number>();
+  /** What it has been at some time: its faults, "dark", "flat", "away", "slow", "swapped" and "walkedPast". */
   readonly troubles = new Set<string>();
   /** Until when something other than a phone's own fault could keep it from answering. */
   troubledUntil = -Infinity;
@@ -53,6 +56,16 @@ export class LampLedger {
       this.held(setting).until = now;
       this.spans[setting].push({ value: values[setting], from: now, until: Infinity, writer });
     }
+  }
+
+  noteChosen(setting: JudgedSetting, { value, at }: Wanted) {
+    const key = `${setting} ${value}`;
+    this.firstChosen.set(key, Math.min(at || 0, this.firstChosen.get(key) ?? Infinity));
+  }
+
+  /** Of the value that it holds. Infinity for one that no phone has chosen. */
+  firstChosenAt(setting: JudgedSetting) {
+    return this.firstChosen.get(`${setting} ${this.held(setting).value}`) ?? Infinity;
   }
 
   noteRead(now: number) {

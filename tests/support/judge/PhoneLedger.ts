@@ -18,6 +18,7 @@ export class Dealings {
   /** When the lamp last changed without this phone being told, if it has not read it since. */
   changedUnseenAt?: number;
   link?: Link;
+  linkedUntil = -Infinity;
   framesOnLastLink = 0;
   readonly orders = new Set<JudgedSetting>();
   /** By setting: the date of the latest choice that it knows the lamp to have held. */

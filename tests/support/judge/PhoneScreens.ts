@@ -36,8 +36,11 @@ export function summaryOf(world: World, run: Run, page: Target) {
   return summarizeRun(world.site, world.engine.store.context, run, page);
 }
 
-export function isInARun(world: World, hwId: string) {
-  return world.engine.runs.getState().some(({ lamps }) => (lamps.get(hwId)?.stage ?? "ended") !== "ended");
+/** It is waiting in a run, or can be retried there. */
+export function isOpenInARun(world: World, hwId: string) {
+  return world.engine.runs
+    .getState()
+    .some(({ lamps }) => lamps.has(hwId) && resultOf(lamps.get(hwId))?.status !== "ok");
 }
 
 /** Its row then shows the write or the leave that the user has just asked for. */

@@ -1,9 +1,7 @@
 import type { LampLedger } from "./LampLedger";
-import type { JudgedSetting } from "./LampValues";
+import { JUDGED_SETTINGS, type JudgedSetting } from "./LampValues";
 import type { PhoneLedger } from "./PhoneLedger";
-
-/** By value: the first date at which any phone had chosen it for the lamp. */
-export type FirstChosen = ReadonlyMap<string | null | undefined, number>;
+import type { LampRow } from "./PhoneScreens";
 
 /** It has held its present value at a time when it was in no mesh, though its group should give it one. */
 function isNewOrReset(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
@@ -14,41 +12,38 @@ function isNewOrReset(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetti
   return value === null || (wasOutsideMesh && staysOwed);
 }
 
-function isOutdated(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting, firstChosen: FirstChosen) {
+function isOutdated(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
   const { value } = lamp.held(setting);
   const { value: wanted, at: chosenAt } = phone.wanted(lamp, setting);
   const at = wanted === null ? Math.max(chosenAt, lamp.boundAt) : chosenAt;
   const wasSeenBefore = lamp.spans[setting].some((span) => span.value === value && span.seenAt! <= at);
   const hasHeldChoice = wanted !== null && phone.with(lamp).heldChoiceAt[setting]! >= at;
-  return Number.isNaN(at) || (!hasHeldChoice && (wasSeenBefore || firstChosen.get(value)! <= at));
+  return Number.isNaN(at) || (!hasHeldChoice && (wasSeenBefore || lamp.firstChosenAt(setting) <= at));
+}
+
+function isLeftHalfWritten({ world }: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
+  return lamp.held(setting).writer === world && lamp.firstChosenAt(setting) === Infinity;
 }
 
 /** The three cases in which a value on a lamp may be replaced. A phone may also finish a write that was cut short. */
-export function mayBeWritten(
-  phone: PhoneLedger,
-  lamp: LampLedger,
-  setting: JudgedSetting,
-  firstChosen: FirstChosen,
-) {
-  const { value, writer } = lamp.held(setting);
+export function mayBeWritten(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
   return (
     phone.with(lamp).orders.has(setting) ||
     isNewOrReset(phone, lamp, setting) ||
-    isOutdated(phone, lamp, setting, firstChosen) ||
-    (writer === phone.world && !firstChosen.has(value))
+    isOutdated(phone, lamp, setting) ||
+    isLeftHalfWritten(phone, lamp, setting)
   );
 }
 
-/** It has not changed since this phone read it before the present choice, or this phone left it half written. */
-export function mustBeWritten(
-  phone: PhoneLedger,
-  lamp: LampLedger,
-  setting: JudgedSetting,
-  firstChosen: FirstChosen,
-) {
-  const { value, from, writer } = lamp.held(setting);
+/** Values that are called changed elsewhere, though the phone read them before its present choice, or wrote them. */
+export function* wronglyLeft(phone: PhoneLedger, lamp: LampLedger, { elsewhere, unsure }: LampRow) {
+  if (!phone.isUpToDateOn(lamp)) return;
   const { lastReadAt } = phone.with(lamp);
-  if (!phone.wanted(lamp, setting).value) return false;
-  const isOlder = from < lastReadAt && lastReadAt < phone.wanted(lamp, setting).at;
-  return isOlder || (writer === phone.world && !firstChosen.has(value));
+  for (const setting of elsewhere.includes("mesh") ? (["mesh"] as const) : JUDGED_SETTINGS) {
+    const { value, at } = phone.wanted(lamp, setting);
+    if (!value || !elsewhere.includes(setting) || unsure.includes(setting)) continue;
+    const wasReadBefore = lamp.held(setting).from < lastReadAt && lastReadAt < at;
+    if (wasReadBefore || isLeftHalfWritten(phone, lamp, setting))
+      yield `its ${setting} is taken for a change made elsewhere`;
+  }
 }

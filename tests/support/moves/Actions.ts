@@ -1,5 +1,6 @@
 import type { LightingValue, TimeSchedule } from "../../../src/Lamps/Records";
 import { WHOLE_SITE } from "../../../src/Lamps/Target";
+import { exportFrom, importInto } from "../judge/FileTrade";
 import type { LampLedger } from "../judge/LampLedger";
 import { JUDGED_SETTINGS, type JudgedSetting } from "../judge/LampValues";
 import { isToBeUpdated } from "../judge/PhoneScreens";
@@ -201,15 +202,19 @@ export const ACTIONS: Moves = {
     group && judge.userChooses(phone, [`${group.id} presence`], () => world.edits.deleteGroup(group.id)),
   dismissDamage: ({ world }) => world.edits.dismissDamage(),
 
-  exportFile: ({ judge, phone, files }) => files.push(judge.export(phone)),
+  exportFile: ({ judge, phone, files }) => files.push(exportFrom(judge, phone)),
   noteExported: ({ world }) => world.files.noteExported(),
   async reportFile({ world }) {
     const { bytes } = await world.files.reportFile(WHOLE_SITE);
     expect(await readWorkbook(bytes)).toHaveLength(world.site.devices.size);
   },
   applyImport({ judge, phone, files, pick }) {
-    const file = pick([pick(files), judge.export(pick(judge.phones))]);
+    const file = pick([pick(files), exportFrom(judge, pick(judge.phones))]);
     const answer = pick(["newer", "newer", "newer", "replace", "skip"]);
-    return judge.import(phone, file, { answer, removes: pick([true, false]), restores: pick([true, false]) });
+    return importInto(judge, phone, file, {
+      answer,
+      removes: pick([true, false]),
+      restores: pick([true, false]),
+    });
   },
 };

@@ -1,9 +1,10 @@
 import { groupTarget, WHOLE_SITE } from "../../../src/Lamps/Target";
 import type { LampSetup } from "../../../src/Simulator/SimulatedLamp";
+import { exportFrom, importInto, type TradedFile } from "../judge/FileTrade";
 import type { ControllerTraits } from "../judge/LampValues";
 import type { PhoneLedger } from "../judge/PhoneLedger";
 import { isToBeUpdated } from "../judge/PhoneScreens";
-import { StreetJudge, type TradedFile } from "../judge/StreetJudge";
+import { StreetJudge } from "../judge/StreetJudge";
 import { EVENING, range, seededRandom } from "../samples";
 import { World, type Controllers } from "../World";
 import { allowSendingAgain } from "./Actions";
@@ -52,8 +53,8 @@ export class Play {
     const judge = new StreetJudge(worlds, variant);
     const play = new Play(variant, judge);
     await judge.userChooses(judge.phones[0]!, ["new"], async () => undefined);
-    play.files.push(judge.export(judge.phones[0]!));
-    for (const phone of judge.phones.slice(1)) await judge.import(phone, play.files[0]!, TAKE_THE_NEWER);
+    play.files.push(exportFrom(judge, judge.phones[0]!));
+    for (const phone of judge.phones.slice(1)) await importInto(judge, phone, play.files[0]!, TAKE_THE_NEWER);
     await play.watch(LEAST_GAP_MS);
     return play;
   }
@@ -130,10 +131,10 @@ export class Play {
   /** Law 2: the phones have had the same files in different orders. */
   private async tradeFiles() {
     const { judge } = this;
-    const files = judge.phones.map((phone) => judge.export(phone));
+    const files = judge.phones.map((phone) => exportFrom(judge, phone));
     for (const [place, phone] of judge.phones.entries()) {
       for (const file of [...files.slice(place + 1), ...files.slice(0, place)])
-        await judge.import(phone, file, TAKE_THE_NEWER);
+        await importInto(judge, phone, file, TAKE_THE_NEWER);
       await this.watch(LEAST_GAP_MS);
     }
     if (!judge.trustsDates) return;

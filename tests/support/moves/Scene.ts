@@ -1,7 +1,8 @@
 import type { GroupTarget, LampTarget } from "../../../src/Lamps/Target";
+import type { TradedFile } from "../judge/FileTrade";
 import type { LampLedger } from "../judge/LampLedger";
 import type { PhoneLedger } from "../judge/PhoneLedger";
-import type { StreetJudge, TradedFile } from "../judge/StreetJudge";
+import type { StreetJudge } from "../judge/StreetJudge";
 import type { World } from "../World";
 
 /** What one move acts on. */

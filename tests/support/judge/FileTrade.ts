@@ -1,0 +1,107 @@
+import type { ChoiceLedger } from "./ChoiceLedger";
+import { choicesInFile } from "./ExportedChoices";
+import { judgeImport, type ImportRequest } from "./ImportLaws";
+import type { LampLedger } from "./LampLedger";
+import { JUDGED_SETTINGS } from "./LampValues";
+import type { Dealings, PhoneLedger } from "./PhoneLedger";
+import type { StreetJudge } from "./StreetJudge";
+
+/** An export, with what the judge knows its phone to have known. */
+export interface TradedFile {
+  text: string;
+  exportedAt: number;
+  choices: ChoiceLedger;
+  heldChoiceAt: Map<LampLedger, Dealings["heldChoiceAt"]>;
+  confirmed: LampLedger[];
+}
+
+const withoutItsDate = (text: string) => text.replace(/"exportedAt".*/, "");
+
+function rightlyConfirmed({ lamps }: StreetJudge, phone: PhoneLedger) {
+  return lamps.filter((lamp) => phone.isUpToDateOn(lamp) && phone.row(lamp)?.word === "Confirmed");
+}
+
+export function exportFrom(judge: StreetJudge, phone: PhoneLedger): TradedFile {
+  return {
+    text: phone.world.export(),
+    exportedAt: judge.now,
+    choices: phone.choices.copy(),
+    heldChoiceAt: new Map(judge.lamps.map((lamp) => [lamp, { ...phone.with(lamp).heldChoiceAt }])),
+    confirmed: rightlyConfirmed(judge, phone),
+  };
+}
+
+function learnWhatWasHeld(phone: PhoneLedger, file: TradedFile) {
+  for (const [lamp, dates] of file.heldChoiceAt) {
+    const known = phone.with(lamp).heldChoiceAt;
+    for (const setting of JUDGED_SETTINGS) {
+      const at = dates[setting];
+      if (at !== undefined && phone.row(lamp)) known[setting] = Math.max(at, known[setting] ?? 0);
+    }
+  }
+}
+
+/** Law 4. These lamps have not changed since the phone read them, so every file is older or agrees. */
+function* newDoubts(
+  { traits }: StreetJudge,
+  phone: PhoneLedger,
+  confirmed: LampLedger[],
+  before: ChoiceLedger,
+) {
+  for (const lamp of confirmed) {
+    if (lamp.hasBeen("swapped") || phone.isLinkedTo(lamp)) continue;
+    for (const setting of JUDGED_SETTINGS)
+      if (before.wanted(lamp.hwId, setting, traits).value && phone.row(lamp)?.unsure.includes(setting))
+        yield `lamp ${lamp.n} went from Confirmed to Unsure`;
+  }
+}
+
+/** Law 1 for observations: what the file's phone has confirmed, and still holds, is done. */
+function* lostReports({ traits }: StreetJudge, phone: PhoneLedger, file: TradedFile) {
+  for (const lamp of file.confirmed) {
+    const row = phone.row(lamp);
+    if (!row || row.text.includes("Shares its mesh address") || lamp.hasBeen("forget", "slow", "refuse"))
+      continue;
+    for (const setting of JUDGED_SETTINGS) {
+      const { value, from } = lamp.held(setting);
+      const wanted = [file.choices, phone.choices].map(
+        (side) => side.wanted(lamp.hwId, setting, traits).value,
+      );
+      const isDone = value && from < file.exportedAt && wanted.every((each) => each === value);
+      if (
+        isDone &&
+        [...row.owed, ...row.elsewhere].includes(setting) &&
+        !phone.with(lamp).orders.has(setting)
+      )
+        yield `the ${setting} of lamp ${lamp.n} is not reported done`;
+    }
+  }
+}
+
+/** Imports the file, and holds the outcome to the four laws. */
+export async function importInto(
+  judge: StreetJudge,
+  phone: PhoneLedger,
+  file: TradedFile,
+  request: ImportRequest,
+) {
+  const { world } = phone;
+  const { answer, ...removals } = request;
+  const [confirmed, before] = [rightlyConfirmed(judge, phone), phone.choices.copy()];
+  await world.import(file.text, answer, removals);
+  const after = world.export();
+  const swapped = new Set(judge.lamps.flatMap((lamp) => (lamp.hasBeen("swapped") ? lamp.hwId : [])));
+  const sides = { phone: phone.choices, file: file.choices, shown: choicesInFile(after) };
+  const breaches = judgeImport({ ...request, ...sides, swapped, addedAt: judge.addedAt, now: judge.now });
+  judge.followChoices(phone, []);
+  learnWhatWasHeld(phone, file);
+  if (!judge.trustsDates) return;
+
+  breaches.push(...newDoubts(judge, phone, confirmed, before), ...lostReports(judge, phone, file));
+  // An empty phone takes a whole file.
+  if (answer === "newer" && world.isIdle && phone.choices.entries.size > 0) {
+    await world.import(file.text, answer, removals);
+    if (withoutItsDate(world.export()) !== withoutItsDate(after)) breaches.push("a second one changed more");
+  }
+  judge.complain(phone, "import", breaches);
+}
