@@ -82,6 +82,8 @@ describe("the suggested name", () => {
     [["Pole 11", "Pole 10"], "Pole 9"],
     [["Pole 3", "Pole 5"], "Pole 7"],
     [["Pole 9", "Pole 7"], "Pole 5"],
+    [["Pole 3", "Pole 6"], "Pole 7"],
+    [["Pole 9", "Pole 6"], "Pole 7"],
     [["Pole 3", "Pole 20"], "Pole 21"],
     [["Pole 2", "Pole 1"], "Pole 3"],
     [["Pole 3", "Pole 1", "Pole 2"], "Pole 4"],

@@ -241,15 +241,27 @@ test.each([
   await fold(world);
   world.storage.values.delete("site:v3:groups");
   await world.restart();
-  expect(world.site.groups.get(world.group.id)).toMatchObject({
-    name: "Recovered group",
-    mode: null,
-    chosenAt: {},
-  });
+  const { name, mode, chosenAt } = world.site.groups.get(world.group.id)!;
+  expect([name, mode, chosenAt]).toEqual(["Recovered group", null, {}]);
   await world.import(file, "newer");
   expect(world.site.groups.get(world.group.id)).toMatchObject({
     name: "Main Street",
     mode: "time",
     powerMode: "low",
   });
+});
+
+test("the mode that a repair fills in gives way to one that another phone chose before the damage", async () => {
+  const world = await World.holding(EVENING, 1);
+  const office = await world.secondPhone();
+  await office.import(world.export());
+  office.engine.queue.stop(await office.lamps.saveSchedule(office.group, DUSK));
+  await world.clock.advance(60_000);
+  await fold(world);
+  world.storage.values.delete("site:v3:groups");
+  await world.restart();
+  expect([world.site.groups.get(world.group.id)!.mode, world.holds(1)]).toEqual(["time", EVENING]);
+  await world.import(office.export(), "newer");
+  await world.catchUp();
+  expect([world.words(), world.holds(1)]).toEqual([["Confirmed"], DUSK]);
 });

@@ -171,6 +171,17 @@ describe("a doubt", () => {
     });
     expect([world.writesTo(1), world.status(1).word]).toEqual([[], "Waiting"]);
   });
+
+  test("that cannot be stored is not held against the lamp", async () => {
+    const world = await World.withGroup(1);
+    const runId = await world.lamps.saveSchedule(world.group, EVENING);
+    const [row, log] = [world.explanation(1), world.log(1)];
+    world.storage.beforeWrite = () => Promise.reject(new Error("disk full"));
+    await world.ended(runId);
+    world.storage.beforeWrite = () => undefined;
+    expect([world.explanation(1), world.log(1), world.faults(1)]).toEqual([row, log, []]);
+    expect([await world.retry(runId), world.holds(1)]).toEqual([["ok"], EVENING]);
+  });
 });
 
 describe("a setting sent to one lamp alone", () => {

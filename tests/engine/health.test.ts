@@ -162,6 +162,18 @@ describe("a pole stays listed until a whole check", () => {
     expect([row(world), world.lamp(1).lit]).toEqual([[], true]);
   });
 
+  test("if its new controller has only been read and tested", async () => {
+    const world = await World.holding(EVENING, 1);
+    world.street.load([{ hwId: mac(2), reachable: false }]);
+    await world.ended(world.edits.replaceController(world.device(1), mac(2)));
+    world.set(2, { reachable: true });
+    expect(await world.ended(world.lamps.readData(world.alone(2)))).toEqual(["ok"]);
+    expect(await world.ended(world.lamps.test(world.alone(2)))).toEqual(["ok"]);
+    expect([world.faults(2), world.lamp(2).lit]).toEqual([["notCheckedYet"], true]);
+    await world.check();
+    expect(world.faults(2)).toEqual([]);
+  });
+
   test("if it was dark and its new controller misses its first contact", async () => {
     const world = await checkedLamp({ zeroCurrent: true });
     world.street.load([{ hwId: mac(2), firmware: "3.0", reachable: false }]);

@@ -52,6 +52,18 @@ describe("Undo last Save", () => {
     expect(held(world)).toEqual([EVENING, SHORT, DUSK]);
   });
 
+  test("leaves a group that an import has changed since", async () => {
+    const world = await World.holding(EVENING, 2, undefined, 2);
+    await world.ended(world.lamps.saveSchedule(world.group, DUSK, toAll(world)));
+    const office = await world.secondPhone();
+    await office.import(world.export());
+    await office.save(SHORT, groupTarget(world.groupIds[1]!));
+    await world.import(office.export(), "newer");
+    expect(toUndo(world)).toEqual(["Main Street"]);
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect(held(world)).toEqual([EVENING, SHORT]);
+  });
+
   test("is refused where there is nothing to go back to", async () => {
     const world = await World.holding(EVENING, 1);
     await expect(world.lamps.undoLastSave(world.group.id)).rejects.toThrow("no Save to undo");

@@ -197,6 +197,18 @@ describe("once the phone's clock is put back a year", () => {
     ]);
   });
 
+  test("a new Save has a true date, so that another phone takes it as the newer", async () => {
+    const world = await savedInFuture();
+    const crew = await world.secondPhone();
+    await crew.import(world.export());
+    world.set(2, { reachable: false });
+    await world.save(DUSK);
+    world.set(2, { reachable: true });
+    await crew.import(world.export(), "newer");
+    await crew.catchUp();
+    expect([world.holds(1), world.holds(2)]).toEqual([DUSK, DUSK]);
+  });
+
   test("a change made elsewhere is still left", async () => {
     const world = await savedInFuture();
     world.alterSchedule(2, DUSK);
