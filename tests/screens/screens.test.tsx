@@ -316,7 +316,7 @@ describe("one lamp", () => {
 
 describe("Settings", () => {
   test.each([
-    ["User guide", "Finish the street"],
+    ["User guide", "Find the poles to repair"],
     ["User agreement", "No warranty"],
     ["Privacy policy", "What is stored"],
   ])("shows the %s", async (name, heading) => {
