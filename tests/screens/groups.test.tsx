@@ -246,6 +246,19 @@ describe("Group Detail", () => {
     expect(range(3).map(brightnessOf)).toEqual([10, 10, 10]);
   });
 
+  test("does not blame a lamp that was only stopped", async () => {
+    await installGroups(3, 1);
+    await phone.set(2, { fault: "refuse" });
+    await phone.set(3, { reachable: false });
+    await phone.tap("Power Mode", "Low");
+    await phone.wait(4000);
+    await phone.tap("Stop");
+    expect(screen.getAllByText(/^(Not ok|To go): /).map(({ children }) => children.join(""))).toEqual([
+      "Not ok: Pole 2",
+      "To go: Pole 3",
+    ]);
+  });
+
   test("counts only its own lamps of a Save for several groups", async () => {
     await installGroups(3, 3);
     await phone.set(2, { reachable: false });
@@ -303,6 +316,7 @@ test("Mesh Setting shows no earlier ok for a dead lamp that is removed anyway", 
   expect(summary()).toHaveTextContent("1 ok");
   await phone.tap("Remove Pole 2");
   await phone.wait(11_000);
+  expect(screen.getByTestId(`result-${mac(2)}`)).toHaveTextContent(/timeout/);
   await phone.tap("Remove anyway");
   expect(screen.queryByTestId("run-summary")).toBeNull();
   expect(screen.getByTestId(`mesh-${mac(2)}`)).toHaveTextContent(/leaves the mesh at the next contact/);

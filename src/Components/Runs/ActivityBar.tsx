@@ -52,7 +52,9 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
           <ThemedText kind="detail" tone={obstacle ? "amber" : "faint"} numberOfLines={2}>
             {obstacle
               ? `Paused: ${OBSTACLE_TEXTS[obstacle].title}`
-              : `${progress.done}/${progress.total} done · ${nameOfTargets(site, run.targets)}`}
+              : [`${progress.done}/${progress.total} done`, nameOfTargets(site, run.targets)]
+                  .filter(Boolean)
+                  .join(" · ")}
           </ThemedText>
           <ProgressBar {...progress} />
         </VerticalStack>
@@ -66,7 +68,7 @@ function tellEnd(run: Run, { site, context }: Knowledge, isShown: boolean): void
   const summary = summarizeRun(site, context, run);
   const [first] = run.lamps.values();
   const failure = isForOneLamp(run) ? failureOf(first) : undefined;
-  const remarks = remarksOn(summary, { namesMisses: !failure });
+  const remarks = remarksOn(run, summary, { namesMisses: !failure });
   const isNews = run.lamps.size > 1 || remarks.length > 0 || (failure && failure.status !== "stopped");
   const isListed = failure?.status === "failed" && resultOf(first)?.found?.isChecked;
   const notice: NoticeProps = {

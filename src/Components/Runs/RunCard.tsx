@@ -27,14 +27,14 @@ export function PausedRunNotice({ run }: { run: Run | undefined }): ReactElement
   return run && obstacle && isRunning(run) ? <ObstacleNotice obstacle={obstacle} /> : undefined;
 }
 
-/** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too. */
-export function RunSummary({ run, page }: RunCardProps): ReactElement {
+/** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too, unless the page has rows for that. */
+export function RunSummary({ run, page, hasOwnRows }: RunCardProps & { hasOwnRows?: boolean }): ReactElement {
   const { queue } = useEngine();
   const obstacle = useObstacle();
   const summary = summarizeRun(useSite(), useLampContext(), run, page);
   const { unfinished, counts, retryHwIds } = summary;
   const running = unfinished > 0;
-  const isOneLamp = isForOneLamp(run) || page?.kind === "lamp";
+  const isOneLamp = !hasOwnRows && (isForOneLamp(run) || page?.kind === "lamp");
   const single =
     isOneLamp && [...run.lamps.values()].find(({ lamp }) => page?.kind !== "lamp" || lamp.id === page.id);
   // A round goes on by its own button.
@@ -53,7 +53,7 @@ export function RunSummary({ run, page }: RunCardProps): ReactElement {
           </ThemedText>
         </HorizontalStack>
         {single && <LampProgressRow runId={run.id} progress={single} />}
-        {remarksOn(summary, { namesMisses: !single }).map((remark) => (
+        {remarksOn(run, summary, { namesMisses: !single }).map((remark) => (
           <Hint key={remark}>{remark}</Hint>
         ))}
       </VerticalStack>

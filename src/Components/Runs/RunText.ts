@@ -1,3 +1,4 @@
+import type { Run } from "../../Commands/Run";
 import type { RunSummary } from "../../Commands/RunSummary";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
@@ -16,20 +17,25 @@ export function countsText({ counts }: RunSummary): string {
   ).join(" · ");
 }
 
-function missesText({ missed, unfinished, counts, areMissesOutOfRange }: RunSummary): string {
-  if (unfinished > 0) return `To go: ${namesOf(missed)}`;
+/** A lamp that the run has not got to is not named with those that gave trouble. */
+function missesTexts({ lamps }: Run, { missed, counts, areMissesOutOfRange }: RunSummary): string[] {
   // With no lamp reached at all, the user may be anywhere.
   const isFurtherOn = areMissesOutOfRange && counts.ok > 0;
-  return isFurtherOn
-    ? `Not heard from here, further down the street or off: ${namesOf(missed)}`
-    : `Not ok: ${namesOf(missed)}`;
+  const headingOf = ({ hwId }: Device): string => {
+    const progress = lamps.get(hwId);
+    if (progress?.stage !== "ended" || progress.result.status === "stopped") return "To go";
+    return isFurtherOn ? "Not heard from here, further down the street or off" : "Not ok";
+  };
+  return [...new Set(missed.map(headingOf))]
+    .sort()
+    .map((heading) => `${heading}: ${namesOf(missed.filter((lamp) => headingOf(lamp) === heading))}`);
 }
 
 /** What the counts do not say, a sentence each. */
-export function remarksOn(summary: RunSummary, { namesMisses = true } = {}): string[] {
-  const { missed, holding, restoredAfterReset, changedElsewhere } = summary;
+export function remarksOn(run: Run, summary: RunSummary, { namesMisses = true } = {}): string[] {
+  const { holding, restoredAfterReset, changedElsewhere } = summary;
   return [
-    namesMisses && missed.length > 0 && missesText(summary),
+    namesMisses && missesTexts(run, summary),
     holding.length > 0 &&
       `${holding.length} not reached already ${holding.length === 1 ? "holds" : "hold"} it, so nothing is owed`,
     restoredAfterReset.length > 0 && `Was reset and is restored: ${namesOf(restoredAfterReset)}`,

@@ -127,7 +127,11 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
         (shownRun ?? walk) && (
           <>
             {shownRun && (
-              <RunSummary run={shownRun} page={shownRun.operation === "update" ? target : undefined} />
+              <RunSummary
+                run={shownRun}
+                page={shownRun.operation === "update" ? target : undefined}
+                hasOwnRows
+              />
             )}
             {walk}
           </>
