@@ -1,6 +1,6 @@
 import { lightingOf } from "../Lamps/Choices";
 import type { Finding } from "../Lamps/LampHealth";
-import { doubtAbout, type OwedReason } from "../Lamps/LampNeeds";
+import { doubtAbout, type LampNeeds, type OwedReason } from "../Lamps/LampNeeds";
 import { needsUpdate, type LampStatus, type StatusWord } from "../Lamps/LampStatus";
 import type { LampTally } from "../Lamps/LampSummary";
 import {
@@ -11,7 +11,7 @@ import {
   type Setting,
 } from "../Lamps/Records";
 import { groupOf, notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
-import { latest } from "../Time/Dates";
+import { pastDate } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
   counted,
@@ -34,14 +34,22 @@ const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   addressClash: "Shares its mesh address",
 };
 
-/** An ungrouped lamp has no group's choices to be Confirmed in or to differ from. */
-export function statusWordOf({ groupId }: Device, { word }: LampStatus): StatusWord | "In no group" {
-  return groupId === null && (word === "Confirmed" || word === "Custom") ? "In no group" : word;
+/** An ungrouped lamp has no group's choices to be Confirmed in or to differ from, but may still be blank. */
+export function statusWordOf({ groupId }: Device, { word, needs }: LampStatus): StatusWord | "In no group" {
+  if (groupId !== null || (word !== "Confirmed" && word !== "Custom")) return word;
+  return needs.schedule.observed.value === null ? "No schedule" : "In no group";
+}
+
+/** A lamp that is on record in its group's mesh may also have been told to leave, by an Unbind that was dropped. */
+function meshStepName({ mesh: { chosen, observed } }: LampNeeds): string {
+  if (!chosen.value) return "mesh leave";
+  const mayHaveLeft = observed.doubt === "unanswered" && observed.value?.groupId === chosen.value.groupId;
+  return mayHaveLeft ? "mesh change" : SETTING_NAMES.mesh;
 }
 
 function settingNames({ needs }: LampStatus, settings: Setting[]): string {
   return settings
-    .map((setting) => (needs[setting].chosen.value === null ? "mesh leave" : SETTING_NAMES[setting]))
+    .map((setting) => (setting === "mesh" ? meshStepName(needs) : SETTING_NAMES[setting]))
     .join(", ");
 }
 
@@ -95,10 +103,11 @@ export function explainStatus(
   site: Site,
   { hwId }: Device,
   status: LampStatus,
+  now: number,
   shownFailure?: string,
 ): string {
   const { lastFailure } = notesOf(site, hwId);
-  const isNews = lastFailure && lastFailure.at >= latest(observationsOf(site, hwId).answeredAt);
+  const isNews = lastFailure && lastFailure.at >= pastDate(observationsOf(site, hwId).answeredAt, now);
   const last = needsUpdate(status)
     ? isNews && lastFailure.reason !== shownFailure && lastFailure.reason
     : status.asOf && `As of ${dateTime(status.asOf)}`;

@@ -209,6 +209,13 @@ describe("once the phone's clock is put back a year", () => {
     expect([world.holds(1), world.holds(2)]).toEqual([DUSK, DUSK]);
   });
 
+  test("a missed lamp's row still says why it was missed", async () => {
+    const world = await savedInFuture();
+    world.set(2, { reachable: false });
+    await world.save(DUSK);
+    expect(world.explanation(2)).toContain("Not in range");
+  });
+
   test("a change made elsewhere is still left", async () => {
     const world = await savedInFuture();
     world.alterSchedule(2, DUSK);

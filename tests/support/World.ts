@@ -337,7 +337,7 @@ export class World {
 
   /** What its row says under its status. */
   explanation(n: number) {
-    return explainStatus(this.site, this.device(n), this.status(n));
+    return explainStatus(this.site, this.device(n), this.status(n), this.engine.store.context.now);
   }
 
   words() {

@@ -15,7 +15,8 @@ import { lampNameWarning } from "../../Lamps/Names";
 import type { Site } from "../../Lamps/Site";
 import { groupTarget, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { describeGroupsValues, explainStatus } from "../../Wording/StatusText";
+import { useLampContext } from "../../Providers/EngineState";
+import { describeGroupsValues, explainStatus, statusWordOf } from "../../Wording/StatusText";
 import type { Navigator } from "../Routes";
 import { useWalkActions } from "../Walk/useWalkActions";
 
@@ -36,7 +37,8 @@ export function LampStanding({ site, lamp, shownFailure, children }: LampStandin
   const { device, status, findings } = lamp;
   const { id, name, groupId } = device;
   const returnToGroup = useAction(() => lampActions.returnToGroupSettings(id));
-  const explanation = explainStatus(site, device, status, shownFailure);
+  const { now } = useLampContext();
+  const explanation = explainStatus(site, device, status, now, shownFailure);
   const groupsValues = describeGroupsValues(site, device, status);
   const nameWarning = lampNameWarning(site, name, groupId, id);
   return (
@@ -53,7 +55,7 @@ export function LampStanding({ site, lamp, shownFailure, children }: LampStandin
       {needsUpdate(status) && (
         <Button icon="send-outline" label="Update this lamp" onPress={() => updateThisLamp(id)} />
       )}
-      {status.word === "No schedule" && (
+      {statusWordOf(device, status) === "No schedule" && (
         <Button
           look="main"
           icon="calendar-edit"

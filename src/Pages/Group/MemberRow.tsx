@@ -9,6 +9,7 @@ import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { Site } from "../../Lamps/Site";
+import { useLampContext } from "../../Providers/EngineState";
 import { explainStatus } from "../../Wording/StatusText";
 
 interface MemberRowProps {
@@ -22,7 +23,8 @@ interface MemberRowProps {
 
 function MemberRowBody({ site, lamp, name, onOpen, ...inRun }: MemberRowProps): ReactElement {
   const { device, status } = lamp;
-  const explanation = explainStatus(site, device, status, failureOf(inRun.progress)?.reason);
+  const { now } = useLampContext();
+  const explanation = explainStatus(site, device, status, now, failureOf(inRun.progress)?.reason);
   return (
     <LampCard testID={`member-${device.hwId}`} onPress={() => onOpen(device.id)} {...inRun}>
       <HorizontalStack wrap spread>

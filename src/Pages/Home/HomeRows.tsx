@@ -9,13 +9,12 @@ import { ActionRow, Row } from "../../Components/Rows";
 import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { lightingOf } from "../../Lamps/Choices";
-import { needsUpdate } from "../../Lamps/LampStatus";
 import type { LampSummary, LampTally } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
 import { groupOf, observationsOf, type Site } from "../../Lamps/Site";
 import { usePalette } from "../../Providers/Theme";
 import { counted, dateTime } from "../../Wording/Phrases";
-import { explainTally } from "../../Wording/StatusText";
+import { explainTally, statusWordOf } from "../../Wording/StatusText";
 import { GroupBadges, lacksSchedule, tallyLabel } from "../Group/GroupLabels";
 
 interface HomeRowProps {
@@ -88,9 +87,7 @@ export function LampRow({
       <VerticalStack>
         <HorizontalStack wrap spread>
           <ThemedText kind="row">{name}</ThemedText>
-          {(group || needsUpdate(status) || status.word === "No schedule") && (
-            <StatusLabel {...lampStatusLabel(lamp)} />
-          )}
+          {statusWordOf(device, status) !== "In no group" && <StatusLabel {...lampStatusLabel(lamp)} />}
         </HorizontalStack>
         <Findings site={site} lamp={lamp} />
         <Hint>

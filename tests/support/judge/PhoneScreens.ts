@@ -17,7 +17,7 @@ export function screensOf(world: World) {
   const lamps = [...site.devices.values()].map((device) => summarizeLamp(site, device, context));
   const rows = lamps.map(({ device, status, findings }) => {
     const { word, owed, unsure, elsewhere, asOf, reportedDoneAt } = status;
-    const text = explainStatus(site, device, status);
+    const text = explainStatus(site, device, status, context.now);
     return [device.hwId, { word, owed, unsure, elsewhere, asOf, reportedDoneAt, text, findings }] as const;
   });
   return { rows: new Map(rows), tally: tallyLamps(site, lamps) };
