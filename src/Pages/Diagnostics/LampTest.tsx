@@ -20,7 +20,7 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useSite, useTicking } from "../../Providers/EngineState";
 import { useWhileShown } from "../../Providers/useWhileShown";
 import { SECOND } from "../../Time/Clock";
-import { dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
+import { dateTime, dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
 import { GroupResults, type LastResult } from "./GroupResults";
 import { useRunOfThisOpening } from "./useRunOfThisOpening";
@@ -55,10 +55,15 @@ function LiveState({ sample, takenAt }: LiveSample): ReactElement {
   );
 }
 
-/** Counts each member's last measured verdict, from whichever run. */
+/** Counts each member's last measured verdict, but no earlier Pass of a lamp that this test has not judged. */
 function GroupTest({ groupId, run }: { groupId: string; run: Run | undefined }): ReactElement {
   const site = useSite();
-  const verdicts = membersOf(site, groupId).map(({ hwId }) => verdictsOf(site, hwId).light);
+  const verdicts = membersOf(site, groupId).map(({ hwId }) => {
+    const { light } = verdictsOf(site, hwId);
+    const progress = run?.lamps.get(hwId);
+    const isOutdated = progress && !light?.isFault && resultOf(progress)?.found?.verdict !== "pass";
+    return isOutdated ? undefined : light;
+  });
   const [lit = 0, dark = 0, untested = 0] = [false, true, undefined].map(
     (isFault) => verdicts.filter((verdict) => verdict?.isFault === isFault).length,
   );
@@ -84,12 +89,26 @@ function GroupTest({ groupId, run }: { groupId: string; run: Run | undefined }):
   );
 }
 
+function HistoryCard({ label, when }: { label: StatusLabelProps; when: string }): ReactElement {
+  return (
+    <Card testID="test-result" accessible>
+      <HorizontalStack wrap spread>
+        <StatusLabel {...label} tone={label.tone === "good" ? "faint" : label.tone} />
+        <Hint>{when}</Hint>
+      </HorizontalStack>
+    </Card>
+  );
+}
+
 function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefined }): ReactElement {
   const live = useWhileShown(useEngine().liveSample, (latest) =>
     latest?.runId === run?.id ? latest : undefined,
   );
   const site = useSite();
   const history = site.testResults.get(deviceId) ?? [];
+  const device = site.devices.get(deviceId);
+  const light = device && verdictsOf(site, device.hwId).light;
+  const reported = light?.isReported ? light : undefined;
   const [progress] = run?.lamps.values() ?? [];
   const verdict = resultOf(progress)?.found?.verdict;
   useAnnouncement(verdict && VERDICT_LABELS[verdict].word);
@@ -100,14 +119,14 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
       {live && <LiveState {...live} />}
       {run && <RunCard run={run} />}
       <ThemedText kind="section">History</ThemedText>
-      {history.length === 0 && <Hint>This lamp has not been tested yet.</Hint>}
+      {reported && <HistoryCard label={lastResultOf(reported)} when={`Reported ${dateTime(reported.at)}`} />}
+      {history.length === 0 && !reported && <Hint>This lamp has not been tested yet.</Hint>}
       {history.map((result) => (
-        <Card key={result.id} testID="test-result" accessible>
-          <HorizontalStack wrap spread>
-            <StatusLabel {...verdictLabel(result.verdict, result.peakCurrentA)} />
-            <Hint>{dateTimeToSecond(result.startedAt)}</Hint>
-          </HorizontalStack>
-        </Card>
+        <HistoryCard
+          key={result.id}
+          label={verdictLabel(result.verdict, result.peakCurrentA)}
+          when={dateTimeToSecond(result.startedAt)}
+        />
       ))}
     </PageScroll>
   );
