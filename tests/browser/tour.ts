@@ -19,7 +19,8 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("add-lamp");
   await user.tap("Save");
   for (const n of [2, 3, 4, 5]) await user.bind(n);
-  await user.setPhone({ positionM: 90 });
+  await user.setPhone({ positionM: 150 });
+  await expect(user.text("Pole 5: Low battery")).toBeHidden();
   await user.tap("Scan", `Identify ${pole(6)}`);
   await expect(user.text("Should be lit now")).toBeVisible();
   await look("scan");

@@ -148,6 +148,7 @@ export function ControllerList({
   const bound = useMemo(() => devicesByHwId(site), [site]);
   const [{ found, strongestHwId, secondsLeft }, scanAgain] = useSearch();
   const searching = secondsLeft > 0;
+  const strongestName = found.find(({ hwId }) => hwId === strongestHwId)?.name;
   const outcome = `${counted(found.length, "controller")} found`;
   useAnnouncement(searching || obstacle ? undefined : outcome);
 
@@ -160,7 +161,11 @@ export function ControllerList({
           {footnote}
           {/* After a long walk the marked row may lie below the fold. */}
           {strongestHwId !== undefined && (
-            <StatusLabel icon="star" word={`Strongest: ${strongestHwId}`} tone="accent" />
+            <StatusLabel
+              icon="star"
+              word={`Strongest: ${strongestHwId}${strongestName ? `, ${strongestName}` : ""}`}
+              tone="accent"
+            />
           )}
           <ButtonPair
             first={{
