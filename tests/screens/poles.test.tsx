@@ -63,6 +63,21 @@ describe("binding", () => {
     expect(screen.getByText("Pole 1: Low battery")).toBeOnTheScreen();
   });
 
+  test("is not green for a sound lamp that has no schedule, even with a power mode of its own", async () => {
+    await phone.install(1);
+    await phone.tap("Scan");
+    await tapController(1);
+    await phone.tap("Save and next");
+    await phone.wait(5000);
+    expect(screen.getByText("Pole 1: checked, no fault · No schedule")).not.toHaveStyle({ color: GREEN });
+    await phone.tap("Back", "Pole 1", "Power Mode", "Low");
+    await phone.wait(3000);
+    expect(phone.lamp(1)).toMatchObject({ mode: null, powerMode: "low" });
+    expect(phone.control("Set a schedule")).toBeOnTheScreen();
+    await phone.tap("Back");
+    expect(screen.getByTestId(`device-${mac(1)}`)).toHaveTextContent(/No schedule/);
+  });
+
   test("takes the suggested name for a blank one, also after Identify, and drops a corrected error", async () => {
     await phone.install(1);
     await phone.tap("Scan");
@@ -200,7 +215,26 @@ describe("a lamp's page", () => {
     expect(screen.getByText("Dark, reported")).toBeOnTheScreen();
     expect(screen.getByText(/^Fail · reported /)).toBeOnTheScreen();
     expect(screen.getByText(/^reported \d/i)).toHaveStyle({ color: GREY });
+    await phone.tap("Test");
+    expect(screen.getByTestId("test-result")).toHaveTextContent(/Fail.*Reported \d/);
   });
+
+  test("does not speak of a join after an Unbind that got no answer", async () => {
+    await phone.installGroup(1);
+    await phone.set(1, { fault: "silent" });
+    await phone.tapText("Pole 1");
+    await phone.tap("Unbind", "Unbind");
+    await phone.wait(15_000);
+    expect(screen.getByText("No answer yet to: mesh change")).toBeOnTheScreen();
+  });
+});
+
+test("a group's Test does not count the earlier Pass of a lamp that it missed", async () => {
+  await phone.installGroup(2);
+  await phone.set(2, { reachable: false });
+  await phone.tap("Test", "Start");
+  await phone.wait(15_000);
+  expect(screen.getByText("1 lit, 0 dark, 1 not tested")).toBeOnTheScreen();
 });
 
 describe("a page that is opened again", () => {
@@ -269,6 +303,18 @@ describe("Finish", () => {
     await phone.wait(8000);
   }
   const ticks = () => screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
+
+  test("takes back the tick of a lamp that is checked while it asks", async () => {
+    await checkWithout(4, [2, 4]);
+    await phone.tap("Finish");
+    expect(screen.getByText("1 pole will be listed as Not answering.")).toBeOnTheScreen();
+    await phone.set(2, { reachable: true });
+    await phone.wait(6000);
+    expect(phone.control("Pole 2: checked now")).toBeDisabled();
+    expect(screen.getByText("No pole will be listed as Not answering.")).toBeOnTheScreen();
+    await phone.tap("Finish");
+    expect(screen.queryByTestId("needs-visit")).toBeNull();
+  });
 
   test("puts the likely poles first and ticked, has a way back, and lists only what is ticked", async () => {
     await checkWithout(5, [1, 3, 5]);

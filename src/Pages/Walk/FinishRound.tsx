@@ -40,21 +40,30 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
     if (hasEnded) navigation.goBack();
   }, [hasEnded, navigation]);
 
+  // The walk goes on meanwhile. A lamp that it checks keeps its row, so that no other moves.
+  const uncheckedIds = new Set(round?.unchecked.map(({ id }) => id));
+  const open = lamps.filter(({ id }) => uncheckedIds.has(id));
+  const toBeListed = open.filter(({ id }) => tickedIds.has(id)).length;
+
   const toggle = (id: string): void => {
     const ids = new Set(tickedIds);
     if (!ids.delete(id)) ids.add(id);
     setTickedIds(ids);
   };
-  const renderLamp = ({ item: device }: { item: Device }): ReactElement => (
-    <ChoiceRow
-      role="checkbox"
-      filled={false}
-      label={labelOf(device)}
-      detail={target.kind === "site" ? groupOf(site, device)?.name : undefined}
-      chosen={tickedIds.has(device.id)}
-      onPress={() => toggle(device.id)}
-    />
-  );
+  const renderLamp = ({ item: device }: { item: Device }): ReactElement => {
+    const isChecked = !uncheckedIds.has(device.id);
+    return (
+      <ChoiceRow
+        role="checkbox"
+        filled={false}
+        label={labelOf(device) + (isChecked ? ": checked now" : "")}
+        detail={target.kind === "site" ? groupOf(site, device)?.name : undefined}
+        chosen={tickedIds.has(device.id) && !isChecked}
+        disabled={isChecked}
+        onPress={() => toggle(device.id)}
+      />
+    );
+  };
 
   return (
     <Page
@@ -65,7 +74,7 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
       footer={
         <>
           <Hint centred>
-            {`${tickedIds.size > 0 ? counted(tickedIds.size, "pole") : "No pole"} will be listed as Not answering.`}
+            {`${toBeListed > 0 ? counted(toBeListed, "pole") : "No pole"} will be listed as Not answering.`}
           </Hint>
           <Button look="main" icon="flag-checkered" label="Finish" onPress={finish} />
         </>
@@ -73,7 +82,7 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
     >
       <PageList data={lamps} renderItem={renderLamp}>
         <ThemedText kind="section">Which did you walk past?</ThemedText>
-        <Hint>{`${counted(lamps.length, "lamp")} gave no check. Those that you do not tick stay as they were.`}</Hint>
+        <Hint>{`${counted(open.length, "lamp")} gave no check. Those that you do not tick stay as they were.`}</Hint>
       </PageList>
     </Page>
   );

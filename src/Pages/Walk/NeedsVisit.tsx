@@ -48,10 +48,12 @@ export function NeedsVisitRow({
 function PoleCard({
   lamp,
   label,
+  namesGroup,
   onOpen,
 }: {
   lamp: LampSummary;
   label: string;
+  namesGroup: boolean;
   onOpen: () => void;
 }): ReactElement {
   const { device } = lamp;
@@ -67,7 +69,9 @@ function PoleCard({
         <VerticalStack>
           <ThemedText kind="row">{label}</ThemedText>
           <Findings site={site} lamp={lamp} />
-          <Hint>{`${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}`}</Hint>
+          <Hint>
+            {namesGroup ? `${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}` : device.hwId}
+          </Hint>
         </VerticalStack>
         <Icon name="chevron-right" />
       </Row>
@@ -98,6 +102,7 @@ export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): Reac
     <PoleCard
       lamp={item}
       label={labelOf(item.device)}
+      namesGroup={target.kind === "site"}
       onOpen={() => navigation.navigate("DeviceDetail", { deviceId: item.device.id, back: TITLE })}
     />
   );
