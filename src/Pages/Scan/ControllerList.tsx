@@ -134,6 +134,12 @@ function useSearch(): [SearchState, () => void] {
   return [search, start];
 }
 
+/** Most controllers share one name, so a name is used only where it stands out among several. */
+function shortLabelOf(hwId: string, found: readonly FoundController[]): string {
+  const name = found.find((each) => each.hwId === hwId)?.name;
+  return name && found.length > 1 && found.filter((each) => each.name === name).length === 1 ? name : hwId;
+}
+
 /** A page that listens for controllers and lists them. */
 export function ControllerList({
   header,
@@ -148,7 +154,6 @@ export function ControllerList({
   const bound = useMemo(() => devicesByHwId(site), [site]);
   const [{ found, strongestHwId, secondsLeft }, scanAgain] = useSearch();
   const searching = secondsLeft > 0;
-  const strongestName = found.find(({ hwId }) => hwId === strongestHwId)?.name;
   const outcome = `${counted(found.length, "controller")} found`;
   useAnnouncement(searching || obstacle ? undefined : outcome);
 
@@ -163,7 +168,7 @@ export function ControllerList({
           {strongestHwId !== undefined && (
             <StatusLabel
               icon="star"
-              word={`Strongest: ${strongestHwId}${strongestName ? `, ${strongestName}` : ""}`}
+              word={`Strongest: ${shortLabelOf(strongestHwId, found)}`}
               tone="accent"
             />
           )}
