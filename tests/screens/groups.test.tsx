@@ -246,6 +246,14 @@ describe("Group Detail", () => {
     expect(range(3).map(brightnessOf)).toEqual([10, 10, 10]);
   });
 
+  test("does not blame lamps for a write from far away", async () => {
+    await installGroups(2, 1);
+    for (const n of [1, 2]) await phone.set(n, { reachable: false });
+    await phone.tap("Power Mode", "Low");
+    await phone.wait(12_000);
+    expect(screen.getByText("Not heard from here: Pole 1, Pole 2")).toBeOnTheScreen();
+  });
+
   test("does not blame a lamp that was only stopped", async () => {
     await installGroups(3, 1);
     await phone.set(2, { fault: "refuse" });

@@ -1,4 +1,5 @@
-import type { Run } from "../../Commands/Run";
+import { NOT_HEARD } from "../../Commands/LampResult";
+import { failureOf, type Run } from "../../Commands/Run";
 import type { RunSummary } from "../../Commands/RunSummary";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
@@ -18,13 +19,13 @@ export function countsText({ counts }: RunSummary): string {
 }
 
 /** A lamp that the run has not got to is not named with those that gave trouble. */
-function missesTexts({ lamps }: Run, { missed, counts, areMissesOutOfRange }: RunSummary): string[] {
-  // With no lamp reached at all, the user may be anywhere.
-  const isFurtherOn = areMissesOutOfRange && counts.ok > 0;
+function missesTexts({ lamps }: Run, { missed, counts }: RunSummary): string[] {
   const headingOf = ({ hwId }: Device): string => {
     const progress = lamps.get(hwId);
     if (progress?.stage !== "ended" || progress.result.status === "stopped") return "To go";
-    return isFurtherOn ? "Not heard from here, further down the street or off" : "Not ok";
+    if (failureOf(progress)?.reason !== NOT_HEARD.reason) return "Not ok";
+    // With no lamp reached at all, the user may be anywhere.
+    return counts.ok > 0 ? "Not heard from here, further down the street or off" : "Not heard from here";
   };
   return [...new Set(missed.map(headingOf))]
     .sort()
