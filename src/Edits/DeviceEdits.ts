@@ -1,8 +1,8 @@
-import { chosenLighting } from "../Lamps/Choices";
+import { chosenLighting, lightingOf } from "../Lamps/Choices";
 import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { KEPT_FORMER_HW_IDS, KEPT_OWED_LEAVES, MAX_LAMPS } from "../Lamps/Limits";
 import { checkedLampName } from "../Lamps/Names";
-import { overrideOf, valuesOfGroup } from "../Lamps/Overrides";
+import { overrideOf, valuesAfterMove } from "../Lamps/Overrides";
 import { Problem } from "../Lamps/Problem";
 import { LIGHTING_SETTINGS, type Device } from "../Lamps/Records";
 import { devicesByHwId, observationsOf, removalKey, segmentsKey, type Site } from "../Lamps/Site";
@@ -44,14 +44,15 @@ export function moveDevice(
 ): void {
   const device = draft.device(deviceId);
   if (device.groupId === groupId) return;
-  const values = valuesOfGroup(draft.site, groupId === null ? undefined : draft.group(groupId));
+  const group = groupId === null ? undefined : draft.group(groupId);
+  const values = valuesAfterMove(draft.site, device, group);
   const kept = keepsOwn ? overrideOf(draft.site, device, values, draft.context) : undefined;
   if (kept?.isMovedElsewhere) return;
   choose(draft, device, { groupId });
-  for (const setting of values.map(settingOf)) {
+  for (const setting of LIGHTING_SETTINGS) {
     const own = kept?.ownValues.find((value) => settingOf(value) === setting);
     if (own) choose(draft, device, choicesFor(own));
-    else followGroup(draft, device, setting);
+    else if (lightingOf(draft.site, group, setting).value) followGroup(draft, device, setting);
   }
   orderJoin(draft, deviceId);
 }

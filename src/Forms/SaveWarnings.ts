@@ -50,7 +50,7 @@ export function replacedText(site: Site, alsoGroupIds: string[], value: Lighting
     : undefined;
 }
 
-export function overridesAmong(
+function overridesAmong(
   { site, context }: Knowledge,
   devices: Device[],
   values: LightingValue[],

@@ -32,7 +32,9 @@ export function overrideOf(
   return ownValues.length > 0 || isMovedElsewhere ? { device, ownValues, isMovedElsewhere } : undefined;
 }
 
-/** What a lamp that moves into the group gets. */
-export function valuesOfGroup(site: Site, group: Group | undefined): LightingValue[] {
-  return LIGHTING_SETTINGS.flatMap((setting) => lightingOf(site, group, setting).value ?? []);
+/** What the lamp is sent if it moves into the group: the group's settings, or else its own. */
+export function valuesAfterMove(site: Site, device: Device, group: Group | undefined): LightingValue[] {
+  return LIGHTING_SETTINGS.flatMap(
+    (setting) => lightingOf(site, group, setting).value ?? lightingOf(site, device, setting).value ?? [],
+  );
 }

@@ -133,3 +133,12 @@ test("a lamp that is Moved elsewhere is not given the time", async () => {
   await office.ended(office.lamps.readData(office.group));
   expect([office.words(), office.status(1).owed]).toEqual([["Custom"], []]);
 });
+
+test("Keep their own keeps a change made elsewhere also where the new group has no such setting", async () => {
+  const world = await World.withGroup(1);
+  await world.ended(world.lamps.setPowerMode(world.alone(1), "high"));
+  world.street.alter(world.hwId(1), { powerMode: "low" });
+  await world.check();
+  await world.ended(world.move([1], await world.edits.createGroup("Quay"), { keepsOwn: true }));
+  expect([world.device(1).powerMode, world.lamp(1).powerMode]).toEqual(["low", "low"]);
+});

@@ -1,7 +1,7 @@
 import type { Destination } from "../../Commands/Actions/SiteActions";
 import { useAsk } from "../../Components/ConfirmHost";
-import { overridesAmong } from "../../Forms/SaveWarnings";
-import { valuesOfGroup } from "../../Lamps/Overrides";
+import { sortByName } from "../../Lamps/Names";
+import { overrideOf, valuesAfterMove } from "../../Lamps/Overrides";
 import type { Device } from "../../Lamps/Records";
 import { useEngine } from "../../Providers/EngineProvider";
 import { askBeforeChoice } from "../Control/askBeforeChoice";
@@ -11,10 +11,12 @@ export function useMove(): (devices: Device[], destination: Destination) => Prom
   const { store, siteActions } = useEngine();
   const ask = useAsk();
   return async (devices, destination) => {
-    const { site } = store;
+    const { site, context } = store;
     const settingsFromId = destination && ("id" in destination ? destination.id : destination.modelId);
-    const values = valuesOfGroup(site, site.groups.get(settingsFromId ?? ""));
-    const overrides = destination ? overridesAmong(store, devices, values) : [];
+    const group = site.groups.get(settingsFromId ?? "");
+    const overrides = sortByName(destination ? devices : []).flatMap(
+      (device) => overrideOf(site, device, valuesAfterMove(site, device, group), context) ?? [],
+    );
     const answer = await askBeforeChoice(ask, { yes: "Move anyway", overrides });
     if (!answer) return false;
     await siteActions.move(

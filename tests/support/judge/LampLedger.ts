@@ -19,7 +19,7 @@ export class LampLedger {
   readonly spans = {} as Record<JudgedSetting, Span[]>;
   /** By setting and value: the first date at which any phone had chosen it for this lamp. */
   private readonly firstChosen = new Map<string, number>();
-  /** What it has been at some time: its faults, "dark", "flat", "away", "slow", "swapped" and "walkedPast". */
+  /** What it has been at some time: its faults, "dark", "flat", "away", "slow", "swapped", "travel" and "walkedPast". */
   readonly troubles = new Set<string>();
   /** Until when something other than a phone's own fault could keep it from answering. */
   troubledUntil = -Infinity;

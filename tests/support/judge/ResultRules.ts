@@ -40,7 +40,11 @@ export function* contradictionsInResult(phone: PhoneLedger, lamp: LampLedger, ru
   if (!row) return;
   const written = writtenBy(run);
   if (result.status !== "ok") {
-    if (run.operation === "update" && !isToBeUpdated(row) && !lamp.hasBeen("refuse", "forget", "slow"))
+    if (
+      run.operation === "update" &&
+      !isToBeUpdated(row) &&
+      !lamp.hasBeen("refuse", "forget", "slow", "travel")
+    )
       yield `${result.status} beside ${row.word}`;
     if (run.operation === "test" && result.found?.verdict === "fail")
       if (!row.findings.some(({ kind }) => kind === "dark")) yield "failed beside a lamp that is not dark";

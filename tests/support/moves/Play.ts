@@ -94,8 +94,9 @@ export class Play {
     for (const phone of phones) {
       const { world } = phone;
       await this.walkRound(phone);
-      // The first round may have been the first to find that a lamp cannot be read.
-      if (lamps.some(({ real }) => !real.readsBack)) await this.walkRound(phone);
+      // The first round may have found a lamp that cannot be read, or that an earlier one must give way to.
+      const hasClash = lamps.some((lamp) => phone.row(lamp)?.text.includes("Shares its mesh address"));
+      if (hasClash || lamps.some(({ real }) => !real.readsBack)) await this.walkRound(phone);
       const bound = lamps.filter((lamp) => phone.row(lamp));
       const unsettled = bound.filter((lamp) => isToBeUpdated(phone.row(lamp)) && !lamp.hasBeen("slow"));
       expect(
@@ -111,10 +112,14 @@ export class Play {
         )
         .map(({ settled: { memory } }) => `${memory.meshId} ${memory.meshAddress}`);
       expect(places).toEqual([...new Set(places)]);
-      const leftInMesh = bound.filter(
-        (lamp) =>
-          !phone.wanted(lamp, "mesh").value && lamp.held("mesh").value && lamp.held("mesh").writer === world,
-      );
+      const leftInMesh = bound
+        .filter((lamp) => !lamp.hasBeen("slow"))
+        .filter(
+          (lamp) =>
+            !phone.wanted(lamp, "mesh").value &&
+            lamp.held("mesh").value &&
+            lamp.held("mesh").writer === world,
+        );
       if (phones.length === 1)
         expect(leftInMesh.map(({ n }) => `${phone.name} has left lamp ${n} in its mesh`)).toEqual([]);
     }

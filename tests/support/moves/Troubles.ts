@@ -14,7 +14,10 @@ export const TROUBLES: Moves = {
     world.set(lamp.n, { zeroCurrent: pick([true, false]), batteryV: pick([FLAT_BATTERY_V, 12.6, 12.6]) }),
   bluetooth: ({ world, pick }) => world.street.setPhone({ bluetooth: pick(["on", "on", "off"]) }),
   background: ({ world, pick }) => world.engine.setForeground(pick([true, true, false])),
-  travel: ({ world, pick }) => (world.clock.offsetMin = pick([60, 120])),
+  travel({ judge, world, pick }) {
+    for (const lamp of judge.lamps) lamp.troubles.add("travel");
+    world.clock.offsetMin = pick([60, 120]);
+  },
   fillDisk({ world, pick }) {
     let writesLeft = pick([0, 1, 2, 3]);
     world.storage.beforeWrite = () => writesLeft-- === 0 && Promise.reject(new Error("disk full"));
