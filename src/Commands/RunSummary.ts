@@ -4,7 +4,7 @@ import { lampStatus } from "../Lamps/LampStatus";
 import type { Device } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
 import { includesLamp, type Target } from "../Lamps/Target";
-import { NOT_HEARD, type LampResult } from "./LampResult";
+import type { LampResult } from "./LampResult";
 import { OPERATIONS } from "./Operations/OperationTable";
 import { boundDevice, resultOf, type Run } from "./Run";
 
@@ -18,8 +18,6 @@ export interface RunSummary {
   /** The others that are not ok, or not yet. */
   missed: Device[];
   retryHwIds: string[];
-  /** Every miss is a lamp that was never heard. */
-  areMissesOutOfRange: boolean;
   restoredAfterReset: Device[];
   changedElsewhere: Device[];
 }
@@ -33,7 +31,6 @@ export function summarizeRun(site: Site, context: LampContext, run: Run, page?: 
     holding: [],
     missed: [],
     retryHwIds: [],
-    areMissesOutOfRange: true,
     restoredAfterReset: [],
     changedElsewhere: [],
   };
@@ -56,7 +53,6 @@ export function summarizeRun(site: Site, context: LampContext, run: Run, page?: 
     else {
       if (device) summary.missed.push(device);
       if (result) summary.retryHwIds.push(progress.lamp.hwId);
-      summary.areMissesOutOfRange &&= result?.reason === NOT_HEARD.reason;
     }
   }
   return summary;

@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import type { FindingKind } from "../Lamps/LampHealth";
 import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
-import type { Command, LightingSetting, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
+import type { Command, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
 import type { Target } from "../Lamps/Target";
 
@@ -21,11 +21,6 @@ export const SETTING_NAMES: Record<Setting, string> = {
   powerMode: "power mode",
   clock: "clock",
   mesh: "mesh join",
-};
-
-export const SETTING_TITLES: Record<LightingSetting, string> = {
-  schedule: "Schedule",
-  powerMode: "Power mode",
 };
 
 export const COMMAND_NAMES: Record<Command, string> = {

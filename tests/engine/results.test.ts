@@ -68,10 +68,12 @@ describe("a miss", () => {
     world.spreadOut();
     const runId = await world.lamps.saveSchedule(world.group, DUSK);
     await world.ended(runId);
-    expect(world.summary(runId)).toMatchObject({ counts: { ok: 3, timeout: 3 }, areMissesOutOfRange: true });
+    const reasons = () =>
+      world.results(runId).flatMap((result) => (result?.status === "ok" ? [] : result?.reason));
+    expect(reasons()).toEqual(Array(3).fill("Not in range or powered off"));
     world.set(4, { positionM: 0, fault: "silent" });
     await world.retry(runId);
-    expect([world.summary(runId)!.areMissesOutOfRange, world.holds(4)]).toEqual([false, EVENING]);
+    expect([reasons()[0], world.holds(4)]).toEqual(["No answer from the lamp", EVENING]);
   });
 });
 
