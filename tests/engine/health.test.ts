@@ -181,8 +181,12 @@ describe("a pole stays listed until a whole check", () => {
     await world.restart();
     world.set(2, { reachable: true });
     await world.catchUp();
-    expect([world.faults(2), world.holds(2)]).toEqual([["notCheckedYet"], EVENING]);
+    expect([world.faults(2), world.holds(2), world.observed(2).firmware]).toEqual([
+      ["notCheckedYet"],
+      EVENING,
+      "3.0",
+    ]);
     await world.check();
-    expect([world.faults(2), world.observed(2).firmware, world.lamp(2).lit]).toEqual([[], "3.0", true]);
+    expect([world.faults(2), world.lamp(2).lit]).toEqual([[], true]);
   });
 });

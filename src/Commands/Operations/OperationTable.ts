@@ -10,7 +10,7 @@ import type { Site } from "../../Lamps/Site";
 import type { Operation } from "../Run";
 import type { SettingsContact } from "../SettingsContact";
 import { checkLamp } from "./CheckLamp";
-import { readClock, readData } from "./ReadLamp";
+import { readClock, readData, readVersionOfReplacement } from "./ReadLamp";
 import { lightLamp, testLamp } from "./TestLamp";
 
 interface OperationRule {
@@ -57,7 +57,7 @@ export const OPERATIONS: Record<Operation, OperationRule> = {
     title: "Updating lamps",
     settings: SETTINGS,
     isDue: isOwedUpdate,
-    perform: (lamp) => lamp.settle(SETTINGS),
+    perform: (lamp) => readVersionOfReplacement(lamp).then(() => lamp.settle(SETTINGS)),
   },
   check: {
     title: "Checking lamps",

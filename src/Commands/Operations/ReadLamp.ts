@@ -1,6 +1,7 @@
 import { judgeBatteryAtRest } from "../../Edits/HealthEdits";
 import { addReading, saveDefaults } from "../../Edits/HistoryEdits";
 import { plausibleDefaults, plausibleMeasurements } from "../../Lamps/LampReports";
+import { observationsOf } from "../../Lamps/Site";
 import type { LampContact } from "../LampContact";
 import { finalFailure } from "../LampResult";
 import type { SettingsContact } from "../SettingsContact";
@@ -26,6 +27,13 @@ export async function readData(lamp: LampContact): Promise<void> {
   const { defaults, reading } = lamp.found;
   if (defaults && reading)
     lamp.recordSoon((draft, { hwId }) => judgeBatteryAtRest(draft, hwId, reading.batteryV, defaults));
+}
+
+/** A replacement that missed its first contact has not told its version yet. */
+export async function readVersionOfReplacement(lamp: LampContact): Promise<void> {
+  const { device } = lamp;
+  const { site } = lamp.setup.store;
+  if (device?.formerHwIds?.length && !observationsOf(site, device.hwId).firmware) await readDefaults(lamp);
 }
 
 /** Every read-back has the clock in it. */
