@@ -300,3 +300,22 @@ describe("stored data of format 1", () => {
     expect([world.holds(1), world.status(1).word]).toEqual([DUSK, "Custom"]);
   });
 });
+
+test("stored data of format 3 opens whole, with its round, findings and last Save", async () => {
+  const world = await open(stored("stored-v3"));
+  const file = { ...fixture("export-v1-from-stored-v3"), exportedAt: expect.any(String) };
+  expect([JSON.parse(world.export()), phoneNotesOf(world.site).damagedParts]).toEqual([file, undefined]);
+  expect(polesOf(world).map((n) => [world.status(n).word, ...world.faults(n)].join())).toEqual([
+    "Confirmed",
+    "Custom",
+    "Custom",
+    "Confirmed,dark",
+    "Confirmed,lowBattery",
+    "Unsure",
+    "No schedule",
+    "Waiting",
+  ]);
+  expect(roundOf(world.site, [...world.site.devices.values()], world.clock.now()).unchecked).toHaveLength(2);
+  await world.ended(world.lamps.undoLastSave(world.device(1).groupId!));
+  expect([world.holds(1), world.holds(4)]).toEqual([DUSK, DUSK]);
+});
