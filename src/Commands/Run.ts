@@ -1,6 +1,7 @@
+import { indexOf } from "../Lamps/Maps";
 import type { Observations } from "../Lamps/Observations";
 import type { Device } from "../Lamps/Records";
-import { indexOf, type Site } from "../Lamps/Site";
+import type { Site } from "../Lamps/Site";
 import { sameTarget, type Target } from "../Lamps/Target";
 import type { Failure, Found, LampResult } from "./LampResult";
 

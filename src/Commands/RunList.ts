@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { copyOf } from "../Lamps/Maps";
 import { isRunning, type LampProgress, type Run } from "./Run";
 
 const KEPT_ENDED_RUNS = 50;
@@ -47,7 +48,7 @@ export class RunList {
   update(runId: number, { set = [], drop = [], fields }: RunChange): void {
     const before = this.find(runId);
     if (!before || (set.length + drop.length === 0 && !fields)) return;
-    const lamps = new Map(before.lamps);
+    const lamps = copyOf(before.lamps);
     for (const hwId of drop) lamps.delete(hwId);
     for (const progress of set) lamps.set(progress.lamp.hwId, progress);
     const run = { ...before, ...fields, lamps };

@@ -1,6 +1,7 @@
 import { str as crc32 } from "crc-32";
 import { z } from "zod";
 
+import { indexOf } from "./Maps";
 import { observationsSchema, verdictsSchema, type Observations, type Verdicts } from "./Observations";
 import {
   dateSchema,
@@ -71,19 +72,6 @@ export function segmentsKey({ kind, id }: Owner): string {
 /** A lamp goes by a checksum of its hwId, so that its removal does not name it. */
 export function removalKey(kind: Owner["kind"], groupIdOrHwId: string): string {
   return `${kind}:${kind === "group" ? groupIdOrHwId : crc32(groupIdOrHwId) >>> 0}`;
-}
-
-const indexes = new WeakMap<object, unknown>();
-
-/** The one index of a collection, built once for each state of it. */
-export function indexOf<Index>(collection: ReadonlyMap<string, unknown>, build: () => Index): Index {
-  if (!indexes.has(collection)) indexes.set(collection, build());
-  return indexes.get(collection) as Index;
-}
-
-/** For a collection that is edited in place. */
-export function dropIndexOf(collection: ReadonlyMap<string, unknown>): void {
-  indexes.delete(collection);
 }
 
 /** One object, so that a row of a lamp without a record sees no change. */

@@ -1,9 +1,9 @@
 import type { LampContext } from "../Lamps/Choices";
+import { copyOf, dropIndexOf, shareIndex } from "../Lamps/Maps";
 import type { Observations, Verdicts } from "../Lamps/Observations";
 import { Problem } from "../Lamps/Problem";
 import type { Device, Group, LampNotes, PhoneNotes } from "../Lamps/Records";
 import {
-  dropIndexOf,
   notesOf,
   observationsOf,
   PHONE_NOTES_KEY,
@@ -20,6 +20,11 @@ export type Change = [collection: Collection, key: string, value: unknown];
 
 function changesNothing<T extends object>(record: T, change: Partial<T>): boolean {
   return (Object.keys(change) as (keyof T)[]).every((field) => sameJson(change[field], record[field]));
+}
+
+/** Observations change at every contact, and their index holds only mesh addresses. */
+function indexedPartOf(collection: Collection, record: unknown): unknown {
+  return collection === "observations" ? (record as Observations | undefined)?.mesh?.value?.address : record;
 }
 
 /** A change in the making. It copies a collection at its first edit, so the site it began from stays whole. */
@@ -41,13 +46,13 @@ export class SiteDraft {
   }
 
   put<C extends Collection>(collection: C, key: string, value: RecordOf<C>): void {
-    this.editable(collection).set(key, value);
+    this.editable(collection, key, value).set(key, value);
     this.lastChanges.set(`${collection} ${key}`, [collection, key, value]);
   }
 
   remove(collection: Collection, key: string): void {
     if (!this.site[collection].has(key)) return;
-    this.editable(collection).delete(key);
+    this.editable(collection, key).delete(key);
     this.lastChanges.set(`${collection} ${key}`, [collection, key, null]);
   }
 
@@ -104,15 +109,16 @@ export class SiteDraft {
     if (!changesNothing(record, change)) this.put(collection, key, { ...record, ...change });
   }
 
-  private editable(collection: Collection): Map<string, unknown> {
-    const copy = this.copies.get(collection) ?? new Map<string, unknown>();
-    if (!this.copies.has(collection)) {
-      // Faster than the constructor, and this copy is most of what an edit costs on a large site.
-      this.site[collection].forEach((record, key) => copy.set(key, record));
+  /** For giving `key` this record, or none. */
+  private editable(collection: Collection, key: string, record?: unknown): Map<string, unknown> {
+    const original = this.site[collection];
+    const copy = this.copies.get(collection) ?? copyOf<unknown>(original);
+    if (copy !== original) {
+      shareIndex(original, copy);
       this.copies.set(collection, copy);
       this.site = { ...this.site, [collection]: copy };
     }
-    dropIndexOf(copy);
+    if (indexedPartOf(collection, original.get(key)) !== indexedPartOf(collection, record)) dropIndexOf(copy);
     return copy;
   }
 }
