@@ -12,6 +12,8 @@ const WATCH_AFTER_END_MS = 10 * SECOND;
 const FIRST_LIST_MS = SECOND;
 const REFRESH_MS = 600;
 const SILENCE_MS = 4 * SECOND;
+/** A smaller change is noise, and would only make a row's figure flicker. */
+const SHOWN_STEP_DB = 3;
 
 /** `rssi` is an average. */
 export interface FoundController extends Advertisement {
@@ -110,7 +112,13 @@ export function searchForLamps(
     const bySignal = [...rows.values()].sort((a, b) => b.rssi - a.rssi);
     const unbound = bySignal.filter(({ hwId }) => !isBound(hwId));
     for (const { hwId } of [...unbound, ...bySignal]) order.add(hwId);
-    found = [...order].flatMap((hwId) => rows.get(hwId) ?? []);
+    // A row keeps its place, since the order only grows.
+    found = [...order]
+      .flatMap((hwId) => rows.get(hwId) ?? [])
+      .map((row, place) => {
+        const { rssi = row.rssi } = found[place] ?? {};
+        return Math.abs(rssi - row.rssi) < SHOWN_STEP_DB ? { ...row, rssi } : row;
+      });
     onChange({
       found,
       strongestHwId: scan.isListening ? unbound.find(({ isSilent }) => !isSilent)?.hwId : undefined,

@@ -31,6 +31,9 @@ import { useEndedBeforeOpening } from "../Diagnostics/useRunOfThisOpening";
 import { identifyRunOf, IdentifyStatus } from "./IdentifyStatus";
 import { SignalBars } from "./SignalBars";
 
+/** In screens' heights. Every row that is mounted changes when the search ends. */
+const MOUNTED_WINDOW = 11;
+
 interface Choices {
   onChooseNew: (hwId: string) => void;
   /** Without it, a controller that is already bound cannot be chosen. */
@@ -192,6 +195,7 @@ export function ControllerList({
     >
       <PageList
         data={found}
+        windowSize={MOUNTED_WINDOW}
         keyExtractor={({ hwId }) => hwId}
         renderItem={({ item }) => (
           <FoundRow
