@@ -14,6 +14,7 @@ import { AddMembers } from "./Pages/Group/AddMembers";
 import { CommandLog } from "./Pages/Group/CommandLog";
 import { GroupDetail } from "./Pages/Group/GroupDetail";
 import { MeshSetting } from "./Pages/Group/MeshSetting";
+import { MoveLamps } from "./Pages/Group/MoveLamps";
 import { Home } from "./Pages/Home/Home";
 import type { Routes } from "./Pages/Routes";
 import { AddLamp } from "./Pages/Scan/AddLamp";
@@ -21,6 +22,7 @@ import { Scan } from "./Pages/Scan/Scan";
 import { Document } from "./Pages/Settings/Document";
 import { GroupSettings } from "./Pages/Settings/GroupSettings";
 import { Settings } from "./Pages/Settings/Settings";
+import { FinishRound } from "./Pages/Walk/FinishRound";
 import { NeedsVisit } from "./Pages/Walk/NeedsVisit";
 import { usePalette } from "./Providers/Theme";
 
@@ -39,9 +41,11 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Scan" component={Scan} />
         <Stack.Screen name="AddLamp" component={AddLamp} />
         <Stack.Screen name="GroupDetail" component={GroupDetail} />
+        <Stack.Screen name="FinishRound" component={FinishRound} />
         <Stack.Screen name="NeedsVisit" component={NeedsVisit} />
         <Stack.Screen name="MeshSetting" component={MeshSetting} />
         <Stack.Screen name="AddMembers" component={AddMembers} />
+        <Stack.Screen name="MoveLamps" component={MoveLamps} />
         <Stack.Screen name="CommandLog" component={CommandLog} />
         <Stack.Screen name="DeviceDetail" component={DeviceDetail} />
         <Stack.Screen name="MoveToGroup" component={MoveToGroup} />

@@ -12,6 +12,8 @@ const WATCH_AFTER_END_MS = 10 * SECOND;
 const FIRST_LIST_MS = SECOND;
 const REFRESH_MS = 600;
 const SILENCE_MS = 4 * SECOND;
+/** A smaller change is noise, and would only make a row's figure flicker. */
+const SHOWN_STEP_DB = 3;
 
 /** `rssi` is an average. */
 export interface FoundController extends Advertisement {
@@ -20,7 +22,7 @@ export interface FoundController extends Advertisement {
 
 export interface SearchState {
   found: FoundController[];
-  /** Of the controllers that are unbound and not silent. */
+  /** Of the controllers that are unbound and not silent. None once a walk would go unnoticed. */
   strongestHwId?: string;
   secondsLeft: number;
 }
@@ -73,6 +75,7 @@ export function searchForLamps(
   const startMs = scan.listenedMs();
   let endMs = startMs + (expectsWalk ? WALKING_SEARCH_MS : SEARCH_MS);
   let reportedMs = startMs;
+  let found: FoundController[] = [];
   const heard = new Map<string, HeardController>();
   const order = new Set<string>();
 
@@ -93,7 +96,11 @@ export function searchForLamps(
   const report = (): boolean => {
     const nowMs = scan.listenedMs();
     if (nowMs >= endMs) prolongIfMoving(nowMs);
-    if (reportedMs >= endMs) return nowMs < endMs + WATCH_AFTER_END_MS;
+    if (reportedMs >= endMs) {
+      const isWatching = nowMs < endMs + WATCH_AFTER_END_MS;
+      if (!isWatching) onChange({ found, secondsLeft: 0 });
+      return isWatching;
+    }
     reportedMs = nowMs;
     const rows = new Map<string, FoundController>();
     for (const [hwId, controller] of nowMs - startMs < FIRST_LIST_MS ? [] : heard) {
@@ -105,8 +112,15 @@ export function searchForLamps(
     const bySignal = [...rows.values()].sort((a, b) => b.rssi - a.rssi);
     const unbound = bySignal.filter(({ hwId }) => !isBound(hwId));
     for (const { hwId } of [...unbound, ...bySignal]) order.add(hwId);
+    // A row keeps its place, since the order only grows.
+    found = [...order]
+      .flatMap((hwId) => rows.get(hwId) ?? [])
+      .map((row, place) => {
+        const { rssi = row.rssi } = found[place] ?? {};
+        return Math.abs(rssi - row.rssi) < SHOWN_STEP_DB ? { ...row, rssi } : row;
+      });
     onChange({
-      found: [...order].flatMap((hwId) => rows.get(hwId) ?? []),
+      found,
       strongestHwId: scan.isListening ? unbound.find(({ isSilent }) => !isSilent)?.hwId : undefined,
       secondsLeft: Math.max(0, Math.ceil((endMs - nowMs) / SECOND)),
     });

@@ -17,6 +17,7 @@ import {
   NO_ANSWER,
   NO_CONNECTION,
   STOPPED,
+  type Failure,
 } from "./LampResult";
 
 export const ACK_MS = 3 * SECOND;
@@ -48,6 +49,8 @@ export class LampConnection {
   /** Why the link can no longer be used. */
   cutBy?: Error;
   isCancelled = false;
+  /** To a command, with an acknowledgement or a refusal. */
+  hasAnswered = false;
   private linkProtocol: LinkProtocol;
   private readonly whenCut: Promise<never>;
   private reject: (reason: Error) => void = () => undefined;
@@ -101,12 +104,16 @@ export class LampConnection {
   }
 
   /** To be called before anything is put on record about sending `request`. */
-  checkEncodable(request: Request): void {
+  failureToEncode(request: Request): Failure | undefined {
     try {
-      this.framesOf(request, 0);
+      return void this.framesOf(request, 0);
     } catch (error) {
-      throw new LampFailed(finalFailure(`This controller cannot take that value: ${messageOf(error)}`));
+      return finalFailure(`This controller cannot take that value: ${messageOf(error)}`);
     }
+  }
+
+  frameCountOf(request: Request): number {
+    return this.framesOf(request, 0).length;
   }
 
   decodeReply<C extends ReadCommand>(command: C, acknowledgements: string[]): Replies[C] {
@@ -119,7 +126,7 @@ export class LampConnection {
     await this.letLateRepliesPass();
     this.throwIfUnusable();
     const startedAt = clock.monotonicMs();
-    const frameCount = this.framesOf(request, 0).length;
+    const frameCount = this.frameCountOf(request);
     const acknowledgements: string[] = [];
     try {
       for (let index = 0; index < frameCount; index++) {
@@ -128,6 +135,7 @@ export class LampConnection {
           (sequence) => this.framesOf(request, sequence)[index] ?? "",
           onAttempt,
         );
+        this.hasAnswered = true;
         if (answer.isRefusal) {
           const text = refusalText(answer.text);
           return { isRefusal: true, text, changedNothing: index === 0 && answer.attempts === 1 };

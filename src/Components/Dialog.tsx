@@ -8,6 +8,11 @@ import { ThemedText } from "./ThemedText";
 import { Card, layout } from "./Layout";
 import { Overlay, type OverlayProps } from "./Overlay";
 
+/** Lists and paragraphs are hard to read when centred. */
+export function DialogText({ text }: { text: string }): ReactElement {
+  return <ThemedText centred={!text.includes("\n")}>{text}</ThemedText>;
+}
+
 /** Android dims the page instead of blurring it. */
 export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: string }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -15,7 +20,9 @@ export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: s
     <Overlay {...overlay}>
       <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: usePalette().scrim }]}>
+        {/* A dialog that goes on to its next question starts it at the top. */}
         <ScrollView
+          key={overlay.title}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.centre,
@@ -26,7 +33,7 @@ export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: s
             <ThemedText kind="heading" centred>
               {overlay.title}
             </ThemedText>
-            {text !== undefined && <ThemedText centred>{text}</ThemedText>}
+            {text !== undefined && <DialogText text={text} />}
             {children}
           </Card>
         </ScrollView>

@@ -1,24 +1,51 @@
-import type { PhoneTime } from "../Time/Clock";
-import { healthFaultsOf, type HealthFault } from "./LampHealth";
-import { lampStatus, needsUpdate, type LampStatus, type OwedReason } from "./LampStatus";
+import type { LampContext } from "./Choices";
+import { findingsOf, type Finding } from "./LampHealth";
+import type { OwedReason } from "./LampNeeds";
+import { lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
+import { mustGiveUpAddress } from "./MeshAddress";
 import type { Device } from "./Records";
-import type { Site } from "./Site";
+import { observationsOf, type Site } from "./Site";
 
 /** A lamp with its settings' status and its health. */
 export interface LampSummary {
   device: Device;
   status: LampStatus;
-  faults: HealthFault[];
+  findings: Finding[];
 }
 
-export function summarizeLamp(site: Site, device: Device, time: PhoneTime): LampSummary {
-  return { device, status: lampStatus(site, device, time), faults: healthFaultsOf(site, device.id) };
+/** All that a lamp's summary depends on, besides its own record. */
+function inputsOf(site: Site, device: Device, context: LampContext): unknown[] {
+  const { hwId } = device;
+  return [
+    site.groups,
+    site.segments,
+    site.removals,
+    site.observations.get(hwId),
+    site.verdicts.get(hwId),
+    site.lampNotes.get(hwId),
+    mustGiveUpAddress(site, device),
+    context.now,
+    context.utcOffsetMin,
+    context.keptSchedule,
+  ];
+}
+
+const summaries = new WeakMap<Device, { inputs: unknown[]; summary: LampSummary }>();
+
+/** The same object until something about this lamp changes, since a page asks for all its lamps at every result. */
+export function summarizeLamp(site: Site, device: Device, context: LampContext): LampSummary {
+  const inputs = inputsOf(site, device, context);
+  const known = summaries.get(device);
+  if (known?.inputs.every((input, place) => input === inputs[place])) return known.summary;
+  const summary = { device, status: lampStatus(site, device, context), findings: findingsOf(site, device) };
+  summaries.set(device, { inputs, summary });
+  return summary;
 }
 
 /** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */
 export function byNeedForAttention(a: LampSummary, b: LampSummary): number {
-  const rank = ({ status, faults }: LampSummary): number =>
-    needsUpdate(status) ? 0 : faults.length > 0 ? 1 : status.word === "Custom" ? 2 : 3;
+  const rank = ({ status, findings }: LampSummary): number =>
+    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : status.word === "Confirmed" ? 3 : 2;
   return rank(a) - rank(b);
 }
 
@@ -35,7 +62,12 @@ export interface LampTally {
   lastSyncAt?: string;
 }
 
-export function tallyLamps(lamps: readonly LampSummary[]): LampTally {
+/** All that is left to do is to hear from the lamps themselves what a file has told. */
+export function isAllReportedDone({ needUpdate, reportedDone }: LampTally): boolean {
+  return needUpdate > 0 && reportedDone === needUpdate;
+}
+
+export function tallyLamps(site: Site, lamps: readonly LampSummary[]): LampTally {
   const count = (counts: (lamp: LampSummary) => boolean): number => lamps.filter(counts).length;
   const reports = lamps.flatMap(({ status }) => status.reportedDoneAt ?? []).sort();
   const [mainReason] = [...new Set(lamps.flatMap(({ status }) => status.reason ?? []))]
@@ -45,12 +77,12 @@ export function tallyLamps(lamps: readonly LampSummary[]): LampTally {
     lamps: lamps.length,
     confirmed: count(({ status }) => status.word === "Confirmed"),
     needUpdate: count(({ status }) => needsUpdate(status)),
-    needVisit: count(({ faults }) => faults.length > 0),
+    needVisit: count(({ findings }) => findings.length > 0),
     reportedDone: reports.length,
     reportedDoneAt: reports[0],
     mainReason,
     lastSyncAt: lamps
-      .flatMap(({ device }) => device.lastSyncAt ?? [])
+      .flatMap(({ device }) => observationsOf(site, device.hwId).syncedAt ?? [])
       .sort()
       .at(-1),
   };

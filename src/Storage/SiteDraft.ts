@@ -1,21 +1,30 @@
+import type { LampContext } from "../Lamps/Choices";
+import { copyOf, dropIndexOf, shareIndex } from "../Lamps/Maps";
+import type { Observations, Verdicts } from "../Lamps/Observations";
 import { Problem } from "../Lamps/Problem";
-import type { Device, Findings, Group, LampNotes, PhoneNotes, Setting, SettingNotes } from "../Lamps/Records";
+import type { Device, Group, LampNotes, PhoneNotes } from "../Lamps/Records";
 import {
-  findingsOf,
   notesOf,
+  observationsOf,
   PHONE_NOTES_KEY,
   phoneNotesOf,
+  verdictsOf,
   type Collection,
   type RecordOf,
   type Site,
 } from "../Lamps/Site";
-import type { Clock } from "../Time/Clock";
+import { sameJson } from "../Lamps/Values";
 
 /** One record's new value, or `null` for its removal. */
 export type Change = [collection: Collection, key: string, value: unknown];
 
 function changesNothing<T extends object>(record: T, change: Partial<T>): boolean {
-  return (Object.keys(change) as (keyof T)[]).every((field) => change[field] === record[field]);
+  return (Object.keys(change) as (keyof T)[]).every((field) => sameJson(change[field], record[field]));
+}
+
+/** Observations change at every contact, and their index holds only mesh addresses. */
+function indexedPartOf(collection: Collection, record: unknown): unknown {
+  return collection === "observations" ? (record as Observations | undefined)?.mesh?.value?.address : record;
 }
 
 /** A change in the making. It copies a collection at its first edit, so the site it began from stays whole. */
@@ -26,10 +35,10 @@ export class SiteDraft {
 
   constructor(
     public site: Site,
-    readonly clock: Clock,
+    readonly context: LampContext,
     readonly newId: () => string,
   ) {
-    this.now = new Date(clock.now()).toISOString();
+    this.now = new Date(context.now).toISOString();
   }
 
   get changes(): Change[] {
@@ -37,13 +46,13 @@ export class SiteDraft {
   }
 
   put<C extends Collection>(collection: C, key: string, value: RecordOf<C>): void {
-    this.editable(collection).set(key, value);
+    this.editable(collection, key, value).set(key, value);
     this.lastChanges.set(`${collection} ${key}`, [collection, key, value]);
   }
 
   remove(collection: Collection, key: string): void {
     if (!this.site[collection].has(key)) return;
-    this.editable(collection).delete(key);
+    this.editable(collection, key).delete(key);
     this.lastChanges.set(`${collection} ${key}`, [collection, key, null]);
   }
 
@@ -75,17 +84,16 @@ export class SiteDraft {
     this.edit("devices", id, this.device(id), change);
   }
 
-  editNotes(deviceId: string, change: Partial<LampNotes>): void {
-    this.edit("lampNotes", deviceId, notesOf(this.site, deviceId), change);
+  editObservations(hwId: string, change: Observations): void {
+    this.edit("observations", hwId, observationsOf(this.site, hwId), change);
   }
 
-  editSettingNotes(deviceId: string, setting: Setting, change: SettingNotes): void {
-    const notes = notesOf(this.site, deviceId)[setting];
-    if (!changesNothing(notes, change)) this.editNotes(deviceId, { [setting]: { ...notes, ...change } });
+  editVerdicts(hwId: string, change: Verdicts): void {
+    this.edit("verdicts", hwId, verdictsOf(this.site, hwId), change);
   }
 
-  editFindings(deviceId: string, change: Findings): void {
-    this.edit("findings", deviceId, findingsOf(this.site, deviceId), change);
+  editNotes(hwId: string, change: LampNotes): void {
+    this.edit("lampNotes", hwId, notesOf(this.site, hwId), change);
   }
 
   editPhoneNotes(change: PhoneNotes): void {
@@ -101,13 +109,16 @@ export class SiteDraft {
     if (!changesNothing(record, change)) this.put(collection, key, { ...record, ...change });
   }
 
-  private editable(collection: Collection): Map<string, unknown> {
-    let copy = this.copies.get(collection);
-    if (!copy) {
-      copy = new Map<string, unknown>(this.site[collection]);
+  /** For giving `key` this record, or none. */
+  private editable(collection: Collection, key: string, record?: unknown): Map<string, unknown> {
+    const original = this.site[collection];
+    const copy = this.copies.get(collection) ?? copyOf<unknown>(original);
+    if (copy !== original) {
+      shareIndex(original, copy);
       this.copies.set(collection, copy);
       this.site = { ...this.site, [collection]: copy };
     }
+    if (indexedPartOf(collection, original.get(key)) !== indexedPartOf(collection, record)) dropIndexOf(copy);
     return copy;
   }
 }

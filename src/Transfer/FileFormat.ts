@@ -2,21 +2,28 @@ import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 import { cleanLampText } from "../Lamps/LampReports";
-import { KEPT_FORMER_HW_IDS, MAX_TEXT_FROM_LAMP, MAX_TIME_SEGMENTS, PHOTO_RUN_TIMES } from "../Lamps/Limits";
-import { comparableName, groupNameSchema, lampNameSchema } from "../Lamps/Names";
 import {
-  deviceSchema,
+  KEPT_FORMER_HW_IDS,
+  KEPT_OLDER_CHOICES,
+  MAX_TEXT_FROM_LAMP,
+  MAX_TIME_SEGMENTS,
+  PHOTO_RUN_TIMES,
+} from "../Lamps/Limits";
+import { comparableName, groupNameSchema, lampNameSchema } from "../Lamps/Names";
+import { VERDICT_KINDS, type Observation } from "../Lamps/Observations";
+import {
+  DATED_FIELDS,
   groupSchema,
   meshAddressSchema,
   MODES,
-  ownOriginSchema,
   POWER_MODES,
   scheduleSchema,
+  segmentSchema,
   startMinuteSchema,
-  storedSegmentSchema,
   wholeNumber,
 } from "../Lamps/Records";
-import { fitsTheNight } from "../Lamps/Schedule";
+import { fitsTheNight, withoutSegmentIds } from "../Lamps/Schedule";
+import { UNDATED } from "../Time/Dates";
 
 export const FILE_FORMAT = "street-lamp-control";
 export const FILE_VERSION = 1;
@@ -29,17 +36,6 @@ export interface HwIdFormat {
   description: string;
   /** The one spelling of an id as people may type it, or `undefined` if the text is none. */
   read(text: string): string | undefined;
-}
-
-export const FILE_TYPES = {
-  json: { mimeType: "application/json", UTI: "public.json" },
-  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
-};
-
-export interface NamedFile {
-  name: string;
-  text: string;
-  type: keyof typeof FILE_TYPES;
 }
 
 function text(error: string): z.ZodString {
@@ -57,12 +53,17 @@ const id = text(ID_RULE).regex(/^[\w.:-]{1,64}$/, ID_RULE);
 // A time without a zone would mean another instant on every phone. A zone can carry a year past four digits.
 const TIME_RULE = "must be an ISO date with its time zone, such as 2027-01-06T20:15:00Z";
 const ISO_SHAPE = /^(?:\d{4}|[+-]\d{6})-?\d\d-?\d\d(?:[T ][\d:.,]{4,18}(?:Z|[+-]\d\d(?::?\d\d)?))?$/;
-const isoTime = text(TIME_RULE)
-  .toUpperCase()
-  .regex(ISO_SHAPE, TIME_RULE)
-  .transform((typed) => parseISO(/[T ]/.test(typed) ? typed : `${typed}T00:00Z`))
-  .pipe(z.date({ error: TIME_RULE }))
-  .transform((date) => date.toISOString());
+const AS_STORED = z.regexes.datetime({ precision: 3 });
+
+/** `UNDATED` if it is no date. A file has tens of thousands, nearly all of which need no parsing. */
+function storedDate(typed: string): string {
+  if (AS_STORED.test(typed)) return typed;
+  const spelling = typed.trim().toUpperCase();
+  if (!ISO_SHAPE.test(spelling)) return UNDATED;
+  return parseISO(/[T ]/.test(spelling) ? spelling : `${spelling}T00:00Z`).toJSON() ?? UNDATED;
+}
+
+const isoTime = z.string({ error: TIME_RULE }).overwrite(storedDate).min(1, TIME_RULE);
 
 /** A field that the app adds to the format's core. `null` is as good as leaving it out. */
 function added<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>> {
@@ -75,21 +76,56 @@ function added<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>>
 const flag = z.boolean({ error: "must be true or false" });
 const FIRMWARE_RULE = `must be text of at most ${MAX_TEXT_FROM_LAMP} characters`;
 
-export const fileGroupSchema = groupSchema.extend({
+/** An object with any of these keys. Unlike a record, it ignores others. */
+function anyOf<Key extends string, T>(
+  keys: readonly Key[],
+  schema: z.ZodType<T>,
+): z.ZodType<Partial<Record<Key, T>>> {
+  const fields: z.ZodType = z.object(Object.fromEntries(keys.map((key) => [key, schema.optional()])));
+  return fields as z.ZodType<Partial<Record<Key, T>>>;
+}
+
+const schedule = scheduleSchema.refine(fitsTheNight).transform(withoutSegmentIds);
+const powerMode = oneOf(POWER_MODES);
+const origin = z.enum(["alone", "elsewhere"]);
+
+const ownerFields = {
   id,
-  name: groupNameSchema,
+  chosenAt: added(anyOf(DATED_FIELDS, isoTime)),
+  olderChoices: added(z.array(z.object({ checksum: z.int(), until: isoTime })).max(KEPT_OLDER_CHOICES)),
+};
+
+export const fileGroupSchema = z.object({
+  ...ownerFields,
+  name: groupNameSchema.transform((name) => (comparableName(name) ? name : "Unnamed group")),
+  sortOrder: groupSchema.shape.sortOrder,
   mode: oneOf(MODES),
-  powerMode: oneOf(POWER_MODES),
+  powerMode,
   createdAt: isoTime,
   powerModeChosen: flag.default(true),
   nameEditedAt: added(isoTime),
   scheduleEditedAt: added(isoTime),
   powerModeEditedAt: added(isoTime),
+  chosenName: added(groupNameSchema),
 });
+export type FileGroup = z.infer<typeof fileGroupSchema>;
 
-/** Its ids are still as typed, since only the protocol can read them. */
-export const fileDeviceSchema = deviceSchema.extend({
-  id,
+function observation<Value>(value: z.ZodType<Value>): z.ZodOptional<z.ZodType<Observation<Value>>> {
+  const dates = {
+    at: isoTime,
+    since: isoTime,
+    heldChoiceAt: isoTime.or(z.literal(UNDATED)),
+    unkeptAt: isoTime,
+  };
+  return z
+    .object({ value: value.nullable(), lost: value, ...dates })
+    .partial()
+    .optional();
+}
+
+/** Its hwIds are still as typed, since only the protocol can read them. */
+export const fileDeviceSchema = z.object({
+  ...ownerFields,
   hwId: text("must be text"),
   name: z.preprocess(
     (name) => (typeof name === "string" && name.length < 1000 && !comparableName(name) ? null : name),
@@ -101,34 +137,46 @@ export const fileDeviceSchema = deviceSchema.extend({
     .max(MAX_TEXT_FROM_LAMP, FIRMWARE_RULE)
     .transform(cleanLampText)
     .nullable(),
+  meshAddress: meshAddressSchema.nullable(),
   lastSeenAt: isoTime.nullable(),
   lastSyncAt: isoTime.nullable(),
   mode: oneOf(MODES).nullable().default(null),
-  powerMode: oneOf(POWER_MODES).nullable().default(null),
+  powerMode: powerMode.nullable().default(null),
   formerHwIds: added(
     z.array(text("must be text"), { error: "must be a list" }).max(KEPT_FORMER_HW_IDS, "is too long a list"),
   ),
+  deletedGroupId: added(id),
   customSchedule: flag.default(false),
   customPowerMode: flag.default(false),
-  ownSchedule: added(
+  ownSchedule: added(z.object({ value: schedule, origin, chosen: added(schedule) })),
+  ownPowerMode: added(z.object({ value: powerMode, origin, chosen: added(powerMode) })),
+  spareSchedule: added(schedule),
+  confirmedAt: added(isoTime),
+  observations: added(
     z.object({
-      value: scheduleSchema.refine(fitsTheNight, "must last at most 12 h"),
-      origin: ownOriginSchema,
+      choices: z.int().optional(),
+      schedule: observation(schedule),
+      powerMode: observation(powerMode),
+      clock: observation(z.number()),
+      mesh: observation(z.object({ groupId: id.nullable(), address: meshAddressSchema.nullable() })),
     }),
   ),
-  ownPowerMode: added(z.object({ value: oneOf(POWER_MODES), origin: ownOriginSchema })),
-  confirmedAt: added(isoTime),
+  verdicts: added(anyOf(VERDICT_KINDS, z.object({ isFault: flag, at: isoTime }))),
 });
-export type FileDevice = z.infer<typeof fileDeviceSchema> & { name: string };
+export type FileDevice = z.infer<typeof fileDeviceSchema>;
 
 export const fileOwedLeaveSchema = z.object({
   hwId: text("must be text"),
   groupId: id.nullable(),
   meshAddress: meshAddressSchema.nullable(),
 });
-export type FileOwedLeave = z.infer<typeof fileOwedLeaveSchema>;
 
-export const filePhotoSegmentSchema = storedSegmentSchema.extend({
+export const fileRemovalSchema = z.object({
+  of: text("must be text").regex(/^(group:[\w.:-]{1,64}|lamp:\d{1,10})$/, "must name a group or a lamp"),
+  at: isoTime,
+});
+
+export const filePhotoSegmentSchema = segmentSchema.extend({
   id,
   ownerType: oneOf(["group", "device"]),
   ownerId: id,

@@ -1,9 +1,9 @@
 import { format } from "date-fns/format";
 
-import type { HealthFault } from "../Lamps/LampHealth";
+import type { FindingKind } from "../Lamps/LampHealth";
 import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
-import type { Command, LightingSetting, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
+import type { Command, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
 import type { Target } from "../Lamps/Target";
 
@@ -21,11 +21,6 @@ export const SETTING_NAMES: Record<Setting, string> = {
   powerMode: "power mode",
   clock: "clock",
   mesh: "mesh join",
-};
-
-export const SETTING_TITLES: Record<LightingSetting, string> = {
-  schedule: "Schedule",
-  powerMode: "Power mode",
 };
 
 export const COMMAND_NAMES: Record<Command, string> = {
@@ -49,11 +44,13 @@ export const VERDICT_NAMES: Record<TestResult["verdict"], string> = {
   timeout: "Timeout",
 };
 
-export const HEALTH_FAULT_NAMES: Record<HealthFault["kind"], string> = {
+export const FINDING_NAMES: Record<FindingKind, string> = {
   dark: "Dark",
   notAnswering: "Not answering",
   lowBattery: "Low battery",
+  batteryTooHigh: "Battery too high",
   wontKeepSettings: "Won't keep settings",
+  notCheckedYet: "Not checked yet",
 };
 
 export const CLOCK_NOT_SET = "Clock not set";
@@ -113,6 +110,10 @@ export function dateTime(isoTime: string): string {
 
 export function dayAndMonth(isoTime: string): string {
   return format(isoTime, "d MMM");
+}
+
+export function dayWithYear(isoTime: string): string {
+  return format(isoTime, "d MMM yyyy");
 }
 
 export function dateTimeToSecond(isoTime: string): string {

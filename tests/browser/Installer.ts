@@ -5,13 +5,14 @@ import { expect, test, type Locator, type Page } from "@playwright/test";
 
 import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import type { LampState, Street } from "../../src/Simulator/Street";
+import { readWorkbook } from "../support/readWorkbook";
 
 declare const street: Street;
 
 let pickedFiles = 0;
 
 /** The MAC of the demo's lamp at pole `n`. */
-export const pole = (n: number) => `C4:7F:51:00:00:${String(n).padStart(2, "0")}`;
+export const pole = (n: number) => `C4:7F:51:00:${String(n).padStart(4, "0").replace(/\d\d/, "$&:")}`;
 
 /** Someone using the demo. Earlier pages stay in the DOM, so only what is visible counts. */
 export class Installer {
@@ -115,9 +116,17 @@ export class Installer {
   }
 
   async download(control: string) {
+    return (await this.downloadBytes(control)).toString();
+  }
+
+  async downloadBytes(control: string) {
     const download = this.page.waitForEvent("download");
     await this.tap(control);
-    return readFile(await (await download).path(), "utf8");
+    return readFile(await (await download).path());
+  }
+
+  async shareReport() {
+    return readWorkbook(await this.downloadBytes("Share report"));
   }
 
   loadStreet(lamps: LampSetup[]) {

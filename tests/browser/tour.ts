@@ -19,12 +19,16 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("add-lamp");
   await user.tap("Save");
   for (const n of [2, 3, 4, 5]) await user.bind(n);
-  await user.setPhone({ positionM: 90 });
+  await user.setPhone({ positionM: 150 });
+  await expect(user.text("Pole 5: Low battery")).toBeHidden();
   await user.tap("Scan", `Identify ${pole(6)}`);
   await expect(user.text("Should be lit now")).toBeVisible();
   await look("scan");
   await user.byId(`found-${pole(6)}`).click();
-  await user.tap("No group", "Save");
+  await user.tap("No group", "Save and next");
+  await expect(user.text("Pole 6: checked, no fault")).toBeVisible();
+  await look("scan-next");
+  await user.tap("Back");
   await user.setPhone({ positionM: 60 });
 
   await user.tap("Settings");
@@ -43,7 +47,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await user.tap("Back", "Back");
 
   await user.openGroup("Harbour Road");
-  await user.tap("Clock Sync");
+  await user.tap("Clock Sync", "Refresh");
   await summary("5 ok");
   await look("group-clocks");
   await user.tap("Back", "Lamp Control", "Photo");
@@ -80,9 +84,11 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("faults");
   await user.setLamp(4, { zeroCurrent: true });
   await user.alterLamp(2, { powerMode: "low" });
-  await user.tap("Done", "Simulated street", "Check as I walk");
+  await user.tap("Done", "Simulated street", "Stop", "Check as I walk");
   await expect(user.text("4 of 5 checked")).toBeVisible();
   await look("round");
+  await user.tap("Finish");
+  await look("finish");
   await user.tap("Finish", "3 need a visit");
   await look("needs-visit");
   await user.tap("Back", "Read Data");
@@ -96,7 +102,14 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("mesh");
   await user.tap("Add lamps", "Pole 6");
   await look("add-members");
-  await user.tap("Back", "Back");
+  await user.tap("Back", "Move lamps");
+  await user.control("From").fill("Pole 1");
+  await user.control("To").fill("Pole 2");
+  await look("move-lamps");
+  await user.tap("Back", "Back", "Lamp Control", "Photo", "Save", "Lamp Control", "Earlier schedules");
+  await look("earlier");
+  await user.tap("Back");
+  await expect(user.control("Stop")).toBeHidden();
 
   await user.openMember(2);
   await look("lamp");
@@ -108,7 +121,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await expect(user.byId("verdict")).toContainText("Pass");
   await look("test");
   await user.tap("Back", "Read Data");
-  await summary("1 ok");
+  await expect(user.text(/^Reading$/)).toBeVisible();
   await look("data");
   await user.tap("Back", "Move to group");
   await look("move");
@@ -122,7 +135,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await user.control("Search").fill("pole");
   await look("search");
 
-  await user.page.evaluate(() => localStorage.setItem("simulated-lamps:v2:timeSegments", "[cut"));
+  await user.page.evaluate(() => localStorage.setItem("simulated-lamps:v3:segments", "[cut"));
   await user.page.reload();
   await expect(user.control("Continue")).toBeVisible();
   await look("damage");

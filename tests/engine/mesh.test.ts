@@ -11,15 +11,15 @@ describe("the mesh", () => {
   test("gives a thousand lamps a thousand addresses in one pass", async () => {
     const world = await World.withGroup(1000, { timings: { advertiseMs: 2000 } });
     expect(new Set(range(1000).map((n) => world.lamp(n).meshAddress)).size).toBe(1000);
-    expect(world.words()).toEqual(Array(1000).fill("Confirmed"));
+    expect(world.words()).toEqual(Array(1000).fill("No schedule"));
   });
 
   test("does not take the answer to a join for that of a move made meanwhile", async () => {
     const world = await World.withGroup(1);
     const id = await world.edits.createGroup("Harbour");
-    await world.edits.join(id, [world.device(1).id], world.alone(1));
+    await world.move([1], id);
     await world.clock.until(() => world.writesTo(1).length === 1);
-    world.engine.queue.stop(await world.edits.join(world.group.id, [world.device(1).id], world.alone(1)));
+    world.engine.queue.stop(await world.move([1], world.group.id));
     await world.clock.advance(5000);
     expect([world.lamp(1).meshId, world.status(1).owed]).toEqual([meshIdOf(id), ["mesh"]]);
   });
@@ -50,7 +50,7 @@ describe("the mesh", () => {
     expect(world.device(1).groupId).toBe(world.group.id);
     world.set(1, { reachable: true });
     expect(await world.retry(runId)).toEqual(["ok"]);
-    expect([world.device(1).groupId, world.device(1).meshAddress, world.lamp(1).meshAddress]).toEqual([
+    expect([world.device(1).groupId, world.address(1), world.lamp(1).meshAddress]).toEqual([
       null,
       null,
       null,
@@ -75,7 +75,7 @@ describe("the mesh", () => {
     await world.edits.removeAnyway(world.device(1).id);
     const id = await world.edits.createGroup("Harbour");
     await world.save(EVENING, { kind: "group", id });
-    await world.ended(world.edits.join(id, [world.device(1).id], world.alone(1)));
+    await world.ended(world.move([1], id));
     expect(world.writesTo(1)).not.toContain("meshLeave");
     expect([world.lamp(1).meshId, world.holds(1), world.status(1).word]).toEqual([
       meshIdOf(id),
@@ -93,7 +93,7 @@ describe("the mesh", () => {
     await world.clock.until(() => world.isIdle);
     expect(world.lamp(1).meshAddress).toBeNull();
     const kept = Object.entries(world.site).flatMap(([name, records]) => (records.size > 0 ? name : []));
-    expect(kept).toEqual(["groups"]);
+    expect(kept).toEqual(["groups", "removals"]);
   });
 
   test.each(["leave", "unbind"] as const)(
@@ -112,13 +112,56 @@ describe("the mesh", () => {
     },
   );
 
+  test("gives one of two members with the same address another, and writes no setting", async () => {
+    const world = await World.holding(EVENING, 2);
+    const { meshAddress } = world.lamp(2);
+    world.street.alter(mac(1), { meshAddress });
+    await world.ended(world.lamps.readData(world.alone(1)));
+    expect(world.explanation(2)).toBe("Shares its mesh address · Owed: mesh join");
+    await world.catchUp();
+    expect([world.writesTo(1), world.writesTo(2), world.words()]).toEqual([
+      [],
+      ["meshAdd"],
+      ["Confirmed", "Confirmed"],
+    ]);
+    expect([world.lamp(1).meshAddress, world.lamp(2).meshAddress === meshAddress]).toEqual([
+      meshAddress,
+      false,
+    ]);
+  });
+
+  test.each<[string, (world: World) => Promise<unknown>]>([
+    ["Remove", (world) => world.ended(world.edits.leave(world.device(1)))],
+    ["Unbind", (world) => world.ended(world.edits.unbind(world.device(1)))],
+    ["a deletion of its group", (world) => world.edits.deleteGroup(world.group.id)],
+  ])("leaves a lamp in another group's mesh on %s", async (_, remove) => {
+    const world = await World.holding(EVENING, 1);
+    world.street.alter(mac(1), { meshId: 99 });
+    await world.check();
+    await remove(world);
+    await world.catchUp();
+    expect([world.device(1)?.groupId ?? null, world.writesTo(1), world.lamp(1).meshId]).toEqual([
+      null,
+      [],
+      99,
+    ]);
+  });
+
+  test("owes no leave to a removed lamp that another phone has meanwhile put in its own mesh", async () => {
+    const world = await World.holding(EVENING, 1);
+    await world.edits.removeAnyway(world.device(1).id);
+    world.street.alter(mac(1), { meshId: 99 });
+    await world.catchUp();
+    expect([world.writesTo(1), world.lamp(1).meshId]).toEqual([[], 99]);
+  });
+
   test("sends nothing more to the members of a deleted group", async () => {
     const world = await World.withGroup(4);
     await world.lamps.saveSchedule(world.group, EVENING);
     await world.clock.advance(700);
     await world.edits.deleteGroup(world.group.id);
     await world.clock.advance(20_000);
-    expect([world.street.frames(), world.isIdle, world.site.timeSegments.size]).toEqual([[], true, 0]);
+    expect([world.street.frames(), world.isIdle, world.site.segments.size]).toEqual([[], true, 0]);
   });
 });
 

@@ -15,6 +15,7 @@ import { ModeTabs } from "../../src/Pages/Control/ModeTabs";
 import { phoneFiles } from "../support/fakeFiles";
 import { android } from "../support/fakeKeepAwake";
 import { phone } from "../support/Phone";
+import { readWorkbook } from "../support/readWorkbook";
 
 jest.useFakeTimers();
 
@@ -57,6 +58,8 @@ test("Android's Back key closes a sheet, asks before typed changes are dropped, 
 
 test("a walk goes on, on the one engine, when Android mounts the app anew", async () => {
   await phone.installGroup(1);
+  await phone.tap("Lamp Control", "Save");
+  await phone.wait(2500);
   await phone.set(1, { reachable: false });
   await phone.tap("Power Mode", "Low", "Stop", "Update as I walk");
   const { street } = phone;
@@ -102,6 +105,18 @@ test("a shared file outlasts later shares for a day, and Settings says when the 
   expect(later).toEqual([foreign, first, second, ownFile]);
   expect(await cacheAfterShare(2)).toEqual([foreign, later[3], ownFile]);
   expect(screen.getByText(/^Last file made/)).toBeOnTheScreen();
+});
+
+test("the report reaches the share sheet as a whole workbook, with its type for Android and for iOS", async () => {
+  await phone.installGroup(2);
+  await phone.tap("Share report");
+  const { bytes, ...share } = phoneFiles.lastShare!;
+  expect(share).toEqual({
+    uri: expect.stringMatching(/\/street-lamps-report-[\d-]+\.xlsx$/),
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    UTI: "org.openxmlformats.spreadsheetml.sheet",
+  });
+  expect(await readWorkbook(bytes)).toMatchObject([{ Pole: "Pole 1" }, { Pole: "Pole 2" }]);
 });
 
 test("the slider is hidden from screen readers beside a named field, and answers a tap on iOS", async () => {
@@ -167,7 +182,7 @@ describe("a screen reader", () => {
     ]);
     await phone.set(2, { reachable: false });
     expect(await heard(() => phone.tap("Power Mode", "High", "Back"))).toEqual([
-      "Main Street: 1 ok · 1 timeout. Power mode write. Not ok: Pole 2",
+      "Main Street: 1 ok · 1 timeout. Power mode write. Not heard from here, further down the street or off: Pole 2",
     ]);
     expect(await heard(() => phone.tapText("Main Street"))).toEqual([]);
   });

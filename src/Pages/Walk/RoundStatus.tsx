@@ -1,39 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
-import { Hint, ProgressBar } from "../../Components/Cards";
+import { ProgressBar } from "../../Components/Cards";
 import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { sortByName } from "../../Lamps/Names";
-import type { RoundProgress } from "../../Lamps/Round";
+import type { GroupOrSite } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useSite } from "../../Providers/EngineState";
-import { useActiveWalk } from "../../Providers/RunState";
-import { nameOfTargets, someNames } from "../../Wording/Phrases";
+import { dayAndMonth } from "../../Wording/Phrases";
+import type { Navigator } from "../Routes";
+import { useRound } from "./useRound";
 
-/** How far the maintenance round has come, whether it is running or paused. */
-export function RoundStatus({
-  progress: { targets, total, unchecked },
-}: {
-  progress: RoundProgress;
-}): ReactElement {
+/** How far the round of a page's lamps has come, and its Finish. */
+export function RoundStatus({ target }: { target: GroupOrSite }): ReactElement | undefined {
+  const navigation = useNavigation<Navigator>();
   const { walkActions } = useEngine();
-  const site = useSite();
-  const isChecking = useActiveWalk()?.operation.type === "check";
-  const finish = useAction(() => walkActions.finishRound());
+  const round = useRound(target);
+  const finish = useAction(async () => {
+    const question = walkActions.finishQuestion(target);
+    if (question.unchecked.length > 0) navigation.navigate("FinishRound", { target });
+    else await walkActions.finishRound(question, []);
+  });
+  if (!round) return undefined;
+
+  const { total, unchecked, since } = round;
   const done = total - unchecked.length;
   return (
-    <>
-      <HorizontalStack testID="round-status">
-        <VerticalStack role="status">
-          <ThemedText kind="row">{`${done} of ${total} checked`}</ThemedText>
-          <Hint>{`${nameOfTargets(site, targets)}${isChecking ? "" : " · paused"}`}</Hint>
-        </VerticalStack>
-        <Button label="Finish" icon="flag-checkered" onPress={finish} />
-      </HorizontalStack>
-      <ProgressBar done={done} total={total} />
-      <Hint>{`Finishing now lists ${someNames(sortByName(unchecked))} for a visit.`}</Hint>
-    </>
+    <HorizontalStack testID="round-status">
+      <VerticalStack role="status" style={{ gap: 6 }}>
+        <ThemedText kind="label">
+          {`${done} of ${total} checked${since ? ` since ${dayAndMonth(since)}` : ""}`}
+        </ThemedText>
+        <ProgressBar done={done} total={total} />
+      </VerticalStack>
+      <Button isCompact label="Finish" onPress={finish} />
+    </HorizontalStack>
   );
 }

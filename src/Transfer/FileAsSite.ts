@@ -1,0 +1,185 @@
+import { chosenLighting, chosenMesh, type Chosen } from "../Lamps/Choices";
+import { wasGivenByChoice } from "../Lamps/LampNeeds";
+import { fallbackLampName } from "../Lamps/Names";
+import {
+  observationWithoutHistory,
+  VERDICT_KINDS,
+  type Observation,
+  type Verdicts,
+} from "../Lamps/Observations";
+import {
+  DATED_FIELDS,
+  MODES,
+  type ChoiceDates,
+  type Device,
+  type LightingValue,
+  type Mode,
+  type Schedule,
+} from "../Lamps/Records";
+import { byHwId, emptySite, segmentsKey, type EditableSite, type Owner, type Site } from "../Lamps/Site";
+import { sameValue, type SettingValue } from "../Lamps/Values";
+import { isInFuture, type PhoneTime } from "../Time/Clock";
+import { earliest, pastDate, UNDATED } from "../Time/Dates";
+import { checksumOfChoices } from "./ExportFile";
+import type { FileDevice, FileGroup } from "./FileFormat";
+import type { CheckedFile } from "./ReadFile";
+
+/** A record with `chosenAt` vouches that a choice without a date there is old. Otherwise the file gives no date. */
+function choiceDates(
+  chosenAt: ChoiceDates | undefined,
+  now: number,
+  editedAt: ChoiceDates = {},
+): ChoiceDates {
+  const dates: ChoiceDates = {};
+  for (const field of DATED_FIELDS) {
+    const date = chosenAt ? (chosenAt[field] ?? UNDATED) : editedAt[field];
+    if (date !== undefined && !isInFuture(date, now)) dates[field] = date;
+  }
+  return dates;
+}
+
+function putSchedules(
+  site: EditableSite,
+  owner: Owner,
+  scheduleOf: (mode: Mode) => Schedule | undefined,
+): void {
+  const schedules = MODES.flatMap((mode) => scheduleOf(mode) ?? []);
+  if (schedules.length > 0)
+    site.segments.set(segmentsKey(owner), Object.fromEntries(schedules.map((each) => [each.mode, each])));
+}
+
+function addGroup(site: EditableSite, file: CheckedFile, group: FileGroup, now: number): void {
+  const { id, mode, sortOrder, createdAt, chosenAt, olderChoices, scheduleEditedAt } = group;
+  const scheduleOf = (each: Mode): Schedule | undefined => file.schedules[each].get(`group:${id}`);
+  const editedAt = {
+    name: group.nameEditedAt,
+    mode: scheduleEditedAt,
+    [mode]: scheduleEditedAt,
+    powerMode: group.powerModeEditedAt,
+  };
+  const unnumbered = /^(.+) \(\d+\)$/s.exec(group.name)?.[1];
+  putSchedules(site, { kind: "group", id }, scheduleOf);
+  site.groups.set(id, {
+    id,
+    name: unnumbered && group.chosenName?.startsWith(unnumbered) ? group.chosenName : group.name,
+    // The format has no blank for the mode.
+    mode: mode === "time" && !scheduleOf(mode) ? null : mode,
+    powerMode: group.powerModeChosen ? group.powerMode : null,
+    chosenAt: choiceDates(chosenAt, now, editedAt),
+    olderChoices,
+    sortOrder,
+    createdAt,
+  });
+}
+
+/** The flag alone says that what the lamp holds is its own. */
+function ownValue<Value extends LightingValue>(
+  own: { value: Value; origin: string; chosen?: Value } | undefined,
+  heldIfCustom: Value | null | false | undefined,
+): Value | undefined {
+  return own ? (own.origin === "alone" ? own.value : own.chosen) : heldIfCustom || undefined;
+}
+
+function addDevice(site: EditableSite, file: CheckedFile, inFile: FileDevice, now: number): Device {
+  const { id, hwId, groupId, formerHwIds, olderChoices, spareSchedule } = inFile;
+  const rowsOf = (mode: Mode | null): Schedule | undefined =>
+    mode ? file.schedules[mode].get(`device:${id}`) : undefined;
+  const own = ownValue(inFile.ownSchedule, inFile.customSchedule && rowsOf(inFile.mode));
+  putSchedules(site, { kind: "lamp", id }, (mode) => {
+    const spelledOut = [own, spareSchedule].find((each) => each?.mode === mode);
+    const rows = mode === inFile.mode ? undefined : rowsOf(mode);
+    // Without `chosenAt`, its segments can be older than an own schedule that it does not hold.
+    return inFile.chosenAt || sameValue(rows, spelledOut) ? (rows ?? spelledOut) : (spelledOut ?? rows);
+  });
+  const device: Device = {
+    id,
+    name: inFile.name ?? fallbackLampName(hwId),
+    mode: own?.mode ?? null,
+    powerMode: ownValue(inFile.ownPowerMode, inFile.customPowerMode && inFile.powerMode) ?? null,
+    chosenAt: choiceDates(inFile.chosenAt, now),
+    olderChoices,
+    hwId,
+    groupId,
+    deletedGroupId: groupId === null ? inFile.deletedGroupId : undefined,
+    formerHwIds,
+  };
+  site.devices.set(id, device);
+  return device;
+}
+
+function addObservations(
+  site: EditableSite,
+  file: CheckedFile,
+  inFile: FileDevice,
+  device: Device,
+  time: PhoneTime,
+): void {
+  const { hwId, mode, meshAddress, lastSyncAt, confirmedAt, observations: stated = {} } = inFile;
+  const known = (date: string | null | undefined): string | undefined =>
+    (date && pastDate(date, time.now)) || undefined;
+  const wasEditedByHand = stated.choices !== checksumOfChoices(site, device);
+  const read = <Value extends SettingValue>(
+    history: Observation<Value> | undefined,
+    value: Value | null | undefined,
+    chosen: Chosen<Value>,
+    { isElsewhere = false, at = confirmedAt ?? inFile.lastSeenAt } = {},
+  ): Observation<Value> | undefined => {
+    if (value !== null && value !== undefined && (!history || wasEditedByHand))
+      return observationWithoutHistory({ value, at: known(history ? history.at : at) }, chosen, isElsewhere);
+    if (!history) return undefined;
+    const { since, heldChoiceAt, lost, unkeptAt } = history;
+    return {
+      value: value ?? history.value,
+      at: known(history.at),
+      since,
+      heldChoiceAt,
+      lost,
+      unkeptAt: known(unkeptAt),
+    };
+  };
+
+  const place =
+    meshAddress === null
+      ? site.observations.get(hwId)?.mesh?.value
+      : { groupId: (stated.mesh?.value ?? inFile).groupId, address: meshAddress };
+  const syncedOffset = stated.clock || lastSyncAt === null ? undefined : time.utcOffsetMin;
+  site.observations.set(hwId, {
+    schedule: read(
+      stated.schedule,
+      mode && file.schedules[mode].get(`device:${inFile.id}`),
+      chosenLighting(site, device, "schedule"),
+      { isElsewhere: inFile.ownSchedule?.origin === "elsewhere" },
+    ),
+    powerMode: read(stated.powerMode, inFile.powerMode, chosenLighting(site, device, "powerMode"), {
+      isElsewhere: inFile.ownPowerMode?.origin === "elsewhere",
+    }),
+    clock: read(stated.clock, syncedOffset, { at: UNDATED }, { at: confirmedAt ?? lastSyncAt }),
+    mesh: read(stated.mesh, place, chosenMesh(site, device), {
+      isElsewhere: !wasGivenByChoice(stated.mesh ?? {}),
+    }),
+    firmware: inFile.firmware || undefined,
+    answeredAt: known(inFile.lastSeenAt),
+    syncedAt: known(lastSyncAt),
+  });
+  const verdicts: Verdicts = {};
+  for (const kind of VERDICT_KINDS) {
+    const verdict = inFile.verdicts?.[kind];
+    if (verdict && known(verdict.at))
+      verdicts[kind] = { isFault: verdict.isFault, at: verdict.at, isReported: true };
+  }
+  site.verdicts.set(hwId, verdicts);
+}
+
+/** The file as the site of the phone that made it. Its lamps are in order of hwId, whatever order it had. */
+export function fileAsSite(file: CheckedFile, time: PhoneTime): Site {
+  const site = emptySite();
+  for (const { of, at } of file.removals)
+    site.removals.set(of, { at: earliest(at, new Date(time.now).toISOString()) });
+  for (const { hwId, groupId, meshAddress } of file.owedLeaves)
+    site.observations.set(hwId, { mesh: { value: { groupId, address: meshAddress } } });
+  for (const group of [...file.groups].sort((a, b) => a.sortOrder - b.sortOrder))
+    addGroup(site, file, group, time.now);
+  for (const inFile of [...file.devices].sort(byHwId))
+    addObservations(site, file, inFile, addDevice(site, file, inFile, time.now), time);
+  return site;
+}

@@ -1,0 +1,158 @@
+import type { LightingValue } from "../../../src/Lamps/Records";
+import type { World } from "../World";
+import { choicesInFile } from "./ExportedChoices";
+import { judgeFrame } from "./Frames";
+import { LampLedger } from "./LampLedger";
+import { JUDGED_SETTINGS, scheduleText, type ControllerTraits } from "./LampValues";
+import { followLink } from "./Links";
+import { PhoneLedger } from "./PhoneLedger";
+import { hasUnsavedData, resultRowsOf, screensOf } from "./PhoneScreens";
+import {
+  contradictionsInResult,
+  contradictionsInSummaries,
+  contradictionsInTally,
+  untruthsInNewResult,
+} from "./ResultRules";
+import { untruthsInConfirmed, untruthsInDate, untruthsInRow } from "./RowRules";
+import { wronglyLeft } from "./WriteRules";
+
+/** Watches a street from outside, and collects all that a phone claims or does against the rules. */
+export class StreetJudge {
+  readonly complaints: string[] = [];
+  readonly lamps: LampLedger[];
+  readonly phones: PhoneLedger[];
+  /** False once some phone's clock has been wrong: dates then settle nothing. */
+  trustsDates = true;
+  /** When a user of any phone last bound or restored each record. */
+  readonly addedAt = new Map<string, number>();
+  private readonly lastStates = new Map<PhoneLedger, unknown[]>();
+  private readonly judgedResults = new WeakSet<object>();
+  private readonly runStarts = new Map<string, number>();
+
+  constructor(
+    worlds: World[],
+    readonly traits: ControllerTraits,
+  ) {
+    const { street } = worlds[0]!;
+    this.lamps = [...street.lamps.values()].map((lamp, place) => new LampLedger(place + 1, lamp));
+    this.phones = worlds.map((world, place) => new PhoneLedger(`phone ${place}`, world, traits));
+    const deliver = street.deliver.bind(street);
+    street.deliver = (lamp, packet) => {
+      judgeFrame(this, this.lamp(lamp.hwId), packet);
+      return deliver(lamp, packet);
+    };
+  }
+
+  get now() {
+    return this.phones[0]!.world.clock.now();
+  }
+
+  lamp(hwId: string) {
+    return this.lamps.find((lamp) => lamp.hwId === hwId)!;
+  }
+
+  keptText(value: LightingValue) {
+    return typeof value === "string" ? value : scheduleText(value, this.traits.brightnessStep);
+  }
+
+  complain(phone: PhoneLedger, about: string, untruths: Iterable<string>) {
+    for (const untruth of untruths) this.complaints.push(`${phone.name}, ${about}: ${untruth}`);
+  }
+
+  noteChangeUnseen(lamp: LampLedger, phones = this.phones) {
+    for (const phone of phones) phone.with(lamp).changedUnseenAt = this.now;
+  }
+
+  /** The user's action may change the choices that start with one of `mayChange`, and no others. */
+  async userChooses<T>(phone: PhoneLedger, mayChange: string[], action: () => Promise<T>) {
+    const result = await action();
+    this.followChoices(phone, mayChange);
+    return result;
+  }
+
+  /** What could not be stored dies with the app. */
+  async restart(phone: PhoneLedger) {
+    const losesData = hasUnsavedData(phone.world);
+    await phone.world.restart();
+    if (!losesData) return;
+    this.trustsDates = false;
+    phone.choices.follow(choicesInFile(phone.world.export()), NaN);
+    for (const lamp of this.lamps) this.noteChangeUnseen(lamp, [phone]);
+  }
+
+  /** To be called between any two timers. */
+  look() {
+    for (const lamp of this.lamps) lamp.noteTroubles(this.now);
+    for (const phone of this.phones) {
+      const { site, radio, street, clock, clockErrorMs, engine } = phone.world;
+      const choices = [site.groups, site.devices, site.segments];
+      const records = [site.observations, site.lampNotes, site.verdicts, clockErrorMs, clock.offsetMin];
+      const state = [
+        ...choices,
+        ...records,
+        radio.links.size,
+        street.linkedLamps.size,
+        engine.runs.getState(),
+      ];
+      const firstChange = state.findIndex((part, place) => part !== this.lastStates.get(phone)?.[place]);
+      if (firstChange < 0) continue;
+      this.lastStates.set(phone, state);
+      if (firstChange < choices.length) this.followChoices(phone, [...phone.awaited], false);
+      else if (firstChange < choices.length + records.length) phone.screens = screensOf(phone.world);
+      for (const lamp of this.lamps) followLink(phone, lamp, this.now);
+      for (const lamp of this.lamps) this.judgeRow(phone, lamp);
+      this.judgeRuns(phone);
+      this.complain(phone, "Home", contradictionsInTally(phone));
+    }
+  }
+
+  /** Brings the phone's ledger up to date with its export. */
+  followChoices(phone: PhoneLedger, mayChange: string[], isUsersDoing = true) {
+    const unbound = this.lamps.filter(({ hwId }) => !phone.choices.pole(hwId));
+    const changes = phone.choices.follow(choicesInFile(phone.world.export()), this.now);
+    for (const { hwId } of unbound) if (phone.choices.pole(hwId)) this.addedAt.set(hwId, this.now);
+    const unasked = changes.filter((change) => !mayChange.some((start) => change.startsWith(start)));
+    this.complain(phone, "changed unasked", unasked);
+    phone.screens = screensOf(phone.world);
+    for (const lamp of this.lamps) {
+      const dealings = phone.with(lamp);
+      lamp.boundAt = this.addedAt.get(lamp.hwId) ?? 0;
+      if (dealings.link && isUsersDoing) dealings.link.wasAnnounced = true;
+      if (!phone.row(lamp)) dealings.heldChoiceAt = {};
+      for (const setting of JUDGED_SETTINGS) lamp.noteChosen(setting, phone.wanted(lamp, setting));
+    }
+  }
+
+  private judgeRow(phone: PhoneLedger, lamp: LampLedger) {
+    const row = phone.row(lamp);
+    if (!row) return;
+    const about = `lamp ${lamp.n}`;
+    this.complain(phone, about, untruthsInConfirmed(phone, lamp, row));
+    this.complain(phone, about, untruthsInRow(phone, lamp, row));
+    if (!this.trustsDates) return;
+    this.complain(phone, about, untruthsInDate(phone, lamp, row));
+    this.complain(phone, about, wronglyLeft(phone, lamp, row));
+  }
+
+  private judgeRuns(phone: PhoneLedger) {
+    for (const run of phone.world.engine.runs.getState()) {
+      const key = `${phone.name} ${run.id}`;
+      const startedAt = this.runStarts.get(key) ?? this.now;
+      this.runStarts.set(key, startedAt);
+      this.complain(phone, run.operation, contradictionsInSummaries(phone, run));
+      for (const { hwId, result } of resultRowsOf(run)) {
+        if (!result) continue;
+        const lamp = this.lamp(hwId);
+        const about = `${run.operation} of lamp ${lamp.n}`;
+        this.complain(phone, about, contradictionsInResult(phone, lamp, run, result));
+        if (this.judgedResults.has(result)) continue;
+        this.judgedResults.add(result);
+        const wasTaken = this.phones.some(
+          (other) => other !== phone && other.with(lamp).linkedUntil >= startedAt,
+        );
+        const wasReachable = lamp.troubledUntil < startedAt && !wasTaken;
+        this.complain(phone, about, untruthsInNewResult(phone, lamp, run, result, wasReachable));
+      }
+    }
+  }
+}
