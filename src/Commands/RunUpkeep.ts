@@ -1,6 +1,6 @@
 // Keeps a run true to the site: which lamps it is for, and how long their results stand.
 
-import type { LampContext } from "../Lamps/Choices";
+import type { Knowledge } from "../Lamps/Choices";
 import { lampNeeds } from "../Lamps/LampNeeds";
 import { addressRivalsOf } from "../Lamps/MeshAddress";
 import { devicesByHwId, type Collection, type Site } from "../Lamps/Site";
@@ -18,11 +18,6 @@ import {
   type Run,
 } from "./Run";
 import type { RunChange } from "./RunList";
-
-export interface Knowledge {
-  site: Site;
-  context: LampContext;
-}
 
 type Request = Pick<Run, "operation" | "targets" | "walks">;
 

@@ -1,6 +1,6 @@
 // What the user is told before a choice replaces something.
 
-import { groupFollowedBy, lightingOf, type LampContext } from "../Lamps/Choices";
+import { groupFollowedBy, lightingOf, type Knowledge } from "../Lamps/Choices";
 import { sortByName } from "../Lamps/Names";
 import { overrideOf, type Override } from "../Lamps/Overrides";
 import type { Device, Group, LightingValue } from "../Lamps/Records";
@@ -9,11 +9,6 @@ import type { GroupOrLamp } from "../Lamps/Target";
 import { sameValue, settingOf } from "../Lamps/Values";
 import { NAMES_IN_A_WARNING, SETTING_NAMES, someNames } from "../Wording/Phrases";
 import { briefValue } from "../Wording/ScheduleText";
-
-interface Knowledge {
-  site: Site;
-  context: LampContext;
-}
 
 /** Whether choosing this value for one lamp ends its following its group. */
 export function makesCustom(site: Site, target: GroupOrLamp, value: LightingValue): boolean {

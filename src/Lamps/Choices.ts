@@ -19,6 +19,11 @@ export interface LampContext extends PhoneTime {
   keptSchedule: (schedule: Schedule) => Schedule;
 }
 
+export interface Knowledge {
+  site: Site;
+  context: LampContext;
+}
+
 /** A group's or a lamp's choices, as they are compared between phones. `null` is none. */
 export interface Choices {
   name: string;

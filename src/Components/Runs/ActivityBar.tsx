@@ -12,7 +12,7 @@ import {
   type Run,
 } from "../../Commands/Run";
 import { summarizeRun } from "../../Commands/RunSummary";
-import type { Knowledge } from "../../Commands/RunUpkeep";
+import type { Knowledge } from "../../Lamps/Choices";
 import { roundOf } from "../../Lamps/Round";
 import { lampsOf } from "../../Lamps/Target";
 import { announce } from "../../Platform/ScreenReader";
