@@ -97,7 +97,7 @@ export function groupOf(site: Site, device: Device): Group | undefined {
   return device.groupId === null ? undefined : site.groups.get(device.groupId);
 }
 
-export function membersOf(site: Site, groupId: string | null): Device[] {
+export function membersOf(site: Pick<Site, "devices">, groupId: string | null): Device[] {
   return [...site.devices.values()].filter((device) => device.groupId === groupId);
 }
 

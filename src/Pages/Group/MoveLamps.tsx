@@ -10,7 +10,7 @@ import { Page } from "../../Components/Page";
 import { TargetPageHeader } from "../../Components/PageHeader";
 import { useAction } from "../../Components/useAction";
 import { groupNameProblem, sortByName } from "../../Lamps/Names";
-import { orderedGroups } from "../../Lamps/Site";
+import { membersOf, orderedGroups } from "../../Lamps/Site";
 import { groupTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
@@ -30,10 +30,8 @@ export function MoveLamps({ navigation, route }: PageProps<"MoveLamps">): ReactE
   const palette = usePalette();
   const site = useSite();
   const move = useMove();
-  const members = useMemo(
-    () => sortByName([...site.devices.values()].filter((device) => device.groupId === groupId)),
-    [site.devices, groupId],
-  );
+  const { devices } = site;
+  const members = useMemo(() => sortByName(membersOf({ devices }, groupId)), [devices, groupId]);
   const picking = useLampPicking(members);
   const [place, setPlace] = useState<{ id: string; name: string }>();
   const [newName, setNewName] = useState("");

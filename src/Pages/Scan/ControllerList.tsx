@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { memo, useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -154,7 +154,7 @@ export function ControllerList({
   const endedBeforeOpening = useEndedBeforeOpening();
   const runs = useRuns().filter((run) => !endedBeforeOpening(run));
   const obstacle = useObstacle();
-  const bound = useMemo(() => devicesByHwId(site), [site]);
+  const bound = devicesByHwId(site);
   const [{ found, strongestHwId, secondsLeft }, scanAgain] = useSearch();
   const searching = secondsLeft > 0;
   const outcome = `${counted(found.length, "controller")} found`;
