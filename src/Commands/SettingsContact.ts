@@ -13,9 +13,8 @@ import { isClockWrong, isUnsettled, lampNeeds, type LampNeeds } from "../Lamps/L
 import type { SettingsReport } from "../Lamps/LampReports";
 import { addressToJoinWith } from "../Lamps/MeshAddress";
 import { SETTINGS, type Device, type Setting } from "../Lamps/Records";
-import { withoutSegmentIds } from "../Lamps/Schedule";
 import { notesOf, observationsOf, type Site } from "../Lamps/Site";
-import { sameJson, sameValue, type SettingValue } from "../Lamps/Values";
+import { sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
 import type { LampProtocol } from "../Protocol/LampProtocol";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { localTimeOf, SECOND, watchForClockJump } from "../Time/Clock";
@@ -57,10 +56,9 @@ function driftOf(lampTime: number, phoneTime: number, exchangeMs: number): numbe
 
 function valueToWrite(draft: SiteDraft, device: Device, setting: Setting): SettingValue | null | undefined {
   const { value } = lampNeeds(draft.site, device, draft.context)[setting].chosen;
-  if (!value || typeof value !== "object") return value;
-  return "mode" in value
-    ? withoutSegmentIds(value)
-    : { ...value, address: addressToJoinWith(draft.site, device) };
+  return value && typeof value === "object" && "groupId" in value
+    ? { ...value, address: addressToJoinWith(draft.site, device) }
+    : withoutSegmentIds(value);
 }
 
 /** A contact that writes and reads back settings, step by step as `nextStep` plans them. */

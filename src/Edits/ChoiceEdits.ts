@@ -17,9 +17,8 @@ import {
   type LightingValue,
   type OlderChoice,
 } from "../Lamps/Records";
-import { withoutSegmentIds } from "../Lamps/Schedule";
 import { segmentsKey, type Owner } from "../Lamps/Site";
-import { checksumOfValue, sameJson } from "../Lamps/Values";
+import { checksumOfValue, sameJson, withoutSegmentIds } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { latest, pastDate } from "../Time/Dates";
 import { keepReplacedSchedules, storedSchedulesOf } from "./EarlierScheduleEdits";
@@ -119,10 +118,6 @@ export function dateOfNewChoice(
   return new Date(Math.max(now, previous + 1)).toISOString();
 }
 
-function withoutIds(value: Choices[keyof Choices] | undefined): typeof value {
-  return value && typeof value === "object" ? withoutSegmentIds(value) : value;
-}
-
 /** The user's choices. Only those that change something are stored and dated. */
 export function choose(draft: SiteDraft, record: Group | Device, change: Partial<Choices>): void {
   const owner = ownerOf(record);
@@ -130,11 +125,12 @@ export function choose(draft: SiteDraft, record: Group | Device, change: Partial
   const present = choicesOf(draft.site, stored);
   const fields = CHOICE_FIELDS.filter(
     (field) =>
-      change[field] !== undefined && !sameJson(withoutIds(change[field]), withoutIds(present[field])),
+      change[field] !== undefined &&
+      !sameJson(withoutSegmentIds(change[field]), withoutSegmentIds(present[field])),
   );
   if (fields.length === 0) return;
   const at = dateOfNewChoice(draft, ...Object.values(stored.chosenAt));
-  const values = Object.fromEntries(fields.map((field) => [field, withoutIds(change[field])]));
+  const values = Object.fromEntries(fields.map((field) => [field, withoutSegmentIds(change[field])]));
   putChoices(draft, owner, values, Object.fromEntries(fields.map((field) => [field, at])));
 }
 

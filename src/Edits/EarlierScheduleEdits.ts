@@ -2,9 +2,8 @@ import { lightingOf } from "../Lamps/Choices";
 import { earlierSchedulesOf } from "../Lamps/EarlierSchedules";
 import { KEPT_EARLIER_SCHEDULES } from "../Lamps/Limits";
 import { MODES, type EarlierSchedule, type Group } from "../Lamps/Records";
-import { withoutSegmentIds } from "../Lamps/Schedule";
 import { segmentsKey, type Site } from "../Lamps/Site";
-import { sameJson, sameValue } from "../Lamps/Values";
+import { sameJson, sameValue, withoutSegmentIds } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { latest } from "../Time/Dates";
 

@@ -2,9 +2,8 @@ import { groupFollowedBy, lightingOf } from "../Lamps/Choices";
 import { earlierSchedulesOf } from "../Lamps/EarlierSchedules";
 import { overrideOf } from "../Lamps/Overrides";
 import type { Device, LightingSetting, LightingValue, Schedule } from "../Lamps/Records";
-import { withoutSegmentIds } from "../Lamps/Schedule";
 import { membersOf } from "../Lamps/Site";
-import { sameValue, settingOf } from "../Lamps/Values";
+import { sameValue, settingOf, withoutSegmentIds } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { choicesFor, choose } from "./ChoiceEdits";
 import { orderUnlessHeld } from "./Orders";
@@ -54,7 +53,7 @@ export function noteSave(draft: SiteDraft, choices: GroupChoice<Schedule>[]): vo
   const id = draft.newId();
   const saves = choices.map(({ groupId, value }) => {
     const before = lightingOf(draft.site, draft.group(groupId), "schedule").value;
-    return { groupId, lastSave: { id, before: before && withoutSegmentIds(before), after: value } };
+    return { groupId, lastSave: { id, before: withoutSegmentIds(before), after: value } };
   });
   if (saves.every(({ lastSave }) => sameValue(lastSave.before, lastSave.after))) return;
   for (const { groupId, lastSave } of saves)

@@ -27,11 +27,6 @@ export function startOfSegment(schedule: TimeSchedule, index: number): number {
   return schedule.startMinute + minutesOf(schedule.segments.slice(0, index));
 }
 
-export function withoutSegmentIds<S extends Schedule>(schedule: S): S {
-  const segments = schedule.segments.map(({ durationMin, brightness }) => ({ durationMin, brightness }));
-  return { ...schedule, segments };
-}
-
 /** Equal for two schedules that light alike, however their segments are cut. */
 export function lightPatternOf(schedule: Schedule): string {
   const evening = eveningSegments(schedule);

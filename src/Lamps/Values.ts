@@ -22,6 +22,15 @@ export function settingOf(value: LightingValue): LightingSetting {
   return typeof value === "string" ? "powerMode" : "schedule";
 }
 
+/** Anything but a schedule comes back as it is. */
+export function withoutSegmentIds<Value extends SettingValue | string | null | undefined>(
+  value: Value,
+): Value {
+  if (typeof value !== "object" || value === null || !("mode" in value)) return value;
+  const segments = value.segments.map(({ durationMin, brightness }) => ({ durationMin, brightness }));
+  return { ...value, segments };
+}
+
 const lightPatterns = new WeakMap<Schedule, string>();
 
 /** Equal for values that do the same. A mesh's address is no part of it. */

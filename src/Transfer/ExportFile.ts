@@ -16,7 +16,7 @@ import {
   type Mode,
   type Schedule,
 } from "../Lamps/Records";
-import { startOfSegment, withoutSegmentIds } from "../Lamps/Schedule";
+import { startOfSegment } from "../Lamps/Schedule";
 import {
   byHwId,
   devicesByHwId,
@@ -26,7 +26,7 @@ import {
   verdictsOf,
   type Site,
 } from "../Lamps/Site";
-import { keyOfValue, sameJson, sameValue, type SettingValue } from "../Lamps/Values";
+import { keyOfValue, sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
 import { latest, UNDATED } from "../Time/Dates";
 import { FILE_FORMAT, FILE_VERSION, type FileSegment } from "./FileFormat";
 import { datedFileName, type NamedFile } from "./NamedFile";
@@ -53,9 +53,7 @@ function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSeg
 }
 
 function bare(value: SettingValue | null | undefined): SettingValue | undefined {
-  return value && typeof value === "object" && "mode" in value
-    ? withoutSegmentIds(value)
-    : (value ?? undefined);
+  return withoutSegmentIds(value) ?? undefined;
 }
 
 /** Tells an import whether what is chosen for the lamp was edited in the file by hand. */

@@ -22,7 +22,8 @@ import {
   startMinuteSchema,
   wholeNumber,
 } from "../Lamps/Records";
-import { fitsTheNight, withoutSegmentIds } from "../Lamps/Schedule";
+import { fitsTheNight } from "../Lamps/Schedule";
+import { withoutSegmentIds } from "../Lamps/Values";
 import { UNDATED } from "../Time/Dates";
 
 export const FILE_FORMAT = "street-lamp-control";
