@@ -3,7 +3,7 @@
 import type { Knowledge } from "../Lamps/Choices";
 import { lampNeeds } from "../Lamps/LampNeeds";
 import { addressRivalsOf } from "../Lamps/MeshAddress";
-import { devicesByHwId, type Collection, type Site } from "../Lamps/Site";
+import { COLLECTIONS_BY_HW_ID, devicesByHwId, type Collection, type Site } from "../Lamps/Site";
 import { includesLamp } from "../Lamps/Target";
 import { keyOfValue } from "../Lamps/Values";
 import type { Change } from "../Storage/SiteDraft";
@@ -22,7 +22,6 @@ import type { RunChange } from "./RunList";
 type Request = Pick<Run, "operation" | "targets" | "walks">;
 
 const CHOICES: Collection[] = ["groups", "devices", "segments"];
-const BY_HW_ID: Collection[] = ["observations", "verdicts", "lampNotes"];
 
 export function basisOf({ site, context }: Knowledge, { operation }: Request, lamp: LampReference): Basis {
   const device = boundDevice(site, lamp);
@@ -82,7 +81,7 @@ export function hwIdsAffectedBy(site: Site, changes: Change[]): Set<string> | un
   if (changes.some(([collection]) => CHOICES.includes(collection))) return undefined;
   return new Set(
     changes.flatMap(([collection, hwId]) => {
-      const device = BY_HW_ID.includes(collection) ? devicesByHwId(site).get(hwId) : undefined;
+      const device = COLLECTIONS_BY_HW_ID.includes(collection) ? devicesByHwId(site).get(hwId) : undefined;
       return device ? [hwId, ...addressRivalsOf(site, device)] : [];
     }),
   );

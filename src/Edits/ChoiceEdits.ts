@@ -10,6 +10,7 @@ import {
 import { KEPT_OLDER_CHOICES } from "../Lamps/Limits";
 import {
   CHOICE_FIELDS,
+  isLamp,
   LIGHTING_SETTINGS,
   type ChoiceDates,
   type Device,
@@ -29,12 +30,13 @@ function recordOf(draft: SiteDraft, { kind, id }: Owner): Group | Device {
 
 /** Of the values as a controller keeps them, since that is how they will be found on a lamp. */
 function checksumsInForce({ site, context }: SiteDraft, record: Group | Device): number[] {
-  const isLamp = "hwId" in record;
   const lighting = LIGHTING_SETTINGS.map((setting) => {
-    const { value } = isLamp ? chosenLighting(site, record, setting) : lightingOf(site, record, setting);
+    const { value } = isLamp(record)
+      ? chosenLighting(site, record, setting)
+      : lightingOf(site, record, setting);
     return keptValue(value, context);
   });
-  const mesh = isLamp ? chosenMesh(site, record).value : undefined;
+  const mesh = isLamp(record) ? chosenMesh(site, record).value : undefined;
   return [...lighting, mesh].flatMap((value) => (value ? checksumOfValue(value) : []));
 }
 
@@ -100,7 +102,7 @@ export function putChoices(
   const record = recordOf(draft, owner);
   const before = checksumsInForce(draft, record);
   const chosenAt = { ...record.chosenAt, ...dates };
-  if ("hwId" in record) putLampChoices(draft, record, change, chosenAt);
+  if (isLamp(record)) putLampChoices(draft, record, change, chosenAt);
   else putGroupChoices(draft, record, change, chosenAt);
 
   const after = checksumsInForce(draft, recordOf(draft, owner));

@@ -5,7 +5,14 @@ import { checkedLampName } from "../Lamps/Names";
 import { overrideOf, valuesAfterMove } from "../Lamps/Overrides";
 import { Problem } from "../Lamps/Problem";
 import { LIGHTING_SETTINGS, type Device } from "../Lamps/Records";
-import { devicesByHwId, observationsOf, removalKey, segmentsKey, type Site } from "../Lamps/Site";
+import {
+  COLLECTIONS_BY_HW_ID,
+  devicesByHwId,
+  observationsOf,
+  removalKey,
+  segmentsKey,
+  type Site,
+} from "../Lamps/Site";
 import { settingOf } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { choicesFor, choose } from "./ChoiceEdits";
@@ -67,7 +74,7 @@ export function returnToGroup(draft: SiteDraft, deviceId: string): void {
 export function forgetController(draft: SiteDraft, { id, hwId, groupId }: Device): void {
   const { mesh = {} } = observationsOf(draft.site, hwId);
   const mayHaveJoined = mesh.doubt === "unanswered" && groupId !== null;
-  for (const collection of ["observations", "verdicts", "lampNotes"] as const) draft.remove(collection, hwId);
+  for (const collection of COLLECTIONS_BY_HW_ID) draft.remove(collection, hwId);
   draft.remove("defaults", id);
   if (mesh.value && wasGivenByChoice(mesh)) draft.put("observations", hwId, { mesh });
   else if (mayHaveJoined) draft.put("observations", hwId, { mesh: { value: { groupId, address: null } } });

@@ -1,6 +1,14 @@
 import { choicesOf, chosenLighting, lightingOf, ownerOf } from "../Lamps/Choices";
 import { MODES, SETTINGS, type Device, type Group } from "../Lamps/Records";
-import { devicesByHwId, groupOf, phoneNotesOf, segmentsKey, type Owner, type Site } from "../Lamps/Site";
+import {
+  COLLECTIONS_BY_HW_ID,
+  devicesByHwId,
+  groupOf,
+  phoneNotesOf,
+  segmentsKey,
+  type Owner,
+  type Site,
+} from "../Lamps/Site";
 import type { StoredPart } from "../Storage/StoredTables";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { putChoices } from "./ChoiceEdits";
@@ -82,13 +90,10 @@ export function repairSite(draft: SiteDraft, damagedParts: StoredPart[]): void {
 export function dismissDamage(draft: SiteDraft): void {
   const { site } = draft;
   const bound = devicesByHwId(site);
-  for (const collection of ["observations", "verdicts", "lampNotes"] as const) {
-    for (const [hwId, record] of [...site[collection]]) {
-      if (bound.has(hwId)) continue;
-      if ("mesh" in record && record.mesh?.value) draft.put("observations", hwId, { mesh: record.mesh });
-      else draft.remove(collection, hwId);
-    }
-  }
+  for (const collection of COLLECTIONS_BY_HW_ID)
+    for (const hwId of [...site[collection].keys()]) if (!bound.has(hwId)) draft.remove(collection, hwId);
+  for (const [hwId, { mesh }] of site.observations)
+    if (!bound.has(hwId) && mesh?.value) draft.put("observations", hwId, { mesh });
   const ids = [
     ...[site.readings, site.defaults, site.testResults].flatMap((records) => [...records.keys()]),
     ...[...site.commandLog.values()].map(({ deviceId }) => deviceId),

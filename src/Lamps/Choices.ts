@@ -1,14 +1,15 @@
 import { latest, UNDATED } from "../Time/Dates";
 import type { PhoneTime } from "../Time/Clock";
-import type {
-  Device,
-  Group,
-  LightingSetting,
-  Mode,
-  PhotoSchedule,
-  PowerMode,
-  Schedule,
-  TimeSchedule,
+import {
+  isLamp,
+  type Device,
+  type Group,
+  type LightingSetting,
+  type Mode,
+  type PhotoSchedule,
+  type PowerMode,
+  type Schedule,
+  type TimeSchedule,
 } from "./Records";
 import { notesOf, observationsOf, removalKey, segmentsKey, type Owner, type Site } from "./Site";
 import type { SettingValues } from "./Values";
@@ -42,13 +43,13 @@ export interface Chosen<Value> {
 }
 
 export function ownerOf(record: Group | Device): Owner {
-  return { kind: "hwId" in record ? "lamp" : "group", id: record.id };
+  return { kind: isLamp(record) ? "lamp" : "group", id: record.id };
 }
 
 export function choicesOf(site: Site, record: Group | Device): Choices {
   const { time = null, photo = null } = site.segments.get(segmentsKey(ownerOf(record))) ?? {};
   const lighting = { mode: record.mode, time, photo, powerMode: record.powerMode };
-  return "hwId" in record
+  return isLamp(record)
     ? {
         ...lighting,
         name: record.name,

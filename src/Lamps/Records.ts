@@ -118,6 +118,10 @@ export const deviceSchema = ownerSchema.extend({
 });
 export type Device = z.infer<typeof deviceSchema>;
 
+export function isLamp(record: Group | Device): record is Device {
+  return "hwId" in record;
+}
+
 export const earlierSchedulesSchema = z.object({
   /** Newest first. */
   replaced: z.array(z.object({ schedule: scheduleSchema, from: dateSchema, until: dateSchema })),

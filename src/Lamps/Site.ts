@@ -46,6 +46,8 @@ export const COLLECTION_SCHEMAS = {
 export type Collection = keyof typeof COLLECTION_SCHEMAS;
 export const COLLECTIONS = Object.keys(COLLECTION_SCHEMAS) as Collection[];
 
+export const COLLECTIONS_BY_HW_ID: readonly Collection[] = ["observations", "verdicts", "lampNotes"];
+
 export type RecordOf<C extends Collection> = z.infer<(typeof COLLECTION_SCHEMAS)[C]>;
 
 /** Everything that the app knows, as an immutable value. */

@@ -1,6 +1,6 @@
 import { str as crc32 } from "crc-32";
 
-import { COLLECTIONS, type Collection, type Site } from "../Lamps/Site";
+import { COLLECTIONS, COLLECTIONS_BY_HW_ID, type Collection, type Site } from "../Lamps/Site";
 import { encodeLinkedLists, encodeList, nameOfList } from "./ChecksummedList";
 import type { Change } from "./SiteDraft";
 import { readValues, type KeyValueStore, type StorageKeys } from "./StorageKeys";
@@ -35,7 +35,7 @@ export interface JournalState {
   isFoldOverdue: boolean;
 }
 
-const NAMING_A_LAMP: Collection[] = ["devices", "observations", "verdicts", "lampNotes"];
+const NAMING_A_LAMP: Collection[] = ["devices", ...COLLECTIONS_BY_HW_ID];
 
 /** The id and the hwId of each lamp that these changes unbind. */
 export function idsErasedBy(changes: Change[]): string[] {

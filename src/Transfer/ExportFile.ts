@@ -7,6 +7,7 @@ import { meshAddressOf } from "../Lamps/MeshAddress";
 import { VERDICT_KINDS, type Verdicts } from "../Lamps/Observations";
 import {
   DATED_FIELDS,
+  isLamp,
   LIGHTING_SETTINGS,
   SETTINGS,
   type ChoiceDates,
@@ -35,8 +36,8 @@ import { datedFileName, type NamedFile } from "./NamedFile";
 function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSegment[] {
   const takenIds = new Set<string>();
   return owners.flatMap((owner) => {
-    const ownerType = "hwId" in owner ? "device" : "group";
-    const held = "hwId" in owner ? observationsOf(site, owner.hwId).schedule?.value : undefined;
+    const ownerType = isLamp(owner) ? "device" : "group";
+    const held = isLamp(owner) ? observationsOf(site, owner.hwId).schedule?.value : undefined;
     const schedule: Schedule | null = held?.mode === mode ? held : choicesOf(site, owner)[mode];
     if (!schedule) return [];
     const ownerCode = crc32(`${ownerType} ${owner.id}`) >>> 0;

@@ -12,7 +12,7 @@ import { ownerOf } from "../Lamps/Choices";
 import { lampNeeds } from "../Lamps/LampNeeds";
 import { KEPT_FORMER_HW_IDS, MAX_GROUPS, MAX_LAMPS } from "../Lamps/Limits";
 import { Problem } from "../Lamps/Problem";
-import { SETTINGS, type Device, type Group } from "../Lamps/Records";
+import { isLamp, SETTINGS, type Device, type Group } from "../Lamps/Records";
 import { devicesByHwId, notesOf, observationsOf, segmentsKey, type Site } from "../Lamps/Site";
 import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
@@ -29,8 +29,6 @@ export interface ImportAnswers {
   /** To bring back what this phone has removed. */
   restores?: boolean;
 }
-
-const isLamp = (record: Group | Device): record is Device => "hwId" in record;
 
 function checkRoom(records: (Group | Device)[]): void {
   const lamps = records.filter(isLamp).length;

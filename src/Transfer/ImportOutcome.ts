@@ -2,7 +2,7 @@ import { choicesOf, type LampContext } from "../Lamps/Choices";
 import { findingsOf } from "../Lamps/LampHealth";
 import { lampStatus, type StatusWord } from "../Lamps/LampStatus";
 import { lampsWithNamesake } from "../Lamps/Names";
-import { CHOICE_FIELDS, type Device, type Group } from "../Lamps/Records";
+import { CHOICE_FIELDS, isLamp, type Device, type Group } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
 import { sameValue, type SettingValue } from "../Lamps/Values";
 import { recordsOf } from "./ImportPlan";
@@ -34,7 +34,7 @@ export function importOutcomeOf(
   controllersInUse: Device[],
 ): ImportOutcome {
   const twinIn = (site: Site, record: Group | Device): Group | Device | undefined =>
-    ("hwId" in record ? site.devices : site.groups).get(record.id);
+    (isLamp(record) ? site.devices : site.groups).get(record.id);
   const hasChanged = (record: Group | Device): boolean => {
     const old = twinIn(before, record);
     if (!old) return false;

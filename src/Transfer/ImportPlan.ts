@@ -2,7 +2,7 @@ import { controllersOf } from "../Edits/DeviceEdits";
 
 import { RECOVERED_GROUP_NAME } from "../Edits/RepairSite";
 import { choicesOf, ownerOf, type Choices } from "../Lamps/Choices";
-import { CHOICE_FIELDS, type ChoiceField, type Device, type Group } from "../Lamps/Records";
+import { CHOICE_FIELDS, isLamp, type ChoiceField, type Device, type Group } from "../Lamps/Records";
 import { removalKey, segmentsKey, type Site } from "../Lamps/Site";
 import { sameValue, type SettingValue } from "../Lamps/Values";
 import { isInFuture } from "../Time/Clock";
@@ -56,7 +56,7 @@ export function hasRemovals({ removedInFile, removedOnPhone }: ImportPlan): bool
 }
 
 export function removalKeysOf(record: Group | Device): string[] {
-  return "hwId" in record
+  return isLamp(record)
     ? controllersOf(record).map((hwId) => removalKey("lamp", hwId))
     : [removalKey("group", record.id)];
 }
@@ -93,7 +93,7 @@ function match(site: Site, file: Site, onPhone: Group | Device, inFile: Group | 
   });
   // A lamp's schedule that neither side has in force changes nothing at the pole.
   const isSpare = ({ field }: Comparison): boolean =>
-    "hwId" in onPhone &&
+    isLamp(onPhone) &&
     (field === "time" || field === "photo") &&
     onPhone.mode !== field &&
     inFile.mode !== field;
@@ -140,7 +140,7 @@ export function planImport(site: Site, file: Site, now: number): ImportPlan {
   const onlyOnPhone = new Set(recordsOf(site));
   const isEmptyPhone = onlyOnPhone.size === 0;
   for (const inFile of recordsOf(file)) {
-    const onPhone = "hwId" in inFile ? poles.get(inFile) : site.groups.get(inFile.id);
+    const onPhone = isLamp(inFile) ? poles.get(inFile) : site.groups.get(inFile.id);
     if (onPhone) {
       onlyOnPhone.delete(onPhone);
       plan.matches.push(match(site, file, onPhone, inFile, now));

@@ -1,5 +1,5 @@
 import { choicesOf } from "../Lamps/Choices";
-import type { ChoiceField, Device, Group } from "../Lamps/Records";
+import { isLamp, type ChoiceField, type Device, type Group } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
 import { counted, MODE_NAMES, needVisitText, someNames } from "./Phrases";
 import { describeValue } from "./ScheduleText";
@@ -17,7 +17,7 @@ export const CHOICE_TITLES: Record<ChoiceField, string> = {
 };
 
 export function describeConflict(onPhone: Group | Device): string {
-  return `This ${"hwId" in onPhone ? `lamp (${onPhone.hwId})` : "group"} is already here, and differs in the file.`;
+  return `This ${isLamp(onPhone) ? `lamp (${onPhone.hwId})` : "group"} is already here, and differs in the file.`;
 }
 
 /** `site` is that side's. */
@@ -28,13 +28,13 @@ export function describeChoice(site: Site, record: Group | Device, field: Choice
     return choices.groupId === null
       ? "No group"
       : (site.groups.get(choices.groupId)?.name ?? "A deleted group");
-  if (choices[field] === null) return "hwId" in record ? "Follows its group" : "None";
+  if (choices[field] === null) return isLamp(record) ? "Follows its group" : "None";
   return field === "mode" ? MODE_NAMES[choices.mode ?? "time"] : describeValue(choices[field]);
 }
 
 /** "1 group and 3 lamps" */
 export function countRecords(records: Records): string {
-  const lamps = records.filter((record) => "hwId" in record).length;
+  const lamps = records.filter(isLamp).length;
   const groups = records.length - lamps;
   return [groups > 0 && counted(groups, "group"), lamps > 0 && counted(lamps, "lamp")]
     .filter(Boolean)

@@ -4,7 +4,7 @@ import { chooseForGroup, chooseForLamp, noteSave, type GroupChoice } from "../..
 import { setOrder } from "../../Edits/Orders";
 import { undoOfLastSave } from "../../Lamps/EarlierSchedules";
 import { Problem } from "../../Lamps/Problem";
-import type { Device, LightingValue, PowerMode, Schedule } from "../../Lamps/Records";
+import { isLamp, type Device, type LightingValue, type PowerMode, type Schedule } from "../../Lamps/Records";
 import { devicesByHwId, membersOf } from "../../Lamps/Site";
 import { controllerTarget, groupTarget, lampsOf, lampTarget, type GroupOrLamp } from "../../Lamps/Target";
 import { settingOf } from "../../Lamps/Values";
@@ -132,8 +132,9 @@ export class LampActions {
     const lamps = await this.store.change((draft) => {
       const owner = target.kind === "group" ? draft.group(target.id) : draft.device(target.id);
       const choices = [target.id, ...alsoGroupIds].map((groupId) => ({ groupId, value }));
-      const toWrite =
-        "hwId" in owner ? chooseForLamp(draft, owner, value) : chooseForGroups(draft, choices, keepsOwn);
+      const toWrite = isLamp(owner)
+        ? chooseForLamp(draft, owner, value)
+        : chooseForGroups(draft, choices, keepsOwn);
       if (spare) choose(draft, owner, { [spare.mode]: spare });
       return toWrite;
     });
