@@ -1,4 +1,4 @@
-import { indexOf } from "../Lamps/Maps";
+import { indexOf, type MapIndex } from "../Lamps/Maps";
 import type { Observations } from "../Lamps/Observations";
 import type { Device } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
@@ -76,11 +76,15 @@ export function unfinishedLamps({ lamps }: Run): UnfinishedLamp[] {
   return [...lamps.values()].filter((progress) => progress.stage !== "ended");
 }
 
-export function isRunning({ lamps }: Run): boolean {
-  return indexOf(lamps, () => {
+const HAS_UNFINISHED: MapIndex<LampProgress, boolean> = {
+  build(lamps) {
     for (const { stage } of lamps.values()) if (stage !== "ended") return true;
     return false;
-  });
+  },
+};
+
+export function isRunning({ lamps }: Run): boolean {
+  return indexOf(lamps, HAS_UNFINISHED);
 }
 
 export function isActiveWalk(run: Run): boolean {

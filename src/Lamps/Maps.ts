@@ -1,6 +1,12 @@
+/** Something worked out from all of a map. With `partOf`, it outlasts an edit that leaves that part of a value alone. */
+export interface MapIndex<Value, Index> {
+  build(map: ReadonlyMap<string, Value>): Index;
+  partOf?(value: Value | undefined): unknown;
+}
+
 type AnyMap = ReadonlyMap<string, unknown>;
 
-const indexes = new WeakMap<AnyMap, unknown>();
+const indexes = new WeakMap<AnyMap, Map<MapIndex<unknown, unknown>, unknown>>();
 
 /** Faster than the constructor, and copying is most of what an edit costs on a large site. */
 export function copyOf<Value>(map: ReadonlyMap<string, Value>): Map<string, Value> {
@@ -9,18 +15,17 @@ export function copyOf<Value>(map: ReadonlyMap<string, Value>): Map<string, Valu
   return copy;
 }
 
-/** The one index of a map, built once for each state of it. */
-export function indexOf<Index>(map: AnyMap, build: () => Index): Index {
-  if (!indexes.has(map)) indexes.set(map, build());
-  return indexes.get(map) as Index;
+/** Built once for each state of the map. */
+export function indexOf<Value, Index>(map: ReadonlyMap<string, Value>, index: MapIndex<Value, Index>): Index {
+  const built = indexes.get(map) ?? new Map();
+  if (!built.has(index)) indexes.set(map, built.set(index, index.build(map)));
+  return built.get(index) as Index;
 }
 
-/** Gives `copy` the index of `original`. */
-export function shareIndex(original: AnyMap, copy: AnyMap): void {
-  if (indexes.has(original)) indexes.set(copy, indexes.get(original));
-}
-
-/** For a map that is edited in place. */
-export function dropIndexOf(map: AnyMap): void {
-  indexes.delete(map);
+/** Gives `edited` those indexes of `original` that still hold once one of its values has changed so. */
+export function carryIndexes(original: AnyMap, edited: AnyMap, before: unknown, after: unknown): void {
+  const kept = [...(indexes.get(original) ?? [])].filter(
+    ([{ partOf }]) => partOf && partOf(before) === partOf(after),
+  );
+  indexes.set(edited, new Map(kept));
 }

@@ -1,9 +1,10 @@
 import { str as crc32 } from "crc-32";
 
 import { MAX_MESH_ADDRESS } from "./Limits";
-import { indexOf } from "./Maps";
+import { indexOf, type MapIndex } from "./Maps";
 import type { Device } from "./Records";
 import { devicesByHwId, membersOf, observationsOf, type Site } from "./Site";
+import type { Observations } from "./Observations";
 
 /** Stored data and files of format 1 count addresses up from 1, and their lamps keep them. */
 const FIRST_DERIVED_ADDRESS = 0x1000;
@@ -20,19 +21,23 @@ export function meshAddressOf(site: Site, { hwId, groupId }: Device): number | n
   return place && groupId !== null && place.groupId === groupId ? place.address : null;
 }
 
-/** The other controllers, bound or not, that hold this address in the mesh of the lamp's group. */
-function rivalsFor(site: Site, { hwId, groupId }: Device, address: number): string[] {
-  // Counting is cheap enough to be done at every change of a large site, and nearly always settles it.
-  const holderCounts = indexOf(site.observations, () => {
+/** By address. Counting is cheap on a large site, and nearly always settles whether there is a rival. */
+const HOLDER_COUNTS: MapIndex<Observations, Uint16Array> = {
+  partOf: (observations) => observations?.mesh?.value?.address,
+  build(observations) {
     const counts = new Uint16Array(MAX_MESH_ADDRESS + 1);
-    for (const { mesh } of site.observations.values()) {
+    for (const { mesh } of observations.values()) {
       const held = mesh?.value?.address ?? -1;
       counts[held] = (counts[held] ?? 0) + 1;
     }
     return counts;
-  });
+  },
+};
+
+/** The other controllers, bound or not, that hold this address in the mesh of the lamp's group. */
+function rivalsFor(site: Site, { hwId, groupId }: Device, address: number): string[] {
   const holdsIt = (holder: string): boolean => observationsOf(site, holder).mesh?.value?.address === address;
-  if (holderCounts[address] === Number(holdsIt(hwId))) return [];
+  if (indexOf(site.observations, HOLDER_COUNTS)[address] === Number(holdsIt(hwId))) return [];
   return [...site.observations.keys()].filter(
     (holder) =>
       holder !== hwId && holdsIt(holder) && observationsOf(site, holder).mesh?.value?.groupId === groupId,

@@ -1,7 +1,7 @@
 import { str as crc32 } from "crc-32";
 import { z } from "zod";
 
-import { indexOf } from "./Maps";
+import { indexOf, type MapIndex } from "./Maps";
 import { observationsSchema, verdictsSchema, type Observations, type Verdicts } from "./Observations";
 import {
   dateSchema,
@@ -103,8 +103,12 @@ export function membersOf(site: Pick<Site, "devices">, groupId: string | null): 
   return [...site.devices.values()].filter((device) => device.groupId === groupId);
 }
 
+const BY_HW_ID: MapIndex<Device, ReadonlyMap<string, Device>> = {
+  build: (devices) => new Map([...devices.values()].map((device) => [device.hwId, device])),
+};
+
 export function devicesByHwId({ devices }: Site): ReadonlyMap<string, Device> {
-  return indexOf(devices, () => new Map([...devices.values()].map((device) => [device.hwId, device])));
+  return indexOf(devices, BY_HW_ID);
 }
 
 export function byHwId(a: { hwId: string }, b: { hwId: string }): number {

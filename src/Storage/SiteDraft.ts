@@ -1,5 +1,5 @@
 import type { LampContext } from "../Lamps/Choices";
-import { copyOf, dropIndexOf, shareIndex } from "../Lamps/Maps";
+import { carryIndexes, copyOf } from "../Lamps/Maps";
 import type { Observations, Verdicts } from "../Lamps/Observations";
 import { Problem } from "../Lamps/Problem";
 import type { Device, Group, LampNotes, PhoneNotes } from "../Lamps/Records";
@@ -20,11 +20,6 @@ export type Change = [collection: Collection, key: string, value: unknown];
 
 function changesNothing<T extends object>(record: T, change: Partial<T>): boolean {
   return (Object.keys(change) as (keyof T)[]).every((field) => sameJson(change[field], record[field]));
-}
-
-/** Observations change at every contact, and their index holds only mesh addresses. */
-function indexedPartOf(collection: Collection, record: unknown): unknown {
-  return collection === "observations" ? (record as Observations | undefined)?.mesh?.value?.address : record;
 }
 
 /** A change in the making. It copies a collection at its first edit, so the site it began from stays whole. */
@@ -114,11 +109,10 @@ export class SiteDraft {
     const original = this.site[collection];
     const copy = this.copies.get(collection) ?? copyOf<unknown>(original);
     if (copy !== original) {
-      shareIndex(original, copy);
       this.copies.set(collection, copy);
       this.site = { ...this.site, [collection]: copy };
     }
-    if (indexedPartOf(collection, original.get(key)) !== indexedPartOf(collection, record)) dropIndexOf(copy);
+    carryIndexes(original, copy, original.get(key), record);
     return copy;
   }
 }
