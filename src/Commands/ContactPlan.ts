@@ -1,6 +1,6 @@
 import { isUnsure, type LampNeeds } from "../Lamps/LampNeeds";
 import { SETTINGS, type Setting } from "../Lamps/Records";
-import type { SettingValue } from "../Lamps/Values";
+import type { SettingValues } from "../Lamps/Values";
 import type { Request } from "../Protocol/LampProtocol";
 
 /** How far one contact has come. */
@@ -15,16 +15,17 @@ export interface ContactState {
   told?: "settings" | "clock" | "nothing";
 }
 
-/** The one map from settings to commands. */
-export function requestFor(value: SettingValue | null): Request {
-  if (value === null) return { command: "meshLeave" };
-  if (typeof value === "number") return { command: "setClock" };
-  if (typeof value === "string") return { command: "powerMode", powerMode: value };
-  if ("address" in value)
-    return { command: "meshAdd", groupId: value.groupId ?? "", address: value.address ?? 0 };
-  return value.mode === "time"
-    ? { command: "timeSchedule", schedule: value }
-    : { command: "photoSchedule", schedule: value };
+const REQUESTS: { [S in Setting]: (value: SettingValues[S]) => Request } = {
+  schedule: (schedule) =>
+    schedule.mode === "time" ? { command: "timeSchedule", schedule } : { command: "photoSchedule", schedule },
+  powerMode: (powerMode) => ({ command: "powerMode", powerMode }),
+  clock: () => ({ command: "setClock" }),
+  mesh: ({ groupId, address }) => ({ command: "meshAdd", groupId: groupId ?? "", address: address ?? 0 }),
+};
+
+/** The one map from settings to commands. Only the mesh can be chosen as none. */
+export function requestFor<S extends Setting>(setting: S, value: SettingValues[S] | null): Request {
+  return value === null ? { command: "meshLeave" } : REQUESTS[setting](value);
 }
 
 /** An order, the time and a frame that got no answer may go out to a lamp that has not told what it holds. */

@@ -48,7 +48,7 @@ export function recordUnreached(draft: SiteDraft, run: Run, lamp: LampReference,
     OPERATIONS[run.operation];
   const value = forces && needs[forces].chosen.value;
   addLogEntry(draft, device, {
-    command: command ?? (value === undefined ? "readSettings" : requestFor(value).command),
+    command: command ?? (forces && value !== undefined ? requestFor(forces, value).command : "readSettings"),
     status: "timeout",
     error: failure.reason,
   });

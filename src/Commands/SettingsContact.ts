@@ -55,10 +55,11 @@ function driftOf(lampTime: number, phoneTime: number, exchangeMs: number): numbe
 }
 
 function valueToWrite(draft: SiteDraft, device: Device, setting: Setting): SettingValue | null | undefined {
-  const { value } = lampNeeds(draft.site, device, draft.context)[setting].chosen;
-  return value && typeof value === "object" && "groupId" in value
-    ? { ...value, address: addressToJoinWith(draft.site, device) }
-    : withoutSegmentIds(value);
+  const needs = lampNeeds(draft.site, device, draft.context);
+  const place = setting === "mesh" && needs.mesh.chosen.value;
+  return place
+    ? { ...place, address: addressToJoinWith(draft.site, device) }
+    : withoutSegmentIds(needs[setting].chosen.value);
 }
 
 /** A contact that writes and reads back settings, step by step as `nextStep` plans them. */
@@ -107,7 +108,7 @@ export class SettingsContact extends LampContact implements ContactState {
       this.ifBound((draft, device) => {
         const value = leave ? null : valueToWrite(draft, device, setting);
         if (value === undefined) return undefined;
-        const request = requestFor(value);
+        const request = requestFor(setting, value);
         this.connection.throwIfUnusable();
         const failure = this.connection.failureToEncode(request);
         if (failure) {

@@ -19,7 +19,7 @@ import {
   type OlderChoice,
 } from "../Lamps/Records";
 import { segmentsKey, type Owner } from "../Lamps/Site";
-import { checksumOfValue, sameJson, withoutSegmentIds } from "../Lamps/Values";
+import { checksumOfValue, isPowerMode, sameJson, withoutSegmentIds } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { latest, pastDate } from "../Time/Dates";
 import { keepReplacedSchedules, storedSchedulesOf } from "./EarlierScheduleEdits";
@@ -138,5 +138,5 @@ export function choose(draft: SiteDraft, record: Group | Device, change: Partial
 
 /** The choices that put this value in force. */
 export function choicesFor(value: LightingValue): Partial<Choices> {
-  return typeof value === "string" ? { powerMode: value } : { mode: value.mode, [value.mode]: value };
+  return isPowerMode(value) ? { powerMode: value } : { mode: value.mode, [value.mode]: value };
 }

@@ -2,6 +2,7 @@ import { latest, UNDATED } from "../Time/Dates";
 import type { PhoneTime } from "../Time/Clock";
 import {
   isLamp,
+  type ChoiceField,
   type Device,
   type Group,
   type LightingSetting,
@@ -12,7 +13,7 @@ import {
   type TimeSchedule,
 } from "./Records";
 import { notesOf, observationsOf, removalKey, segmentsKey, type Owner, type Site } from "./Site";
-import type { SettingValues } from "./Values";
+import { isSchedule, sameValue, type SettingValues } from "./Values";
 
 /** What a lamp's needs depend on, besides the site. */
 export interface LampContext extends PhoneTime {
@@ -57,6 +58,10 @@ export function choicesOf(site: Site, record: Group | Device): Choices {
         groupId: record.groupId ?? record.deletedGroupId ?? null,
       }
     : { ...lighting, name: record.chosenName ?? record.name, hwId: null, groupId: null };
+}
+
+export function sameChoice(a: Choices[ChoiceField], b: Choices[ChoiceField]): boolean {
+  return isSchedule(a) && isSchedule(b) ? sameValue(a, b) : a === b;
 }
 
 /** What is chosen for this group, or for this lamp alone. */
@@ -107,5 +112,5 @@ export function keptValue<Value extends Schedule | PowerMode | undefined>(
   value: Value,
   { keptSchedule }: LampContext,
 ): Value {
-  return typeof value === "object" ? (keptSchedule(value) as Value) : value;
+  return isSchedule(value) ? (keptSchedule(value) as Value) : value;
 }

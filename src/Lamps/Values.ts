@@ -1,6 +1,14 @@
 import { str as crc32 } from "crc-32";
 
-import type { LightingSetting, LightingValue, PowerMode, Schedule, Setting } from "./Records";
+import {
+  MODES,
+  POWER_MODES,
+  type LightingSetting,
+  type LightingValue,
+  type PowerMode,
+  type Schedule,
+  type Setting,
+} from "./Records";
 import { lightPatternOf } from "./Schedule";
 
 /** `null` is a mesh that is no known group's, or an address that is not known. */
@@ -18,15 +26,21 @@ export interface SettingValues {
 }
 export type SettingValue = SettingValues[Setting];
 
+export function isPowerMode(value: unknown): value is PowerMode {
+  return POWER_MODES.some((mode) => mode === value);
+}
+
+export function isSchedule(value: unknown): value is Schedule {
+  return MODES.some((mode) => mode === (value as Partial<Schedule> | null | undefined)?.mode);
+}
+
 export function settingOf(value: LightingValue): LightingSetting {
-  return typeof value === "string" ? "powerMode" : "schedule";
+  return isPowerMode(value) ? "powerMode" : "schedule";
 }
 
 /** Anything but a schedule comes back as it is. */
-export function withoutSegmentIds<Value extends SettingValue | string | null | undefined>(
-  value: Value,
-): Value {
-  if (typeof value !== "object" || value === null || !("mode" in value)) return value;
+export function withoutSegmentIds<Value>(value: Value): Value {
+  if (!isSchedule(value)) return value;
   const segments = value.segments.map(({ durationMin, brightness }) => ({ durationMin, brightness }));
   return { ...value, segments };
 }
@@ -35,8 +49,7 @@ const lightPatterns = new WeakMap<Schedule, string>();
 
 /** Equal for values that do the same. A mesh's address is no part of it. */
 export function keyOfValue(value: SettingValue | null | undefined): string {
-  if (typeof value !== "object" || value === null) return String(value);
-  if (!("mode" in value)) return `mesh ${value.groupId}`;
+  if (!isSchedule(value)) return value && typeof value === "object" ? `mesh ${value.groupId}` : String(value);
   const pattern = lightPatterns.get(value) ?? lightPatternOf(value);
   lightPatterns.set(value, pattern);
   return pattern;

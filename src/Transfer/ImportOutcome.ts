@@ -1,10 +1,9 @@
-import { choicesOf, type LampContext } from "../Lamps/Choices";
+import { choicesOf, sameChoice, type LampContext } from "../Lamps/Choices";
 import { findingsOf } from "../Lamps/LampHealth";
 import { lampStatus, type StatusWord } from "../Lamps/LampStatus";
 import { lampsWithNamesake } from "../Lamps/Names";
 import { CHOICE_FIELDS, isLamp, type Device, type Group } from "../Lamps/Records";
 import type { Site } from "../Lamps/Site";
-import { sameValue, type SettingValue } from "../Lamps/Values";
 import { recordsOf } from "./ImportPlan";
 
 type OutcomeWord = StatusWord | "Reported done";
@@ -39,7 +38,7 @@ export function importOutcomeOf(
     const old = twinIn(before, record);
     if (!old) return false;
     const [was, is] = [choicesOf(before, old), choicesOf(after, record)];
-    return CHOICE_FIELDS.some((field) => !sameValue(was[field] as SettingValue, is[field] as SettingValue));
+    return CHOICE_FIELDS.some((field) => !sameChoice(was[field], is[field]));
   };
   const wordOf = (site: Site, device: Device): OutcomeWord => {
     const { word, reportedDoneAt } = lampStatus(site, device, context);

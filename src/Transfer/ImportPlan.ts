@@ -1,10 +1,9 @@
 import { controllersOf } from "../Edits/DeviceEdits";
 
 import { RECOVERED_GROUP_NAME } from "../Edits/RepairSite";
-import { choicesOf, ownerOf, type Choices } from "../Lamps/Choices";
+import { choicesOf, ownerOf, sameChoice, type Choices } from "../Lamps/Choices";
 import { CHOICE_FIELDS, isLamp, type ChoiceField, type Device, type Group } from "../Lamps/Records";
 import { removalKey, segmentsKey, type Site } from "../Lamps/Site";
-import { sameValue, type SettingValue } from "../Lamps/Values";
 import { isInFuture } from "../Time/Clock";
 import { latest, UNDATED } from "../Time/Dates";
 
@@ -82,7 +81,7 @@ function match(site: Site, file: Site, onPhone: Group | Device, inFile: Group | 
   const comparisons = CHOICE_FIELDS.map((field) => {
     const comparison: Comparison = {
       field,
-      isSame: sameValue(mine[field] as SettingValue, theirs[field] as SettingValue),
+      isSame: sameChoice(mine[field], theirs[field]),
       onPhone: mine[field],
       inFile: theirs[field],
       onPhoneAt: onPhone.chosenAt[field] ?? UNDATED,

@@ -1,6 +1,7 @@
 import { MAX_NIGHT_MIN, PHOTO_RUN_TIMES } from "../Lamps/Limits";
 import type { LightingValue, Mode, Schedule } from "../Lamps/Records";
 import { eveningSegments, fitsTheNight, minutesOf, totalMinutesOf } from "../Lamps/Schedule";
+import { isPowerMode } from "../Lamps/Values";
 import { duration, MODE_NAMES, POWER_MODE_NAMES, timeOfDay } from "./Phrases";
 
 export function segmentTitle(mode: Mode, index: number): string {
@@ -19,7 +20,7 @@ export function scheduleHours(schedule: Schedule): string {
 
 /** "Low", or "Time 18:00–06:00 at 100%, 50%" */
 export function briefValue(value: LightingValue): string {
-  if (typeof value === "string") return POWER_MODE_NAMES[value];
+  if (isPowerMode(value)) return POWER_MODE_NAMES[value];
   const levels = value.segments.flatMap(({ durationMin, brightness }) =>
     durationMin > 0 ? `${brightness}%` : [],
   );
@@ -28,7 +29,7 @@ export function briefValue(value: LightingValue): string {
 
 /** In full, so that two values that differ never read alike. */
 export function describeValue(value: LightingValue | null | undefined): string {
-  if (!value || typeof value === "string") return value ? POWER_MODE_NAMES[value] : "None";
+  if (!value || isPowerMode(value)) return value ? POWER_MODE_NAMES[value] : "None";
   const evening = eveningSegments(value).length;
   const parts = value.segments.flatMap(({ durationMin, brightness }, index) =>
     durationMin === 0 ? [] : `${index < evening ? "" : "morning "}${duration(durationMin)} at ${brightness}%`,

@@ -7,7 +7,7 @@ import { Problem } from "../../Lamps/Problem";
 import { isLamp, type Device, type LightingValue, type PowerMode, type Schedule } from "../../Lamps/Records";
 import { devicesByHwId, membersOf } from "../../Lamps/Site";
 import { controllerTarget, groupTarget, lampsOf, lampTarget, type GroupOrLamp } from "../../Lamps/Target";
-import { settingOf } from "../../Lamps/Values";
+import { isPowerMode, settingOf } from "../../Lamps/Values";
 import type { SiteDraft } from "../../Storage/SiteDraft";
 import type { SiteStore } from "../../Storage/SiteStore";
 import { totalProblem } from "../../Wording/ScheduleText";
@@ -25,7 +25,7 @@ const WRITES = { schedule: "writeSchedule", powerMode: "writePowerMode" } as con
 function chooseForGroups(draft: SiteDraft, choices: GroupChoice[], keepsOwn: boolean): Device[] {
   noteSave(
     draft,
-    choices.flatMap(({ groupId, value }) => (typeof value === "string" ? [] : { groupId, value })),
+    choices.flatMap(({ groupId, value }) => (isPowerMode(value) ? [] : { groupId, value })),
   );
   return choices.flatMap((choice) => chooseForGroup(draft, choice, keepsOwn));
 }
