@@ -3,7 +3,7 @@ import { COLLECTIONS, type Site } from "../Lamps/Site";
 import { phoneTimeOf, type Clock } from "../Time/Clock";
 import { idsErasedBy, type JournalState } from "./Journal";
 import { readOlderFormat } from "./Migration/ReadOlderFormat";
-import { journalEntriesIn, olderKeysIn, readJournaled } from "./ReadJournaled";
+import { continuationsIn, journalEntriesIn, olderKeysIn, readJournaled } from "./ReadJournaled";
 import { readValues, type KeyValueStore, type StorageKeys } from "./StorageKeys";
 import { StoredTables, type StoredPart } from "./StoredTables";
 
@@ -28,8 +28,6 @@ export async function loadSite(storage: KeyValueStore, keys: StorageKeys, clock:
   const olderKeys = olderKeysIn(values, keys);
   const entries = journalEntriesIn(values, keys);
   const lengthOf = (key: string): number => values.get(key)?.length ?? 0;
-  const continuationsOf = (name: string): string[] =>
-    [...values.keys()].filter((key) => key.startsWith(keys.continuation(name, "")));
   const isLive = (entry: number): boolean =>
     range !== undefined && entry >= range.first && entry <= range.last;
   return {
@@ -45,7 +43,7 @@ export async function loadSite(storage: KeyValueStore, keys: StorageKeys, clock:
         .filter(isLive)
         .reduce((sum, entry) => sum + lengthOf(keys.journalEntry(entry)), 0),
       collectionLengths: new Map(COLLECTIONS.map((name) => [name, lengthOf(keys.collection(name))])),
-      continuations: new Map(COLLECTIONS.map((name) => [name, continuationsOf(name)])),
+      continuations: new Map(COLLECTIONS.map((name) => [name, continuationsIn(values, keys, name)])),
       keysToRemove: new Set([...olderKeys, ...entries.map((entry) => keys.journalEntry(entry))]),
       damagedValues: new Map([...stored.damagedKeys].map((key) => [key, values.get(key) ?? ""])),
       erasedIds: new Set(idsErasedBy(changes)),

@@ -11,6 +11,10 @@ export function olderKeysIn(values: StoredValues, keys: StorageKeys): string[] {
   return [...values.keys()].filter((key) => (keys.versionOf(key) ?? Infinity) < keys.version);
 }
 
+export function continuationsIn(values: StoredValues, keys: StorageKeys, collection: string): string[] {
+  return [...values.keys()].filter((key) => key.startsWith(keys.continuation(collection, "")));
+}
+
 /** The range is written last, so without it a first start or a migration has not been completed. */
 function rangeOf<Name extends string>(
   values: StoredValues,
@@ -47,7 +51,15 @@ export function readJournaled<Name extends string>(
     readList<[string, unknown] | string>(key, name).flatMap((item) =>
       typeof item === "string" ? readRecords(name, keys.continuation(name, item)) : [item],
     );
-  for (const name of stored.names) stored.tables[name] = new Map(readRecords(name, keys.collection(name)));
+  for (const name of stored.names) {
+    const linked = readRecords(name, keys.collection(name));
+    // Damage may have taken the item that names a continuation.
+    const further = stored.damagedParts.has(name) ? continuationsIn(values, keys, name) : [];
+    for (const key of further) stored.noteDamage(name, key);
+    const table = (stored.tables[name] = new Map(linked));
+    for (const [id, record] of further.flatMap((key) => readRecords(name, key)))
+      if (!table.has(id)) table.set(id, record);
+  }
   const changes: [Name, string, unknown][] = [];
   for (let entry = range.first; entry <= range.last; entry++)
     changes.push(...readList<[Name, string, unknown]>(keys.journalEntry(entry), "journal"));

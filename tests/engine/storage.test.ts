@@ -177,6 +177,18 @@ describe("a collection that is too long for one key", () => {
     const { site, damagedParts } = await loadSite(world.storage, KEYS, world.clock);
     expect([site.defaults.size, damagedParts]).toEqual([6, ["defaults"]]);
   });
+
+  test("keeps its further keys' records, and a copy, when its first key is cut", async () => {
+    const world = await longSite();
+    const further = continuations(world).map((key) => world.storage.values.get(key));
+    const first = KEYS.collection("defaults");
+    world.storage.values.set(first, world.storage.values.get(first)!.slice(0, 9));
+    await world.restart();
+    await world.clock.advance(QUIET_MS);
+    expect([...(await stored(world)).defaults.keys()].sort()).toEqual(["5", "6", "7", "8", "9"]);
+    const copies = [...world.storage.values].flatMap(([key, text]) => (KEYS.isDamagedCopy(key) ? text : []));
+    expect(further.every((text) => copies.includes(text!))).toBe(true);
+  });
 });
 
 describe("after a read that fails as on iOS", () => {
