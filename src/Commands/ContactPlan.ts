@@ -1,4 +1,5 @@
 import { isUnsure, type LampNeeds } from "../Lamps/LampNeeds";
+import { mayBeSentUnread } from "../Lamps/OverwriteRules";
 import { SETTINGS, type Setting } from "../Lamps/Records";
 import type { SettingValues } from "../Lamps/Values";
 import type { Request } from "../Protocol/LampProtocol";
@@ -26,14 +27,6 @@ const REQUESTS: { [S in Setting]: (value: SettingValues[S]) => Request } = {
 /** The one map from settings to commands. Only the mesh can be chosen as none. */
 export function requestFor<S extends Setting>(setting: S, value: SettingValues[S] | null): Request {
   return value === null ? { command: "meshLeave" } : REQUESTS[setting](value);
-}
-
-/** An order, the time and a frame that got no answer may go out to a lamp that has not told what it holds. */
-export function mayBeSentUnread(needs: LampNeeds, setting: Setting): boolean {
-  const { state, isOrdered, observed, chosen } = needs[setting];
-  if (state === "free" || state === "elsewhere") return false;
-  if (observed.doubt === "unanswered") return true;
-  return state === "owed" && (isOrdered || setting === "clock" || chosen.value === null);
 }
 
 /** The next setting to write, or a read-back. Any contact delivers an owed leave, whatever its `scope`. */

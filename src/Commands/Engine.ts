@@ -18,6 +18,7 @@ import { ConnectionPool } from "./ConnectionPool";
 import { LiveTest, type LiveSample } from "./LiveTest";
 import type { Run } from "./Run";
 import { RunList } from "./RunList";
+import { upgradeHistories } from "../Storage/Migration/UpgradeHistory";
 
 interface EngineSetup extends Omit<StoreSetup, "keptSchedule"> {
   transport: LampTransport;
@@ -50,6 +51,7 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
     loaded,
   );
   await store.record((draft) => {
+    upgradeHistories(draft);
     repairSite(draft, loaded.damagedParts);
     closeInterruptedEntries(draft);
   });

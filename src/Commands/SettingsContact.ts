@@ -14,6 +14,7 @@ import type { SettingsReport } from "../Lamps/LampReports";
 import { addressToJoinWith } from "../Lamps/MeshAddress";
 import { SETTINGS, type Device, type Setting } from "../Lamps/Records";
 import { notesOf, observationsOf, type Site } from "../Lamps/Site";
+import { sendsWith } from "../Lamps/ValueHistory";
 import { sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
 import type { LampProtocol } from "../Protocol/LampProtocol";
 import type { SiteDraft } from "../Storage/SiteDraft";
@@ -115,10 +116,11 @@ export class SettingsContact extends LampContact implements ContactState {
           this.skipped.add(setting);
           return void this.fail(failure);
         }
-        const { doubt } = observationsOf(draft.site, device.hwId)[setting] ?? {};
+        const observed = observationsOf(draft.site, device.hwId)[setting] ?? {};
         const { leaveSentAt } = notesOf(draft.site, device.hwId);
+        const sent = setting === "clock" ? undefined : sendsWith(observed, value, draft.now);
         // From here on the lamp may hold either value, whatever becomes of the app.
-        editObservation(draft, device.hwId, setting, { doubt: "unanswered" });
+        editObservation(draft, device.hwId, setting, { doubt: "unanswered", sent });
         if (leave?.unlists) draft.editNotes(device.hwId, { leaveSentAt: draft.now });
         // A value that is left half written would otherwise be taken for a change made elsewhere.
         if (this.connection.frameCountOf(request) > 1) setOrder(draft, device.hwId, setting, true);
@@ -127,7 +129,7 @@ export class SettingsContact extends LampContact implements ContactState {
           status: "pending",
           error: null,
         });
-        return { value, request, logId, before: { doubt, leaveSentAt } };
+        return { value, request, logId, before: { ...observed, leaveSentAt } };
       }),
     );
     this.forced.delete(setting);
@@ -145,7 +147,7 @@ export class SettingsContact extends LampContact implements ContactState {
     await this.record((draft, { hwId }) => {
       editObservation(draft, hwId, setting, { unkeptAt: draft.now });
       if (!answer.changedNothing) return;
-      editObservation(draft, hwId, setting, { doubt: before.doubt });
+      editObservation(draft, hwId, setting, { doubt: before.doubt, sent: before.sent });
       if (leave?.unlists) draft.editNotes(hwId, { leaveSentAt: before.leaveSentAt });
     });
   }

@@ -1,8 +1,8 @@
 import { chosenLighting, lightingOf } from "../Lamps/Choices";
-import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { KEPT_FORMER_HW_IDS, KEPT_OWED_LEAVES, MAX_LAMPS } from "../Lamps/Limits";
 import { checkedLampName } from "../Lamps/Names";
 import { overrideOf, valuesAfterMove } from "../Lamps/Overrides";
+import { isOurMesh } from "../Lamps/OverwriteRules";
 import { Problem } from "../Lamps/Problem";
 import { LIGHTING_SETTINGS, type Device } from "../Lamps/Records";
 import {
@@ -76,7 +76,7 @@ export function forgetController(draft: SiteDraft, { id, hwId, groupId }: Device
   const mayHaveJoined = mesh.doubt === "unanswered" && groupId !== null;
   for (const collection of COLLECTIONS_BY_HW_ID) draft.remove(collection, hwId);
   draft.remove("defaults", id);
-  if (mesh.value && wasGivenByChoice(mesh)) draft.put("observations", hwId, { mesh });
+  if (isOurMesh(mesh)) draft.put("observations", hwId, { mesh });
   else if (mayHaveJoined) draft.put("observations", hwId, { mesh: { value: { groupId, address: null } } });
 }
 

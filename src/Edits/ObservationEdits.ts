@@ -1,26 +1,25 @@
 // The only edits that take a lamp's word for what it holds.
 
-import { groupFollowedBy } from "../Lamps/Choices";
-import { isClockWrong, lampNeeds, type LampNeeds, type Need } from "../Lamps/LampNeeds";
+import { isClockWrong, lampNeeds, type Need } from "../Lamps/LampNeeds";
 import { usableSchedule, type MeshPlace, type SettingsReport } from "../Lamps/LampReports";
 import type { Observation } from "../Lamps/Observations";
+import { isNewOrReset } from "../Lamps/OverwriteRules";
 import { LIGHTING_SETTINGS, SETTINGS, type Device, type Setting } from "../Lamps/Records";
-import { notesOf, observationsOf, type Site } from "../Lamps/Site";
+import { knownGroupIds, notesOf, observationsOf, type Site } from "../Lamps/Site";
+import { historyAfterSight } from "../Lamps/ValueHistory";
 import {
-  checksumOfValue,
+  isSchedule,
   sameValue,
   type MeshValue,
   type SettingValue,
   type SettingValues,
 } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { earliest, latest, UNDATED } from "../Time/Dates";
 import { moveDevice } from "./DeviceEdits";
 import { orderEverything, orderUnlessHeld, setOrder } from "./Orders";
 
 /** More than any change of time zone. */
 const DAYS_OFF_S = 36 * 3600;
-const UNKNOWN_MESH: MeshValue = { groupId: null, address: null };
 
 /** `null` is a blank, a clock that is wrong, or no mesh. */
 export type HeldValues = { [S in Setting]?: SettingValues[S] | null };
@@ -36,12 +35,9 @@ export function editObservation(
 
 /** A lamp knows its mesh by a number, which is matched to the groups that it could be in. */
 function meshValueOf(site: Site, device: Device, place: MeshPlace): MeshValue {
-  const likely = [
-    device.groupId,
-    observationsOf(site, device.hwId).mesh?.value?.groupId,
-    device.deletedGroupId,
-  ];
-  const groupId = [...likely, ...site.groups.keys()].find((id) => id && place.isMeshOf(id));
+  const likely = [device.groupId, observationsOf(site, device.hwId).mesh?.value?.groupId];
+  const groupId =
+    likely.find((id) => id && place.isMeshOf(id)) ?? knownGroupIds(site).find((id) => place.isMeshOf(id));
   return { groupId: groupId ?? null, address: place.address };
 }
 
@@ -53,74 +49,48 @@ export function valuesOfReport(site: Site, device: Device, report: SettingsRepor
   };
 }
 
-/**
- * Where a value that was not on record comes from. `thisPhone` sent it for a choice that has been replaced since.
- * An `old` one is from the factory, or from such a choice on another phone.
- */
-type Origin = "reset" | "thisPhone" | "old" | "elsewhere";
-
-function originOf(site: Site, device: Device, needs: LampNeeds, held: HeldValues, setting: Setting): Origin {
-  const value = held[setting];
-  const isOutsideMesh = held.mesh === null && !!needs.mesh.chosen.value;
-  const hasLostMesh = isOutsideMesh && !!needs.mesh.observed.value && !needs.mesh.observed.doubt;
-  const isBlankLighting = value === null && (setting === "schedule" || setting === "powerMode");
-  if (isBlankLighting || (hasLostMesh && setting !== "clock")) return "reset";
-
-  const { at, doubt } = needs[setting].observed;
-  const asOlderChoice = [device, groupFollowedBy(site, device)]
-    .flatMap((owner) => owner?.olderChoices ?? [])
-    .filter(({ checksum }) => value && checksum === checksumOfValue(value));
-  if (asOlderChoice.length > 0 && doubt === "unanswered") return "thisPhone";
-  return isOutsideMesh || asOlderChoice.some(({ until }) => until > latest(at)) ? "old" : "elsewhere";
-}
-
-/** The dates of a value that was not on record, and what the lamp is still to get back. */
-function historyOfNewValue(
-  { observed, isOrdered }: Need<SettingValue>,
-  origin: Origin,
-  now: string,
-): Observation<SettingValue> {
-  const { value, heldChoiceAt, lost } = observed;
-  if (origin === "reset") return { since: UNDATED, lost: lost ?? value ?? undefined };
-  if (origin === "thisPhone") return { since: UNDATED, lost };
-  if (origin === "old") return { since: UNDATED, heldChoiceAt, lost };
-  const isFirstSight = value === undefined;
-  return {
-    since: now,
-    heldChoiceAt: isFirstSight ? heldChoiceAt : latest(heldChoiceAt),
-    lost: isOrdered ? lost : undefined,
-  };
-}
-
+/** `wasReset`: it has lost this setting, or its place in the mesh and so all of them. */
 function observationAfter(
-  need: Need<SettingValue>,
-  value: SettingValue | null,
-  origin: Origin,
-  now: string,
+  { observed, chosen, state, isOrdered }: Need<SettingValue>,
+  sight: { value: SettingValue | null; at: string },
+  { wasReset, isFromFactory }: Record<"wasReset" | "isFromFactory", boolean>,
 ): Observation<SettingValue> {
-  const { observed, chosen, state } = need;
-  // A mesh that was no known group's may since have become known.
-  const isKnown =
-    sameValue(value, observed.value) || (value !== null && sameValue(observed.value, UNKNOWN_MESH));
-  const history = isKnown ? observed : historyOfNewValue(need, origin, now);
-  const { since = UNDATED, heldChoiceAt, lost, unkeptAt } = history;
+  const { value, at } = sight;
+  const isKnown = sameValue(value, observed.value);
+  const isChosen = sameValue(value, chosen.value);
+  const history = historyAfterSight(observed, sight, { isKnown, isChosen, isFromFactory });
   // A schedule that lights alike keeps the shape, and the ids, that it has on record.
-  const keepsShape = isKnown && typeof value === "object" && value !== null && "mode" in value;
-  const seen = { value: keepsShape ? observed.value : value, at: now, heardAt: now };
-  return sameValue(value, chosen.value)
-    ? { ...seen, since: earliest(since, chosen.at), heldChoiceAt: chosen.at }
-    : { ...seen, since, heldChoiceAt, lost, unkeptAt: state === "owed" ? unkeptAt : undefined };
+  const seen = { value: isKnown && isSchedule(value) ? observed.value : value, at, heardAt: at, ...history };
+  if (isChosen) return seen;
+  if (isKnown)
+    return { ...seen, lost: observed.lost, unkeptAt: state === "owed" ? observed.unkeptAt : undefined };
+  const isStillOwed = isOrdered || isFromFactory || history.sent !== undefined;
+  const lost = wasReset ? (observed.lost ?? observed.value) : isStillOwed ? observed.lost : undefined;
+  return { ...seen, lost: lost ?? undefined };
 }
 
 /** The lamp has acknowledged or reported these values. */
 export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): void {
   const { id, hwId } = device;
   const needs = lampNeeds(draft.site, device, draft.context);
+  const { chosen, observed } = needs.mesh;
+  const isOutsideMesh = held.mesh === null && !!chosen.value;
+  const hasLostMesh = isOutsideMesh && !!observed.value && !observed.doubt;
+  const isNew = isOutsideMesh && (observed.value !== null || isNewOrReset(draft.site, device, needs.mesh));
   for (const setting of SETTINGS) {
     const value = held[setting];
     if (value === undefined) continue;
-    const origin = originOf(draft.site, device, needs, held, setting);
-    draft.editObservations(hwId, { [setting]: observationAfter(needs[setting], value, origin, draft.now) });
+    const isLighting = setting === "schedule" || setting === "powerMode";
+    const origin = {
+      wasReset: isLighting ? value === null || hasLostMesh : setting === "mesh" && hasLostMesh,
+      isFromFactory: isLighting && isNew,
+    };
+    const observation = observationAfter(needs[setting], { value, at: draft.now }, origin);
+    // Nobody asks where a clock's value came from.
+    const { at, heardAt, unkeptAt } = observation;
+    draft.editObservations(hwId, {
+      [setting]: setting === "clock" ? { value, at, heardAt, unkeptAt } : observation,
+    });
     const isOrderDone = setting !== "clock" && sameValue(value, needs[setting].chosen.value);
     if (isOrderDone) setOrder(draft, hwId, setting, false);
   }

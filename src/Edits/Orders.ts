@@ -3,6 +3,7 @@
 import { doubtAbout, lampNeeds, wasSyncedInFuture } from "../Lamps/LampNeeds";
 import { LIGHTING_SETTINGS, type Device, type LightingSetting, type Setting } from "../Lamps/Records";
 import { notesOf, observationsOf } from "../Lamps/Site";
+import { sendsWith } from "../Lamps/ValueHistory";
 import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 
@@ -40,7 +41,9 @@ export function orderEverything(draft: SiteDraft, device: Device): void {
     else if (state !== "owed" && observed.doubt)
       draft.editObservations(device.hwId, { [setting]: undefined });
     else if (state === "elsewhere")
-      draft.editObservations(device.hwId, { [setting]: { ...observed, heldChoiceAt: observed.since } });
+      draft.editObservations(device.hwId, {
+        [setting]: { ...observed, sent: sendsWith(observed, observed.value, draft.now) },
+      });
   }
 }
 

@@ -63,11 +63,14 @@ function doubtLamp(draft: SiteDraft, device: Device, parts: Set<string>, lostGro
     (collection) => parts.has(collection) && !site[collection].has(hwId),
   );
   const lostSchedule = [device, groupOf(site, device)].some((owner) => hasLostSchedule(site, owner));
-  // An order was for a choice that may be lost, and an older one must not go out in its place.
-  if (lostChoices || lostSchedule) draft.editNotes(hwId, { orderedAt: undefined });
+  // An order or a write was for a choice that may be lost, and an older one must not go out in its place.
+  if (lostChoices || lostSchedule) {
+    draft.editNotes(hwId, { orderedAt: undefined });
+    for (const setting of SETTINGS) editObservation(draft, hwId, setting, { sent: undefined });
+  }
   // Nor must its group's schedule, in place of its own.
   if (hasLostSchedule(site, device))
-    editObservation(draft, hwId, "schedule", { heldChoiceAt: chosenLighting(site, device, "schedule").at });
+    editObservation(draft, hwId, "schedule", { otherSeenAt: chosenLighting(site, device, "schedule").at });
   for (const setting of SETTINGS) {
     if (lostChoices || lostRecord || (lostSchedule && setting === "schedule"))
       editObservation(draft, hwId, setting, { doubt: "damage" });

@@ -1,11 +1,12 @@
 // The one answer to what a lamp needs now. Status, runs and contacts all follow from it.
 
 import { isInFuture } from "../Time/Clock";
-import { latest, pastDate, UNDATED } from "../Time/Dates";
+import { UNDATED } from "../Time/Dates";
 import { chosenLighting, chosenMesh, keptValue, type Chosen, type LampContext } from "./Choices";
 import { MAX_DRIFT_S } from "./Limits";
 import { mustGiveUpAddress } from "./MeshAddress";
 import type { Observation, Observations } from "./Observations";
+import { isOurMesh, mayBeOverwritten, wasChangedUnchosen } from "./OverwriteRules";
 import type { Device, LightingSetting, Setting } from "./Records";
 import { notesOf, observationsOf, type Site } from "./Site";
 import { sameValue, type SettingValues } from "./Values";
@@ -43,37 +44,15 @@ export function wasSyncedInFuture({ syncedAt, clock }: Observations, now: number
   return isInFuture(syncedAt, now) || isInFuture(clock?.heardAt, now);
 }
 
-export function wasGivenByChoice({ since = UNDATED, heldChoiceAt = UNDATED }: Observation<unknown>): boolean {
-  return since <= heldChoiceAt;
-}
-
-/** Its value took the place of one on record, and no choice is known to have brought that about. */
-function hasChangedUnchosen(observed: Observation<unknown>): boolean {
-  return !!observed.value && observed.heldChoiceAt !== undefined && !wasGivenByChoice(observed);
-}
-
-/** Whether a value that differs from the chosen one may be replaced with no order. */
-function isOutdated(observed: Observation<unknown>, choiceAt: string, now: number): boolean {
-  const { value, since = UNDATED, heldChoiceAt, unkeptAt } = observed;
-  if (value === undefined || value === null || unkeptAt !== undefined) return true;
-  const chosenAt = pastDate(choiceAt, now);
-  const hasHeldChoice = heldChoiceAt !== undefined && pastDate(heldChoiceAt, now) >= chosenAt;
-  return !hasHeldChoice && (since <= chosenAt || wasGivenByChoice(observed));
-}
-
-function meshNeed(site: Site, device: Device, now: number): LampNeeds["mesh"] {
+function meshNeed(site: Site, device: Device, context: LampContext): LampNeeds["mesh"] {
   const chosen = chosenMesh(site, device);
   const observed = observationsOf(site, device.hwId).mesh ?? {};
   const isOrdered = notesOf(site, device.hwId).orderedAt?.mesh !== undefined;
   const need = { chosen, observed, isOrdered };
-  if (!chosen.value) {
-    // A mesh is somebody else's if no choice put the lamp in it, or a newer one than this phone's.
-    const isNewer = pastDate(observed.heldChoiceAt, now) > latest(chosen.at, device.chosenAt.presence);
-    const isInOurs = !!observed.value && wasGivenByChoice(observed) && !isNewer;
-    return { ...need, state: isInOurs || observed.doubt === "unanswered" ? "owed" : "free" };
-  }
+  if (!chosen.value)
+    return { ...need, state: isOurMesh(observed) || observed.doubt === "unanswered" ? "owed" : "free" };
   if (!sameValue(observed.value, chosen.value)) {
-    const isOwed = isOrdered || isOutdated(observed, chosen.at, now);
+    const isOwed = mayBeOverwritten({ site, context }, device, need);
     return { ...need, state: isOwed ? "owed" : "elsewhere", reason: observed.lost && "wasReset" };
   }
   if (mustGiveUpAddress(site, device)) return { ...need, state: "owed", reason: "addressClash" };
@@ -92,11 +71,9 @@ function lightingNeed<S extends LightingSetting>(
   const observed = (observationsOf(site, device.hwId)[setting] ?? {}) as Observation<SettingValues[S]>;
   const isOrdered = notesOf(site, device.hwId).orderedAt?.[setting] !== undefined;
   const need = { chosen, observed, isOrdered };
-  if (!value) return { ...need, state: hasChangedUnchosen(observed) ? "elsewhere" : "free" };
+  if (!value) return { ...need, state: wasChangedUnchosen(observed) ? "elsewhere" : "free" };
   if (!isOrdered && sameValue(observed.value, chosen.value)) return { ...need, state: "held" };
-  const isNewOrReset = !!mesh.chosen.value && mesh.observed.value === null;
-  const isOwed =
-    isOrdered || (mesh.state !== "elsewhere" && (isNewOrReset || isOutdated(observed, at, context.now)));
+  const isOwed = mayBeOverwritten({ site, context }, device, need, mesh);
   const wasReset = observed.lost !== undefined && observed.at !== undefined;
   return { ...need, state: isOwed ? "owed" : "elsewhere", reason: wasReset ? "wasReset" : undefined };
 }
@@ -130,7 +107,7 @@ function clockNeed(
 }
 
 export function lampNeeds(site: Site, device: Device, context: LampContext): LampNeeds {
-  const mesh = meshNeed(site, device, context.now);
+  const mesh = meshNeed(site, device, context);
   const schedule = lightingNeed(site, device, "schedule", mesh, context);
   return {
     schedule,

@@ -3,6 +3,7 @@ import { groupFollowedBy, keptValue, lightingOf, type LampContext } from "./Choi
 import { isUnsure, lampNeeds, type LampNeeds, type Need, type OwedReason } from "./LampNeeds";
 import { LIGHTING_SETTINGS, SETTINGS, type Device, type LightingSetting, type Setting } from "./Records";
 import type { Site } from "./Site";
+import { wasSent } from "./ValueHistory";
 import { sameValue } from "./Values";
 
 export type StatusWord = "Unsure" | "Waiting" | "Custom" | "No schedule" | "Confirmed";
@@ -41,7 +42,7 @@ export function lampStatus(site: Site, device: Device, context: LampContext): La
   );
   const { state, observed } = needs.schedule;
   // A lamp that has left its group goes on with the schedule that was chosen for it there.
-  const hasNoSchedule = state === "free" && (group !== undefined || observed.heldChoiceAt === undefined);
+  const hasNoSchedule = state === "free" && (group !== undefined || !wasSent(observed, observed.value));
   const words: [StatusWord, boolean][] = [
     ["Unsure", unsure.length > 0],
     ["Waiting", owed.length > 0],

@@ -23,4 +23,5 @@ export const KEPT_OWED_LEAVES = 2 * MAX_LAMPS;
 export const KEPT_REMOVALS = 2 * (MAX_LAMPS + MAX_GROUPS);
 export const KEPT_FORMER_HW_IDS = 3;
 export const KEPT_OLDER_CHOICES = 4;
+export const KEPT_SENT_VALUES = 4;
 export const KEPT_EARLIER_SCHEDULES = 5;

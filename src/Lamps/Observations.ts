@@ -1,11 +1,23 @@
 import { z } from "zod";
 
-import { latest } from "../Time/Dates";
 import { dateSchema, meshAddressSchema, POWER_MODES, scheduleSchema } from "./Records";
-import { sameValue, type SettingValue } from "./Values";
+
+/** Where the value that a lamp holds came from, as far as any phone knows. */
+export interface ValueHistory {
+  /** The first sight of it. */
+  since?: string;
+  /** The last sight of another value, before that. */
+  otherSeenAt?: string;
+  /** When it was seen on a lamp that was new or reset. */
+  factoryAt?: string;
+  /** By checksum, when a phone sent this value or, since it was last seen, another. */
+  sent?: Record<string, string>;
+  /** What format 3 had in place of the last three. Storage/Migration/UpgradeHistory.ts reads it. */
+  heldChoiceAt?: string;
+}
 
 /** What a controller last acknowledged or reported of one setting, to any phone. */
-export interface Observation<Value> {
+export interface Observation<Value> extends ValueHistory {
   /** `null` is a blank, or a clock that is wrong. */
   value?: Value | null;
   at?: string;
@@ -13,26 +25,10 @@ export interface Observation<Value> {
   heardAt?: string;
   /** Why the lamp may hold something else by now. Only the lamp clears it. */
   doubt?: "unanswered" | "damage";
-  /** The date of the choice that gave it this value, or else of the first sight of it. */
-  since?: string;
-  /** The date of the latest choice that it was seen to hold. `UNDATED` also once a value on record has changed. */
-  heldChoiceAt?: string;
   /** What it held before it was reset. */
   lost?: Value;
   /** When it refused a write, or acknowledged and dropped one, and went on holding this value. */
   unkeptAt?: string;
-}
-
-/** For data that says what a lamp holds, and whether that was changed elsewhere, but not since when. */
-export function observationWithoutHistory<Value extends SettingValue>(
-  { value, at }: Pick<Observation<Value>, "value" | "at">,
-  chosen: { value?: Value | null; at: string },
-  wasChangedElsewhere: boolean,
-): Observation<Value> {
-  if (sameValue(value, chosen.value)) return { value, at, since: chosen.at, heldChoiceAt: chosen.at };
-  return wasChangedElsewhere
-    ? { value, at, since: latest(at, chosen.at), heldChoiceAt: chosen.at }
-    : { value, at };
 }
 
 function observationSchema<Value>(value: z.ZodType<Value>): z.ZodType<Observation<Value>> {
@@ -43,7 +39,9 @@ function observationSchema<Value>(value: z.ZodType<Value>): z.ZodType<Observatio
       heardAt: dateSchema,
       doubt: z.enum(["unanswered", "damage"]),
       since: dateSchema,
-      heldChoiceAt: dateSchema,
+      otherSeenAt: dateSchema,
+      factoryAt: dateSchema,
+      sent: z.record(z.string(), dateSchema),
       lost: value,
       unkeptAt: dateSchema,
     })

@@ -76,6 +76,13 @@ export function removalKey(kind: Owner["kind"], groupIdOrHwId: string): string {
   return `${kind}:${kind === "group" ? groupIdOrHwId : crc32(groupIdOrHwId) >>> 0}`;
 }
 
+/** Also of those that were deleted, since a lamp can still be in their mesh. */
+export function knownGroupIds({ groups, removals }: Site): string[] {
+  const prefix = removalKey("group", "");
+  const removed = [...removals.keys()].filter((key) => key.startsWith(prefix));
+  return [...groups.keys(), ...removed.map((key) => key.slice(prefix.length))];
+}
+
 /** One object, so that a row of a lamp without a record sees no change. */
 const NOTHING = {};
 

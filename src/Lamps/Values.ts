@@ -59,7 +59,7 @@ export function sameValue(a: SettingValue | null | undefined, b: SettingValue | 
   return a === b || keyOfValue(a) === keyOfValue(b);
 }
 
-export function checksumOfValue(value: SettingValue): number {
+export function checksumOfValue(value: SettingValue | null | undefined): number {
   return crc32(keyOfValue(value));
 }
 

@@ -1,15 +1,12 @@
 import { str as crc32 } from "crc-32";
 
-import { choicesOf, lightingOf, type LampContext } from "../Lamps/Choices";
-import { lampNeeds, wasGivenByChoice, type Need } from "../Lamps/LampNeeds";
+import { choicesOf, lightingOf } from "../Lamps/Choices";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
 import { meshAddressOf } from "../Lamps/MeshAddress";
-import { VERDICT_KINDS, type Verdicts } from "../Lamps/Observations";
+import { VERDICT_KINDS, type Observation, type Verdicts } from "../Lamps/Observations";
 import {
   DATED_FIELDS,
   isLamp,
-  LIGHTING_SETTINGS,
-  SETTINGS,
   type ChoiceDates,
   type Device,
   type Group,
@@ -18,19 +15,11 @@ import {
   type Schedule,
 } from "../Lamps/Records";
 import { startOfSegment } from "../Lamps/Schedule";
-import {
-  byHwId,
-  devicesByHwId,
-  groupOf,
-  observationsOf,
-  orderedGroups,
-  verdictsOf,
-  type Site,
-} from "../Lamps/Site";
-import { keyOfValue, sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
-import { latest, UNDATED } from "../Time/Dates";
+import { byHwId, devicesByHwId, observationsOf, orderedGroups, verdictsOf, type Site } from "../Lamps/Site";
+import { sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
 import { FILE_FORMAT, FILE_VERSION, type FileSegment } from "./FileFormat";
 import { datedFileName, type NamedFile } from "./NamedFile";
+import { isOurMesh } from "../Lamps/OverwriteRules";
 
 /** A lamp's are those of the schedule that it holds and, for the other mode, those of its own. */
 function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSegment[] {
@@ -57,15 +46,6 @@ function bare(value: SettingValue | null | undefined): SettingValue | undefined 
   return withoutSegmentIds(value) ?? undefined;
 }
 
-/** Tells an import whether what is chosen for the lamp was edited in the file by hand. */
-export function checksumOfChoices(site: Site, device: Device): number {
-  const chosen = LIGHTING_SETTINGS.map(
-    (setting) =>
-      lightingOf(site, device, setting).value ?? lightingOf(site, groupOf(site, device), setting).value,
-  );
-  return crc32([device.groupId, ...chosen.map(keyOfValue)].join());
-}
-
 /** Also for a record without any, since it vouches that a choice with no date is old. */
 function datesOf({ chosenAt }: Group | Device): ChoiceDates {
   const dates: ChoiceDates = {};
@@ -74,7 +54,7 @@ function datesOf({ chosenAt }: Group | Device): ChoiceDates {
 }
 
 function exportGroup(group: Group): object {
-  const { id, name, sortOrder, mode, powerMode, createdAt, chosenName, chosenAt } = group;
+  const { id, name, sortOrder, mode, powerMode, createdAt, chosenName } = group;
   return {
     id,
     name,
@@ -83,9 +63,6 @@ function exportGroup(group: Group): object {
     powerMode: powerMode ?? "high",
     createdAt,
     powerModeChosen: powerMode !== null,
-    nameEditedAt: chosenAt.name || undefined,
-    scheduleEditedAt: latest(chosenAt.mode, chosenAt.time, chosenAt.photo) || undefined,
-    powerModeEditedAt: chosenAt.powerMode || undefined,
     chosenName,
     chosenAt: datesOf(group),
     olderChoices: group.olderChoices,
@@ -93,43 +70,37 @@ function exportGroup(group: Group): object {
 }
 
 /** With `hasOwnField`, the value stands here only if it is a blank. */
-function exportObservation({ observed }: Need<SettingValue>, hasOwnField = false): object | undefined {
-  const { value, at, since, heldChoiceAt, lost, unkeptAt } = observed;
-  if (value === undefined && lost === undefined && unkeptAt === undefined) return undefined;
-  return {
-    value: hasOwnField && value !== null ? undefined : value,
-    at: at || undefined,
-    since: since || undefined,
-    heldChoiceAt,
-    lost: bare(lost),
-    unkeptAt,
-  };
+function exportObservation(
+  observed: Observation<SettingValue> = {},
+  hasOwnField = false,
+): object | undefined {
+  const { value, at, since, otherSeenAt, factoryAt, sent, lost, unkeptAt } = observed;
+  if ((value ?? lost ?? unkeptAt ?? sent) === undefined && value !== null) return undefined;
+  const dates = { at: at || undefined, since: since || undefined, otherSeenAt, factoryAt, sent };
+  return { value: hasOwnField && value !== null ? undefined : value, ...dates, lost: bare(lost), unkeptAt };
 }
 
 /** Spelled out only where the flag does not say it all. */
 function exportOwn(
-  { state, observed }: Need<LightingValue>,
+  held: LightingValue | null | undefined,
   own: LightingValue | undefined,
 ): [isCustom: boolean, spelledOut?: object] {
-  const [held, chosen] = [observed.value, bare(own)];
-  if (held && state === "elsewhere") return [true, { value: bare(held), origin: "elsewhere", chosen }];
   if (!own) return [false];
   return [
     sameValue(own, held),
-    sameJson(chosen, bare(held)) ? undefined : { value: chosen, origin: "alone" },
+    sameJson(bare(own), bare(held)) ? undefined : { value: bare(own), origin: "alone" },
   ];
 }
 
-function exportDevice(site: Site, device: Device, context: LampContext): object {
+function exportDevice(site: Site, device: Device): object {
   const { id, hwId, name, groupId, formerHwIds, deletedGroupId } = device;
-  const { firmware = null, answeredAt = null, syncedAt = null } = observationsOf(site, hwId);
-  const needs = lampNeeds(site, device, context);
-  const { schedule, powerMode, clock, mesh } = needs;
-  const [customSchedule, ownSchedule] = exportOwn(schedule, lightingOf(site, device, "schedule").value);
-  const [customPowerMode, ownPowerMode] = exportOwn(powerMode, lightingOf(site, device, "powerMode").value);
-  const heldMode = schedule.observed.value?.mode ?? null;
-  const chosen = SETTINGS.map((setting) => needs[setting]).filter(({ state }) => state !== "free");
-  const isDone = schedule.state === "held" && chosen.every(({ state }) => state === "held");
+  const { schedule, powerMode, clock, mesh, firmware, answeredAt, syncedAt } = observationsOf(site, hwId);
+  const [customSchedule, ownSchedule] = exportOwn(
+    schedule?.value,
+    lightingOf(site, device, "schedule").value,
+  );
+  const [customPowerMode, ownPowerMode] = exportOwn(powerMode?.value, device.powerMode ?? undefined);
+  const heldMode = schedule?.value?.mode ?? null;
   const verdicts: Verdicts = {};
   for (const kind of VERDICT_KINDS) {
     const verdict = verdictsOf(site, hwId)[kind];
@@ -140,13 +111,12 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
     hwId,
     name,
     groupId,
-    firmware,
-    meshAddress:
-      (mesh.state === "elsewhere" ? mesh.observed.value?.address : meshAddressOf(site, device)) ?? null,
-    lastSeenAt: answeredAt,
-    lastSyncAt: syncedAt,
+    firmware: firmware ?? null,
+    meshAddress: mesh?.value && !isOurMesh(mesh) ? mesh.value.address : meshAddressOf(site, device),
+    lastSeenAt: answeredAt ?? null,
+    lastSyncAt: syncedAt ?? null,
     mode: heldMode,
-    powerMode: powerMode.observed.value ?? null,
+    powerMode: powerMode?.value ?? null,
     formerHwIds,
     deletedGroupId,
     customSchedule,
@@ -154,11 +124,9 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
     ownSchedule,
     ownPowerMode,
     spareSchedule: heldMode && heldMode !== device.mode ? bare(choicesOf(site, device)[heldMode]) : undefined,
-    confirmedAt: (isDone && chosen.map(({ observed }) => observed.at ?? UNDATED).sort()[0]) || undefined,
     chosenAt: datesOf(device),
     olderChoices: device.olderChoices,
     observations: {
-      choices: checksumOfChoices(site, device),
       schedule: exportObservation(schedule, true),
       powerMode: exportObservation(powerMode, true),
       clock: exportObservation(clock),
@@ -171,15 +139,13 @@ function exportDevice(site: Site, device: Device, context: LampContext): object 
 function owedLeavesOf(site: Site): { hwId: string }[] {
   const bound = devicesByHwId(site);
   return [...site.observations].flatMap(([hwId, { mesh }]) => {
-    const place = mesh && wasGivenByChoice(mesh) && mesh.value;
+    const place = mesh && isOurMesh(mesh) && mesh.value;
     const isOnItsList = place && place.groupId !== null && place.groupId === bound.get(hwId)?.groupId;
     return place && !isOnItsList ? { hwId, groupId: place.groupId, meshAddress: place.address } : [];
   });
 }
 
-export function exportSite(wholeSite: Site, context: LampContext): NamedFile {
-  // Orders stay on this phone, so the file has each lamp as another phone would judge it.
-  const site: Site = { ...wholeSite, lampNotes: new Map() };
+export function exportSite(site: Site, now: number): NamedFile {
   const groups = orderedGroups(site);
   const devices = [...site.devices.values()].sort(byHwId);
   // The format has no blank for a group's mode, and says so by "time" with no Time segments.
@@ -189,16 +155,16 @@ export function exportSite(wholeSite: Site, context: LampContext): NamedFile {
   const file = {
     format: FILE_FORMAT,
     version: FILE_VERSION,
-    exportedAt: new Date(context.now).toISOString(),
+    exportedAt: new Date(now).toISOString(),
     groups: groups.map(exportGroup),
-    devices: devices.map((device) => exportDevice(site, device, context)),
+    devices: devices.map((device) => exportDevice(site, device)),
     timeSegments: segmentsOf(site, [...groupsWithMode, ...devices], "time"),
     photoSegments: segmentsOf(site, [...groups, ...devices], "photo"),
     owedLeaves: owedLeaves.length > 0 ? owedLeaves : undefined,
     removals: removals.length > 0 ? removals : undefined,
   };
   return {
-    name: datedFileName("", context.now, "json"),
+    name: datedFileName("", now, "json"),
     type: "json",
     text: `${JSON.stringify(file, null, "\t")}\n`,
   };

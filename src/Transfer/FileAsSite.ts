@@ -1,12 +1,6 @@
 import { chosenLighting, chosenMesh, type Chosen } from "../Lamps/Choices";
-import { wasGivenByChoice } from "../Lamps/LampNeeds";
 import { fallbackLampName } from "../Lamps/Names";
-import {
-  observationWithoutHistory,
-  VERDICT_KINDS,
-  type Observation,
-  type Verdicts,
-} from "../Lamps/Observations";
+import { VERDICT_KINDS, type Observation, type Verdicts } from "../Lamps/Observations";
 import {
   DATED_FIELDS,
   MODES,
@@ -17,10 +11,11 @@ import {
   type Schedule,
 } from "../Lamps/Records";
 import { byHwId, emptySite, segmentsKey, type EditableSite, type Owner, type Site } from "../Lamps/Site";
+import { observationWithoutHistory } from "../Lamps/ValueHistory";
 import { sameValue, type SettingValue } from "../Lamps/Values";
+import { upgradedObservation } from "../Storage/Migration/UpgradeHistory";
 import { isInFuture, type PhoneTime } from "../Time/Clock";
-import { earliest, pastDate, UNDATED } from "../Time/Dates";
-import { checksumOfChoices } from "./ExportFile";
+import { earliest, latest, pastDate, UNDATED } from "../Time/Dates";
 import type { FileDevice, FileGroup } from "./FileFormat";
 import type { CheckedFile } from "./ReadFile";
 
@@ -117,31 +112,25 @@ function addObservations(
   const { hwId, mode, meshAddress, lastSyncAt, confirmedAt, observations: stated = {} } = inFile;
   const known = (date: string | null | undefined): string | undefined =>
     (date && pastDate(date, time.now)) || undefined;
-  const wasEditedByHand = stated.choices !== checksumOfChoices(site, device);
   const read = <Value extends SettingValue>(
     history: Observation<Value> | undefined,
     value: Value | null | undefined,
     chosen: Chosen<Value>,
     { isElsewhere = false, at = confirmedAt ?? inFile.lastSeenAt } = {},
   ): Observation<Value> | undefined => {
-    if (value !== null && value !== undefined && (!history || wasEditedByHand))
-      return observationWithoutHistory({ value, at: known(history ? history.at : at) }, chosen, isElsewhere);
-    if (!history) return undefined;
-    const { since, heldChoiceAt, lost, unkeptAt } = history;
-    return {
-      value: value ?? history.value,
-      at: known(history.at),
-      since,
-      heldChoiceAt,
-      lost,
-      unkeptAt: known(unkeptAt),
-    };
+    if (!history)
+      return value === null || value === undefined
+        ? undefined
+        : observationWithoutHistory({ value, at: known(at) }, chosen, isElsewhere);
+    const dates = { at: known(history.at), unkeptAt: known(history.unkeptAt) };
+    return upgradedObservation({ ...history, value: value ?? history.value, ...dates }, isElsewhere);
   };
 
   const place =
     meshAddress === null
       ? site.observations.get(hwId)?.mesh?.value
       : { groupId: (stated.mesh?.value ?? inFile).groupId, address: meshAddress };
+  const chosenPlace = chosenMesh(site, device);
   const syncedOffset = stated.clock || lastSyncAt === null ? undefined : time.utcOffsetMin;
   site.observations.set(hwId, {
     schedule: read(
@@ -154,8 +143,8 @@ function addObservations(
       isElsewhere: inFile.ownPowerMode?.origin === "elsewhere",
     }),
     clock: read(stated.clock, syncedOffset, { at: UNDATED }, { at: confirmedAt ?? lastSyncAt }),
-    mesh: read(stated.mesh, place, chosenMesh(site, device), {
-      isElsewhere: !wasGivenByChoice(stated.mesh ?? {}),
+    mesh: read(stated.mesh, place, chosenPlace, {
+      isElsewhere: latest(stated.mesh?.heldChoiceAt) > latest(chosenPlace.at, device.chosenAt.presence),
     }),
     firmware: inFile.firmware || undefined,
     answeredAt: known(inFile.lastSeenAt),

@@ -112,14 +112,15 @@ export const fileGroupSchema = z.object({
 export type FileGroup = z.infer<typeof fileGroupSchema>;
 
 function observation<Value>(value: z.ZodType<Value>): z.ZodOptional<z.ZodType<Observation<Value>>> {
-  const dates = {
-    at: isoTime,
-    since: isoTime,
-    heldChoiceAt: isoTime.or(z.literal(UNDATED)),
-    unkeptAt: isoTime,
+  const anyDate = isoTime.or(z.literal(UNDATED));
+  const dates = { at: isoTime, since: isoTime, factoryAt: isoTime, unkeptAt: isoTime };
+  const history = {
+    otherSeenAt: anyDate,
+    heldChoiceAt: anyDate,
+    sent: z.record(z.string().max(11), anyDate),
   };
   return z
-    .object({ value: value.nullable(), lost: value, ...dates })
+    .object({ value: value.nullable(), lost: value, ...dates, ...history })
     .partial()
     .optional();
 }
@@ -155,7 +156,6 @@ export const fileDeviceSchema = z.object({
   confirmedAt: added(isoTime),
   observations: added(
     z.object({
-      choices: z.int().optional(),
       schedule: observation(schedule),
       powerMode: observation(powerMode),
       clock: observation(z.number()),

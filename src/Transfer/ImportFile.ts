@@ -18,12 +18,11 @@ import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { earliest, latest } from "../Time/Dates";
 import { planImport, recordsOf, removalKeysOf, type ImportPlan, type Match } from "./ImportPlan";
-import { choicesToTake, mergeChoices, type ConflictAnswer } from "./MergeChoices";
+import { choicesToTake, findSkippedSettings, mergeChoices, type ConflictAnswers } from "./MergeChoices";
 import { mergeObservations } from "./MergeObservations";
 
 export interface ImportAnswers {
-  /** By the conflict's key. One without an answer is skipped. */
-  conflicts: ReadonlyMap<string, ConflictAnswer>;
+  conflicts: ConflictAnswers;
   /** To remove what the file's phone has removed. */
   removes?: boolean;
   /** To bring back what this phone has removed. */
@@ -184,9 +183,11 @@ export function importFile(draft: SiteDraft, asked: ImportPlan, answers: ImportA
   for (const [key, { at }] of file.removals)
     if (!presentKeys.has(key) && at > latest(before.removals.get(key)?.at)) noteRemoval(draft, key, at);
   const [bound, boundInFile] = [devicesByHwId(draft.site), devicesByHwId(file)];
+  const skippedSettingsOf = findSkippedSettings(plan, answers.conflicts);
   for (const hwId of file.observations.keys()) {
     const isNewOwedLeave = !boundInFile.has(hwId) && !draft.site.observations.has(hwId);
-    if (bound.has(hwId) || isNewOwedLeave) mergeObservations(draft, before, file, hwId);
+    if (bound.has(hwId) || isNewOwedLeave)
+      mergeObservations(draft, { siteBefore: before, file }, hwId, skippedSettingsOf(boundInFile.get(hwId)));
   }
   limitUnboundControllers(draft);
   for (const device of bound.values()) closeOrders(draft, before, device);

@@ -1,12 +1,15 @@
 import { addOlderChoices, dateOfNewChoice, putChoices } from "../Edits/ChoiceEdits";
 import { ownerOf, type Choices } from "../Lamps/Choices";
-import type { ChoiceDates } from "../Lamps/Records";
+import type { ChoiceDates, ChoiceField, Device, Setting } from "../Lamps/Records";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { latest } from "../Time/Dates";
-import type { Comparison, Match } from "./ImportPlan";
+import type { Comparison, ImportPlan, Match } from "./ImportPlan";
 
 /** `newer` takes the newer of each choice, and leaves those that the dates do not settle. */
 export type ConflictAnswer = "replace" | "skip" | "newer" | "newerElseReplace";
+
+/** By the conflict's key. One without an answer is skipped. */
+export type ConflictAnswers = ReadonlyMap<string, ConflictAnswer>;
 
 /** Those of the file's choices that the phone takes. A match without differences needs no answer. */
 export function choicesToTake(
@@ -23,7 +26,11 @@ export function choicesToTake(
 }
 
 /** A newer choice keeps its date. Any other is a new choice on this phone. */
-export function mergeChoices(draft: SiteDraft, { onPhone, inFile }: Match, taken: Comparison[]): void {
+export function mergeChoices(
+  draft: SiteDraft,
+  { onPhone, inFile, differences }: Match,
+  taken: Comparison[],
+): void {
   const owner = ownerOf(onPhone);
   const change: Partial<Choices> = Object.fromEntries(taken.map((each) => [each.field, each.inFile]));
   const dates: ChoiceDates = Object.fromEntries(
@@ -35,5 +42,31 @@ export function mergeChoices(draft: SiteDraft, { onPhone, inFile }: Match, taken
   if (taken.length > 0) putChoices(draft, owner, change, dates);
   if (latest(inFile.chosenAt.presence) > latest(onPhone.chosenAt.presence))
     putChoices(draft, owner, {}, { presence: inFile.chosenAt.presence });
-  addOlderChoices(draft, owner, inFile.olderChoices ?? []);
+  // After a Skip they may be newer than the choice that is kept.
+  if (differences.every((each) => each.newer !== "file" || taken.includes(each)))
+    addOlderChoices(draft, owner, inFile.olderChoices ?? []);
+}
+
+const FIELDS_BEHIND: [Setting, ChoiceField[]][] = [
+  ["schedule", ["groupId", "mode", "time", "photo"]],
+  ["powerMode", ["groupId", "powerMode"]],
+  ["mesh", ["groupId"]],
+];
+
+/** Gives the function that tells, after the merge, for which of a lamp's settings the file still has a newer choice. */
+export function findSkippedSettings(
+  { matches }: ImportPlan,
+  answers: ConflictAnswers,
+): (inFile?: Device) => Setting[] {
+  const skipped = new Map(
+    matches
+      .filter(({ key }) => (answers.get(key) ?? "skip") === "skip")
+      .map(({ inFile, differences }) => [inFile.id, differences.filter(({ newer }) => newer === "file")]),
+  );
+  return (inFile) => {
+    const newer = [inFile?.id, inFile?.groupId].flatMap((id) => skipped.get(id ?? "") ?? []);
+    return FIELDS_BEHIND.flatMap(([setting, fields]) =>
+      newer.some(({ field }) => fields.includes(field)) ? setting : [],
+    );
+  };
 }

@@ -1,15 +1,10 @@
 import { VERDICT_KINDS, type Observation, type Observations } from "../Lamps/Observations";
-import { observationsOf, verdictsOf, type Site } from "../Lamps/Site";
+import type { Setting } from "../Lamps/Records";
+import { devicesByHwId, knownGroupIds, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
+import { mergedHistory, wasSent } from "../Lamps/ValueHistory";
 import { sameJson, sameValue, type MeshValue, type SettingValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { earliest, latest, pastDate, UNDATED } from "../Time/Dates";
-
-/** Of one value. A sight from before the lamp held a newer choice was of an earlier spell. */
-function firstSight(mine: Observation<unknown>, theirs: Observation<unknown>): string | undefined {
-  if (latest(mine.heldChoiceAt) > latest(theirs.since, theirs.heldChoiceAt)) return mine.since;
-  if (latest(theirs.heldChoiceAt) > latest(mine.since, mine.heldChoiceAt)) return theirs.since;
-  return mine.since && earliest(mine.since, theirs.since ?? UNDATED);
-}
+import { latest, pastDate, UNDATED } from "../Time/Dates";
 
 function laterObservation<Value extends SettingValue>(
   mine: Observation<Value> | undefined,
@@ -21,36 +16,53 @@ function laterObservation<Value extends SettingValue>(
   const isLater =
     theirs.value !== undefined && (mine.value === undefined || latest(theirs.at) > pastDate(mine.at, now));
   const [later, earlier] = isLater ? [theirs, mine] : [mine, theirs];
-  const held = [mine.heldChoiceAt, theirs.heldChoiceAt];
-  const merged = {
+  const isKnown = !isLater || isSame(mine.value, theirs.value);
+  const history = mergedHistory(later, earlier);
+  // The file's phone has sent it something else since, and got no answer.
+  const isInDoubt = Object.keys(history.sent ?? {}).length > Number(wasSent(history, later.value));
+  return {
     ...mine,
+    ...history,
+    value: isKnown ? mine.value : theirs.value,
     at: later.at,
+    heardAt: isKnown && !isInDoubt ? mine.heardAt : undefined,
     lost: later.lost,
-    heldChoiceAt: held.some((date) => date !== undefined) ? latest(...held) : undefined,
     // A refusal leaves no observation, so it can be newer than both.
     unkeptAt:
       latest(later.unkeptAt, latest(earlier.unkeptAt) >= latest(later.at) ? earlier.unkeptAt : UNDATED) ||
       undefined,
   };
-  if (isSame(mine.value, theirs.value)) return { ...merged, since: firstSight(mine, theirs) };
-  return isLater ? { ...merged, value: theirs.value, since: theirs.since, heardAt: undefined } : merged;
 }
 
-/** A side that does not know a group cannot name its mesh, and so says less than the side that does. */
-function unlessOtherNamesIt(
-  observation: Observation<MeshValue> | undefined,
-  observer: Site,
-  other: Observation<MeshValue> | undefined,
-): Observation<MeshValue> | undefined {
-  const [place, named] = [observation?.value, other?.value];
-  const isSameMesh = place?.groupId === null && named?.groupId && !observer.groups.has(named.groupId);
-  return isSameMesh && place.address === named.address ? undefined : observation;
+/** A side cannot name the mesh of a group that it lacks. If the other may have put the lamp there, its sight says nothing. */
+function meshUnlessUnnamed(observer: Site, other: Site, hwId: string): Observation<MeshValue> | undefined {
+  const { mesh } = observationsOf(observer, hwId);
+  if (mesh?.value?.groupId !== null) return mesh;
+  const theirs = observationsOf(other, hwId).mesh ?? {};
+  const likelyIds = [theirs.value?.groupId, devicesByHwId(other).get(hwId)?.groupId];
+  const nameable = new Set(knownGroupIds(observer));
+  const mayBeTheirs = knownGroupIds(other).some(
+    (groupId) =>
+      !nameable.has(groupId) && (likelyIds.includes(groupId) || wasSent(theirs, { groupId, address: null })),
+  );
+  return mayBeTheirs ? { sent: mesh.sent, doubt: mesh.doubt } : mesh;
 }
 
-/** Takes from the file what is later than the phone's, kind by kind. `siteBefore` is the phone before the import. */
-export function mergeObservations(draft: SiteDraft, siteBefore: Site, file: Site, hwId: string): void {
+/**
+ * Takes from the file what is later than the phone's, kind by kind. `siteBefore` is the phone before the import.
+ * What was sent for a `skipped` choice does not come in, so that such a value is left.
+ */
+export function mergeObservations(
+  draft: SiteDraft,
+  { siteBefore, file }: { siteBefore: Site; file: Site },
+  hwId: string,
+  skipped: Setting[],
+): void {
   const { now } = draft.context;
-  const [mine, theirs] = [observationsOf(draft.site, hwId), observationsOf(file, hwId)];
+  const mine = observationsOf(draft.site, hwId);
+  const theirs = { ...observationsOf(file, hwId), mesh: meshUnlessUnnamed(file, draft.site, hwId) };
+  for (const setting of skipped)
+    Object.assign(theirs, { [setting]: theirs[setting] && { ...theirs[setting], sent: undefined } });
   const isLater = (field: "answeredAt" | "syncedAt"): boolean =>
     latest(theirs[field]) > pastDate(mine[field], now);
   const merged: Observations = {
@@ -58,8 +70,8 @@ export function mergeObservations(draft: SiteDraft, siteBefore: Site, file: Site
     powerMode: laterObservation(mine.powerMode, theirs.powerMode, now),
     clock: laterObservation(mine.clock, theirs.clock, now),
     mesh: laterObservation(
-      unlessOtherNamesIt(mine.mesh, siteBefore, theirs.mesh),
-      unlessOtherNamesIt(theirs.mesh, file, mine.mesh),
+      mine.mesh && meshUnlessUnnamed(siteBefore, file, hwId),
+      theirs.mesh,
       now,
       sameJson,
     ),

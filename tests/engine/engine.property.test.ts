@@ -86,7 +86,7 @@ test.each(Object.entries(VARIANTS))(
     const property = fc.asyncProperty(stepsOf(variant), ODDITIES, async (steps, oddity) => {
       const play = await Play.open(variant, oddity);
       for (const step of steps) await play.step(step);
-      await play.settle();
+      await play.settle(steps.length);
     });
     await fc.assert(property, {
       seed: Number(process.env.SEED ?? 20270106),

@@ -12,6 +12,7 @@ import { recordsOf } from "../../src/Transfer/ImportPlan";
 import { playSteps, siteSteps } from "../support/randomSite";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
+import { stillWrittenOf } from "../support/olderExport";
 
 const CLEAN = readFileSync("tests/fixtures/export-v1.json", "utf8");
 
@@ -60,15 +61,7 @@ test.each(readdirSync("tests/fixtures").filter((name) => name.startsWith("export
     await world.clock.advance(Math.max(0, Date.parse(JSON.parse(text).exportedAt) - world.clock.now()));
     await world.import(text);
     await world.restart();
-    const { exportedAt: _, ...given } = JSON.parse(text.replace(/,\s*"lastMeshAddress": \d+/g, ""));
-    // These are judged anew: without a choice, a lamp is neither confirmed in it nor changed from it.
-    for (const device of given.devices) {
-      const group = given.groups.find(({ id }: Fields) => id === device.groupId);
-      if (!group?.scheduleEditedAt) delete device.confirmedAt;
-      if (!group?.powerModeChosen && device.ownPowerMode?.origin === "elsewhere")
-        for (const field of ["customPowerMode", "ownPowerMode"]) delete device[field];
-    }
-    expect(JSON.parse(world.export())).toMatchObject(given);
+    expect(JSON.parse(world.export())).toMatchObject(stillWrittenOf(name.replace(".json", "")));
     const { site } = world;
     expect([await world.import(text), world.site]).toEqual([[], site]);
   },
@@ -153,7 +146,9 @@ test("the largest site that the app can hold exports to a file that imports", as
       draft.put("segments", `group:${longId(n)}`, { time: withIds(EVENING, -n), photo: withIds(DUSK, -n) });
     }
     const since = new Date(Date.parse(at) + 1).toISOString();
-    const seen = <Value>(value: Value) => ({ value, lost: value, at, since, heldChoiceAt: at });
+    const sent = Object.fromEntries(range(Limits.KEPT_SENT_VALUES).map((each) => [-2e9 - each, since]));
+    const history = { since, otherSeenAt: at, factoryAt: at, sent };
+    const seen = <Value>(value: Value) => ({ value, lost: value, at, ...history });
     for (const n of range(Limits.MAX_LAMPS)) {
       draft.put("devices", longId(n), {
         ...owner(n),
@@ -166,7 +161,7 @@ test("the largest site that the app can hold exports to a file that imports", as
       draft.put("observations", mac(n), {
         schedule: seen(withIds({ ...DUSK, segments: [...DUSK.segments].fill(SHORT.segments[0]!) }, n)),
         powerMode: seen("medium" as const),
-        clock: seen(-600),
+        clock: { value: -600, at },
         mesh: seen({ groupId: longId(2), address: 60_000 + n }),
         firmware: "港".repeat(Limits.MAX_TEXT_FROM_LAMP),
         answeredAt: at,

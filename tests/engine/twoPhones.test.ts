@@ -7,6 +7,7 @@ import { groupTarget } from "../../src/Lamps/Target";
 import { keyOfValue, type SettingValue } from "../../src/Lamps/Values";
 import { recordsOf } from "../../src/Transfer/ImportPlan";
 import { describeOutcome } from "../../src/Wording/ImportText";
+import { awayFromLamps, phoneWith, swapFiles, twoPhones } from "../support/phones";
 import { addController, playStep, POLES, siteSteps } from "../support/randomSite";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
@@ -23,33 +24,6 @@ async function outcomeOf(world: World, text: string) {
   const plan = planOf(world, text);
   const conflicts = new Map(plan.conflicts.map(({ key }) => [key, "newer" as const]));
   return describeOutcome(await world.files.applyImport(plan, { conflicts })).lines;
-}
-
-async function phoneWith(first: World, idPrefix?: string) {
-  const phone = await first.secondPhone(idPrefix);
-  await phone.import(first.export());
-  return phone;
-}
-
-/** Two phones that know one confirmed street. */
-async function twoPhones(lamps: number, groups = 1) {
-  const first = await World.holding(EVENING, lamps, undefined, groups);
-  return [first, await phoneWith(first)] as const;
-}
-
-/** Does something on a phone that no lamp is in range of. */
-async function awayFromLamps(world: World, action: () => Promise<unknown>) {
-  const poles = range(world.street.lamps.size);
-  for (const n of poles) world.set(n, { reachable: false });
-  await action();
-  await world.clock.until(() => world.isIdle);
-  for (const n of poles) world.set(n, { reachable: true });
-}
-
-async function swapFiles(first: World, second: World) {
-  const files = [first.export(), second.export()] as const;
-  await first.import(files[1], "newer");
-  await second.import(files[0], "newer");
 }
 
 describe("an imported lamp", () => {

@@ -11,6 +11,7 @@ import {
   KEPT_OWED_LEAVES,
   KEPT_READINGS,
   KEPT_REMOVALS,
+  KEPT_SENT_VALUES,
   KEPT_TESTS,
   MAX_TEXT_FROM_LAMP,
 } from "../../src/Lamps/Limits";
@@ -90,7 +91,8 @@ export function makeRecordsLargest(draft: SiteDraft) {
     chosenAt: each(DATED_FIELDS, at),
     olderChoices: range(KEPT_OLDER_CHOICES).map(() => ({ checksum: -(2 ** 31), until: at })),
   };
-  const history = { at, heardAt: at, since: at, heldChoiceAt: at };
+  const sent = Object.fromEntries(range(KEPT_SENT_VALUES).map((n) => [-2e9 - n, at]));
+  const history = { at, heardAt: at, since: at, otherSeenAt: at, factoryAt: at, sent };
   const worst = <Value>(value: Value) => ({
     value,
     lost: value,

@@ -18,7 +18,7 @@ export class FileActions {
   ) {}
 
   exportFile(): NamedFile {
-    return exportSite(this.store.site, this.store.context);
+    return exportSite(this.store.site, this.store.context.now);
   }
 
   /** Once the file has been handed to the share sheet. */

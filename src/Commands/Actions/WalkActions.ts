@@ -2,6 +2,7 @@ import { closeRound, noteWalkOutcome, recordWalkedPast } from "../../Edits/Healt
 import { orderEverything } from "../../Edits/Orders";
 import { isUnsettled, lampNeeds } from "../../Lamps/LampNeeds";
 import { sortByName } from "../../Lamps/Names";
+import { mayBeSentUnread } from "../../Lamps/OverwriteRules";
 import { SETTINGS, type Device, type WalkOutcome } from "../../Lamps/Records";
 import { countsAsChecked, likelyWalkedPast, roundOf, walkNoteOf } from "../../Lamps/Round";
 import { devicesByHwId, notesOf, verdictsOf } from "../../Lamps/Site";
@@ -10,7 +11,6 @@ import type { LampProtocol } from "../../Protocol/LampProtocol";
 import type { SiteStore } from "../../Storage/SiteStore";
 import type { CommandQueue } from "../CommandQueue";
 import type { ConnectionPool } from "../ConnectionPool";
-import { mayBeSentUnread } from "../ContactPlan";
 import { isActiveWalk, type Run } from "../Run";
 import type { RunList } from "../RunList";
 import { canReadBack } from "../SettingsContact";

@@ -89,10 +89,10 @@ function addLamp(site: EditableSite, old: OldSite, lamp: OldLamp, time: PhoneTim
   const { notes, findings } = lamp;
   const { id, hwId, lastSeenAt } = lamp.device;
   const device = addOwnChoices(site, old, lamp);
-  const { observations, orderedAt, olderChoices } = migrateObservations(site, device, old, lamp, time);
+  const { observations, orderedAt } = migrateObservations(site, device, old, lamp, time);
   const checkedAt = dateOfCheck(old, lamp);
   const isInOpenRound = findings.checkedInRoundId === old.phoneNotes.get(PHONE_NOTES_KEY)?.round?.id;
-  site.devices.set(id, { ...device, olderChoices: olderChoices.length > 0 ? olderChoices : undefined });
+  site.devices.set(id, device);
   site.observations.set(hwId, observations);
   site.verdicts.set(hwId, verdictsFrom(lamp, checkedAt));
   site.lampNotes.set(hwId, {

@@ -1,6 +1,6 @@
 import { chosenLighting } from "../../Lamps/Choices";
 import { isClockWrong } from "../../Lamps/LampNeeds";
-import { observationWithoutHistory, type Observation, type Observations } from "../../Lamps/Observations";
+import { type Observation, type Observations } from "../../Lamps/Observations";
 import {
   MODES,
   SETTINGS,
@@ -8,11 +8,11 @@ import {
   type LampNotes,
   type LightingSetting,
   type LightingValue,
-  type OlderChoice,
   type Setting,
 } from "../../Lamps/Records";
 import type { Site } from "../../Lamps/Site";
-import { checksumOfValue, sameJson, sameValue, type MeshValue, type SettingValue } from "../../Lamps/Values";
+import { observationWithoutHistory, sendsWith } from "../../Lamps/ValueHistory";
+import { sameJson, sameValue, type MeshValue, type SettingValue } from "../../Lamps/Values";
 import type { PhoneTime } from "../../Time/Clock";
 import { UNDATED } from "../../Time/Dates";
 import {
@@ -112,6 +112,7 @@ function observationOf(
   const { doubt, checkedAt } = notes[setting];
   const rest = {
     doubt: doubt === "file" ? undefined : doubt,
+    ...(alsoExpected !== undefined && { sent: sendsWith({}, alsoExpected, device.lastSeenAt ?? UNDATED) }),
     lost,
     unkeptAt: findings.unkept?.[setting]?.at,
   };
@@ -150,7 +151,7 @@ export function migrateObservations(
   old: OldSite,
   lamp: OldLamp,
   time: PhoneTime,
-): { observations: Observations; orderedAt: LampNotes["orderedAt"]; olderChoices: OlderChoice[] } {
+): { observations: Observations; orderedAt: LampNotes["orderedAt"] } {
   const { firmware, lastSeenAt, lastSyncAt } = lamp.device;
   const { drift } = lamp.notes;
   const settings: Record<Setting, OldSetting<SettingValue>> = {
@@ -166,18 +167,10 @@ export function migrateObservations(
     syncedAt: lastSyncAt ?? undefined,
     drift: drift && { seconds: drift.seconds, at: drift.readAt },
   };
-  // An older choice is expected of a lamp that was last seen before that choice ended.
-  const olderChoices = SETTINGS.flatMap((setting) => {
-    const { alsoExpected } = settings[setting];
-    if (alsoExpected === undefined) return [];
-    const seenAt = Date.parse(observations[setting]?.at ?? UNDATED) || 0;
-    return { checksum: checksumOfValue(alsoExpected), until: new Date(seenAt + 1).toISOString() };
-  });
   // The old formats date no order, and an earlier date would let older evidence end it.
   const now = new Date(time.now).toISOString();
   return {
     observations,
-    olderChoices,
     orderedAt: Object.fromEntries(ordersThatStand(settings, lamp.notes).map((each) => [each, now])),
   };
 }

@@ -1,8 +1,8 @@
 import type { ChoiceLedger } from "./ChoiceLedger";
-import { choicesInFile } from "./ExportedChoices";
+import { choicesInFile, type Field } from "./ExportedChoices";
 import { judgeImport, type ImportRequest } from "./ImportLaws";
 import type { LampLedger } from "./LampLedger";
-import { JUDGED_SETTINGS } from "./LampValues";
+import { JUDGED_SETTINGS, type JudgedSetting } from "./LampValues";
 import type { Dealings, PhoneLedger } from "./PhoneLedger";
 import type { StreetJudge } from "./StreetJudge";
 
@@ -12,8 +12,15 @@ export interface TradedFile {
   exportedAt: number;
   choices: ChoiceLedger;
   heldChoiceAt: Map<LampLedger, Dealings["heldChoiceAt"]>;
+  chosenUntil: Map<LampLedger, Dealings["chosenUntil"]>;
   confirmed: LampLedger[];
 }
+
+const FIELDS_BEHIND: Record<JudgedSetting, Field[]> = {
+  schedule: ["groupId", "mode", "time", "photo"],
+  powerMode: ["groupId", "powerMode"],
+  mesh: ["groupId"],
+};
 
 const withoutItsDate = (text: string) => text.replace(/"exportedAt".*/, "");
 
@@ -22,11 +29,13 @@ function rightlyConfirmed({ lamps }: StreetJudge, phone: PhoneLedger) {
 }
 
 export function exportFrom(judge: StreetJudge, phone: PhoneLedger): TradedFile {
+  judge.noteWhatIsChosen(phone);
   return {
     text: phone.world.export(),
     exportedAt: judge.now,
     choices: phone.choices.copy(),
     heldChoiceAt: new Map(judge.lamps.map((lamp) => [lamp, { ...phone.with(lamp).heldChoiceAt }])),
+    chosenUntil: new Map(judge.lamps.map((lamp) => [lamp, new Map(phone.with(lamp).chosenUntil)])),
     confirmed: rightlyConfirmed(judge, phone),
   };
 }
@@ -38,6 +47,37 @@ function learnWhatWasHeld(phone: PhoneLedger, file: TradedFile) {
       const at = dates[setting];
       if (at !== undefined && phone.row(lamp)) known[setting] = Math.max(at, known[setting] ?? 0);
     }
+  }
+}
+
+/** But for a value whose choice is newer than one that the user has kept with Skip. */
+function learnWhatWasChosen(
+  { traits }: StreetJudge,
+  phone: PhoneLedger,
+  file: TradedFile,
+  wasSkipped: boolean,
+) {
+  for (const [lamp, theirs] of file.chosenUntil) {
+    const owners = [
+      file.choices.pole(lamp.hwId),
+      file.choices.entries.get(file.choices.groupIdOf(lamp.hwId)!),
+    ];
+    const mine = [
+      phone.choices.pole(lamp.hwId),
+      phone.choices.entries.get(file.choices.groupIdOf(lamp.hwId)!),
+    ];
+    const isNewer = (field: Field) =>
+      owners.some(
+        (each, place) =>
+          each?.values[field] !== mine[place]?.values[field] &&
+          each?.dates[field]! > mine[place]?.dates[field]!,
+      );
+    const left = JUDGED_SETTINGS.filter((setting) => wasSkipped && FIELDS_BEHIND[setting].some(isNewer)).map(
+      (setting) => `${setting} ${file.choices.wanted(lamp.hwId, setting, traits).value}`,
+    );
+    const { chosenUntil } = phone.with(lamp);
+    for (const [key, at] of theirs)
+      if (!left.includes(key)) chosenUntil.set(key, Math.max(at, chosenUntil.get(key) ?? 0));
   }
 }
 
@@ -88,6 +128,7 @@ export async function importInto(
   const { world } = phone;
   const { answer, ...removals } = request;
   const [confirmed, before] = [rightlyConfirmed(judge, phone), phone.choices.copy()];
+  judge.noteWhatIsChosen(phone);
   await world.import(file.text, answer, removals);
   const after = world.export();
   const swapped = new Set(judge.lamps.flatMap((lamp) => (lamp.hasBeen("swapped") ? lamp.hwId : [])));
@@ -95,6 +136,7 @@ export async function importInto(
   const breaches = judgeImport({ ...request, ...sides, swapped, addedAt: judge.addedAt, now: judge.now });
   judge.followChoices(phone, []);
   learnWhatWasHeld(phone, file);
+  learnWhatWasChosen(judge, phone, file, answer === "skip");
   if (!judge.trustsDates) return;
 
   breaches.push(...newDoubts(judge, phone, confirmed, before), ...lostReports(judge, phone, file));

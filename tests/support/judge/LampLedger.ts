@@ -12,6 +12,7 @@ export interface Span {
   writer?: World;
   /** When a phone first read it. */
   seenAt?: number;
+  readBy: Set<World>;
 }
 
 /** All that has really happened to one lamp. A slow lamp counts as holding what it is about to apply. */
@@ -25,6 +26,8 @@ export class LampLedger {
   troubledUntil = -Infinity;
   /** When some phone last bound or restored it. */
   boundAt = 0;
+  /** When some phone last dropped its records of it. */
+  forgottenAt = -Infinity;
   appliesLastWriteAt = -Infinity;
   settled: Pick<SimulatedLamp, "memory" | "aheadOfUtcMs">;
 
@@ -34,7 +37,9 @@ export class LampLedger {
   ) {
     this.settled = { memory: { ...real.memory }, aheadOfUtcMs: real.aheadOfUtcMs };
     for (const setting of JUDGED_SETTINGS)
-      this.spans[setting] = [{ value: valuesIn(real.memory)[setting], from: 0, until: Infinity, seenAt: 0 }];
+      this.spans[setting] = [
+        { value: valuesIn(real.memory)[setting], from: 0, until: Infinity, seenAt: 0, readBy: new Set() },
+      ];
   }
 
   get hwId() {
@@ -54,7 +59,13 @@ export class LampLedger {
     this.settled = { memory: { ...memory }, aheadOfUtcMs };
     for (const setting of this.changesTo(values)) {
       this.held(setting).until = now;
-      this.spans[setting].push({ value: values[setting], from: now, until: Infinity, writer });
+      this.spans[setting].push({
+        value: values[setting],
+        from: now,
+        until: Infinity,
+        writer,
+        readBy: new Set(),
+      });
     }
   }
 

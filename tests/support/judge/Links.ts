@@ -29,6 +29,7 @@ function closeLink(phone: PhoneLedger, lamp: LampLedger, { readAt, ...link }: Li
   for (const setting of JUDGED_SETTINGS) {
     const { value, at } = phone.wanted(lamp, setting);
     const held = lamp.held(setting);
+    if (held.from < readAt) held.readBy.add(phone.world);
     if (value && value === held.value && Math.max(at, held.from) < readAt)
       dealings.heldChoiceAt[setting] = at;
   }

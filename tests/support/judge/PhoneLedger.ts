@@ -23,6 +23,8 @@ export class Dealings {
   readonly orders = new Set<JudgedSetting>();
   /** By setting: the date of the latest choice that it knows the lamp to have held. */
   heldChoiceAt: Partial<Record<JudgedSetting, number>> = {};
+  /** By setting and value: until when this phone, or one that it has heard from, may have sent it. */
+  readonly chosenUntil = new Map<string, number>();
   lastReadAt = -Infinity;
 }
 

@@ -58,8 +58,8 @@ export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRo
     if (!value) continue;
     const differs = value !== lamp.held(setting).value;
     if (differs && !row.elsewhere.includes(setting)) yield `${row.word}, though its ${setting} differs`;
-    // A phone cannot name the mesh of a group that it hears of only later.
-    if (!differs && row.elsewhere.includes(setting) && setting !== "mesh")
+    // A member whose leave is slow to work is on the list, but follows its group no longer.
+    if (!differs && row.elsewhere.includes(setting) && !lamp.hasBeen("slow"))
       yield `Changed elsewhere, though its ${setting} is the chosen one`;
   }
 }

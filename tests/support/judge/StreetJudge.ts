@@ -51,6 +51,10 @@ export class StreetJudge {
     return this.lamps.find((lamp) => lamp.hwId === hwId)!;
   }
 
+  trustsDatesOf(lamp: LampLedger) {
+    return this.trustsDates && lamp !== undefined;
+  }
+
   keptText(value: LightingValue) {
     return typeof value === "string" ? value : scheduleText(value, this.traits.brightnessStep);
   }
@@ -109,18 +113,28 @@ export class StreetJudge {
   /** Brings the phone's ledger up to date with its export. */
   followChoices(phone: PhoneLedger, mayChange: string[], isUsersDoing = true) {
     const unbound = this.lamps.filter(({ hwId }) => !phone.choices.pole(hwId));
+    this.noteWhatIsChosen(phone);
     const changes = phone.choices.follow(choicesInFile(phone.world.export()), this.now);
     for (const { hwId } of unbound) if (phone.choices.pole(hwId)) this.addedAt.set(hwId, this.now);
     const unasked = changes.filter((change) => !mayChange.some((start) => change.startsWith(start)));
     this.complain(phone, "changed unasked", unasked);
+    const rowsBefore = phone.screens.rows;
     phone.screens = screensOf(phone.world);
     for (const lamp of this.lamps) {
+      if (rowsBefore.has(lamp.hwId) && !phone.row(lamp)) lamp.forgottenAt = this.now;
       const dealings = phone.with(lamp);
       lamp.boundAt = this.addedAt.get(lamp.hwId) ?? 0;
       if (dealings.link && isUsersDoing) dealings.link.wasAnnounced = true;
       if (!phone.row(lamp)) dealings.heldChoiceAt = {};
       for (const setting of JUDGED_SETTINGS) lamp.noteChosen(setting, phone.wanted(lamp, setting));
     }
+  }
+
+  /** To be called before the phone's choices change or leave it in a file. */
+  noteWhatIsChosen(phone: PhoneLedger) {
+    for (const lamp of this.lamps)
+      for (const setting of JUDGED_SETTINGS)
+        phone.with(lamp).chosenUntil.set(`${setting} ${phone.wanted(lamp, setting).value}`, this.now);
   }
 
   private judgeRow(phone: PhoneLedger, lamp: LampLedger) {

@@ -1,4 +1,4 @@
-import type { LampLedger } from "./LampLedger";
+import type { LampLedger, Span } from "./LampLedger";
 import { JUDGED_SETTINGS, type JudgedSetting } from "./LampValues";
 import type { PhoneLedger } from "./PhoneLedger";
 import type { LampRow } from "./PhoneScreens";
@@ -25,11 +25,21 @@ function isLeftHalfWritten({ world }: PhoneLedger, lamp: LampLedger, setting: Ju
   return lamp.held(setting).writer === world && lamp.firstChosenAt(setting) === Infinity;
 }
 
-/** The three cases in which a value on a lamp may be replaced. A phone may also finish a write that was cut short. */
+/** As far as this phone can know, some phone has given it the value, and it has held no other since. */
+function wasSent(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
+  const { value } = lamp.held(setting);
+  const chosenUntil = phone.with(lamp).chosenUntil.get(`${setting} ${value}`);
+  const isSeenOtherwise = (span: Span) =>
+    span.value !== value && span.from > chosenUntil! && span.readBy.has(phone.world);
+  return chosenUntil !== undefined && !lamp.spans[setting].some(isSeenOtherwise);
+}
+
+/** The four cases in which a value on a lamp may be replaced. A phone may also finish a write that was cut short. */
 export function mayBeWritten(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
   return (
     phone.with(lamp).orders.has(setting) ||
     isNewOrReset(phone, lamp, setting) ||
+    wasSent(phone, lamp, setting) ||
     isOutdated(phone, lamp, setting) ||
     isLeftHalfWritten(phone, lamp, setting)
   );

@@ -4,6 +4,7 @@ import { exportFrom, importInto, type TradedFile } from "../judge/FileTrade";
 import type { ControllerTraits } from "../judge/LampValues";
 import type { PhoneLedger } from "../judge/PhoneLedger";
 import { isToBeUpdated } from "../judge/PhoneScreens";
+import { takenForChanged, leftByWalk } from "../judge/Strandings";
 import { StreetJudge } from "../judge/StreetJudge";
 import { EVENING, range, seededRandom } from "../samples";
 import { World, type Controllers } from "../World";
@@ -79,7 +80,7 @@ export class Play {
   }
 
   /** With every trouble over, the phones trade files until they agree, and each walks a round. */
-  async settle() {
+  async settle(walker: number) {
     const { phones, lamps } = this.judge;
     const { world: first } = phones[0]!;
     first.street.setPhone({ bluetooth: "on" });
@@ -90,6 +91,7 @@ export class Play {
     }
     await this.watchUntilIdle();
     if (phones.length > 1) await this.tradeFiles();
+    await this.walkOnce(phones[walker % phones.length]!);
 
     for (const phone of phones) {
       const { world } = phone;
@@ -123,6 +125,21 @@ export class Play {
       if (phones.length === 1)
         expect(leftInMesh.map(({ n }) => `${phone.name} has left lamp ${n} in its mesh`)).toEqual([]);
     }
+  }
+
+  private async walkOnce(walker: PhoneLedger) {
+    const { judge } = this;
+    for (const phone of judge.phones)
+      for (const lamp of judge.lamps)
+        judge.complain(phone, `lamp ${lamp.n}`, takenForChanged(judge, phone, lamp));
+    // The first walk may find a lamp that cannot be read, for which the app asks before the next.
+    for (const _ of range(judge.lamps.every(({ real }) => real.readsBack) ? 1 : 2)) {
+      await allowSendingAgain({ judge, phone: walker, world: walker.world }, "update");
+      walker.world.walks.updateAsIWalk([WHOLE_SITE]);
+      await this.watchUntilIdle();
+    }
+    for (const lamp of judge.lamps) judge.complain(walker, `lamp ${lamp.n}`, leftByWalk(judge, walker, lamp));
+    await this.watch(LEAST_GAP_MS);
   }
 
   private async walkRound(phone: PhoneLedger) {
