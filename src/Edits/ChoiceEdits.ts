@@ -21,7 +21,7 @@ import {
 import { segmentsKey, type Owner } from "../Lamps/Site";
 import { checksumOfValue, isPowerMode, sameJson, withoutSegmentIds } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { latest, pastDate } from "../Time/Dates";
+import { latest, usableDate } from "../Time/Dates";
 import { keepReplacedSchedules, storedSchedulesOf } from "./EarlierScheduleEdits";
 
 function recordOf(draft: SiteDraft, { kind, id }: Owner): Group | Device {
@@ -116,7 +116,7 @@ export function dateOfNewChoice(
   { context: { now } }: SiteDraft,
   ...replaced: (string | undefined)[]
 ): string {
-  const previous = Date.parse(latest(...replaced.map((date) => pastDate(date, now)))) || 0;
+  const previous = Date.parse(latest(...replaced.map((date) => usableDate(date, now)))) || 0;
   return new Date(Math.max(now, previous + 1)).toISOString();
 }
 

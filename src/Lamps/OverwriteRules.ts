@@ -1,6 +1,6 @@
 // The one answer to whether a value on a lamp may be replaced. Any other is Changed, and is left.
 
-import { latest, pastDate, UNDATED } from "../Time/Dates";
+import { latest, usableDate, UNDATED } from "../Time/Dates";
 import { groupFollowedBy, type Knowledge } from "./Choices";
 import type { LampNeeds, Need } from "./LampNeeds";
 import type { Observation } from "./Observations";
@@ -24,8 +24,8 @@ function isOlderThanChoice(
   { chosen, observed }: Case,
 ): boolean {
   const { value, since = UNDATED, otherSeenAt } = observed;
-  const chosenAt = pastDate(chosen.at, context.now);
-  if (otherSeenAt !== undefined && pastDate(otherSeenAt, context.now) >= chosenAt) return false;
+  const chosenAt = usableDate(chosen.at, context.now);
+  if (otherSeenAt !== undefined && usableDate(otherSeenAt, context.now) >= chosenAt) return false;
   const older = [device, groupFollowedBy(site, device)].flatMap((owner) => owner?.olderChoices ?? []);
   return since <= chosenAt || older.some(({ checksum }) => checksum === checksumOfValue(value));
 }

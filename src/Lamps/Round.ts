@@ -1,7 +1,7 @@
 // A round is not stored: it is the lamps that a walk has checked lately, until a Finish covers them.
 
 import { isInFuture, MINUTE } from "../Time/Clock";
-import { earliest, pastDate } from "../Time/Dates";
+import { earliest, usableDate } from "../Time/Dates";
 import { sortByName } from "./Names";
 import type { Device, LampNotes } from "./Records";
 import { notesOf, observationsOf, type Site } from "./Site";
@@ -41,7 +41,7 @@ export function roundOf(site: Site, lamps: Device[], now: number): RoundProgress
 /** Whether it has answered anything, such as an update, since a walk last tried it or the round began. */
 function hasAnsweredSince(site: Site, { hwId }: Device, since: string | undefined, now: number): boolean {
   const from = walkNoteOf(site, hwId, now)?.at ?? since;
-  return from !== undefined && pastDate(observationsOf(site, hwId).answeredAt, now) > from;
+  return from !== undefined && usableDate(observationsOf(site, hwId).answeredAt, now) > from;
 }
 
 /** The lamps that were dialled and never answered, and a few unheard ones between two checked poles. */

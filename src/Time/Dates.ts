@@ -14,6 +14,6 @@ export function earliest(first: string, ...dates: string[]): string {
 }
 
 /** A date in the future counts as missing. */
-export function pastDate(date: string | undefined, now: number): string {
+export function usableDate(date: string | undefined, now: number): string {
   return date === undefined || isInFuture(date, now) ? UNDATED : date;
 }

@@ -15,7 +15,7 @@ import { observationWithoutHistory } from "../Lamps/ValueHistory";
 import { sameValue, type SettingValue } from "../Lamps/Values";
 import { upgradedObservation } from "../Storage/Migration/UpgradeHistory";
 import { isInFuture, type PhoneTime } from "../Time/Clock";
-import { earliest, latest, pastDate, UNDATED } from "../Time/Dates";
+import { earliest, latest, usableDate, UNDATED } from "../Time/Dates";
 import type { FileDevice, FileGroup } from "./FileFormat";
 import type { CheckedFile } from "./ReadFile";
 
@@ -111,7 +111,7 @@ function addObservations(
 ): void {
   const { hwId, mode, meshAddress, lastSyncAt, confirmedAt, observations: stated = {} } = inFile;
   const known = (date: string | null | undefined): string | undefined =>
-    (date && pastDate(date, time.now)) || undefined;
+    (date && usableDate(date, time.now)) || undefined;
   const read = <Value extends SettingValue>(
     history: Observation<Value> | undefined,
     value: Value | null | undefined,

@@ -4,7 +4,7 @@ import { devicesByHwId, knownGroupIds, observationsOf, verdictsOf, type Site } f
 import { mergedHistory, wasSent } from "../Lamps/ValueHistory";
 import { sameJson, sameValue, type MeshValue, type SettingValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { latest, pastDate, UNDATED } from "../Time/Dates";
+import { latest, usableDate, UNDATED } from "../Time/Dates";
 
 function laterObservation<Value extends SettingValue>(
   mine: Observation<Value> | undefined,
@@ -14,7 +14,7 @@ function laterObservation<Value extends SettingValue>(
 ): Observation<Value> | undefined {
   if (!mine || !theirs) return mine ?? theirs;
   const isLater =
-    theirs.value !== undefined && (mine.value === undefined || latest(theirs.at) > pastDate(mine.at, now));
+    theirs.value !== undefined && (mine.value === undefined || latest(theirs.at) > usableDate(mine.at, now));
   const [later, earlier] = isLater ? [theirs, mine] : [mine, theirs];
   const isKnown = !isLater || isSame(mine.value, theirs.value);
   const history = mergedHistory(later, earlier);
@@ -64,7 +64,7 @@ export function mergeObservations(
   for (const setting of skipped)
     Object.assign(theirs, { [setting]: theirs[setting] && { ...theirs[setting], sent: undefined } });
   const isLater = (field: "answeredAt" | "syncedAt"): boolean =>
-    latest(theirs[field]) > pastDate(mine[field], now);
+    latest(theirs[field]) > usableDate(mine[field], now);
   const merged: Observations = {
     schedule: laterObservation(mine.schedule, theirs.schedule, now),
     powerMode: laterObservation(mine.powerMode, theirs.powerMode, now),
@@ -82,7 +82,7 @@ export function mergeObservations(
   draft.editObservations(hwId, merged);
   for (const kind of VERDICT_KINDS) {
     const verdict = verdictsOf(file, hwId)[kind];
-    if (verdict && verdict.at > pastDate(verdictsOf(draft.site, hwId)[kind]?.at, now))
+    if (verdict && verdict.at > usableDate(verdictsOf(draft.site, hwId)[kind]?.at, now))
       draft.editVerdicts(hwId, { [kind]: verdict });
   }
 }

@@ -11,7 +11,7 @@ import {
   type Setting,
 } from "../Lamps/Records";
 import { groupOf, notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
-import { pastDate } from "../Time/Dates";
+import { usableDate } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
   counted,
@@ -107,7 +107,7 @@ export function explainStatus(
   shownFailure?: string,
 ): string {
   const { lastFailure } = notesOf(site, hwId);
-  const isNews = lastFailure && lastFailure.at >= pastDate(observationsOf(site, hwId).answeredAt, now);
+  const isNews = lastFailure && lastFailure.at >= usableDate(observationsOf(site, hwId).answeredAt, now);
   const last = needsUpdate(status)
     ? isNews && lastFailure.reason !== shownFailure && lastFailure.reason
     : status.asOf && `As of ${dateTime(status.asOf)}`;

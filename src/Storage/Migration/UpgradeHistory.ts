@@ -7,7 +7,7 @@ import { SETTINGS } from "../../Lamps/Records";
 import { devicesByHwId } from "../../Lamps/Site";
 import { sendsWith } from "../../Lamps/ValueHistory";
 import { sameValue, type SettingValue } from "../../Lamps/Values";
-import { latest, pastDate } from "../../Time/Dates";
+import { latest, usableDate } from "../../Time/Dates";
 import type { SiteDraft } from "../SiteDraft";
 
 /** What was left on a lamp stays left. */
@@ -30,9 +30,11 @@ export function upgradeHistories(draft: SiteDraft): void {
     for (const setting of SETTINGS) {
       const observed: Observation<SettingValue> | undefined = observations[setting];
       const { value, at } = needs?.[setting].chosen ?? {};
-      const heldAt = pastDate(observed?.heldChoiceAt, context.now);
+      const heldAt = usableDate(observed?.heldChoiceAt, context.now);
       const hasHeldChoice =
-        value === null ? heldAt > latest(at, device?.chosenAt.presence) : heldAt >= pastDate(at, context.now);
+        value === null
+          ? heldAt > latest(at, device?.chosenAt.presence)
+          : heldAt >= usableDate(at, context.now);
       const wasLeft = value !== undefined && hasHeldChoice && !sameValue(value, observed?.value);
       draft.editObservations(hwId, { [setting]: observed && upgradedObservation(observed, wasLeft) });
     }
