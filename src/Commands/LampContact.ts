@@ -95,7 +95,7 @@ export class LampContact {
     });
     if (isRepeated && !answer.isRefusal) return answer;
     this.recordSoon((draft, { hwId }) => {
-      draft.editObservations(hwId, { answeredAt: draft.now });
+      draft.editObservations(hwId, { answeredAt: draft.dateFor(hwId) });
       draft.editNotes(hwId, { lastFailure: undefined });
     });
     await log(answer.isRefusal ? { status: "failed", error: answer.text } : { status: "ok", error: null });

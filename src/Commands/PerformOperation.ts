@@ -10,7 +10,7 @@ import { boundDevice, isForOneLamp, type LampReference, type Operation, type Run
 import type { SettingsContact } from "./SettingsContact";
 
 function recordFailure(draft: SiteDraft, hwId: string, { status, reason }: Failure): void {
-  if (status !== "stopped") draft.editNotes(hwId, { lastFailure: { reason, at: draft.now } });
+  if (status !== "stopped") draft.editNotes(hwId, { lastFailure: { reason, at: draft.dateFor(hwId) } });
 }
 
 /** Gives `undefined` if the phone cut the work short, which is then to be done again. Never throws. */

@@ -118,7 +118,7 @@ export class SettingsContact extends LampContact implements ContactState {
         }
         const observed = observationsOf(draft.site, device.hwId)[setting] ?? {};
         const { leaveSentAt } = notesOf(draft.site, device.hwId);
-        const sent = setting === "clock" ? undefined : sendsWith(observed, value, draft.now);
+        const sent = setting === "clock" ? undefined : sendsWith(observed, value, draft.dateFor(device.hwId));
         // From here on the lamp may hold either value, whatever becomes of the app.
         editObservation(draft, device.hwId, setting, { doubt: "unanswered", sent });
         if (leave?.unlists) draft.editNotes(device.hwId, { leaveSentAt: draft.now });
@@ -145,7 +145,7 @@ export class SettingsContact extends LampContact implements ContactState {
     }
     this.failUnkept(setting, finalFailure(answer.text));
     await this.record((draft, { hwId }) => {
-      editObservation(draft, hwId, setting, { unkeptAt: draft.now });
+      editObservation(draft, hwId, setting, { unkeptAt: draft.dateFor(hwId) });
       if (!answer.changedNothing) return;
       editObservation(draft, hwId, setting, { doubt: before.doubt, sent: before.sent });
       if (leave?.unlists) draft.editNotes(hwId, { leaveSentAt: before.leaveSentAt });
@@ -224,7 +224,8 @@ export class SettingsContact extends LampContact implements ContactState {
     if (!report) this.takeAcknowledgements(draft, device, ["schedule", "powerMode", "mesh"]);
     const held = report && valuesOfReport(draft.site, device, report);
     recordHeld(draft, draft.device(device.id), { ...held, clock: recordDrift(draft, hwId, driftS) });
-    for (const setting of this.unkept) editObservation(draft, hwId, setting, { unkeptAt: draft.now });
+    for (const setting of this.unkept)
+      editObservation(draft, hwId, setting, { unkeptAt: draft.dateFor(hwId) });
     draft.editNotes(hwId, { refusesReadBack: (this.setup.protocol.canReadSettings && !report) || undefined });
   }
 

@@ -21,7 +21,7 @@ import {
 import { segmentsKey, type Owner } from "../Lamps/Site";
 import { checksumOfValue, isPowerMode, sameJson, withoutSegmentIds } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { latest, usableDate } from "../Time/Dates";
+import { latest } from "../Time/Dates";
 import { keepReplacedSchedules, storedSchedulesOf } from "./EarlierScheduleEdits";
 
 function recordOf(draft: SiteDraft, { kind, id }: Owner): Group | Device {
@@ -111,15 +111,6 @@ export function putChoices(
   addOlderChoices(draft, owner, replaced);
 }
 
-/** Later than the choices that it replaces, also where another phone's clock was a little ahead. */
-export function dateOfNewChoice(
-  { context: { now } }: SiteDraft,
-  ...replaced: (string | undefined)[]
-): string {
-  const previous = Date.parse(latest(...replaced.map((date) => usableDate(date, now)))) || 0;
-  return new Date(Math.max(now, previous + 1)).toISOString();
-}
-
 /** The user's choices. Only those that change something are stored and dated. */
 export function choose(draft: SiteDraft, record: Group | Device, change: Partial<Choices>): void {
   const owner = ownerOf(record);
@@ -131,9 +122,12 @@ export function choose(draft: SiteDraft, record: Group | Device, change: Partial
       !sameJson(withoutSegmentIds(change[field]), withoutSegmentIds(present[field])),
   );
   if (fields.length === 0) return;
-  const at = dateOfNewChoice(draft, ...Object.values(stored.chosenAt));
+  // A new schedule in force dates its mode too, so that of two phones' Saves the later wins whole.
+  const { mode = present.mode } = change;
+  const dated = mode && fields.includes(mode) ? [...fields, "mode"] : fields;
+  const at = draft.dateOfChoice(stored);
   const values = Object.fromEntries(fields.map((field) => [field, withoutSegmentIds(change[field])]));
-  putChoices(draft, owner, values, Object.fromEntries(fields.map((field) => [field, at])));
+  putChoices(draft, owner, values, Object.fromEntries(dated.map((field) => [field, at])));
 }
 
 /** The choices that put this value in force. */

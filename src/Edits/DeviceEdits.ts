@@ -35,7 +35,7 @@ export function bindDevice(draft: SiteDraft, hwId: string, typedName: string): s
   if (draft.site.devices.size >= MAX_LAMPS) {
     throw new Problem(`This phone holds ${MAX_LAMPS} lamps, which is the limit. Unbind one first.`);
   }
-  const [id, name, at] = [draft.newId(), checkedLampName(typedName), draft.now];
+  const [id, name, at] = [draft.newId(), checkedLampName(typedName), draft.dateFor(hwId)];
   const chosenAt = { presence: at, name: at, hwId: at };
   draft.put("devices", id, { id, name, mode: null, powerMode: null, chosenAt, hwId, groupId: null });
   draft.remove("removals", removalKey("lamp", hwId));
@@ -102,8 +102,9 @@ export function removeLampRecords(draft: SiteDraft, deviceIds: ReadonlySet<strin
 
 export function unbindDevices(draft: SiteDraft, devices: Device[]): void {
   for (const device of devices) {
+    const at = draft.dateOfChoice(device);
     forgetController(draft, device);
-    for (const hwId of controllersOf(device)) noteRemoval(draft, removalKey("lamp", hwId), draft.now);
+    for (const hwId of controllersOf(device)) noteRemoval(draft, removalKey("lamp", hwId), at);
   }
   removeLampRecords(draft, new Set(devices.map(({ id }) => id)));
 }

@@ -73,6 +73,7 @@ export function noteRemoval(draft: SiteDraft, key: string, at: string): void {
 
 /** No choice of its members is changed, so that it gets them back if it is restored. */
 export function deleteGroup(draft: SiteDraft, groupId: string): void {
+  const at = draft.dateOfChoice(draft.group(groupId));
   for (const member of membersOf(draft.site, groupId)) {
     putChoices(draft, ownerOf(member), { groupId: null }, {});
     draft.editDevice(member.id, { deletedGroupId: groupId });
@@ -81,6 +82,6 @@ export function deleteGroup(draft: SiteDraft, groupId: string): void {
   draft.remove("segments", segmentsKey({ kind: "group", id: groupId }));
   draft.remove("earlierSchedules", groupId);
   draft.remove("groups", groupId);
-  noteRemoval(draft, removalKey("group", groupId), draft.now);
+  noteRemoval(draft, removalKey("group", groupId), at);
   tellGroupNamesApart(draft);
 }

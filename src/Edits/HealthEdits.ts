@@ -5,10 +5,10 @@ import { WALK_OUTCOMES, type Device, type TestResult, type WalkOutcome } from ".
 import { walkNoteOf } from "../Lamps/Round";
 import { observationsOf, verdictsOf } from "../Lamps/Site";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { isInFuture } from "../Time/Clock";
+import { isTooFarAhead } from "../Time/Dates";
 
 function judge(draft: SiteDraft, hwId: string, kind: VerdictKind, isFault: boolean, figure?: number): void {
-  draft.editVerdicts(hwId, { [kind]: { isFault, at: draft.now, figure } });
+  draft.editVerdicts(hwId, { [kind]: { isFault, at: draft.dateFor(hwId), figure } });
 }
 
 /** Without a figure or a limit, nothing is raised and nothing cleared. */
@@ -45,12 +45,12 @@ export function recordWholeCheck(draft: SiteDraft, hwId: string, startedAt: stri
   draft.editVerdicts(hwId, { check: { isFault: false, at: startedAt }, walkedPast: undefined });
 }
 
-/** A check or an answer that is dated in the future would pass for a later one, so it is dropped. */
+/** A check or an answer that is dated too far ahead would pass for a later one, so it is dropped. */
 export function recordWalkedPast(draft: SiteDraft, hwId: string): void {
   const { site, context } = draft;
-  if (isInFuture(verdictsOf(site, hwId).check?.at, context.now))
+  if (isTooFarAhead(verdictsOf(site, hwId).check?.at, context.now))
     draft.editVerdicts(hwId, { check: undefined });
-  if (isInFuture(observationsOf(site, hwId).answeredAt, context.now))
+  if (isTooFarAhead(observationsOf(site, hwId).answeredAt, context.now))
     draft.editObservations(hwId, { answeredAt: undefined });
   judge(draft, hwId, "walkedPast", true);
 }

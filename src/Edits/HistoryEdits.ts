@@ -38,7 +38,7 @@ export function addReading(draft: SiteDraft, deviceId: string, measured: Measure
   const estimate = co2Kg === null && energyKWh !== null ? energyKWh * CO2_KG_PER_KWH : null;
   const reading = {
     id: draft.newId(),
-    takenAt: draft.now,
+    takenAt: draft.dateFor(draft.device(deviceId).hwId),
     ...measured,
     co2Kg: co2Kg ?? estimate,
     co2Estimated: estimate !== null,
@@ -57,6 +57,6 @@ export function addTestResult(draft: SiteDraft, deviceId: string, result: Omit<T
 
 export function saveDefaults(draft: SiteDraft, { id, hwId }: Device, defaults: LampDefaults): void {
   const { firmware, parameters, batteryCutOffV } = defaults;
-  draft.editObservations(hwId, { firmware: firmware || undefined, answeredAt: draft.now });
+  draft.editObservations(hwId, { firmware: firmware || undefined, answeredAt: draft.dateFor(hwId) });
   draft.put("defaults", id, { json: JSON.stringify(parameters), readAt: draft.now, batteryCutOffV });
 }

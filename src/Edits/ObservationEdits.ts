@@ -60,7 +60,7 @@ function observationAfter(
   const isChosen = sameValue(value, chosen.value);
   const history = historyAfterSight(observed, sight, { isKnown, isChosen, isFromFactory });
   // A schedule that lights alike keeps the shape, and the ids, that it has on record.
-  const seen = { value: isKnown && isSchedule(value) ? observed.value : value, at, heardAt: at, ...history };
+  const seen = { value: isKnown && isSchedule(value) ? observed.value : value, at, ...history };
   if (isChosen) return seen;
   if (isKnown)
     return { ...seen, lost: observed.lost, unkeptAt: state === "owed" ? observed.unkeptAt : undefined };
@@ -85,11 +85,12 @@ export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): 
       wasReset: isLighting ? value === null || hasLostMesh : setting === "mesh" && hasLostMesh,
       isFromFactory: isLighting && isNew,
     };
-    const observation = observationAfter(needs[setting], { value, at: draft.now }, origin);
+    const observation = observationAfter(needs[setting], { value, at: draft.dateFor(hwId) }, origin);
     // Nobody asks where a clock's value came from.
-    const { at, heardAt, unkeptAt } = observation;
+    const { at, unkeptAt } = observation;
+    const kept = setting === "clock" ? { value, at, unkeptAt } : observation;
     draft.editObservations(hwId, {
-      [setting]: setting === "clock" ? { value, at, heardAt, unkeptAt } : observation,
+      [setting]: { ...kept, heardAt: draft.now },
     });
     const isOrderDone = setting !== "clock" && sameValue(value, needs[setting].chosen.value);
     if (isOrderDone) setOrder(draft, hwId, setting, false);
@@ -103,14 +104,15 @@ export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): 
 
 export function recordSync(draft: SiteDraft, hwId: string): void {
   const { drift } = observationsOf(draft.site, hwId);
-  const corrected = drift && isClockWrong(drift.seconds) && { correctedDrift: { ...drift, at: draft.now } };
-  draft.editObservations(hwId, { syncedAt: draft.now, ...corrected });
+  const at = draft.dateFor(hwId);
+  const corrected = drift && isClockWrong(drift.seconds) && { correctedDrift: { ...drift, at } };
+  draft.editObservations(hwId, { syncedAt: at, ...corrected });
   setOrder(draft, hwId, "clock", false);
 }
 
 /** `driftS` is `null` for a clock that is not set. Gives the clock's value. */
 export function recordDrift(draft: SiteDraft, hwId: string, driftS: number | null): number | null {
-  draft.editObservations(hwId, { drift: { seconds: driftS, at: draft.now } });
+  draft.editObservations(hwId, { drift: { seconds: driftS, at: draft.dateFor(hwId) } });
   return isClockWrong(driftS) ? null : draft.context.utcOffsetMin;
 }
 

@@ -10,7 +10,9 @@ import type { SiteDraft } from "../Storage/SiteDraft";
 export function setOrder(draft: SiteDraft, hwId: string, setting: Setting, isOrdered: boolean): void {
   const { orderedAt } = notesOf(draft.site, hwId);
   if (isOrdered || orderedAt?.[setting] !== undefined)
-    draft.editNotes(hwId, { orderedAt: { ...orderedAt, [setting]: isOrdered ? draft.now : undefined } });
+    draft.editNotes(hwId, {
+      orderedAt: { ...orderedAt, [setting]: isOrdered ? draft.dateFor(hwId) : undefined },
+    });
 }
 
 /** A lamp that is known to hold the value stays owed nothing. */
@@ -42,7 +44,7 @@ export function orderEverything(draft: SiteDraft, device: Device): void {
       draft.editObservations(device.hwId, { [setting]: undefined });
     else if (state === "elsewhere")
       draft.editObservations(device.hwId, {
-        [setting]: { ...observed, sent: sendsWith(observed, observed.value, draft.now) },
+        [setting]: { ...observed, sent: sendsWith(observed, observed.value, draft.dateFor(device.hwId)) },
       });
   }
 }

@@ -40,8 +40,8 @@ export function isClockWrong(driftS: number | null): boolean {
 }
 
 /** The phone's clock was ahead when it last vouched for the lamp's, so the lamp's is ahead too. */
-export function wasSyncedInFuture({ syncedAt, clock }: Observations, now: number): boolean {
-  return isInFuture(syncedAt, now) || isInFuture(clock?.heardAt, now);
+export function wasSyncedInFuture({ clock }: Observations, now: number): boolean {
+  return isInFuture(clock?.heardAt, now);
 }
 
 function meshNeed(site: Site, device: Device, context: LampContext): LampNeeds["mesh"] {

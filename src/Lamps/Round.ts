@@ -1,12 +1,12 @@
 // A round is not stored: it is the lamps that a walk has checked lately, until a Finish covers them.
 
-import { isInFuture, MINUTE } from "../Time/Clock";
+import { DAY, isInFuture } from "../Time/Clock";
 import { earliest, usableDate } from "../Time/Dates";
 import { sortByName } from "./Names";
 import type { Device, LampNotes } from "./Records";
 import { notesOf, observationsOf, type Site } from "./Site";
 
-const COUNTS_FOR_MS = 4 * 24 * 60 * MINUTE;
+const COUNTS_FOR_MS = 4 * DAY;
 /** A longer gap is more likely a stretch that the user left out. */
 const LONGEST_GAP_WALKED_PAST = 3;
 

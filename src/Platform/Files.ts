@@ -3,12 +3,12 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { MINUTE } from "../Time/Clock";
+import { DAY } from "../Time/Clock";
 import { FILE_NAME_PREFIX, FILE_TYPES, type BinaryFile, type NamedFile } from "../Transfer/NamedFile";
 import { checkFileSize } from "../Transfer/ParseJson";
 
 /** Android shares a link to the file, which a messenger with no signal may not read for hours. */
-const KEPT_MS = 24 * 60 * MINUTE;
+const KEPT_MS = DAY;
 
 function deleteOldShares(): void {
   const shares = Paths.cache.list().filter(({ name }) => name.startsWith(FILE_NAME_PREFIX));

@@ -1,4 +1,5 @@
 import type { LampContext } from "../Lamps/Choices";
+import { datesOfLamp, datesOfRecord } from "../Lamps/HeldDates";
 import { carryIndexes, copyOf } from "../Lamps/Maps";
 import type { Observations, Verdicts } from "../Lamps/Observations";
 import { Problem } from "../Lamps/Problem";
@@ -14,6 +15,7 @@ import {
   type Site,
 } from "../Lamps/Site";
 import { sameJson } from "../Lamps/Values";
+import { dateAfter } from "../Time/Dates";
 
 /** One record's new value, or `null` for its removal. */
 export type Change = [collection: Collection, key: string, value: unknown];
@@ -26,6 +28,7 @@ function changesNothing<T extends object>(record: T, change: Partial<T>): boolea
 export class SiteDraft {
   readonly now: string;
   private readonly lastChanges = new Map<string, Change>();
+  private readonly lampDates = new Map<string, string>();
   private readonly copies = new Map<Collection, Map<string, unknown>>();
 
   constructor(
@@ -38,6 +41,18 @@ export class SiteDraft {
 
   get changes(): Change[] {
     return [...this.lastChanges.values()];
+  }
+
+  /** The date of what this change learns of a lamp. */
+  dateFor(hwId: string): string {
+    const date = this.lampDates.get(hwId) ?? dateAfter(this.context.now, datesOfLamp(this.site, hwId));
+    this.lampDates.set(hwId, date);
+    return date;
+  }
+
+  /** The date of a new choice for a group or a lamp, which also comes after `others`. */
+  dateOfChoice(record: Group | Device, ...others: (string | undefined)[]): string {
+    return dateAfter(this.context.now, [...datesOfRecord(this.site, record), ...others]);
   }
 
   put<C extends Collection>(collection: C, key: string, value: RecordOf<C>): void {

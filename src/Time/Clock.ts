@@ -12,6 +12,7 @@ export interface Clock {
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
+export const DAY = 24 * 60 * MINUTE;
 
 export const systemClock: Clock = {
   now: () => Date.now(),
@@ -46,7 +47,7 @@ export function watchForClockJump(clock: Clock): () => boolean {
   return () => (hasJumped ||= Math.abs(lead() - leadAtStart) > SECOND);
 }
 
-/** Allows a minute, by which two phones' clocks may well differ. */
+/** For what this phone dated itself. Its clock may be put right by a minute. */
 export function isInFuture(isoTime: string | null | undefined, now: number): boolean {
   return Date.parse(isoTime ?? "") > now + MINUTE;
 }

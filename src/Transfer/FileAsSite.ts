@@ -14,8 +14,8 @@ import { byHwId, emptySite, segmentsKey, type EditableSite, type Owner, type Sit
 import { observationWithoutHistory } from "../Lamps/ValueHistory";
 import { sameValue, type SettingValue } from "../Lamps/Values";
 import { upgradedObservation } from "../Storage/Migration/UpgradeHistory";
-import { isInFuture, type PhoneTime } from "../Time/Clock";
-import { earliest, latest, usableDate, UNDATED } from "../Time/Dates";
+import { type PhoneTime } from "../Time/Clock";
+import { isTooFarAhead, latest, usableDate, UNDATED } from "../Time/Dates";
 import type { FileDevice, FileGroup } from "./FileFormat";
 import type { CheckedFile } from "./ReadFile";
 
@@ -28,7 +28,7 @@ function choiceDates(
   const dates: ChoiceDates = {};
   for (const field of DATED_FIELDS) {
     const date = chosenAt ? (chosenAt[field] ?? UNDATED) : editedAt[field];
-    if (date !== undefined && !isInFuture(date, now)) dates[field] = date;
+    if (date !== undefined && !isTooFarAhead(date, now)) dates[field] = date;
   }
   return dates;
 }
@@ -122,8 +122,9 @@ function addObservations(
       return value === null || value === undefined
         ? undefined
         : observationWithoutHistory({ value, at: known(at) }, chosen, isElsewhere);
-    const dates = { at: known(history.at), unkeptAt: known(history.unkeptAt) };
-    return upgradedObservation({ ...history, value: value ?? history.value, ...dates }, isElsewhere);
+    const { lost, since } = history;
+    const usable = isTooFarAhead(history.at, time.now) ? { lost, since } : history;
+    return upgradedObservation({ ...usable, value: value ?? history.value }, isElsewhere);
   };
 
   const place =
@@ -159,11 +160,22 @@ function addObservations(
   site.verdicts.set(hwId, verdicts);
 }
 
+/** Such dates count as missing, which the user is told before the import. */
+export function hasDatesTooFarAhead({ groups, devices, removals }: CheckedFile, now: number): boolean {
+  return [
+    ...groups.map((group) => latest(...Object.values(group.chosenAt ?? {}), group.scheduleEditedAt)),
+    ...devices.map(({ chosenAt = {}, lastSeenAt, verdicts }) =>
+      latest(...Object.values(chosenAt), lastSeenAt ?? UNDATED, verdicts?.walkedPast?.at),
+    ),
+    ...removals.map(({ at }) => at),
+  ].some((date) => isTooFarAhead(date, now));
+}
+
 /** The file as the site of the phone that made it. Its lamps are in order of hwId, whatever order it had. */
 export function fileAsSite(file: CheckedFile, time: PhoneTime): Site {
   const site = emptySite();
   for (const { of, at } of file.removals)
-    site.removals.set(of, { at: earliest(at, new Date(time.now).toISOString()) });
+    site.removals.set(of, { at: usableDate(at, time.now) || new Date(time.now).toISOString() });
   for (const { hwId, groupId, meshAddress } of file.owedLeaves)
     site.observations.set(hwId, { mesh: { value: { groupId, address: meshAddress } } });
   for (const group of [...file.groups].sort((a, b) => a.sortOrder - b.sortOrder))

@@ -16,7 +16,7 @@ import { isLamp, SETTINGS, type Device, type Group } from "../Lamps/Records";
 import { devicesByHwId, notesOf, observationsOf, segmentsKey, type Site } from "../Lamps/Site";
 import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { earliest, latest } from "../Time/Dates";
+import { dateAfter, earliest, latest } from "../Time/Dates";
 import { planImport, recordsOf, removalKeysOf, type ImportPlan, type Match } from "./ImportPlan";
 import { choicesToTake, findSkippedSettings, mergeChoices, type ConflictAnswers } from "./MergeChoices";
 import { mergeObservations } from "./MergeObservations";
@@ -52,7 +52,10 @@ function addRecord(
   sortOrder = 0,
 ): void {
   const id = isLamp(inFile) && draft.site.devices.has(inFile.id) ? draft.newId() : inFile.id;
-  const presence = removedOnPhone.includes(inFile) ? draft.now : inFile.chosenAt.presence;
+  const removals = removalKeysOf(inFile).flatMap((key) => draft.site.removals.get(key)?.at ?? []);
+  const presence = removedOnPhone.includes(inFile)
+    ? dateAfter(draft.context.now, removals)
+    : inFile.chosenAt.presence;
   const dates = Object.entries({ ...inFile.chosenAt, presence }).filter(([, date]) => date);
   const record = { id, chosenAt: Object.fromEntries(dates) };
   if (isLamp(inFile)) draft.put("devices", id, { ...inFile, ...record });

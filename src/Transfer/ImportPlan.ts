@@ -4,8 +4,7 @@ import { RECOVERED_GROUP_NAME } from "../Edits/RepairSite";
 import { choicesOf, ownerOf, sameChoice, type Choices } from "../Lamps/Choices";
 import { CHOICE_FIELDS, isLamp, type ChoiceField, type Device, type Group } from "../Lamps/Records";
 import { removalKey, segmentsKey, type Site } from "../Lamps/Site";
-import { isInFuture } from "../Time/Clock";
-import { latest, UNDATED } from "../Time/Dates";
+import { isTooFarAhead, latest, UNDATED } from "../Time/Dates";
 
 export type Side = "phone" | "file";
 
@@ -72,7 +71,7 @@ function newerSide(
 ): Side | undefined {
   if (neverChose(field, inFile, inFileAt)) return "phone";
   if (neverChose(field, onPhone, onPhoneAt)) return "file";
-  if (inFileAt === undefined || inFileAt === onPhoneAt || isInFuture(onPhoneAt, now)) return undefined;
+  if (inFileAt === undefined || inFileAt === onPhoneAt || isTooFarAhead(onPhoneAt, now)) return undefined;
   return inFileAt > onPhoneAt ? "file" : "phone";
 }
 

@@ -1,4 +1,4 @@
-import { addOlderChoices, dateOfNewChoice, putChoices } from "../Edits/ChoiceEdits";
+import { addOlderChoices, putChoices } from "../Edits/ChoiceEdits";
 import { ownerOf, type Choices } from "../Lamps/Choices";
 import type { ChoiceDates, ChoiceField, Device, Setting } from "../Lamps/Records";
 import type { SiteDraft } from "../Storage/SiteDraft";
@@ -34,9 +34,9 @@ export function mergeChoices(
   const owner = ownerOf(onPhone);
   const change: Partial<Choices> = Object.fromEntries(taken.map((each) => [each.field, each.inFile]));
   const dates: ChoiceDates = Object.fromEntries(
-    taken.map(({ field, newer, onPhoneAt, inFileAt }) => [
+    taken.map(({ field, newer, inFileAt }) => [
       field,
-      newer === "file" ? inFileAt || undefined : dateOfNewChoice(draft, onPhoneAt, inFileAt),
+      newer === "file" ? inFileAt || undefined : draft.dateOfChoice(onPhone, inFileAt),
     ]),
   );
   if (taken.length > 0) putChoices(draft, owner, change, dates);

@@ -13,9 +13,9 @@ function laterObservation<Value extends SettingValue>(
   isSame: (a: Value | null | undefined, b: Value | null | undefined) => boolean = sameValue,
 ): Observation<Value> | undefined {
   if (!mine || !theirs) return mine ?? theirs;
-  const isLater =
-    theirs.value !== undefined && (mine.value === undefined || latest(theirs.at) > usableDate(mine.at, now));
-  const [later, earlier] = isLater ? [theirs, mine] : [mine, theirs];
+  const mineAt = usableDate(mine.at, now);
+  const isLater = theirs.value !== undefined && (mine.value === undefined || latest(theirs.at) > mineAt);
+  const [later, earlier] = isLater ? [theirs, { ...mine, at: mineAt }] : [mine, theirs];
   const isKnown = !isLater || isSame(mine.value, theirs.value);
   const history = mergedHistory(later, earlier);
   // The file's phone has sent it something else since, and got no answer.

@@ -8,6 +8,7 @@ import { LAMPS, Play, type Variant } from "../support/moves/Play";
 import { CHANGES_ELSEWHERE, TROUBLES, WRONG_CLOCKS } from "../support/moves/Troubles";
 import { range } from "../support/samples";
 import { STAND_IN, World } from "../support/World";
+import { MINUTE } from "../../src/Time/Clock";
 
 const FIRST = { controllers: STAND_IN, meshIdOf, brightnessStep: 1, writesInParts: false };
 const SECOND = { meshIdOf: modbusMeshIdOf, brightnessStep: 10, writesInParts: true };
@@ -24,6 +25,18 @@ const VARIANTS: Record<string, Variant> = {
     moves: AMONG_OTHERS,
   },
   "three phones that trade files": { ...FIRST, phones: 3, moves: AMONG_OTHERS },
+  "three phones whose clocks differ by minutes": {
+    ...FIRST,
+    phones: 3,
+    moves: AMONG_OTHERS,
+    clockErrorsMs: [0, 2 * MINUTE, -10 * MINUTE],
+  },
+  "three phones whose clocks differ by hours": {
+    ...FIRST,
+    phones: 3,
+    moves: AMONG_OTHERS,
+    clockErrorsMs: [0, -60 * MINUTE, 120 * MINUTE],
+  },
   "two phones whose clocks go wrong": { ...FIRST, phones: 2, moves: { ...AMONG_OTHERS, ...WRONG_CLOCKS } },
   "two phones on a protocol that writes a schedule in parts": {
     ...SECOND,

@@ -1,7 +1,7 @@
 import type { GroupOrSite } from "../../Lamps/Target";
 import type { SiteStore } from "../../Storage/SiteStore";
 import { exportSite } from "../../Transfer/ExportFile";
-import { fileAsSite } from "../../Transfer/FileAsSite";
+import { fileAsSite, hasDatesTooFarAhead } from "../../Transfer/FileAsSite";
 import type { HwIdFormat } from "../../Transfer/FileFormat";
 import { checkLeastRoom, importFile, type ImportAnswers } from "../../Transfer/ImportFile";
 import { importOutcomeOf, type ImportOutcome } from "../../Transfer/ImportOutcome";
@@ -31,11 +31,12 @@ export class FileActions {
   }
 
   /** Checks the whole file and changes nothing. */
-  planImport(bytes: Uint8Array): ImportPlan {
+  planImport(bytes: Uint8Array): ImportPlan & { isClockWrong: boolean } {
     const { site, context } = this.store;
-    const plan = planImport(site, fileAsSite(readExportFile(bytes, this.hwIdFormat), context), context.now);
+    const file = readExportFile(bytes, this.hwIdFormat);
+    const plan = planImport(site, fileAsSite(file, context), context.now);
     checkLeastRoom(plan);
-    return plan;
+    return { ...plan, isClockWrong: hasDatesTooFarAhead(file, context.now) };
   }
 
   applyImport(plan: ImportPlan, answers: ImportAnswers): Promise<ImportOutcome> {

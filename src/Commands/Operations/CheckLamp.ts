@@ -1,8 +1,10 @@
 import { recordWalkedPast, recordWholeCheck } from "../../Edits/HealthEdits";
 import { setOrder } from "../../Edits/Orders";
+import { datesOfLamp } from "../../Lamps/HeldDates";
 import { findingsOf } from "../../Lamps/LampHealth";
 import { isClockWrong } from "../../Lamps/LampNeeds";
 import { SETTINGS } from "../../Lamps/Records";
+import { dateAfter } from "../../Time/Dates";
 import { FINDING_NAMES } from "../../Wording/Phrases";
 import { finalFailure } from "../LampResult";
 import type { SettingsContact } from "../SettingsContact";
@@ -20,7 +22,11 @@ async function checkSettings(lamp: SettingsContact): Promise<void> {
 /** What the lamp is owed, its limits, battery and test, and its settings and clock. It goes on where a broken link left it. */
 export async function checkLamp(lamp: SettingsContact): Promise<void> {
   const { found } = lamp;
-  const startedAt = (found.checkStartedAt ??= new Date(lamp.setup.clock.now()).toISOString());
+  const { store, clock } = lamp.setup;
+  const startedAt = (found.checkStartedAt ??= dateAfter(
+    clock.now(),
+    datesOfLamp(store.site, lamp.connection.hwId),
+  ));
   const checkSettingsOnce = async (): Promise<unknown> =>
     found.driftS === undefined && !lamp.told && checkSettings(lamp);
   if (!lamp.isSettled(SETTINGS)) await checkSettings(lamp);

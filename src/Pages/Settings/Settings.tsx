@@ -17,6 +17,7 @@ import { describeOutcome } from "../../Wording/ImportText";
 import { dateTime } from "../../Wording/Phrases";
 import type { DocumentName, PageProps } from "../Routes";
 import { ConflictDialog } from "./ConflictDialog";
+import { useConfirm } from "../../Components/ConfirmHost";
 
 const DOCUMENTS: [DocumentName, IconName][] = [
   ["User guide", "book-open-variant-outline"],
@@ -24,8 +25,15 @@ const DOCUMENTS: [DocumentName, IconName][] = [
   ["Privacy policy", "shield-check-outline"],
 ];
 
+const WRONG_CLOCK = {
+  title: "One of the two clocks is wrong",
+  text: "The file has dates over a day ahead of this phone. Its checks and findings from then are left out, and its edits count as undated.",
+  yes: "Import anyway",
+};
+
 export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
   const { fileActions } = useEngine();
+  const confirm = useConfirm();
   const { exportedAt } = phoneNotesOf(useSite());
   const [undecided, setUndecided] = useState<ImportPlan>();
   const [report, setReport] = useState<NoticeProps>();
@@ -42,6 +50,7 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
     const bytes = await pickFile();
     if (!bytes) return;
     const plan = fileActions.planImport(bytes);
+    if (plan.isClockWrong && !(await confirm(WRONG_CLOCK))) return;
     if (plan.conflicts.length > 0 || hasRemovals(plan)) setUndecided(plan);
     else apply(plan, { conflicts: new Map() });
   }, refuse);

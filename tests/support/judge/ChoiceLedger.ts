@@ -47,6 +47,8 @@ export class ChoiceLedger {
     for (const [id, values] of shown) {
       const before = this.entries.get(id);
       const changed = FIELDS.filter((field) => values[field] !== (before?.values[field] ?? null));
+      // A Save that changes the schedule in force also dates the mode.
+      if (changed.some((field) => field === values.mode)) changed.push("mode");
       const dates = datesFrom((field) => {
         if (before && hidesSchedules(before) && isSchedule(field)) return NaN;
         return changed.includes(field) ? at : (before?.dates[field] ?? 0);

@@ -1,9 +1,12 @@
 import type { ChoiceLedger } from "./ChoiceLedger";
+import type { Heard } from "./ClockDifferences";
 import { choicesInFile, type Field } from "./ExportedChoices";
 import { judgeImport, type ImportRequest } from "./ImportLaws";
 import type { LampLedger } from "./LampLedger";
 import { JUDGED_SETTINGS, type JudgedSetting } from "./LampValues";
 import type { Dealings, PhoneLedger } from "./PhoneLedger";
+import type { Screens } from "./PhoneScreens";
+import { findingsDropped } from "./RowRules";
 import type { StreetJudge } from "./StreetJudge";
 
 /** An export, with what the judge knows its phone to have known. */
@@ -14,6 +17,8 @@ export interface TradedFile {
   heldChoiceAt: Map<LampLedger, Dealings["heldChoiceAt"]>;
   chosenUntil: Map<LampLedger, Dealings["chosenUntil"]>;
   confirmed: LampLedger[];
+  rows: Screens["rows"];
+  heard: Heard;
 }
 
 const FIELDS_BEHIND: Record<JudgedSetting, Field[]> = {
@@ -24,8 +29,10 @@ const FIELDS_BEHIND: Record<JudgedSetting, Field[]> = {
 
 const withoutItsDate = (text: string) => text.replace(/"exportedAt".*/, "");
 
-function rightlyConfirmed({ lamps }: StreetJudge, phone: PhoneLedger) {
-  return lamps.filter((lamp) => phone.isUpToDateOn(lamp) && phone.row(lamp)?.word === "Confirmed");
+function rightlyConfirmed(judge: StreetJudge, phone: PhoneLedger) {
+  return judge.lamps.filter(
+    (lamp) => judge.trustsDatesOf(lamp) && phone.isUpToDateOn(lamp) && phone.row(lamp)?.word === "Confirmed",
+  );
 }
 
 export function exportFrom(judge: StreetJudge, phone: PhoneLedger): TradedFile {
@@ -37,6 +44,8 @@ export function exportFrom(judge: StreetJudge, phone: PhoneLedger): TradedFile {
     heldChoiceAt: new Map(judge.lamps.map((lamp) => [lamp, { ...phone.with(lamp).heldChoiceAt }])),
     chosenUntil: new Map(judge.lamps.map((lamp) => [lamp, new Map(phone.with(lamp).chosenUntil)])),
     confirmed: rightlyConfirmed(judge, phone),
+    rows: phone.screens.rows,
+    heard: judge.clocks.heardBy(phone, judge.now),
   };
 }
 
@@ -90,6 +99,8 @@ function* newDoubts(
 ) {
   for (const lamp of confirmed) {
     if (lamp.hasBeen("swapped") || phone.isLinkedTo(lamp)) continue;
+    // A frame that another phone has sent since, with no answer, is newer and does not agree.
+    if (lamp.unansweredAt > phone.with(lamp).lastReadAt) continue;
     for (const setting of JUDGED_SETTINGS)
       if (before.wanted(lamp.hwId, setting, traits).value && phone.row(lamp)?.unsure.includes(setting))
         yield `lamp ${lamp.n} went from Confirmed to Unsure`;
@@ -97,8 +108,9 @@ function* newDoubts(
 }
 
 /** Law 1 for observations: what the file's phone has confirmed, and still holds, is done. */
-function* lostReports({ traits }: StreetJudge, phone: PhoneLedger, file: TradedFile) {
-  for (const lamp of file.confirmed) {
+function* lostReports(judge: StreetJudge, phone: PhoneLedger, file: TradedFile) {
+  const { traits } = judge;
+  for (const lamp of file.confirmed.filter((each) => judge.trustsDatesOf(each))) {
     const row = phone.row(lamp);
     if (!row || row.text.includes("Shares its mesh address") || lamp.hasBeen("forget", "slow", "refuse"))
       continue;
@@ -118,7 +130,12 @@ function* lostReports({ traits }: StreetJudge, phone: PhoneLedger, file: TradedF
   }
 }
 
-/** Imports the file, and holds the outcome to the four laws. */
+function* lostFindings(judge: StreetJudge, phone: PhoneLedger, file: TradedFile) {
+  for (const lamp of judge.lamps.filter((each) => judge.trustsDatesOf(each)))
+    yield* findingsDropped(lamp, file.rows.get(lamp.hwId), phone.row(lamp), judge.clocks.spanMs);
+}
+
+/** Imports the file, and holds the outcome to the first four laws. */
 export async function importInto(
   judge: StreetJudge,
   phone: PhoneLedger,
@@ -133,13 +150,22 @@ export async function importInto(
   const after = world.export();
   const swapped = new Set(judge.lamps.flatMap((lamp) => (lamp.hasBeen("swapped") ? lamp.hwId : [])));
   const sides = { phone: phone.choices, file: file.choices, shown: choicesInFile(after) };
-  const breaches = judgeImport({ ...request, ...sides, swapped, addedAt: judge.addedAt, now: judge.now });
+  const { clocks, addedAt, now } = judge;
+  // Skip takes no date of a choice, and no phone keeps anything of a lamp that it has not bound.
+  if (answer !== "skip" && judge.lamps.every(({ n }) => world.device(n))) clocks.hear(phone, file.heard);
+  const mayMisorder = (subject: string) => clocks.mayMisorder(subject);
+  const onEdit = (edit: string) => judge.noteEdits(phone, [edit]);
+  const breaches = judgeImport({ ...request, ...sides, swapped, addedAt, mayMisorder, onEdit, now });
   judge.followChoices(phone, []);
   learnWhatWasHeld(phone, file);
   learnWhatWasChosen(judge, phone, file, answer === "skip");
-  if (!judge.trustsDates) return;
+  if (!judge.hasAllRecords) return;
 
-  breaches.push(...newDoubts(judge, phone, confirmed, before), ...lostReports(judge, phone, file));
+  breaches.push(
+    ...newDoubts(judge, phone, confirmed, before),
+    ...lostReports(judge, phone, file),
+    ...lostFindings(judge, phone, file),
+  );
   // An empty phone takes a whole file.
   if (answer === "newer" && world.isIdle && phone.choices.entries.size > 0) {
     await world.import(file.text, answer, removals);

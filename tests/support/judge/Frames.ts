@@ -9,7 +9,7 @@ import { mayBeWritten } from "./WriteRules";
 function* faultsInWrite(judge: StreetJudge, sender: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
   const { link, orders } = sender.with(lamp);
   // What a phone reads from a slow lamp is not what the judge takes it to hold.
-  if (judge.trustsDates && !lamp.hasBeen("slow") && !mayBeWritten(sender, lamp, setting))
+  if (judge.trustsDatesOf(lamp) && !lamp.hasBeen("slow") && !mayBeWritten(sender, lamp, setting))
     yield `its ${setting} ${lamp.held(setting).value} was replaced unasked`;
   const isShownInRun = orders.has(setting) && isBeingSentTo(sender.world, lamp.hwId);
   if (!link!.wasAnnounced && !isShownInRun) yield `its ${setting} was written, though its row did not say so`;
@@ -26,6 +26,7 @@ export function judgeFrame(judge: StreetJudge, lamp: LampLedger, packet: Uint8Ar
   const obeyed = { ...lamp.real, ...lamp.settled, memory: { ...lamp.settled.memory } };
   const { command } = sender.world.street.firmware.receive(obeyed, packet, now)!;
   dealings.framesOnLastLink++;
+  judge.clocks.noteEvent(sender, lamp.hwId, now);
 
   if (command === "readSettings" || command === "readClock") {
     // A slow lamp tells what is about to be untrue.

@@ -16,6 +16,9 @@ interface Import extends ImportRequest {
   swapped: ReadonlySet<string>;
   /** When a user of any phone last made, bound or restored each record. */
   addedAt: Map<string, number>;
+  mayMisorder: (subject: string) => boolean;
+  /** Told each "id field" that Replace makes a new choice. */
+  onEdit: (edit: string) => void;
   now: number;
 }
 
@@ -32,7 +35,7 @@ function dateOf({ values, dates }: Entry, field: Field) {
 }
 
 /** Laws 1 and 3, field by field. */
-function merged(mine: Entry, theirs: Entry, { answer, now }: Import): Entry {
+function merged(id: string, mine: Entry, theirs: Entry, { answer, mayMisorder, onEdit, now }: Import): Entry {
   const asked = differences(mine, theirs);
   if (answer === "skip" && asked.length > 0) return mine;
   const entry = structuredClone(mine);
@@ -41,8 +44,10 @@ function merged(mine: Entry, theirs: Entry, { answer, now }: Import): Entry {
     if (isNewer || (answer === "replace" && asked.includes(field))) {
       entry.values[field] = theirs.values[field];
       entry.dates[field] = isNewer ? theirs.dates[field] : now;
+      if (!isNewer) onEdit(`${id} ${field}`);
     }
-    if (Number.isNaN(theirs.dates[field] + mine.dates[field])) entry.dates[field] = NaN;
+    if (Number.isNaN(theirs.dates[field] + mine.dates[field]) || mayMisorder(`${id} ${field}`))
+      entry.dates[field] = NaN;
   }
   return entry;
 }
@@ -51,14 +56,18 @@ function counterpart(ledger: ChoiceLedger, id: string, { hwId }: ChosenValues) {
   return ledger.entries.get(id) ?? (hwId ? ledger.pole(hwId) : undefined);
 }
 
-function judgeRemovals({ phone, file, shown, swapped, addedAt, removes, restores }: Import) {
+function judgeRemovals({ phone, file, shown, swapped, addedAt, removes, restores, mayMisorder }: Import) {
   const complaints: string[] = [];
   const shownNames = new Set([...shown].map(([id, values]) => removalName(id, values)));
   for (const [id, { values }] of phone.entries) {
     const name = removalName(id, values);
     const mayGo = removes && (file.removals.has(name) || swapped.has(name));
     if (!shown.has(id) && !mayGo) complaints.push(`${values.name} was removed unasked`);
-    const mustGo = removes && !swapped.has(name) && file.removals.get(name)! > (addedAt.get(name) ?? 0);
+    const mustGo =
+      removes &&
+      !swapped.has(name) &&
+      ![name, `${id} presence`].some(mayMisorder) &&
+      file.removals.get(name)! > (addedAt.get(name) ?? 0);
     if (shown.has(id) && mustGo) complaints.push(`the removal of ${values.name} did not travel`);
   }
   for (const [id, { values }] of file.entries) {
@@ -78,7 +87,7 @@ export function judgeImport(made: Import) {
   const entries = new Map<string, Entry>();
   for (const [id, values] of shown) {
     const [mine, theirs] = [phone.entries.get(id), counterpart(file, id, values)];
-    const expected = mine && theirs ? merged(mine, theirs, made) : (mine ?? theirs);
+    const expected = mine && theirs ? merged(id, mine, theirs, made) : (mine ?? theirs);
     const isKnown = expected && ![values, mine?.values].some((each) => swapped.has(each?.hwId ?? ""));
     const isHidden = (field: Field) => isSchedule(field) && hidesSchedules(expected!);
     const dates = datesFrom((field) => (isKnown && !isHidden(field) ? expected.dates[field] : NaN));
@@ -90,7 +99,10 @@ export function judgeImport(made: Import) {
   }
 
   for (const [id, values] of shown)
-    if (phone.removals.has(removalName(id, values))) made.addedAt.set(removalName(id, values), now);
+    if (phone.removals.has(removalName(id, values))) {
+      made.addedAt.set(removalName(id, values), now);
+      made.onEdit(`${id} presence`);
+    }
   for (const [name, at] of file.removals) if (!phone.removals.has(name)) phone.removals.set(name, at);
   for (const [id, { values }] of phone.entries)
     if (!shown.has(id) && !phone.removals.has(removalName(id, values)))

@@ -24,10 +24,15 @@ export class LampLedger {
   readonly troubles = new Set<string>();
   /** Until when something other than a phone's own fault could keep it from answering. */
   troubledUntil = -Infinity;
+  /** By finding: when it was last without the trouble behind it. */
+  readonly soundAt = new Map<string, number>();
   /** When some phone last bound or restored it. */
   boundAt = 0;
   /** When some phone last dropped its records of it. */
   forgottenAt = -Infinity;
+  private wasThere = new Set<string | false>();
+  /** When some phone last stored that it was about to send it a setting. */
+  unansweredAt = -Infinity;
   appliesLastWriteAt = -Infinity;
   settled: Pick<SimulatedLamp, "memory" | "aheadOfUtcMs">;
 
@@ -93,6 +98,9 @@ export class LampLedger {
       applyDelayMs > 1000 && "slow",
     ];
     for (const trouble of present) if (trouble) this.troubles.add(trouble);
+    for (const [kind, isThere] of Object.entries({ dark: zeroCurrent, lowBattery: batteryV < 11 }))
+      if (!isThere || !this.wasThere.has(kind)) this.soundAt.set(kind, now);
+    this.wasThere = new Set([zeroCurrent && "dark", batteryV < 11 && "lowBattery"]);
     if (fault || !reachable) this.troubledUntil = Infinity;
     else this.troubledUntil = Math.min(this.troubledUntil, now);
   }

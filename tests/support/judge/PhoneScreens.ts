@@ -18,7 +18,11 @@ export function screensOf(world: World) {
   const rows = lamps.map(({ device, status, findings }) => {
     const { word, owed, unsure, elsewhere, asOf, reportedDoneAt } = status;
     const text = explainStatus(site, device, status, context.now);
-    return [device.hwId, { word, owed, unsure, elsewhere, asOf, reportedDoneAt, text, findings }] as const;
+    const isUnanswered = text.includes("No answer yet");
+    return [
+      device.hwId,
+      { isUnanswered, word, owed, unsure, elsewhere, asOf, reportedDoneAt, text, findings },
+    ] as const;
   });
   return { rows: new Map(rows), tally: tallyLamps(site, lamps) };
 }

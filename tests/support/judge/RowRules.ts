@@ -24,12 +24,14 @@ export function clockErrorS({ world }: PhoneLedger, { settled }: LampLedger) {
 }
 
 /** A lamp that is Confirmed, or reported done, held all that is chosen at the date shown or later. */
-export function* untruthsInDate(phone: PhoneLedger, lamp: LampLedger, row: LampRow) {
+export function* untruthsInDate(phone: PhoneLedger, lamp: LampLedger, row: LampRow, clockSpanMs: number) {
   const date = row.word === "Confirmed" ? row.asOf : row.reportedDoneAt;
   if (!date || lamp.hasBeen("forget") || lamp.real.applyDelayMs > 0) return;
   for (const setting of JUDGED_SETTINGS) {
     const { value } = phone.wanted(lamp, setting);
-    const later = lamp.spans[setting].filter(({ until }) => until >= Date.parse(date) - TRAVEL_MS);
+    const later = lamp.spans[setting].filter(
+      ({ until }) => until >= Date.parse(date) - TRAVEL_MS - clockSpanMs,
+    );
     if (value && !later.some((span) => span.value === value))
       yield `done as of a date when it lacked the ${setting}`;
   }
@@ -43,6 +45,20 @@ export function* untruthsInConfirmed(phone: PhoneLedger, lamp: LampLedger, row: 
   }
   const followsClock = /^from \d/.test(phone.wanted(lamp, "schedule").value ?? "");
   if (followsClock && clockErrorS(phone, lamp) > CLOCK_TOLERANCE_S) yield "Confirmed without the time";
+}
+
+/** Findings that were measured since the lamp was last without that trouble, and that `after` no longer has. */
+export function* findingsDropped(
+  lamp: LampLedger,
+  before: LampRow | undefined,
+  after: LampRow | undefined,
+  clockSpanMs: number,
+) {
+  for (const { kind, foundAt } of after ? (before?.findings ?? []) : []) {
+    const isUnmended = Date.parse(foundAt) - clockSpanMs - TRAVEL_MS > (lamp.soundAt.get(kind) ?? Infinity);
+    if (isUnmended && !after!.findings.some((each) => each.kind === kind))
+      yield `lamp ${lamp.n} is off the list for ${kind} without a repair`;
+  }
 }
 
 export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRow) {

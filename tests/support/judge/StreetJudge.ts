@@ -1,5 +1,6 @@
 import type { LightingValue } from "../../../src/Lamps/Records";
 import type { World } from "../World";
+import { ClockDifferences } from "./ClockDifferences";
 import { choicesInFile } from "./ExportedChoices";
 import { judgeFrame } from "./Frames";
 import { LampLedger } from "./LampLedger";
@@ -21,8 +22,9 @@ export class StreetJudge {
   readonly complaints: string[] = [];
   readonly lamps: LampLedger[];
   readonly phones: PhoneLedger[];
-  /** False once some phone's clock has been wrong: dates then settle nothing. */
-  trustsDates = true;
+  /** False once a phone has died with results that it could not store. The judge cannot tell which they were. */
+  hasAllRecords = true;
+  readonly clocks = new ClockDifferences();
   /** When a user of any phone last bound or restored each record. */
   readonly addedAt = new Map<string, number>();
   private readonly lastStates = new Map<PhoneLedger, unknown[]>();
@@ -36,6 +38,7 @@ export class StreetJudge {
     const { street } = worlds[0]!;
     this.lamps = [...street.lamps.values()].map((lamp, place) => new LampLedger(place + 1, lamp));
     this.phones = worlds.map((world, place) => new PhoneLedger(`phone ${place}`, world, traits));
+    for (const { clockErrorMs } of worlds) this.clocks.noteError(clockErrorMs);
     const deliver = street.deliver.bind(street);
     street.deliver = (lamp, packet) => {
       judgeFrame(this, this.lamp(lamp.hwId), packet);
@@ -52,7 +55,7 @@ export class StreetJudge {
   }
 
   trustsDatesOf(lamp: LampLedger) {
-    return this.trustsDates && lamp !== undefined;
+    return this.hasAllRecords && !this.clocks.mayMisorder(lamp.hwId);
   }
 
   keptText(value: LightingValue) {
@@ -79,7 +82,7 @@ export class StreetJudge {
     const losesData = hasUnsavedData(phone.world);
     await phone.world.restart();
     if (!losesData) return;
-    this.trustsDates = false;
+    this.hasAllRecords = false;
     phone.choices.follow(choicesInFile(phone.world.export()), NaN);
     for (const lamp of this.lamps) this.noteChangeUnseen(lamp, [phone]);
   }
@@ -116,17 +119,35 @@ export class StreetJudge {
     this.noteWhatIsChosen(phone);
     const changes = phone.choices.follow(choicesInFile(phone.world.export()), this.now);
     for (const { hwId } of unbound) if (phone.choices.pole(hwId)) this.addedAt.set(hwId, this.now);
+    this.noteEdits(phone, changes);
     const unasked = changes.filter((change) => !mayChange.some((start) => change.startsWith(start)));
     this.complain(phone, "changed unasked", unasked);
     const rowsBefore = phone.screens.rows;
     phone.screens = screensOf(phone.world);
     for (const lamp of this.lamps) {
       if (rowsBefore.has(lamp.hwId) && !phone.row(lamp)) lamp.forgottenAt = this.now;
+      if (rowsBefore.has(lamp.hwId) !== (phone.row(lamp) !== undefined) && mayChange.length > 0)
+        this.clocks.noteEvent(phone, lamp.hwId, this.now);
       const dealings = phone.with(lamp);
       lamp.boundAt = this.addedAt.get(lamp.hwId) ?? 0;
       if (dealings.link && isUsersDoing) dealings.link.wasAnnounced = true;
       if (!phone.row(lamp)) dealings.heldChoiceAt = {};
       for (const setting of JUDGED_SETTINGS) lamp.noteChosen(setting, phone.wanted(lamp, setting));
+    }
+  }
+
+  /** Each is "id field". An edit of a group is also one for each lamp that some phone has in it. */
+  noteEdits(phone: PhoneLedger, edits: string[]) {
+    for (const edit of edits) {
+      const [id, field] = edit.split(" ");
+      const isAbout = ({ hwId }: LampLedger) =>
+        this.phones.some(
+          ({ choices }) =>
+            choices.entries.get(id!)?.values.hwId === hwId || choices.pole(hwId)?.values.groupId === id,
+        );
+      const lamps = field === "name" ? [] : this.lamps.filter(isAbout);
+      for (const subject of [edit, ...lamps.map(({ hwId }) => hwId)])
+        this.clocks.noteEvent(phone, subject, this.now);
     }
   }
 
@@ -141,10 +162,11 @@ export class StreetJudge {
     const row = phone.row(lamp);
     if (!row) return;
     const about = `lamp ${lamp.n}`;
+    if (phone.isLinkedTo(lamp) && row.isUnanswered) lamp.unansweredAt = this.now;
     this.complain(phone, about, untruthsInConfirmed(phone, lamp, row));
     this.complain(phone, about, untruthsInRow(phone, lamp, row));
-    if (!this.trustsDates) return;
-    this.complain(phone, about, untruthsInDate(phone, lamp, row));
+    if (!this.trustsDatesOf(lamp)) return;
+    this.complain(phone, about, untruthsInDate(phone, lamp, row, this.clocks.spanMs));
     this.complain(phone, about, wronglyLeft(phone, lamp, row));
   }
 

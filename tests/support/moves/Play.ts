@@ -20,6 +20,8 @@ export interface Variant extends ControllerTraits {
   controllers: Controllers;
   phones: number;
   moves: Moves;
+  /** How far each phone's clock is ahead from the start. */
+  clockErrorsMs?: number[];
 }
 
 export interface Step {
@@ -36,6 +38,7 @@ export interface Step {
 /** One street, played move by move under the judge's eyes. It throws at the first complaint. */
 export class Play {
   private readonly files: TradedFile[] = [];
+  private lastActor?: PhoneLedger;
 
   private constructor(
     private readonly variant: Variant,
@@ -51,12 +54,13 @@ export class Play {
     first.set(2, oddity);
     const worlds = [first];
     for (const n of range(variant.phones - 1)) worlds.push(await first.secondPhone(String(n).repeat(8)));
+    worlds.forEach((world, place) => (world.clockErrorMs = variant.clockErrorsMs?.[place] ?? 0));
     const judge = new StreetJudge(worlds, variant);
     const play = new Play(variant, judge);
     await judge.userChooses(judge.phones[0]!, ["new"], async () => undefined);
     play.files.push(exportFrom(judge, judge.phones[0]!));
     for (const phone of judge.phones.slice(1)) await importInto(judge, phone, play.files[0]!, TAKE_THE_NEWER);
-    await play.watch(LEAST_GAP_MS);
+    await play.watch(LEAST_GAP_MS + judge.clocks.spanMs);
     return play;
   }
 
@@ -64,6 +68,8 @@ export class Play {
     const { judge, files } = this;
     const phone = judge.phones[place]!;
     const { world } = phone;
+    if (this.variant.clockErrorsMs && !/Import|export/i.test(name) && choice % 20 > 0)
+      await this.handOverTo(phone);
     const groupId = [...world.site.groups.keys()][groupPlace];
     const group = groupId ? groupTarget(groupId) : undefined;
     const pole = world.device(n) && world.alone(n);
@@ -95,6 +101,7 @@ export class Play {
 
     for (const phone of phones) {
       const { world } = phone;
+      await this.watch(this.variant.clockErrorsMs ? this.judge.clocks.spanMs : 0);
       await this.walkRound(phone);
       // The first round may have found a lamp that cannot be read, or that an earlier one must give way to.
       const hasClash = lamps.some((lamp) => phone.row(lamp)?.text.includes("Shares its mesh address"));
@@ -125,6 +132,16 @@ export class Play {
       if (phones.length === 1)
         expect(leftInMesh.map(({ n }) => `${phone.name} has left lamp ${n} in its mesh`)).toEqual([]);
     }
+  }
+
+  /** Mostly, more time passes between two phones' doings than their clocks differ. A file is imported at once. */
+  private async handOverTo(phone: PhoneLedger) {
+    const last = this.lastActor;
+    this.lastActor = phone;
+    if (!last || last === phone) return;
+    await this.watch(30_000, () => last.world.isIdle);
+    last.world.engine.queue.stopAll();
+    await this.watch(this.judge.clocks.spanMs + 10_000);
   }
 
   private async walkOnce(walker: PhoneLedger) {
@@ -159,7 +176,7 @@ export class Play {
         await importInto(judge, phone, file, TAKE_THE_NEWER);
       await this.watch(LEAST_GAP_MS);
     }
-    if (!judge.trustsDates) return;
+    if (!judge.hasAllRecords) return;
     for (const lamp of judge.lamps.filter((each) => !each.hasBeen("swapped"))) {
       const poles = judge.phones.flatMap(({ choices }) => choices.pole(lamp.hwId)?.values ?? []);
       expect(poles).toEqual(poles.map(() => poles[0]));

@@ -31,7 +31,7 @@ export const WRONG_CLOCKS: Moves = {
     // A phone can tell that its clock was set back, but not that it was set forward.
     if (errorMs > world.clockErrorMs + 60_000)
       for (const lamp of judge.lamps) judge.noteChangeUnseen(lamp, [phone]);
-    judge.trustsDates &&= errorMs === 0;
+    judge.clocks.noteError(errorMs);
     world.clockErrorMs = errorMs;
   },
 };
