@@ -18,6 +18,7 @@ import { Navigation } from "./Navigation";
 import { UnreadableData } from "./Pages/Home/UnreadableData";
 import { EngineProvider } from "./Providers/EngineProvider";
 import { PaletteProvider, usePalette } from "./Providers/Theme";
+import { OverlayHost } from "./Components/Overlay";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -46,9 +47,13 @@ function Shell(): ReactElement | null {
                 <ConfirmHost>
                   <Navigation />
                 </ConfirmHost>
+                <OverlayHost />
               </EngineProvider>
             ) : (
-              <UnreadableData {...startup.failure} saveCopy={startup.shareStoredData} />
+              <>
+                <UnreadableData {...startup.failure} saveCopy={startup.shareStoredData} />
+                <OverlayHost />
+              </>
             )}
           </SafeAreaView>
         </KeyboardAvoidingView>

@@ -32,3 +32,22 @@ jest.mock("expo-document-picker", () => jest.requireActual("./fakeFiles").picker
 jest.mock("../../src/Assembly/LampEnvironment", () =>
   jest.requireActual("../../src/Assembly/LampEnvironment.simulated"),
 );
+
+// iOS refuses a second Modal, whose host view then takes every touch. So any test fails that mounts two.
+const mockModals = { mounted: 0, most: 0 };
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { createElement, useLayoutEffect } = jest.requireActual("react");
+  function Modal(props: object) {
+    useLayoutEffect(() => {
+      mockModals.most = Math.max(mockModals.most, ++mockModals.mounted);
+      return () => void mockModals.mounted--;
+    }, []);
+    return createElement("Modal", props);
+  }
+  return { __esModule: true, default: Modal };
+});
+afterEach(() => {
+  const { most } = mockModals;
+  mockModals.most = 0;
+  expect(most).toBeLessThanOrEqual(1);
+});

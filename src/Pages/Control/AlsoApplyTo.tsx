@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { ActionRow, ChoiceRow } from "../../Components/Rows";
 import { lightingOf } from "../../Lamps/Choices";
 import type { LightingSetting } from "../../Lamps/Records";
-import { orderedGroups } from "../../Lamps/Site";
-import { useSite } from "../../Providers/EngineState";
+import { orderedGroups, type Site } from "../../Lamps/Site";
 import { SETTING_NAMES, someNames } from "../../Wording/Phrases";
 import { briefValue } from "../../Wording/ScheduleText";
 
 interface AlsoApplyToProps {
+  site: Site;
   setting: LightingSetting;
   ownGroupId: string;
   chosenIds: string[];
@@ -16,13 +16,8 @@ interface AlsoApplyToProps {
 }
 
 /** The other groups that are to get the same. */
-export function AlsoApplyTo({
-  setting,
-  ownGroupId,
-  chosenIds,
-  onChange,
-}: AlsoApplyToProps): ReactElement | null {
-  const site = useSite();
+export function AlsoApplyTo(props: AlsoApplyToProps): ReactElement | null {
+  const { site, setting, ownGroupId, chosenIds, onChange } = props;
   const [isOpen, setOpen] = useState(false);
   const others = orderedGroups(site).filter(({ id }) => id !== ownGroupId);
   if (others.length === 0) return null;

@@ -152,6 +152,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
         />
         {target.kind === "group" && (
           <AlsoApplyTo
+            site={store.site}
             setting="schedule"
             ownGroupId={target.id}
             chosenIds={alsoGroupIds}

@@ -80,6 +80,7 @@ export function PowerModeSheet({
       {warning !== undefined && <Notice icon="tune-variant" tone="custom" title={warning} />}
       {!device && (
         <AlsoApplyTo
+          site={site}
           setting="powerMode"
           ownGroupId={target.id}
           chosenIds={alsoGroupIds}
