@@ -44,9 +44,8 @@ function Shell(): ReactElement | null {
             {startup.Banner && <startup.Banner engine={"engine" in startup ? startup.engine : undefined} />}
             {"engine" in startup ? (
               <EngineProvider engine={startup.engine} shareStoredData={startup.shareStoredData}>
-                <ConfirmHost>
-                  <Navigation />
-                </ConfirmHost>
+                <Navigation />
+                <ConfirmHost />
                 <OverlayHost />
               </EngineProvider>
             ) : (

@@ -1,4 +1,5 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, type ReactElement } from "react";
+import { createStore, useStore } from "zustand";
 
 import { Button } from "./Buttons";
 import { Dialog } from "./Dialog";
@@ -13,39 +14,33 @@ export interface Question {
   no?: string;
 }
 
-export type Answer = "yes" | "careful" | "no";
-export type Ask = (question: Question) => Promise<Answer>;
+type Answer = "yes" | "careful" | "no";
 
 interface OpenQuestion extends Question {
   onAnswer: (answer: Answer) => void;
 }
 
-const AskContext = createContext<Ask | null>(null);
+const openQuestion = createStore<OpenQuestion | undefined>(() => undefined);
 
-export function useAsk(): Ask {
-  const ask = useContext(AskContext);
-  if (!ask) throw new Error("useAsk needs a ConfirmHost above it");
-  return ask;
+export async function ask(question: Question): Promise<Answer> {
+  const answer = await new Promise<Answer>((onAnswer) =>
+    openQuestion.setState({ ...question, onAnswer }, true),
+  );
+  openQuestion.setState(undefined, true);
+  return answer;
 }
 
-export function useConfirm(): (question: Omit<Question, "careful">) => Promise<boolean> {
-  const ask = useAsk();
-  return async (question) => (await ask(question)) === "yes";
-}
-
-/** For whatever shows questions: the one that is open, and the way to ask one. */
-export function useOpenQuestion(): [OpenQuestion | undefined, Ask] {
-  const [open, setOpen] = useState<OpenQuestion>();
-  const ask = useCallback<Ask>(async (question) => {
-    const answer = await new Promise<Answer>((onAnswer) => setOpen({ ...question, onAnswer }));
-    setOpen(undefined);
-    return answer;
-  }, []);
-  return [open, ask];
+export async function askYesOrNo(question: Omit<Question, "careful">): Promise<boolean> {
+  return (await ask(question)) === "yes";
 }
 
 /** The filled one loses nothing. */
-export function Answers({ yes, careful, no = "Cancel", onAnswer }: OpenQuestion): ReactElement {
+export function Answers({
+  yes,
+  careful,
+  no = "Cancel",
+  onAnswer,
+}: Omit<OpenQuestion, "title" | "text">): ReactElement {
   return (
     <>
       <Button look="main" label={careful ?? no} onPress={() => onAnswer(careful ? "careful" : "no")} />
@@ -55,16 +50,14 @@ export function Answers({ yes, careful, no = "Cancel", onAnswer }: OpenQuestion)
   );
 }
 
-export function ConfirmHost({ children }: { children: ReactNode }): ReactElement {
-  const [open, ask] = useOpenQuestion();
+export function ConfirmHost(): ReactElement | undefined {
+  const open = useStore(openQuestion);
+  useEffect(() => () => openQuestion.setState(undefined, true), []);
   return (
-    <AskContext value={ask}>
-      {children}
-      {open && (
-        <Dialog title={open.title} text={open.text} onClose={() => open.onAnswer("no")}>
-          <Answers {...open} />
-        </Dialog>
-      )}
-    </AskContext>
+    open && (
+      <Dialog title={open.title} text={open.text} onClose={() => open.onAnswer("no")}>
+        <Answers {...open} />
+      </Dialog>
+    )
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { usePalette } from "../Providers/Theme";
+import { usePalette, type Tone } from "../Providers/Theme";
 import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { layout, VerticalStack } from "./Layout";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
@@ -37,6 +37,24 @@ export function ActionRow({
         )}
       </VerticalStack>
       <Icon name={endIcon} />
+    </Row>
+  );
+}
+
+/** Leads to lamps that need the user. */
+export function AlertRow({
+  label,
+  icon = "wrench-outline",
+  tone = "bad",
+  ...props
+}: LabelledRowProps & { tone?: Tone }): ReactElement {
+  return (
+    <Row aria-label={label} {...props}>
+      <Icon name={icon} tone={tone} />
+      <ThemedText kind="row" tone={tone} style={layout.fill}>
+        {label}
+      </ThemedText>
+      <Icon name="chevron-right" />
     </Row>
   );
 }

@@ -8,7 +8,6 @@ import type { Mode, PowerMode, Schedule, TestResult } from "../Lamps/Records";
 import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { usePalette, type Tone } from "../Providers/Theme";
 import { scheduleHours } from "../Wording/ScheduleText";
-import { statusWordOf } from "../Wording/StatusText";
 import { Icon, OnAccentContext, ThemedText, type IconName } from "./ThemedText";
 import { HorizontalStack } from "./Layout";
 
@@ -34,6 +33,7 @@ export const STATUS_LABELS: Record<StatusWord, StatusLabelProps> = {
   Confirmed: { word: "Confirmed", icon: "check-all", tone: "good" },
   Waiting: { word: "Waiting", icon: "timer-sand", tone: "amber" },
   Unsure: { word: "Unsure", icon: "help-circle-outline", tone: "bad" },
+  Changed: { word: "Changed", icon: "swap-horizontal", tone: "amber" },
   Custom: { word: "Custom", icon: "tune-variant", tone: "custom" },
   "No schedule": { word: "No schedule", icon: "calendar-blank-outline", tone: "amber" },
 };
@@ -65,9 +65,7 @@ export const FINDING_ICONS: Record<FindingKind, IconName> = {
 };
 
 /** A lamp that needs a repair is never green, although its settings may be Confirmed. */
-export function lampStatusLabel({ device, status, findings }: LampSummary): StatusLabelProps {
-  const word = statusWordOf(device, status);
-  if (word === "In no group") return { word, icon: "lightbulb-outline" };
+export function lampStatusLabel({ status: { word }, findings }: LampSummary): StatusLabelProps {
   return { ...STATUS_LABELS[word], ...(word === "Confirmed" && findings.length > 0 && { tone: "faint" }) };
 }
 

@@ -7,12 +7,23 @@ import { Hint } from "./Cards";
 import { HorizontalStack } from "./Layout";
 
 /** Most in need first. */
-const STATES = ["faulty", "unsure", "waiting", "unchecked", "no schedule", "custom", "confirmed"] as const;
+const STATES = [
+  "faulty",
+  "unsure",
+  "waiting",
+  "unchecked",
+  "changed",
+  "no schedule",
+  "custom",
+  "confirmed",
+] as const;
 export type PoleState = (typeof STATES)[number];
 
 type Shape = (x: number, y: number, radius: number) => string;
 
 const circle: Shape = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+
+const diamond: Shape = (x, y, r) => `M${x} ${y - r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`;
 
 const LOOKS: Record<PoleState, { tone: Tone; isFilled: boolean; shape: Shape }> = {
   faulty: {
@@ -28,11 +39,8 @@ const LOOKS: Record<PoleState, { tone: Tone; isFilled: boolean; shape: Shape }> 
     shape: (x, y, r) => `M${x - r} ${y - r}h${2 * r}v${2 * r}h${-2 * r}z`,
   },
   "no schedule": { tone: "amber", isFilled: false, shape: (x, y, r) => `M${x - r} ${y}h${2 * r}` },
-  custom: {
-    tone: "custom",
-    isFilled: true,
-    shape: (x, y, r) => `M${x} ${y - r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`,
-  },
+  changed: { tone: "amber", isFilled: false, shape: diamond },
+  custom: { tone: "custom", isFilled: true, shape: diamond },
   confirmed: { tone: "good", isFilled: true, shape: circle },
 };
 

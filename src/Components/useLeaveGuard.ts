@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
-
-import { useConfirm } from "./ConfirmHost";
+import { askYesOrNo } from "./ConfirmHost";
 
 /** Asks before a page with unsaved changes is left. Returns a function that leaves without asking. */
 export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const saved = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     const question = {
@@ -15,7 +13,7 @@ export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
       yes: "Discard",
       no: "Keep editing",
     };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (saved.current || (await askYesOrNo(question))) navigation.dispatch(data.action);
   });
   return useCallback((leave) => {
     if (saved.current) return;

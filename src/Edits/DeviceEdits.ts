@@ -1,4 +1,5 @@
-import { chosenLighting, lightingOf } from "../Lamps/Choices";
+import { chosenLighting } from "../Lamps/Choices";
+import { lampNeeds } from "../Lamps/LampNeeds";
 import { KEPT_FORMER_HW_IDS, KEPT_OWED_LEAVES, MAX_LAMPS } from "../Lamps/Limits";
 import { checkedLampName } from "../Lamps/Names";
 import { overrideOf, valuesAfterMove } from "../Lamps/Overrides";
@@ -13,11 +14,11 @@ import {
   segmentsKey,
   type Site,
 } from "../Lamps/Site";
-import { settingOf } from "../Lamps/Values";
+import { sendsWith } from "../Lamps/ValueHistory";
 import type { SiteDraft } from "../Storage/SiteDraft";
-import { choicesFor, choose } from "./ChoiceEdits";
+import { choose } from "./ChoiceEdits";
 import { noteRemoval } from "./GroupEdits";
-import { followGroup } from "./LightingEdits";
+import { followGroup, keepOrEndOwn } from "./LightingEdits";
 import { orderEverything, orderJoin } from "./Orders";
 
 function checkUnbound(site: Site, hwId: string): void {
@@ -53,21 +54,25 @@ export function moveDevice(
   if (device.groupId === groupId) return;
   const group = groupId === null ? undefined : draft.group(groupId);
   const values = valuesAfterMove(draft.site, device, group);
-  const kept = keepsOwn ? overrideOf(draft.site, device, values, draft.context) : undefined;
+  const kept = keepsOwn ? overrideOf(draft, device, values) : undefined;
   if (kept?.isMovedElsewhere) return;
   choose(draft, device, { groupId });
-  for (const setting of LIGHTING_SETTINGS) {
-    const own = kept?.ownValues.find((value) => settingOf(value) === setting);
-    if (own) choose(draft, device, choicesFor(own));
-    else if (lightingOf(draft.site, group, setting).value) followGroup(draft, device, setting);
-  }
+  for (const value of values) keepOrEndOwn(draft, device, value, kept);
   orderJoin(draft, deviceId);
 }
 
-/** "Use the group's settings". */
+/** "Use the group's settings". Where the group has none, what the lamp was changed to is accepted. */
 export function returnToGroup(draft: SiteDraft, deviceId: string): void {
   for (const setting of LIGHTING_SETTINGS) followGroup(draft, draft.device(deviceId), setting);
-  orderEverything(draft, draft.device(deviceId));
+  const device = draft.device(deviceId);
+  const needs = lampNeeds(draft.site, device, draft.context);
+  for (const setting of LIGHTING_SETTINGS) {
+    const { state, chosen, observed } = needs[setting];
+    if (state !== "elsewhere" || chosen.value) continue;
+    const sent = sendsWith(observed, observed.value, draft.dateFor(device.hwId));
+    draft.editObservations(device.hwId, { [setting]: { ...observed, sent } });
+  }
+  orderEverything(draft, device);
 }
 
 /** Drops all that is known of a pole's controller, but for a place in our mesh that it has yet to leave. */

@@ -1,9 +1,8 @@
 // An order is this phone's say that a lamp gets what is chosen, whatever it has been given meanwhile.
 
-import { doubtAbout, lampNeeds, wasSyncedInFuture } from "../Lamps/LampNeeds";
+import { doubtAbout, isUnsure, lampNeeds, wasSyncedInFuture } from "../Lamps/LampNeeds";
 import { LIGHTING_SETTINGS, type Device, type LightingSetting, type Setting } from "../Lamps/Records";
 import { notesOf, observationsOf } from "../Lamps/Site";
-import { sendsWith } from "../Lamps/ValueHistory";
 import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 
@@ -33,19 +32,15 @@ export function orderJoin(draft: SiteDraft, deviceId: string): void {
     if (groupId !== null || orderedAt?.[setting] !== undefined) orderUnlessHeld(draft, deviceId, setting);
 }
 
-/** Also what it is known to hold. Where nobody has chosen a value, a doubt is forgotten and a change accepted. */
+/** Also what it is known to hold. Where nobody has chosen a value, one that is in doubt is forgotten. */
 export function orderEverything(draft: SiteDraft, device: Device): void {
   orderJoin(draft, device.id);
   const needs = lampNeeds(draft.site, device, draft.context);
   for (const setting of [...LIGHTING_SETTINGS, "mesh"] as const) {
-    const { state, chosen, observed } = needs[setting];
-    if (chosen.value) setOrder(draft, device.hwId, setting, true);
-    else if (state !== "owed" && observed.doubt)
+    const need = needs[setting];
+    if (need.chosen.value) setOrder(draft, device.hwId, setting, true);
+    else if (need.state !== "owed" && need.state !== "elsewhere" && isUnsure(need))
       draft.editObservations(device.hwId, { [setting]: undefined });
-    else if (state === "elsewhere")
-      draft.editObservations(device.hwId, {
-        [setting]: { ...observed, sent: sendsWith(observed, observed.value, draft.dateFor(device.hwId)) },
-      });
   }
 }
 

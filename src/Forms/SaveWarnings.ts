@@ -1,13 +1,15 @@
 // What the user is told before a choice replaces something.
 
 import { groupFollowedBy, lightingOf, type Knowledge } from "../Lamps/Choices";
+import type { Undo } from "../Lamps/EarlierSchedules";
+import { lampNeeds } from "../Lamps/LampNeeds";
 import { sortByName } from "../Lamps/Names";
 import { overrideOf, type Override } from "../Lamps/Overrides";
-import type { Device, Group, LightingValue } from "../Lamps/Records";
-import { membersOf, type Site } from "../Lamps/Site";
+import type { Group, LightingValue } from "../Lamps/Records";
+import { membersOf, observationsOf, type Site } from "../Lamps/Site";
 import type { GroupOrLamp } from "../Lamps/Target";
 import { sameValue, settingOf } from "../Lamps/Values";
-import { NAMES_IN_A_WARNING, SETTING_NAMES, someNames } from "../Wording/Phrases";
+import { lampNames, NAMES_IN_A_WARNING, SETTING_NAMES, someNames } from "../Wording/Phrases";
 import { briefValue } from "../Wording/ScheduleText";
 
 /** Whether choosing this value for one lamp ends its following its group. */
@@ -16,12 +18,11 @@ export function makesCustom(site: Site, target: GroupOrLamp, value: LightingValu
   const group = device && groupFollowedBy(site, device);
   const setting = settingOf(value);
   if (!group || sameValue(value, lightingOf(site, group, setting).value)) return false;
-  const own = lightingOf(site, device, setting).value;
-  return !own || sameValue(own, lightingOf(site, group, setting).value);
+  return !lightingOf(site, device, setting).value;
 }
 
 /** A line for each value, with the groups that have it. */
-export function listByValue(entries: { group: Group; value: LightingValue }[]): string {
+function listByValue(entries: { group: Group; value: LightingValue }[]): string {
   const groupsByText = new Map<string, Group[]>();
   for (const { group, value } of entries) {
     const text = briefValue(value);
@@ -32,36 +33,34 @@ export function listByValue(entries: { group: Group; value: LightingValue }[]): 
     .join("\n");
 }
 
-/** Names what the further groups of a choice have now, where that is something else. */
+/** Names what the further groups of a choice have now, or else their lamps, where that is something else. */
 export function replacedText(site: Site, alsoGroupIds: string[], value: LightingValue): string | undefined {
   const setting = settingOf(value);
   const replaced = alsoGroupIds.flatMap((id) => {
     const group = site.groups.get(id);
-    const present = lightingOf(site, group, setting).value;
-    return group && present && !sameValue(present, value) ? { group, value: present } : [];
+    const chosen = lightingOf(site, group, setting).value;
+    const present = chosen
+      ? [chosen]
+      : membersOf(site, id).map(({ hwId }) => observationsOf(site, hwId)[setting]?.value);
+    const other = present.find((each) => each && !sameValue(each, value));
+    return group && other ? { group, value: other } : [];
   });
   return replaced.length > 0
     ? `This replaces the ${SETTING_NAMES[setting]} of:\n${listByValue(replaced)}`
     : undefined;
 }
 
-function overridesAmong(
-  { site, context }: Knowledge,
-  devices: Device[],
-  values: LightingValue[],
-): Override[] {
-  return sortByName(devices).flatMap((device) => overrideOf(site, device, values, context) ?? []);
-}
-
 export function overridesInGroups(known: Knowledge, groupIds: string[], value: LightingValue): Override[] {
-  return groupIds.flatMap((id) => overridesAmong(known, membersOf(known.site, id), [value]));
+  return groupIds
+    .flatMap((id) => sortByName(membersOf(known.site, id)))
+    .flatMap((device) => overrideOf(known, device, [value]) ?? []);
 }
 
-export function overrideTexts(overrides: Override[]): string[] {
+export function overrideTexts(site: Site, overrides: Override[]): string[] {
   const namesOf = (some: Override[]): string =>
-    someNames(
+    lampNames(
+      site,
       some.map(({ device }) => device),
-      NAMES_IN_A_WARNING,
     );
   const moved = overrides.filter(({ isMovedElsewhere }) => isMovedElsewhere);
   const custom = overrides.filter(({ isMovedElsewhere }) => !isMovedElsewhere);
@@ -71,5 +70,24 @@ export function overrideTexts(overrides: Override[]): string[] {
   return [
     custom.length > 0 && `This replaces the custom ${[...settings].join(" and ")} of ${namesOf(custom)}.`,
     moved.length > 0 && `It also goes to ${namesOf(moved)}, moved elsewhere.`,
+    overrides.length > 0 && "Keep their own still saves it for all the others.",
+  ].flatMap((text) => text || []);
+}
+
+export function undoTexts({ site, context }: Knowledge, { groups, own, lamps, left }: Undo): string[] {
+  const changed = lamps.filter((device) => {
+    const { schedule, mesh } = lampNeeds(site, device, context);
+    return schedule.state === "elsewhere" || mesh.state === "elsewhere";
+  });
+  return [
+    groups.length > 0 && `This brings back:\n${listByValue(groups)}`,
+    own.length > 0 &&
+      `It gives back the custom schedule of ${lampNames(
+        site,
+        own.map(({ device }) => device),
+      )}.`,
+    changed.length > 0 && `It overwrites ${lampNames(site, changed)}, changed elsewhere.`,
+    left.length > 0 &&
+      `It leaves ${someNames(left, NAMES_IN_A_WARNING)}: changed since, or with no schedule before.`,
   ].flatMap((text) => text || []);
 }

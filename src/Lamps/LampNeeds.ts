@@ -9,6 +9,7 @@ import type { Observation, Observations } from "./Observations";
 import { isOurMesh, mayBeOverwritten, wasChangedUnchosen } from "./OverwriteRules";
 import type { Device, LightingSetting, Setting } from "./Records";
 import { notesOf, observationsOf, type Site } from "./Site";
+import { wasSent } from "./ValueHistory";
 import { sameValue, type SettingValues } from "./Values";
 
 /** Why a lamp is owed something, where the user did not bring that about. */
@@ -55,8 +56,9 @@ function meshNeed(site: Site, device: Device, context: LampContext): LampNeeds["
     const isOwed = mayBeOverwritten({ site, context }, device, need);
     return { ...need, state: isOwed ? "owed" : "elsewhere", reason: observed.lost && "wasReset" };
   }
+  const hasLeft = observed.doubt === "removal";
   if (mustGiveUpAddress(site, device)) return { ...need, state: "owed", reason: "addressClash" };
-  return { ...need, state: isOrdered || observed.value?.address === null ? "owed" : "held" };
+  return { ...need, state: isOrdered || hasLeft || observed.value?.address === null ? "owed" : "held" };
 }
 
 function lightingNeed<S extends LightingSetting>(
@@ -71,7 +73,11 @@ function lightingNeed<S extends LightingSetting>(
   const observed = (observationsOf(site, device.hwId)[setting] ?? {}) as Observation<SettingValues[S]>;
   const isOrdered = notesOf(site, device.hwId).orderedAt?.[setting] !== undefined;
   const need = { chosen, observed, isOrdered };
-  if (!value) return { ...need, state: wasChangedUnchosen(observed) ? "elsewhere" : "free" };
+  if (!value) {
+    // A lamp that has left its group goes on with the schedule that it was given there.
+    const isKept = setting === "schedule" && !mesh.chosen.value && wasSent(observed, observed.value);
+    return { ...need, state: wasChangedUnchosen(observed) ? "elsewhere" : isKept ? "held" : "free" };
+  }
   if (!isOrdered && sameValue(observed.value, chosen.value)) return { ...need, state: "held" };
   const isOwed = mayBeOverwritten({ site, context }, device, need, mesh);
   const wasReset = observed.lost !== undefined && observed.at !== undefined;

@@ -1,12 +1,10 @@
 import { earliest, UNDATED } from "../Time/Dates";
-import { groupFollowedBy, keptValue, lightingOf, type LampContext } from "./Choices";
+import { groupFollowedBy, lightingOf, type LampContext } from "./Choices";
 import { isUnsure, lampNeeds, type LampNeeds, type Need, type OwedReason } from "./LampNeeds";
 import { LIGHTING_SETTINGS, SETTINGS, type Device, type LightingSetting, type Setting } from "./Records";
 import type { Site } from "./Site";
-import { wasSent } from "./ValueHistory";
-import { sameValue } from "./Values";
 
-export type StatusWord = "Unsure" | "Waiting" | "Custom" | "No schedule" | "Confirmed";
+export type StatusWord = "Unsure" | "Waiting" | "Changed" | "Custom" | "No schedule" | "Confirmed";
 
 export interface LampStatus {
   word: StatusWord;
@@ -14,7 +12,7 @@ export interface LampStatus {
   unsure: Setting[];
   owed: Setting[];
   elsewhere: Setting[];
-  /** Chosen for it alone, and not the same as its group's. */
+  /** Chosen for a member alone. */
   own: LightingSetting[];
   reason?: OwedReason;
   /** The date of this phone's oldest evidence for what is chosen. */
@@ -35,18 +33,13 @@ export function lampStatus(site: Site, device: Device, context: LampContext): La
   const unsure = SETTINGS.filter((setting) => isUnsure(needs[setting]));
   const owed = SETTINGS.filter((setting) => needs[setting].state === "owed");
   const elsewhere = SETTINGS.filter((setting) => needs[setting].state === "elsewhere");
-  const own = LIGHTING_SETTINGS.filter(
-    (setting) =>
-      lightingOf(site, device, setting).value &&
-      !sameValue(needs[setting].chosen.value, keptValue(lightingOf(site, group, setting).value, context)),
-  );
-  const { state, observed } = needs.schedule;
-  // A lamp that has left its group goes on with the schedule that was chosen for it there.
-  const hasNoSchedule = state === "free" && (group !== undefined || !wasSent(observed, observed.value));
+  const own = LIGHTING_SETTINGS.filter((setting) => group && lightingOf(site, device, setting).value);
+  const hasNoSchedule = needs.schedule.state === "free";
   const words: [StatusWord, boolean][] = [
     ["Unsure", unsure.length > 0],
     ["Waiting", owed.length > 0],
-    ["Custom", elsewhere.length + own.length > 0],
+    ["Changed", elsewhere.length > 0],
+    ["Custom", own.length > 0],
     ["No schedule", hasNoSchedule],
   ];
   const reasons = owed.flatMap((setting) => needs[setting].reason ?? []);
@@ -67,6 +60,11 @@ export function lampStatus(site: Site, device: Device, context: LampContext): La
     asOf: oldestOf(chosen, "heardAt"),
     reportedDoneAt: isReportedDone ? oldestOf(chosen, "at") : undefined,
   };
+}
+
+/** It has a schedule, and holds all that is chosen for it. */
+export function isDone({ word, needs }: LampStatus): boolean {
+  return (word === "Confirmed" || word === "Custom") && needs.schedule.state !== "free";
 }
 
 /** Whether reaching the lamp would settle something. */

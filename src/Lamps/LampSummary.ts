@@ -1,7 +1,7 @@
 import type { LampContext } from "./Choices";
 import { findingsOf, type Finding } from "./LampHealth";
 import type { OwedReason } from "./LampNeeds";
-import { lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
+import { isDone, lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
 import { mustGiveUpAddress } from "./MeshAddress";
 import type { Device } from "./Records";
 import { observationsOf, type Site } from "./Site";
@@ -45,13 +45,14 @@ export function summarizeLamp(site: Site, device: Device, context: LampContext):
 /** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */
 export function byNeedForAttention(a: LampSummary, b: LampSummary): number {
   const rank = ({ status, findings }: LampSummary): number =>
-    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : status.word === "Confirmed" ? 3 : 2;
+    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : isDone(status) ? 3 : 2;
   return rank(a) - rank(b);
 }
 
 export interface LampTally {
   lamps: number;
   confirmed: number;
+  changed: number;
   needUpdate: number;
   needVisit: number;
   reportedDone: number;
@@ -75,7 +76,8 @@ export function tallyLamps(site: Site, lamps: readonly LampSummary[]): LampTally
     .sort((a, b) => b.lamps - a.lamps);
   return {
     lamps: lamps.length,
-    confirmed: count(({ status }) => status.word === "Confirmed"),
+    confirmed: count(({ status }) => isDone(status)),
+    changed: count(({ status }) => status.elsewhere.length > 0),
     needUpdate: count(({ status }) => needsUpdate(status)),
     needVisit: count(({ findings }) => findings.length > 0),
     reportedDone: reports.length,

@@ -23,8 +23,8 @@ export interface Observation<Value> extends ValueHistory {
   at?: string;
   /** When it last told this phone so. Without it, the value is known only from a file. */
   heardAt?: string;
-  /** Why the lamp may hold something else by now. Only the lamp clears it. */
-  doubt?: "unanswered" | "damage";
+  /** Why the lamp may hold something else by now, such as its `removal` after a file was made. Only the lamp clears it. */
+  doubt?: "unanswered" | "damage" | "removal";
   /** What it held before it was reset. */
   lost?: Value;
   /** When it refused a write, or acknowledged and dropped one, and went on holding this value. */
@@ -37,7 +37,7 @@ function observationSchema<Value>(value: z.ZodType<Value>): z.ZodType<Observatio
       value: value.nullable(),
       at: dateSchema,
       heardAt: dateSchema,
-      doubt: z.enum(["unanswered", "damage"]),
+      doubt: z.enum(["unanswered", "damage", "removal"]),
       since: dateSchema,
       otherSeenAt: dateSchema,
       factoryAt: dateSchema,

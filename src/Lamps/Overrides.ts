@@ -1,5 +1,5 @@
-import { keptValue, lightingOf, type LampContext } from "./Choices";
-import { lampStatus, type LampStatus } from "./LampStatus";
+import { keptValue, lightingOf, type Knowledge } from "./Choices";
+import { lampNeeds } from "./LampNeeds";
 import { LIGHTING_SETTINGS, type Device, type Group, type LightingValue } from "./Records";
 import type { Site } from "./Site";
 import { sameValue, settingOf } from "./Values";
@@ -12,23 +12,26 @@ export interface Override {
   isMovedElsewhere: boolean;
 }
 
-function ownValueAgainst(status: LampStatus, value: LightingValue, context: LampContext): LightingValue[] {
-  const setting = settingOf(value);
-  const { chosen, observed } = status.needs[setting];
-  const isElsewhere = status.elsewhere.includes(setting) || status.elsewhere.includes("mesh");
-  const own = isElsewhere ? observed.value : status.own.includes(setting) ? chosen.value : undefined;
-  return own && !sameValue(own, keptValue(value, context)) ? [own] : [];
+/** The lamp's own choice, unless that does the same as `value`. */
+export function ownChoiceAgainst(
+  { site, context }: Knowledge,
+  device: Device,
+  value: LightingValue,
+): LightingValue | undefined {
+  const own = lightingOf(site, device, settingOf(value)).value;
+  return sameValue(keptValue(own, context), keptValue(value, context)) ? undefined : own;
 }
 
-export function overrideOf(
-  site: Site,
-  device: Device,
-  values: LightingValue[],
-  context: LampContext,
-): Override | undefined {
-  const status = lampStatus(site, device, context);
-  const ownValues = values.flatMap((value) => ownValueAgainst(status, value, context));
-  const isMovedElsewhere = status.elsewhere.includes("mesh");
+export function overrideOf(known: Knowledge, device: Device, values: LightingValue[]): Override | undefined {
+  const needs = lampNeeds(known.site, device, known.context);
+  const isMovedElsewhere = needs.mesh.state === "elsewhere";
+  const ownValues = values.flatMap((value) => {
+    const { state, observed } = needs[settingOf(value)];
+    const isHeldInstead =
+      (state === "elsewhere" || isMovedElsewhere) &&
+      !sameValue(observed.value, keptValue(value, known.context));
+    return (isHeldInstead && observed.value) || (ownChoiceAgainst(known, device, value) ?? []);
+  });
   return ownValues.length > 0 || isMovedElsewhere ? { device, ownValues, isMovedElsewhere } : undefined;
 }
 

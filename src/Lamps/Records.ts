@@ -122,11 +122,23 @@ export function isLamp(record: Group | Device): record is Device {
   return "hwId" in record;
 }
 
+const lastSaveSchema = z.object({
+  /** The groups of one Save share it. */
+  id: z.string(),
+  at: dateSchema.optional(),
+  before: scheduleSchema.optional(),
+  after: scheduleSchema,
+  /** What it replaced of the mode that was not in force. */
+  spare: scheduleSchema.optional(),
+  /** The members whose own schedule it ended. Each still stores it. */
+  own: z.array(z.object({ id: z.string(), mode: z.enum(MODES), endedAt: dateSchema })).optional(),
+});
+export type LastSave = z.infer<typeof lastSaveSchema>;
+
 export const earlierSchedulesSchema = z.object({
   /** Newest first. */
   replaced: z.array(z.object({ schedule: scheduleSchema, from: dateSchema, until: dateSchema })),
-  /** The groups of one Save share its id. */
-  lastSave: z.object({ id: z.string(), before: scheduleSchema.optional(), after: scheduleSchema }).optional(),
+  lastSave: lastSaveSchema.optional(),
 });
 export type EarlierSchedule = z.infer<typeof earlierSchedulesSchema>["replaced"][number];
 

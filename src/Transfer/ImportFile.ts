@@ -7,13 +7,14 @@ import {
   unbindDevices,
 } from "../Edits/DeviceEdits";
 import { deleteGroup, nextSortOrder, noteRemoval, tellGroupNamesApart } from "../Edits/GroupEdits";
+import { editObservation } from "../Edits/ObservationEdits";
 import { setOrder } from "../Edits/Orders";
 import { ownerOf } from "../Lamps/Choices";
 import { lampNeeds } from "../Lamps/LampNeeds";
 import { KEPT_FORMER_HW_IDS, MAX_GROUPS, MAX_LAMPS } from "../Lamps/Limits";
 import { Problem } from "../Lamps/Problem";
 import { isLamp, SETTINGS, type Device, type Group } from "../Lamps/Records";
-import { devicesByHwId, notesOf, observationsOf, segmentsKey, type Site } from "../Lamps/Site";
+import { devicesByHwId, notesOf, observationsOf, removalKey, segmentsKey, type Site } from "../Lamps/Site";
 import { sameValue } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { dateAfter, earliest, latest } from "../Time/Dates";
@@ -194,5 +195,12 @@ export function importFile(draft: SiteDraft, asked: ImportPlan, answers: ImportA
   }
   limitUnboundControllers(draft);
   for (const device of bound.values()) closeOrders(draft, before, device);
+  for (const { hwId } of added.filter(isLamp)) {
+    // It has left its mesh, unless it is still owed the leave or the file has seen it since.
+    const { mesh } = observationsOf(draft.site, hwId);
+    const wasRemovedSince = latest(before.removals.get(removalKey("lamp", hwId))?.at) > latest(mesh?.at);
+    if (wasRemovedSince && mesh?.value && !before.observations.has(hwId))
+      editObservation(draft, hwId, "mesh", { doubt: "removal" });
+  }
   return refused;
 }

@@ -8,7 +8,7 @@ import { lampsOf, type GroupOrSite } from "../Lamps/Target";
 import { latest } from "../Time/Dates";
 import { CLOCK_NOT_SET, dateTime, FINDING_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { describeValue } from "../Wording/ScheduleText";
-import { describeFinding, describeStatus, statusWordOf } from "../Wording/StatusText";
+import { describeFinding, describeStatus } from "../Wording/StatusText";
 import { datedFileName, type BinaryFile } from "./NamedFile";
 import { reportRow, type ReportRow } from "./ReportRow";
 import { writeWorkbook, type Cell, type Column } from "./Workbook";
@@ -64,7 +64,7 @@ const COLUMNS: ReportColumn[] = [
   text("Findings", 24, ({ findings }) => findings.map(({ kind }) => FINDING_NAMES[kind]).join("; ")),
   date("Findings date", ({ findings }) => latest(...findings.map(({ foundAt }) => foundAt))),
   text("Findings detail", 80, describeFindings),
-  text("Status", 13, ({ device, status }) => statusWordOf(device, status)),
+  text("Status", 13, ({ status }) => status.word),
   text("Status detail", 50, ({ status }) => describeStatus(status)),
   date("Status date", ({ status }) => (needsUpdate(status) ? status.reportedDoneAt : status.asOf)),
   text("Schedule", 72, ({ observations }) => describeHeld(observations.schedule)),

@@ -33,7 +33,8 @@ function resultOf({ status, findings }: LampSummary, verdicts: Verdicts, isUnjud
       .flatMap(({ value, heardAt }) => (value === undefined ? [] : { isReported: heardAt === undefined }));
   const faults = findings.filter(({ kind }) => kind !== "notCheckedYet");
   if (faults.length > 0) return { result: "Repair", evidence: faults };
-  if (status.word === "No schedule") return { result: "Update", evidence: observed(["schedule"]) };
+  if (status.needs.schedule.state === "free" && !needsUpdate(status))
+    return { result: "Update", evidence: observed(["schedule"]) };
   if ((needsUpdate(status) && !status.reportedDoneAt) || status.elsewhere.length > 0)
     return { result: "Update", evidence: observed([...status.unsure, ...status.owed, ...status.elsewhere]) };
   const judged = Object.values(verdicts).flatMap((verdict) => verdict ?? []);

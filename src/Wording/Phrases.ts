@@ -3,8 +3,8 @@ import { format } from "date-fns/format";
 import type { FindingKind } from "../Lamps/LampHealth";
 import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
-import type { Command, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
-import type { Site } from "../Lamps/Site";
+import type { Command, Device, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
+import { groupOf, type Site } from "../Lamps/Site";
 import type { Target } from "../Lamps/Target";
 
 export const MODE_NAMES: Record<Mode, string> = { time: "Time", photo: "Photo" };
@@ -15,6 +15,9 @@ export const POWER_MODE_NAMES: Record<PowerMode, string> = {
   low: "Low",
   intelligent: "Intelligent",
 };
+
+/** In percent of the full output. */
+export const POWER_CAPS: Partial<Record<PowerMode, number>> = { medium: 70, low: 40 };
 
 export const SETTING_NAMES: Record<Setting, string> = {
   schedule: "schedule",
@@ -88,6 +91,13 @@ export const NAMES_IN_A_WARNING = 20;
 export function someNames(named: { name: string }[], atMost = 3): string {
   const shown = named.slice(0, atMost).map(({ name }) => name);
   return shown.join(", ") + (named.length > shown.length ? ` and ${named.length - shown.length} more` : "");
+}
+
+/** Each with its group's name, if they are of several groups. */
+export function lampNames(site: Site, lamps: Device[]): string {
+  const isMixed = lamps.some(({ groupId }) => groupId !== lamps[0]?.groupId);
+  const named = lamps.map((lamp) => ({ name: `${lamp.name} (${groupOf(site, lamp)?.name ?? "no group"})` }));
+  return someNames(isMixed ? named : lamps, NAMES_IN_A_WARNING);
 }
 
 export function timeOfDay(minute: number): string {

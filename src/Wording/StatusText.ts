@@ -1,7 +1,7 @@
 import { lightingOf } from "../Lamps/Choices";
 import type { Finding } from "../Lamps/LampHealth";
 import { doubtAbout, type LampNeeds, type OwedReason } from "../Lamps/LampNeeds";
-import { needsUpdate, type LampStatus, type StatusWord } from "../Lamps/LampStatus";
+import { needsUpdate, type LampStatus } from "../Lamps/LampStatus";
 import type { LampTally } from "../Lamps/LampSummary";
 import {
   LIGHTING_SETTINGS,
@@ -18,6 +18,7 @@ import {
   dateTime,
   dayAndMonth,
   FINDING_NAMES,
+  POWER_CAPS,
   SETTING_NAMES,
   volts,
 } from "./Phrases";
@@ -33,12 +34,6 @@ const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   phoneClockSetBack: "The phone's clock was set back",
   addressClash: "Shares its mesh address",
 };
-
-/** An ungrouped lamp has no group's choices to be Confirmed in or to differ from, but may still be blank. */
-export function statusWordOf({ groupId }: Device, { word, needs }: LampStatus): StatusWord | "In no group" {
-  if (groupId !== null || (word !== "Confirmed" && word !== "Custom")) return word;
-  return needs.schedule.observed.value === null ? "No schedule" : "In no group";
-}
 
 /** A lamp that is on record in its group's mesh may also have been told to leave, by an Unbind that was dropped. */
 function meshStepName({ mesh: { chosen, observed } }: LampNeeds): string {
@@ -57,7 +52,8 @@ function describeDoubts(status: LampStatus): string | undefined {
   const { unsure, needs, reportedDoneAt } = status;
   const unanswered = unsure.filter((setting) => needs[setting].observed.doubt === "unanswered");
   if (unanswered.length > 0) return `No answer yet to: ${settingNames(status, unanswered)}`;
-  if (unsure.some((setting) => needs[setting].observed.doubt)) return "Its stored record was damaged";
+  if (unsure.some((setting) => needs[setting].observed.doubt === "damage"))
+    return "Its stored record was damaged";
   if (unsure.length === 0) return undefined;
   return `Known only from a file${reportedDoneAt ? `, reported done ${dateTime(reportedDoneAt)}` : ""}`;
 }
@@ -82,7 +78,8 @@ export function describeStatus(status: LampStatus): string {
   const { reason, needs, owed, elsewhere, own, word } = status;
   const certainlyOwed = owed.filter((setting) => needs[setting].observed.doubt !== "unanswered");
   const changed = listLighting(status, elsewhere, "observed");
-  const held = needs.schedule.observed.value;
+  const [held, powerMode] = [needs.schedule.observed.value, needs.powerMode.observed.value];
+  const cap = powerMode && POWER_CAPS[powerMode];
   return [
     reason && OWED_REASON_TEXTS[reason],
     describeDoubts(status),
@@ -90,9 +87,11 @@ export function describeStatus(status: LampStatus): string {
     elsewhere.includes("mesh") && "Moved elsewhere: it is in another group's mesh",
     changed && `Changed elsewhere: ${changed}`,
     own.length > 0 && `Its own: ${listLighting(status, own, "chosen")}`,
+    needs.schedule.state === "free" && word !== "No schedule" && "No schedule",
     word === "No schedule" &&
       held !== undefined &&
       (held ? `It holds ${describeValue(held)}` : "It holds none"),
+    needs.powerMode.state === "free" && cap && `Power mode ${describeValue(powerMode)}: capped at ${cap}%`,
   ]
     .filter(Boolean)
     .join(" · ");

@@ -48,7 +48,7 @@ test("the list stays put when a write ends during a walk", async ({ page }) => {
   await expect(user.byId("street-drawing")).not.toBeInViewport();
 });
 
-test("of six confirmed lamps, two changed by another phone read Custom and one that was reset is restored", async ({
+test("of six confirmed lamps, two changed by another phone read Changed and one that was reset is restored", async ({
   page,
 }) => {
   const user = await Installer.arrive(page);
@@ -69,7 +69,7 @@ test("of six confirmed lamps, two changed by another phone read Custom and one t
   await user.tap("Update as I walk");
   await expect(user.byId("group-status")).toContainText("4 of 6 confirmed");
   for (const n of [2, 3])
-    await expect(user.byId(`member-${pole(n)}`)).toContainText(/Custom.*Changed elsewhere/);
+    await expect(user.byId(`member-${pole(n)}`)).toContainText(/Changed.*Changed elsewhere/);
   expect(await Promise.all([2, 3, 5].map((n) => user.lamp(n)))).toMatchObject([
     { powerMode: "low" },
     { time: [{ brightness: 10 }] },

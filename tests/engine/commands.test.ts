@@ -45,9 +45,7 @@ describe("a command", () => {
       await world.clock.until(() => world.writesTo(1).length === 2);
       world.set(1, { fault: null });
       // The second value follows on the same link, with the late answer to the first one's repeat still on its way.
-      await world.engine.store.change((draft) =>
-        chooseForGroup(draft, { groupId: world.group.id, value: "high" }, false),
-      );
+      await world.engine.store.change((draft) => chooseForGroup(draft, world.group.id, "high", false));
       await world.clock.until(() => world.got(1).at(-1)!.startsWith("read"));
       world.set(1, { fault: "silent" });
       await world.clock.until(() => world.isIdle);

@@ -185,7 +185,7 @@ test("a lost own schedule is not replaced by the one that its group chose later"
   await world.restart();
   expect(world.words()).toEqual(["Unsure"]);
   await world.catchUp();
-  expect([world.holds(1), world.words()]).toEqual([SHORT, ["Custom"]]);
+  expect([world.holds(1), world.words()]).toEqual([SHORT, ["Changed"]]);
 });
 
 test.each([DUSK, SHORT])(

@@ -59,7 +59,7 @@ test("an import that replaces this phone's schedule ends its order, so a lamp ch
   installer.alterSchedule(1, strangers);
   installer.set(1, { reachable: true });
   await installer.catchUp();
-  expect([installer.holds(1), installer.words()]).toEqual([strangers, ["Custom"]]);
+  expect([installer.holds(1), installer.words()]).toEqual([strangers, ["Changed"]]);
 });
 
 test.each([

@@ -37,7 +37,7 @@ describe.each([
   [
     "stored-v2",
     "export-v1-from-stored-v2",
-    ["Confirmed", "Custom", "Unsure", "Waiting", "Unsure", "Waiting"],
+    ["Confirmed", "Changed", "Unsure", "Waiting", "Unsure", "Waiting"],
   ],
   ["stored-v2-round", "export-v1-from-stored-v2-round", undefined],
 ])("%s", (name, exportName, words) => {
@@ -110,8 +110,8 @@ describe("stored data of format 2 with a paused round", () => {
       "3 Confirmed lowBattery", // at 10.4 V
       "4 Confirmed notAnswering", // missed by an earlier round, which was finished
       "5 Waiting wontKeepSettings", // acknowledged a clock sync and dropped it
-      "6 Custom", // its schedule was changed elsewhere
-      "7 Custom", // moved elsewhere, into a stranger's mesh
+      "6 Changed", // its schedule was changed elsewhere
+      "7 Changed", // moved elsewhere, into a stranger's mesh
       "8 Custom", // has its own schedule
       "9 Waiting", // was reset, and has only been read since
       "10 Unsure", // a schedule for it alone went unanswered
@@ -294,7 +294,7 @@ describe("stored data of format 1", () => {
     expect(world.status(1).word).toBe("Unsure");
     world.alterSchedule(1, DUSK);
     await world.catchUp();
-    expect([world.holds(1), world.status(1).word]).toEqual([DUSK, "Custom"]);
+    expect([world.holds(1), world.status(1).word]).toEqual([DUSK, "Changed"]);
   });
 });
 
@@ -305,7 +305,7 @@ test("stored data of format 3 opens whole, with its round, findings and last Sav
   expect(polesOf(world).map((n) => [world.status(n).word, ...world.faults(n)].join())).toEqual([
     "Confirmed",
     "Custom",
-    "Custom",
+    "Changed",
     "Confirmed,dark",
     "Confirmed,lowBattery",
     "Unsure",

@@ -1,9 +1,11 @@
 // What is chosen for one lamp alone, and how a group's choices treat it.
 
+import { overridesInGroups, overrideTexts, replacedText } from "../../src/Forms/SaveWarnings";
 import { choicesOf } from "../../src/Lamps/Choices";
 import { overrideOf } from "../../src/Lamps/Overrides";
 import type { LightingValue } from "../../src/Lamps/Records";
 import { groupTarget } from "../../src/Lamps/Target";
+import { phoneWith } from "../support/phones";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
 
@@ -11,9 +13,7 @@ const DIMMED = { ...EVENING, segments: EVENING.segments.map((segment) => ({ ...s
 
 /** The poles that a group's Save of this value would name. */
 const overridden = (world: World, value: LightingValue) =>
-  range(world.street.lamps.size).filter((n) =>
-    overrideOf(world.site, world.device(n), [value], world.engine.store.context),
-  );
+  range(world.street.lamps.size).filter((n) => overrideOf(world.engine.store, world.device(n), [value]));
 
 describe("a choice for one lamp", () => {
   test.each([{ fault: "drop" }, { fault: "silent" }, { reachable: false }] as const)(
@@ -113,7 +113,7 @@ describe("a group's choice", () => {
     await world.save(DUSK);
     expect(range(4).map((n) => world.holds(n))).toEqual(Array(4).fill(DUSK));
     expect([world.words(), world.lamp(4).meshId]).toEqual([
-      ["Confirmed", "Confirmed", "Confirmed", "Custom"],
+      ["Confirmed", "Confirmed", "Confirmed", "Changed"],
       99,
     ]);
   });
@@ -125,7 +125,7 @@ describe("a group's choice", () => {
     ]);
     await world.check();
     expect(range(4).filter((n) => world.writesTo(n).length > 0)).toEqual([1]);
-    expect(world.words()).toEqual(["Confirmed", "Custom", "Custom", "Custom"]);
+    expect(world.words()).toEqual(["Confirmed", "Custom", "Custom", "Changed"]);
     for (const n of [2, 3]) world.street.reset(mac(n));
     await world.check();
     expect(range(4).map((n) => world.holds(n))).toEqual([DUSK, DIMMED, SHORT, EVENING]);
@@ -157,4 +157,124 @@ test("the row of a lamp that was dimmed elsewhere says how bright it is", async 
   await world.check();
   expect(world.explanation(1)).toMatch(/^Changed elsewhere: Time schedule from 18:00: .* at 10%/);
   expect(world.holds(1)).toEqual(DIMMED);
+});
+
+test.each([false, true])(
+  "an own setting outlives a spell in which its group has the same (Keep their own: %s)",
+  async (keepsOwn) => {
+    const world = await World.holding(EVENING, 2);
+    await world.ended(world.lamps.setPowerMode(world.alone(2), "high"));
+    await world.ended(world.lamps.setPowerMode(world.group, "high", { keepsOwn }));
+    expect([world.words(), overridden(world, "low")]).toEqual([["Confirmed", "Custom"], [2]]);
+    await world.ended(world.lamps.setPowerMode(world.group, "low", { keepsOwn: true }));
+    expect(range(2).map((n) => world.lamp(n).powerMode)).toEqual(["low", "high"]);
+  },
+);
+
+test("Also apply to names a group with no schedule, whose lamps hold one", async () => {
+  const world = await World.holding(EVENING, 1);
+  const harbour = await world.edits.createGroup("Harbour");
+  await world.ended(world.move([1], harbour));
+  expect(replacedText(world.site, [harbour], DUSK)).toMatch(/Harbour: Time 18:00/);
+  expect(replacedText(world.site, [harbour], EVENING)).toBeUndefined();
+});
+
+test("a Save's question tells lamps of one name in several groups apart", async () => {
+  const world = await World.holding(EVENING, 2, undefined, 2);
+  await world.edits.renameLamp(world.device(2).id, "Pole 1");
+  for (const n of [1, 2]) await world.save(SHORT, world.alone(n));
+  expect(overrideTexts(world.site, overridesInGroups(world.engine.store, world.groupIds, DUSK))).toEqual([
+    "This replaces the custom schedule of Pole 1 (Main Street), Pole 1 (Street 2).",
+    "Keep their own still saves it for all the others.",
+  ]);
+});
+
+describe("a Changed lamp", () => {
+  async function changedStreet() {
+    const world = await World.holding(EVENING, 3);
+    await world.save(DIMMED, world.alone(2));
+    for (const n of [1, 2]) world.alterSchedule(n, SHORT);
+    world.street.alter(mac(3), { meshId: 99 });
+    await world.check();
+    return world;
+  }
+
+  test("is restored to its own setting, or its group's, and to its mesh, also when it is reached later", async () => {
+    const world = await changedStreet();
+    expect(world.words()).toEqual(Array(3).fill("Changed"));
+    world.set(2, { reachable: false });
+    await world.ended(world.lamps.restore(world.group));
+    await world.restart();
+    world.set(2, { reachable: true });
+    await world.catchUp();
+    expect([world.holds(1), world.holds(2), world.lamp(3).meshId]).toEqual([
+      EVENING,
+      DIMMED,
+      world.lamp(1).meshId,
+    ]);
+    expect(world.words()).toEqual(["Confirmed", "Custom", "Confirmed"]);
+  });
+
+  test("can keep its value as its own, with no write", async () => {
+    const world = await changedStreet();
+    world.forgetFrames();
+    await world.lamps.keepAsOwn(world.device(1).id);
+    await world.catchUp();
+    expect([world.status(1).word, world.got(1), world.holds(1)]).toEqual(["Custom", [], SHORT]);
+  });
+
+  test("in a group with no power mode stays Changed after Restore, and shows its cap once that is accepted", async () => {
+    const world = await World.holding(EVENING, 1);
+    world.street.alter(mac(1), { powerMode: "low" });
+    await world.check();
+    await world.ended(world.lamps.restore(world.group));
+    expect(world.words()).toEqual(["Changed"]);
+    await world.ended(world.lamps.returnToGroupSettings(world.device(1).id));
+    expect([world.words(), world.explanation(1)]).toEqual([
+      ["Confirmed"],
+      expect.stringContaining("capped at 40%"),
+    ]);
+  });
+});
+
+describe("an ungrouped lamp", () => {
+  test("has No schedule with a power mode alone, is Confirmed with its own schedule, and can be Changed", async () => {
+    const world = await World.open(1);
+    await world.bind(1, null);
+    await world.ended(world.lamps.setPowerMode(world.alone(1), "low"));
+    const words = world.words();
+    await world.save(EVENING, world.alone(1));
+    words.push(...world.words());
+    world.alterSchedule(1, SHORT);
+    await world.check();
+    expect([...words, ...world.words()]).toEqual(["No schedule", "Confirmed", "Changed"]);
+    await world.ended(world.lamps.restore(world.alone(1)));
+    expect(world.holds(1)).toEqual(EVENING);
+  });
+
+  test("that keeps its former group's schedule is only reported on a phone that has it from a file", async () => {
+    const world = await World.holding(EVENING, 1);
+    await world.ended(world.edits.leave(world.device(1)));
+    const other = await phoneWith(world);
+    expect([world.words(), other.words(), other.status(1).reportedDoneAt]).toEqual([
+      ["Confirmed"],
+      ["Unsure"],
+      expect.any(String),
+    ]);
+    await other.catchUp();
+    expect([other.words(), other.holds(1)]).toEqual([["Confirmed"], EVENING]);
+  });
+});
+
+test("lamps that were unbound and come back in an older file are owed a join, and were not reset", async () => {
+  const world = await World.holding(EVENING, 1);
+  const file = world.export();
+  await world.ended(world.edits.unbind(world.device(1)));
+  await world.edits.deleteGroup(world.group.id);
+  await world.import(file);
+  expect([world.status(1).owed, world.status(1).reportedDoneAt]).toEqual([["mesh"], undefined]);
+  await world.ended(world.lamps.readData(world.group));
+  expect(world.explanation(1)).not.toContain("reset");
+  await world.catchUp();
+  expect([world.words(), world.lamp(1).meshAddress]).toEqual([["Confirmed"], world.address(1)]);
 });

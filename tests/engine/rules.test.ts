@@ -108,19 +108,19 @@ test("an ungrouped lamp is left in the mesh of a newer move that the user has sk
   expect([office.device(1).groupId, office.lamp(1).meshId]).toEqual([null, expect.any(Number)]);
 });
 
-test("a power mode that nobody has chosen is Custom once it is changed elsewhere, until the user accepts it", async () => {
+test("a power mode that nobody has chosen is Changed once it is changed elsewhere, until the user accepts it", async () => {
   const [office] = await twoPhones();
   office.street.alter(office.hwId(1), { powerMode: "low" });
   await office.check();
   expect([office.words(), office.explanation(1)]).toEqual([
-    ["Custom"],
+    ["Changed"],
     expect.stringMatching(/power mode Low/),
   ]);
 
   const newcomer = await office.secondPhone("cccccccc");
   await newcomer.import(office.export());
   await newcomer.catchUp();
-  expect(newcomer.words()).toEqual(["Custom"]);
+  expect(newcomer.words()).toEqual(["Changed"]);
 
   await office.ended(office.lamps.returnToGroupSettings(office.device(1).id));
   expect([office.words(), office.lamp(1).powerMode]).toEqual([["Confirmed"], "low"]);
@@ -131,7 +131,7 @@ test("a lamp that is Moved elsewhere is not given the time", async () => {
   office.street.alter(office.hwId(1), { meshId: 99 });
   office.street.lamps.get(office.hwId(1))!.aheadOfUtcMs = null;
   await office.ended(office.lamps.readData(office.group));
-  expect([office.words(), office.status(1).owed]).toEqual([["Custom"], []]);
+  expect([office.words(), office.status(1).owed]).toEqual([["Changed"], []]);
 });
 
 test("Keep their own keeps a change made elsewhere also where the new group has no such setting", async () => {

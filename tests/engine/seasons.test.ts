@@ -1,8 +1,10 @@
 // Running a site's groups through a year: changing them, changing them back, and splitting them.
 
+import { undoTexts } from "../../src/Forms/SaveWarnings";
 import { choicesOf } from "../../src/Lamps/Choices";
 import { earlierSchedulesOf, undoOfLastSave } from "../../src/Lamps/EarlierSchedules";
 import { groupTarget, WHOLE_SITE } from "../../src/Lamps/Target";
+import { awayFromLamps, twoPhones } from "../support/phones";
 import { DUSK, EVENING, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
 
@@ -12,7 +14,8 @@ const startingAt = (hour: number) => ({ ...SHORT, startMinute: hour * 60 });
 const held = (world: World) => range(world.street.lamps.size).map((n) => world.holds(n));
 const earlier = (world: World) =>
   earlierSchedulesOf(world.site, world.group.id).map(({ schedule }) => schedule);
-const toUndo = (world: World) => undoOfLastSave(world.site, world.group.id).map(({ group }) => group.name);
+const toUndo = (world: World) =>
+  undoOfLastSave(world.site, world.group.id).groups.map(({ group }) => group.name);
 const toAll = (world: World) => ({ alsoGroupIds: world.groupIds.slice(1) });
 
 /** One pass from a pole to the last. */
@@ -70,24 +73,88 @@ describe("Undo last Save", () => {
     expect(held(world)).toEqual([EVENING]);
   });
 
-  test("looks past a Save that changed nothing, and can itself be undone", async () => {
+  test("looks past a Save that changed nothing, and is gone once it is used", async () => {
     const world = await World.holding(EVENING, 1);
     for (const schedule of [DUSK, DUSK]) await world.save(schedule);
     await world.ended(world.lamps.undoLastSave(world.group.id));
-    expect(held(world)).toEqual([EVENING]);
+    expect([held(world), toUndo(world), earlier(world)]).toEqual([[EVENING], [], [DUSK]]);
+  });
+
+  test("takes back a Save that was repeated for more groups, with the first", async () => {
+    const world = await World.holding(EVENING, 3, undefined, 3);
+    await world.save(SHORT);
+    await world.ended(world.lamps.saveSchedule(world.group, SHORT, toAll(world)));
     await world.ended(world.lamps.undoLastSave(world.group.id));
-    expect(held(world)).toEqual([DUSK]);
+    expect(held(world)).toEqual(Array(3).fill(EVENING));
+  });
+
+  test("gives back the Photo schedule that a Time group had stored", async () => {
+    const world = await World.withGroup(1);
+    await world.ended(world.lamps.saveSchedule(world.group, EVENING, { spare: DUSK }));
+    await world.save({ ...DUSK, segments: DUSK.segments.map((each) => ({ ...each, brightness: 100 })) });
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect([held(world), choicesOf(world.site, world.site.groups.get(world.group.id)!).photo]).toEqual([
+      [EVENING],
+      DUSK,
+    ]);
   });
 
   test.each([
-    ["spares a member's own schedule that was kept", true, SHORT],
-    ["does not bring back a member's own schedule that was overridden", false, EVENING],
-  ])("%s", async (_, keepsOwn, schedule) => {
+    ["was kept", true, DUSK],
+    ["was overridden", false, DUSK],
+    ["was the Save's own", false, SHORT],
+  ])("ends with a member on its own schedule, which %s", async (_, keepsOwn, festival) => {
     const world = await World.holding(EVENING, 2);
     await world.save(SHORT, world.alone(2));
-    await world.ended(world.lamps.saveSchedule(world.group, DUSK, { keepsOwn }));
-    await world.ended(world.lamps.undoLastSave(world.group.id, { keepsOwn: true }));
-    expect(held(world)).toEqual([EVENING, schedule]);
+    await world.ended(world.lamps.saveSchedule(world.group, festival, { keepsOwn }));
+    await world.restart();
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect([held(world), world.words()]).toEqual([
+      [EVENING, SHORT],
+      ["Confirmed", "Custom"],
+    ]);
+  });
+
+  test("gives back no own schedule to a lamp whose schedule or group was chosen since", async () => {
+    const world = await World.holding(EVENING, 4, undefined, 2);
+    for (const n of [1, 2]) await world.save(SHORT, world.alone(n));
+    await world.ended(world.lamps.saveSchedule(world.group, DUSK, toAll(world)));
+    await world.save(startingAt(22), world.alone(1));
+    await world.ended(world.move([2], world.groupIds[1]!));
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect(held(world)).toEqual([startingAt(22), EVENING, EVENING, EVENING]);
+  });
+
+  test("names the groups that it leaves, and the Changed lamps that it overwrites", async () => {
+    const world = await World.holding(EVENING, 6, undefined, 3);
+    await world.ended(world.lamps.saveSchedule(world.group, DUSK, toAll(world)));
+    await world.save(SHORT, groupTarget(world.groupIds[1]!));
+    await world.edits.move([world.device(6).id], { newName: "Quay", modelId: world.groupIds[2] });
+    world.alterSchedule(1, SHORT);
+    await world.check();
+    expect(undoTexts(world.engine.store, undoOfLastSave(world.site, world.group.id))).toEqual([
+      expect.stringContaining("Main Street, Street 3: Time 18:00"),
+      "It overwrites Pole 1, changed elsewhere.",
+      expect.stringMatching(/^It leaves Street 2, Quay:/),
+    ]);
+    await world.ended(world.lamps.undoLastSave(world.group.id));
+    expect(held(world)).toEqual([EVENING, EVENING, SHORT, SHORT, EVENING, DUSK]);
+  });
+
+  test("stays owed to every lamp once the Save has gone out in a file", async () => {
+    const [field, office] = await twoPhones(2);
+    await office.catchUp();
+    await awayFromLamps(office, () => office.save(DUSK));
+    await office.files.noteExported();
+    await field.import(office.export(), "newer");
+    await field.catchUp();
+    await awayFromLamps(office, () => office.lamps.undoLastSave(office.group.id));
+    expect([office.words(), held(office)]).toEqual([
+      ["Waiting", "Waiting"],
+      [DUSK, DUSK],
+    ]);
+    await office.catchUp();
+    expect(held(office)).toEqual([EVENING, EVENING]);
   });
 
   test("owes nothing to the lamps that the Save never reached", async () => {

@@ -81,7 +81,7 @@ describe("a value on a lamp is left", () => {
     world.alterSchedule(1, DUSK);
     world.set(1, { reachable: true });
     await world.check();
-    expect([world.words(), world.holds(1)]).toEqual([["Custom"], DUSK]);
+    expect([world.words(), world.holds(1)]).toEqual([["Changed"], DUSK]);
   });
 
   test("if it is the older choice's, put back by somebody after the lamp held the present one", async () => {
@@ -90,7 +90,7 @@ describe("a value on a lamp is left", () => {
     world.alterSchedule(1, EVENING);
     await world.check();
     await world.catchUp();
-    expect([world.words(), world.holds(1)]).toEqual([["Custom"], EVENING]);
+    expect([world.words(), world.holds(1)]).toEqual([["Changed"], EVENING]);
   });
 
   test("by a write of another setting, and through a restart", async () => {
@@ -99,7 +99,7 @@ describe("a value on a lamp is left", () => {
     await world.ended(world.lamps.setPowerMode(world.group, "low"));
     await world.restart();
     await world.check();
-    expect([world.words(), world.writesTo(1), world.holds(1)]).toEqual([["Custom"], ["powerMode"], DUSK]);
+    expect([world.words(), world.writesTo(1), world.holds(1)]).toEqual([["Changed"], ["powerMode"], DUSK]);
   });
 
   test("if it was first seen after a choice that a file brought", async () => {
@@ -111,7 +111,7 @@ describe("a value on a lamp is left", () => {
     await installer.import(office.export(), "newer");
     installer.alterSchedule(1, SHORT);
     await installer.check();
-    expect([installer.words(), installer.holds(1)]).toEqual([["Custom"], SHORT]);
+    expect([installer.words(), installer.holds(1)]).toEqual([["Changed"], SHORT]);
   });
 });
 
@@ -220,7 +220,7 @@ describe("once the phone's clock is put back a year", () => {
     const world = await savedInFuture();
     world.alterSchedule(2, DUSK);
     await world.check();
-    expect([world.words(), world.holds(2)]).toEqual([["Confirmed", "Custom"], DUSK]);
+    expect([world.words(), world.holds(2)]).toEqual([["Confirmed", "Changed"], DUSK]);
   });
 });
 

@@ -34,11 +34,11 @@ describe("an imported lamp", () => {
     expect([second.words(), second.got(1)]).toEqual([["Confirmed", "Confirmed"], ["readSettings"]]);
   });
 
-  test("that has changed since the file was made is left, and reads Custom", async () => {
+  test("that has changed since the file was made is left, and reads Changed", async () => {
     const [first, second] = await twoPhones(2);
     await first.save(DUSK);
     await second.catchUp();
-    expect([second.words(), second.holds(1)]).toEqual([["Custom", "Custom"], DUSK]);
+    expect([second.words(), second.holds(1)]).toEqual([["Changed", "Changed"], DUSK]);
     await second.import(first.export(), "newer");
     expect(second.words()).toEqual(["Confirmed", "Confirmed"]);
   });
@@ -118,7 +118,7 @@ describe("the office", () => {
     const [first, second] = [await phoneWith(office), await phoneWith(office, "cccccccc")];
     await first.save(SHORT);
     await second.catchUp();
-    expect([second.holds(1), second.words()]).toEqual([SHORT, ["Custom", "Custom"]]);
+    expect([second.holds(1), second.words()]).toEqual([SHORT, ["Changed", "Changed"]]);
     expect(second.explanation(1)).toMatch(/^Changed elsewhere/);
   });
 
@@ -289,7 +289,7 @@ describe("a difference", () => {
       ["Unsure"],
     ]);
     await first.catchUp();
-    expect([first.holds(1), first.words()]).toEqual([SHORT, ["Custom"]]);
+    expect([first.holds(1), first.words()]).toEqual([SHORT, ["Changed"]]);
   });
 
   test("that the file wins ends this phone's order for the value that lost", async () => {
@@ -299,7 +299,7 @@ describe("a difference", () => {
     await first.import(second.export(), "newer");
     first.alterSchedule(1, EVENING);
     await first.catchUp();
-    expect([first.holds(1), first.words()]).toEqual([EVENING, ["Custom"]]);
+    expect([first.holds(1), first.words()]).toEqual([EVENING, ["Changed"]]);
   });
 });
 

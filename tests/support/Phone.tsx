@@ -36,6 +36,18 @@ export const phone = {
     await phone.launch();
   },
 
+  /** Takes up another phone on the same street, a new one unless its data is given. Gives this one's data. */
+  async changeTo(data: [string, string][] = []) {
+    await phone.wait(500);
+    screen.unmount();
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("simulated-lamps:"));
+    const own = (await AsyncStorage.multiGet(keys)) as [string, string][];
+    await AsyncStorage.multiRemove(keys);
+    for (const [key, value] of data) await AsyncStorage.setItem(key, value);
+    await phone.launch();
+    return own;
+  },
+
   async wait(ms: number) {
     for (let left = ms; left > 0; left -= 500)
       await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 500)));
@@ -61,8 +73,8 @@ export const phone = {
 
   lamp: (n: number) => phone.street.lamp(mac(n)),
 
-  /** Names a new group, or else leaves the suggested one. */
-  async bind(n: number, newGroup?: string) {
+  /** Names a new group or picks one, or else leaves the suggested one. */
+  async bind(n: number, newGroup?: string, group?: string) {
     await phone.tap("Scan");
     await phone.wait(1300);
     await act(
@@ -74,7 +86,7 @@ export const phone = {
       await phone.tap("New group");
       phone.type("Group name", newGroup);
     }
-    await phone.tap("Save");
+    await phone.tap(...(group ? [group] : []), "Save");
     await phone.wait(3500);
   },
 

@@ -21,7 +21,7 @@ export class FileActions {
     return exportSite(this.store.site, this.store.context.now);
   }
 
-  /** Once the file has been handed to the share sheet. */
+  /** Before the file goes to the share sheet, under which the app may be ended. Undo depends on it. */
   noteExported(): Promise<void> {
     return this.store.record((draft) => draft.editPhoneNotes({ exportedAt: draft.now }));
   }

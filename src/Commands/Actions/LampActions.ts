@@ -1,14 +1,26 @@
 import { choose } from "../../Edits/ChoiceEdits";
 import { returnToGroup } from "../../Edits/DeviceEdits";
-import { chooseForGroup, chooseForLamp, noteSave, type GroupChoice } from "../../Edits/LightingEdits";
-import { setOrder } from "../../Edits/Orders";
-import { undoOfLastSave } from "../../Lamps/EarlierSchedules";
+import {
+  chooseForGroup,
+  chooseForLamp,
+  keepAsOwn,
+  saveForGroups,
+  undoLastSave,
+} from "../../Edits/LightingEdits";
+import { orderEverything, setOrder } from "../../Edits/Orders";
+import { lampStatus } from "../../Lamps/LampStatus";
 import { Problem } from "../../Lamps/Problem";
-import { isLamp, type Device, type LightingValue, type PowerMode, type Schedule } from "../../Lamps/Records";
+import { isLamp, type LightingValue, type PowerMode, type Schedule } from "../../Lamps/Records";
 import { devicesByHwId, membersOf } from "../../Lamps/Site";
-import { controllerTarget, groupTarget, lampsOf, lampTarget, type GroupOrLamp } from "../../Lamps/Target";
-import { isPowerMode, settingOf } from "../../Lamps/Values";
-import type { SiteDraft } from "../../Storage/SiteDraft";
+import {
+  controllerTarget,
+  groupTarget,
+  lampsOf,
+  lampTarget,
+  type GroupOrLamp,
+  type Target,
+} from "../../Lamps/Target";
+import { isSchedule, settingOf } from "../../Lamps/Values";
 import type { SiteStore } from "../../Storage/SiteStore";
 import { totalProblem } from "../../Wording/ScheduleText";
 import type { CommandQueue } from "../CommandQueue";
@@ -21,14 +33,6 @@ export interface ChoiceOptions {
 }
 
 const WRITES = { schedule: "writeSchedule", powerMode: "writePowerMode" } as const;
-
-function chooseForGroups(draft: SiteDraft, choices: GroupChoice[], keepsOwn: boolean): Device[] {
-  noteSave(
-    draft,
-    choices.flatMap(({ groupId, value }) => (isPowerMode(value) ? [] : { groupId, value })),
-  );
-  return choices.flatMap((choice) => chooseForGroup(draft, choice, keepsOwn));
-}
 
 /** What can be asked of a group's lamps or of one lamp. A choice is stored at once. Each action gives the id of its run. */
 export class LampActions {
@@ -52,20 +56,26 @@ export class LampActions {
     return this.chooseAndWrite(target, powerMode, options);
   }
 
-  /** Gives every group of this group's last Save the schedule that it had before. */
-  async undoLastSave(groupId: string, { keepsOwn = false }: ChoiceOptions = {}): Promise<number> {
-    const { targets, lamps } = await this.store.change((draft) => {
-      const choices = undoOfLastSave(draft.site, groupId).map(({ group, schedule }) => ({
-        groupId: group.id,
-        value: schedule,
-      }));
-      if (choices.length === 0) throw new Problem("There is no Save to undo.");
-      return {
-        targets: choices.map((choice) => groupTarget(choice.groupId)),
-        lamps: chooseForGroups(draft, choices, keepsOwn),
-      };
+  /** Gives every group of this group's last Save all that the Save replaced. */
+  async undoLastSave(groupId: string): Promise<number> {
+    const { groupIds, lamps } = await this.store.change((draft) => undoLastSave(draft, groupId));
+    return this.queue.start(WRITES.schedule, groupIds.map(groupTarget), lamps);
+  }
+
+  /** Sends all that is chosen to the target's lamps that were changed or moved elsewhere. */
+  async restore(target: Target): Promise<number> {
+    const lamps = await this.store.change((draft) => {
+      const changed = lampsOf(draft.site, [target]).filter(
+        (device) => lampStatus(draft.site, device, draft.context).elsewhere.length > 0,
+      );
+      for (const device of changed) orderEverything(draft, device);
+      return changed;
     });
-    return this.queue.start(WRITES.schedule, targets, lamps);
+    return this.queue.start("update", [target], lamps);
+  }
+
+  keepAsOwn(deviceId: string): Promise<void> {
+    return this.store.change((draft) => keepAsOwn(draft, draft.device(deviceId)));
   }
 
   /** Ends the member's own settings, and sends it all of its group's. */
@@ -131,10 +141,12 @@ export class LampActions {
   ): Promise<number> {
     const lamps = await this.store.change((draft) => {
       const owner = target.kind === "group" ? draft.group(target.id) : draft.device(target.id);
-      const choices = [target.id, ...alsoGroupIds].map((groupId) => ({ groupId, value }));
+      const groupIds = [target.id, ...alsoGroupIds];
       const toWrite = isLamp(owner)
         ? chooseForLamp(draft, owner, value)
-        : chooseForGroups(draft, choices, keepsOwn);
+        : isSchedule(value)
+          ? saveForGroups(draft, groupIds, value, keepsOwn)
+          : groupIds.flatMap((id) => chooseForGroup(draft, id, value, keepsOwn));
       if (spare) choose(draft, owner, { [spare.mode]: spare });
       return toWrite;
     });

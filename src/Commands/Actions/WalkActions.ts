@@ -94,7 +94,8 @@ export class WalkActions {
         (setting) =>
           setting !== "clock" &&
           !mayBeSentUnread(needs, setting) &&
-          (isUnsettled(needs[setting]) || (isToBeChecked && needs[setting].state === "held")),
+          (isUnsettled(needs[setting]) ||
+            (isToBeChecked && needs[setting].state === "held" && needs[setting].chosen.value)),
       );
     });
   }

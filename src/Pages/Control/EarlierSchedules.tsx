@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from "react";
 
 import { Hint } from "../../Components/Cards";
-import { useAsk, useConfirm } from "../../Components/ConfirmHost";
 import { VerticalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { ActionRow, Row } from "../../Components/Rows";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { listByValue, overridesInGroups } from "../../Forms/SaveWarnings";
+import { undoTexts } from "../../Forms/SaveWarnings";
 import { formFor, type ScheduleForm } from "../../Forms/ScheduleForm";
 import { earlierSchedulesOf, undoOfLastSave } from "../../Lamps/EarlierSchedules";
 import type { EarlierSchedule, Schedule } from "../../Lamps/Records";
@@ -16,7 +15,7 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { dayWithYear, MODE_NAMES, someNames } from "../../Wording/Phrases";
 import { scheduleHours } from "../../Wording/ScheduleText";
-import { askBeforeChoice } from "./askBeforeChoice";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 
 function datesText({ from, until }: EarlierSchedule): string {
   if (!from) return `Until ${dayWithYear(until)}`;
@@ -36,10 +35,10 @@ export function EarlierSchedules(props: EarlierSchedulesProps): ReactElement | u
   const { groupId, editedForms, onPick, onUndone } = props;
   const { store, lampActions } = useEngine();
   const site = useSite();
-  const [ask, confirm] = [useAsk(), useConfirm()];
   const [isOpen, setOpen] = useState(false);
   const earlier = earlierSchedulesOf(site, groupId);
-  const undone = undoOfLastSave(site, groupId).map(({ group, schedule }) => ({ group, value: schedule }));
+  const undone = undoOfLastSave(site, groupId);
+  const toUndo = [...undone.groups.map(({ group }) => group), ...undone.own.map(({ device }) => device)];
   const typedForms = editedForms.filter(
     (form) => !earlier.some(({ schedule }) => sameJson(form, formFor(schedule))),
   );
@@ -47,25 +46,19 @@ export function EarlierSchedules(props: EarlierSchedulesProps): ReactElement | u
   const pick = useAction(async (schedule: Schedule) => {
     const text = `It takes the place of what you typed on the ${MODE_NAMES[schedule.mode]} tab.`;
     const losesTyping = typedForms.some(({ mode }) => mode === schedule.mode);
-    if (losesTyping && !(await confirm({ title: "Use this schedule?", text, yes: "Use it" }))) return;
+    if (losesTyping && !(await askYesOrNo({ title: "Use this schedule?", text, yes: "Use it" }))) return;
     setOpen(false);
     onPick(schedule);
   });
   const undo = useAction(async () => {
-    const answer = await askBeforeChoice(ask, {
-      yes: "Undo last Save",
-      warnings: [
-        `This brings back:\n${listByValue(undone)}`,
-        typedForms.length > 0 && "What you typed here will not be kept.",
-      ],
-      overrides: undone.flatMap(({ group, value }) => overridesInGroups(store, [group.id], value)),
-    });
-    if (!answer) return;
-    await lampActions.undoLastSave(groupId, answer);
+    const typed = typedForms.length > 0 ? ["What you typed here will not be kept."] : [];
+    const text = [...undoTexts(store, undone), ...typed].join("\n\n");
+    if (!(await askYesOrNo({ title: "Undo last Save?", text, yes: "Undo last Save" }))) return;
+    await lampActions.undoLastSave(groupId);
     onUndone();
   });
 
-  if (earlier.length + undone.length === 0) return undefined;
+  if (earlier.length + toUndo.length === 0) return undefined;
   return (
     <>
       <ActionRow
@@ -75,13 +68,8 @@ export function EarlierSchedules(props: EarlierSchedulesProps): ReactElement | u
         endIcon={isOpen ? "chevron-up" : "chevron-down"}
         onPress={() => setOpen(!isOpen)}
       />
-      {isOpen && undone.length > 0 && (
-        <ActionRow
-          icon="undo"
-          label="Undo last Save"
-          detail={someNames(undone.map(({ group }) => group))}
-          onPress={undo}
-        />
+      {isOpen && toUndo.length > 0 && (
+        <ActionRow icon="undo" label="Undo last Save" detail={someNames(toUndo)} onPress={undo} />
       )}
       {isOpen &&
         earlier.map((entry, place) => (

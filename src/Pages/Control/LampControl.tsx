@@ -3,7 +3,6 @@ import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from
 
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { useAsk } from "../../Components/ConfirmHost";
 import { FieldError } from "../../Components/Field";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
@@ -37,7 +36,6 @@ const BECOMES_CUSTOM = "Saving makes this lamp Custom: it stops following its gr
 export function LampControl({ navigation, route }: PageProps<"LampControl">): ReactElement {
   const { target, back } = route.params;
   const { store, lampActions } = useEngine();
-  const ask = useAsk();
   const [opening] = useState(() => openingForms(store.site, target, store.context));
   const [mode, setMode] = useState(opening.mode);
   const [forms, setForms] = useState(opening.forms);
@@ -60,7 +58,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
     const other = edited.find((each) => each !== mode);
     const spare = other && readForm(forms[other], store.context);
     const isUntouched = !edited.includes(mode) && mode === opening.mode;
-    const answer = await askBeforeChoice(ask, {
+    const answer = await askBeforeChoice(store.site, {
       yes: "Save anyway",
       warnings: [
         neverLights(schedule) && "This schedule never lights the lamps.",

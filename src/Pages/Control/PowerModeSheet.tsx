@@ -2,12 +2,9 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Notice } from "../../Components/Cards";
-import { Answers, useOpenQuestion } from "../../Components/ConfirmHost";
-import { DialogText } from "../../Components/Dialog";
 import { layout } from "../../Components/Layout";
 import { ChoiceRow } from "../../Components/Rows";
 import { Sheet } from "../../Components/Sheet";
-import { useAnnouncement } from "../../Components/useAnnouncement";
 import { useAction } from "../../Components/useAction";
 import { overridesInGroups, replacedText } from "../../Forms/SaveWarnings";
 import { settingOfLamp } from "../../Forms/SettingOfLamp";
@@ -17,14 +14,14 @@ import type { Site } from "../../Lamps/Site";
 import type { GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampContext, useSite } from "../../Providers/EngineState";
-import { POWER_MODE_NAMES } from "../../Wording/Phrases";
+import { POWER_CAPS, POWER_MODE_NAMES } from "../../Wording/Phrases";
 import { AlsoApplyTo } from "./AlsoApplyTo";
 import { askBeforeChoice } from "./askBeforeChoice";
 
 const EFFECTS: Record<PowerMode, string> = {
   high: "Full output",
-  medium: "Output capped at 70%",
-  low: "Output capped at 40%",
+  medium: `Output capped at ${POWER_CAPS.medium}%`,
+  low: `Output capped at ${POWER_CAPS.low}%`,
   intelligent: "The controller dims as its battery falls",
 };
 
@@ -47,9 +44,6 @@ export function PowerModeSheet({
   const site = useSite();
   const context = useLampContext();
   const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);
-  // Asked inside the sheet: iOS does not present a dialog while it shows or dismisses another.
-  const [question, ask] = useOpenQuestion();
-  useAnnouncement(question && `${question.title} ${question.text}`);
   const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
   const current = device
     ? settingOfLamp(site, device, "powerMode", context)
@@ -57,7 +51,7 @@ export function PowerModeSheet({
   const warning = device && customWarning(site, device);
 
   const choose = useAction(async (powerMode: PowerMode) => {
-    const answer = await askBeforeChoice(ask, {
+    const answer = await askBeforeChoice(store.site, {
       yes: "Save anyway",
       warnings: [replacedText(store.site, alsoGroupIds, powerMode)],
       overrides: device ? [] : overridesInGroups(store, [target.id, ...alsoGroupIds], powerMode),
@@ -68,13 +62,6 @@ export function PowerModeSheet({
     await lampActions.setPowerMode(target, powerMode, { ...answer, alsoGroupIds });
   });
 
-  if (question)
-    return (
-      <Sheet title={question.title} onClose={onClose}>
-        <DialogText text={question.text} />
-        <Answers {...question} />
-      </Sheet>
-    );
   return (
     <Sheet title="Power Mode" onClose={onClose}>
       {warning !== undefined && <Notice icon="tune-variant" tone="custom" title={warning} />}

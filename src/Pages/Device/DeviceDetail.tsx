@@ -6,7 +6,6 @@ import { OPERATIONS } from "../../Commands/Operations/OperationTable";
 import { failureOf, hasFailures, isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
-import { useConfirm } from "../../Components/ConfirmHost";
 import { LogCard } from "../../Components/LogCard";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
@@ -29,6 +28,7 @@ import { IdentifyStatus } from "../Scan/IdentifyStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
 import { LampFacts } from "./LampFacts";
 import { HeldScheduleCard, LampStanding } from "./LampStanding";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 
 const RECENT_COMMANDS = 8;
 
@@ -57,10 +57,10 @@ function GoAheadAnyway({ device, run }: { device: Device; run: Run }): ReactElem
 
 function Unbind({ device }: { device: Device }): ReactElement {
   const { siteActions } = useEngine();
-  const confirm = useConfirm();
   const unbind = useAction(async () => {
     const text = `This deletes the schedules, readings and test results of ${device.name} from this phone. The lamp goes on lighting as it does now.`;
-    if (await confirm({ title: "Unbind this lamp?", text, yes: "Unbind" })) await siteActions.unbind(device);
+    if (await askYesOrNo({ title: "Unbind this lamp?", text, yes: "Unbind" }))
+      await siteActions.unbind(device);
   });
   return <Button look="link" tone="bad" icon="link-variant-off" label="Unbind" onPress={unbind} />;
 }

@@ -25,6 +25,7 @@ const DOUBT_TEXTS: Record<Doubt, string> = {
   unanswered: "unsure, no answer",
   file: "reported by a file",
   damage: "unsure, record damaged",
+  removal: "reported by a file",
 };
 
 function heldFact(label: string, observed: Observation<unknown>, value: string | null | undefined): Fact {

@@ -16,9 +16,10 @@ import type { Site } from "../../Lamps/Site";
 import { groupTarget, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampContext } from "../../Providers/EngineState";
-import { describeGroupsValues, explainStatus, statusWordOf } from "../../Wording/StatusText";
+import { describeGroupsValues, explainStatus } from "../../Wording/StatusText";
 import type { Navigator } from "../Routes";
 import { useWalkActions } from "../Walk/useWalkActions";
+import { Restore } from "../Control/Restore";
 
 interface LampStandingProps {
   site: Site;
@@ -37,6 +38,7 @@ export function LampStanding({ site, lamp, shownFailure, children }: LampStandin
   const { device, status, findings } = lamp;
   const { id, name, groupId } = device;
   const returnToGroup = useAction(() => lampActions.returnToGroupSettings(id));
+  const keepAsOwn = useAction(() => lampActions.keepAsOwn(id));
   const { now } = useLampContext();
   const explanation = explainStatus(site, device, status, now, shownFailure);
   const groupsValues = describeGroupsValues(site, device, status);
@@ -55,7 +57,7 @@ export function LampStanding({ site, lamp, shownFailure, children }: LampStandin
       {needsUpdate(status) && (
         <Button icon="send-outline" label="Update this lamp" onPress={() => updateThisLamp(id)} />
       )}
-      {statusWordOf(device, status) === "No schedule" && (
+      {status.word === "No schedule" && (
         <Button
           look="main"
           icon="calendar-edit"
@@ -68,6 +70,10 @@ export function LampStanding({ site, lamp, shownFailure, children }: LampStandin
         />
       )}
       {groupsValues !== "" && <Hint centred>{groupsValues}</Hint>}
+      <Restore target={lampTarget(id)} lamps={[lamp]} />
+      {status.elsewhere.length > 0 && !status.elsewhere.includes("mesh") && (
+        <Button icon="tune-variant" label="Keep as its own" onPress={keepAsOwn} />
+      )}
       {groupId !== null && status.own.length + status.elsewhere.length > 0 && (
         <Button icon="backup-restore" label="Use the group's settings" onPress={returnToGroup} />
       )}

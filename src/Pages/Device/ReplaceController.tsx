@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useConfirm } from "../../Components/ConfirmHost";
 import { PageHeader } from "../../Components/PageHeader";
 import { useAction } from "../../Components/useAction";
 import { lampTarget } from "../../Lamps/Target";
@@ -8,16 +7,16 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 import { ControllerList } from "../Scan/ControllerList";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 
 export function ReplaceController({ navigation, route }: PageProps<"ReplaceController">): ReactElement {
   const { deviceId } = route.params;
   const { store, siteActions } = useEngine();
-  const confirm = useConfirm();
   const name = useNameOf(lampTarget(deviceId));
   const replace = useAction(async (hwId: string) => {
     const device = store.site.devices.get(deviceId);
     const text = `${hwId} takes the place of ${device?.hwId}. ${name} keeps its name, group, settings and history, and is then checked.`;
-    if (!device || !(await confirm({ title: "Use this controller?", text, yes: "Replace" }))) return;
+    if (!device || !(await askYesOrNo({ title: "Use this controller?", text, yes: "Replace" }))) return;
     await siteActions.replaceController(device, hwId);
     navigation.goBack();
   });

@@ -14,13 +14,15 @@ import { useLampLabel, useLampSummaries, useNameOf, useSite } from "../../Provid
 import { useCurrentRun } from "../../Providers/RunState";
 import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
-import { NeedsVisitRow } from "../Walk/NeedsVisit";
 import { RoundStatus } from "../Walk/RoundStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
 import { lacksSchedule, tallyLabel } from "./GroupLabels";
 import { GroupOverview } from "./GroupOverview";
 import { MemberRow } from "./MemberRow";
 import { useWalkButtons } from "./useWalkButtons";
+import { AlertRow } from "../../Components/Rows";
+import { needVisitText } from "../../Wording/Phrases";
+import { Restore } from "../Control/Restore";
 
 const WRITES: Operation[] = ["writeSchedule", "writePowerMode"];
 const SHOWN_RUNS: Operation[] = [...WRITES, "update", "check"];
@@ -122,12 +124,13 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
             <RunCard run={run} page={target} />
           ))}
         {tally.needVisit > 0 && (
-          <NeedsVisitRow
+          <AlertRow
             testID="needs-visit"
-            count={tally.needVisit}
+            label={needVisitText(tally.needVisit)}
             onPress={() => navigation.navigate("NeedsVisit", { target, back })}
           />
         )}
+        <Restore target={target} lamps={lamps} />
         {isEmpty && <Hint centred>Add bound lamps under Mesh Setting, or scan for new ones.</Hint>}
       </PageList>
     </Page>

@@ -21,7 +21,7 @@ export function tallyLabel(group: Group, tally: LampTally): StatusLabelProps {
   if (lamps === 0) return { word: "No lamps yet", icon: "circle-outline", tone: "faint" };
   if (lacksSchedule(group, tally)) return { ...STATUS_LABELS["No schedule"], word };
   if (isAllReportedDone(tally)) return { word, icon: "file-check-outline", tone: "faint" };
-  if (confirmed < lamps) return { ...STATUS_LABELS[needUpdate > 0 ? "Waiting" : "Custom"], word };
+  if (confirmed < lamps) return { ...STATUS_LABELS[needUpdate > 0 ? "Waiting" : "Changed"], word };
   return { ...STATUS_LABELS.Confirmed, word, ...(needVisit > 0 && { tone: "faint" }) };
 }
 

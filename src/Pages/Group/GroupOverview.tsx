@@ -19,6 +19,7 @@ const DRAWING_WINDOW_HEIGHT = 720;
 const POLE_STATES: Record<StatusWord, PoleState> = {
   Unsure: "unsure",
   Waiting: "waiting",
+  Changed: "changed",
   Custom: "custom",
   "No schedule": "no schedule",
   Confirmed: "confirmed",

@@ -14,7 +14,7 @@ import type { Group } from "../../Lamps/Records";
 import { groupOf, observationsOf, type Site } from "../../Lamps/Site";
 import { usePalette } from "../../Providers/Theme";
 import { counted, dateTime } from "../../Wording/Phrases";
-import { explainTally, statusWordOf } from "../../Wording/StatusText";
+import { explainTally } from "../../Wording/StatusText";
 import { GroupBadges, lacksSchedule, tallyLabel } from "../Group/GroupLabels";
 
 interface HomeRowProps {
@@ -79,7 +79,7 @@ export function LampRow({
   isFound,
   ...row
 }: HomeRowProps & { lamp: LampSummary; name: string; isFound: boolean }): ReactElement {
-  const { device, status } = lamp;
+  const { device } = lamp;
   const group = groupOf(site, device);
   return (
     <Row aria-label={name} {...row}>
@@ -87,7 +87,7 @@ export function LampRow({
       <VerticalStack>
         <HorizontalStack wrap spread>
           <ThemedText kind="row">{name}</ThemedText>
-          {statusWordOf(device, status) !== "In no group" && <StatusLabel {...lampStatusLabel(lamp)} />}
+          <StatusLabel {...lampStatusLabel(lamp)} />
         </HorizontalStack>
         <Findings site={site} lamp={lamp} />
         <Hint>

@@ -9,14 +9,15 @@ import { Icon, ThemedText } from "../../Components/ThemedText";
 import { needsUpdate } from "../../Lamps/LampStatus";
 import { isAllReportedDone, type LampSummary, type LampTally } from "../../Lamps/LampSummary";
 import { WHOLE_SITE } from "../../Lamps/Target";
-import { counted } from "../../Wording/Phrases";
+import { counted, needVisitText } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
 import { confirmedText } from "../Group/GroupLabels";
 import { useWalkButtons } from "../Group/useWalkButtons";
 import type { Navigator } from "../Routes";
-import { NeedsVisitRow } from "../Walk/NeedsVisit";
 import { RoundStatus } from "../Walk/RoundStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
+import { AlertRow } from "../../Components/Rows";
+import { Restore } from "../Control/Restore";
 
 /** "114 lamps waiting in 6 groups" */
 function waitingText(lamps: LampSummary[]): string {
@@ -63,12 +64,13 @@ export function SiteStatus({ lamps, tally, run, navigation }: SiteStatusProps): 
       )}
       {run && (isRunning(run) ? <PausedRunNotice run={run} /> : <RunCard run={run} />)}
       {tally.needVisit > 0 && (
-        <NeedsVisitRow
+        <AlertRow
           testID="site-needs-visit"
-          count={tally.needVisit}
+          label={needVisitText(tally.needVisit)}
           onPress={() => navigation.navigate("NeedsVisit", { target: WHOLE_SITE, back: "Home" })}
         />
       )}
+      <Restore target={WHOLE_SITE} lamps={lamps} />
       <ButtonPair
         first={check}
         second={{

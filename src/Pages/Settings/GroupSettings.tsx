@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import DragList, { type DragListRenderItemInfo } from "react-native-draglist";
 
 import { IconButton } from "../../Components/Buttons";
-import { useConfirm } from "../../Components/ConfirmHost";
 import { ThemedText } from "../../Components/ThemedText";
 import { Card, layout, HorizontalStack } from "../../Components/Layout";
 import { NameDialog } from "../../Components/NameDialog";
@@ -17,11 +16,11 @@ import { counted } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { SIZE, usePalette } from "../../Providers/Theme";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 
 export function GroupSettings(): ReactElement {
   const { store, siteActions } = useEngine();
   const palette = usePalette();
-  const confirm = useConfirm();
   const { groups: records } = useSite();
   // The drag list ends a drag when its data changes, so a run's results must not renew it.
   const groups = useMemo(() => orderedGroups({ groups: records }), [records]);
@@ -35,7 +34,7 @@ export function GroupSettings(): ReactElement {
         ? `Its ${counted(lamps, "lamp")} will be ungrouped, and go on lighting as before.`
         : "It has no lamps.";
     const text = `“${name}” and its schedules are deleted. ${ungrouped}`;
-    if (await confirm({ title: "Delete this group?", text, yes: "Delete" }))
+    if (await askYesOrNo({ title: "Delete this group?", text, yes: "Delete" }))
       await siteActions.deleteGroup(id);
   });
 

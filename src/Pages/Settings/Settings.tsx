@@ -17,7 +17,7 @@ import { describeOutcome } from "../../Wording/ImportText";
 import { dateTime } from "../../Wording/Phrases";
 import type { DocumentName, PageProps } from "../Routes";
 import { ConflictDialog } from "./ConflictDialog";
-import { useConfirm } from "../../Components/ConfirmHost";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 
 const DOCUMENTS: [DocumentName, IconName][] = [
   ["User guide", "book-open-variant-outline"],
@@ -33,7 +33,6 @@ const WRONG_CLOCK = {
 
 export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
   const { fileActions } = useEngine();
-  const confirm = useConfirm();
   const { exportedAt } = phoneNotesOf(useSite());
   const [undecided, setUndecided] = useState<ImportPlan>();
   const [report, setReport] = useState<NoticeProps>();
@@ -50,14 +49,14 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
     const bytes = await pickFile();
     if (!bytes) return;
     const plan = fileActions.planImport(bytes);
-    if (plan.isClockWrong && !(await confirm(WRONG_CLOCK))) return;
+    if (plan.isClockWrong && !(await askYesOrNo(WRONG_CLOCK))) return;
     if (plan.conflicts.length > 0 || hasRemovals(plan)) setUndecided(plan);
     else apply(plan, { conflicts: new Map() });
   }, refuse);
 
   const exportConfig = useAction(async () => {
-    await shareFile(fileActions.exportFile());
     await fileActions.noteExported();
+    await shareFile(fileActions.exportFile());
   });
 
   return (

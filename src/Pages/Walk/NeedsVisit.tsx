@@ -18,32 +18,11 @@ import { lampTarget } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useCurrentRun, useRunFor } from "../../Providers/RunState";
 import { SIZE } from "../../Providers/Theme";
-import { nameOfTarget, needVisitText } from "../../Wording/Phrases";
+import { nameOfTarget } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
 import { useWalkActions } from "./useWalkActions";
 
 const TITLE = "Needs a visit";
-
-/** Leads to the list of poles to repair. */
-export function NeedsVisitRow({
-  count,
-  testID,
-  onPress,
-}: {
-  count: number;
-  testID: string;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <Row testID={testID} aria-label={needVisitText(count)} onPress={onPress}>
-      <Icon name="wrench-outline" tone="bad" />
-      <ThemedText kind="row" tone="bad" style={layout.fill}>
-        {needVisitText(count)}
-      </ThemedText>
-      <Icon name="chevron-right" />
-    </Row>
-  );
-}
 
 function PoleCard({
   lamp,

@@ -1,4 +1,4 @@
-import { useConfirm } from "../../Components/ConfirmHost";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import { lampTarget, type GroupOrSite, type Target } from "../../Lamps/Target";
@@ -17,12 +17,11 @@ interface WalkHandlers {
 /** An update or a check asks first if it would have to overwrite lamps that cannot say what they hold. */
 export function useWalkActions(): WalkHandlers {
   const { walkActions, lampActions, fileActions } = useEngine();
-  const confirm = useConfirm();
   const mayGoAhead = async (targets: Target[], purpose: "update" | "check"): Promise<boolean> => {
     const lamps = walkActions.lampsThatCannotBeRead(targets, purpose);
     if (lamps.length === 0) return true;
     const text = `${someNames(sortByName(lamps))} cannot report ${lamps.length === 1 ? "its" : "their"} settings, so the app can only send them again. Changes made elsewhere will be replaced.`;
-    if (!(await confirm({ title: "Send the settings again?", text, yes: "Send again" }))) return false;
+    if (!(await askYesOrNo({ title: "Send the settings again?", text, yes: "Send again" }))) return false;
     await walkActions.allowSendingAgain(lamps);
     return true;
   };

@@ -102,19 +102,35 @@ export const ACTIONS: Moves = {
   saveSchedule: (scene) => chooseLighting(scene, scene.pick(SCHEDULES)),
   setPowerMode: (scene) => chooseLighting(scene, scene.pick(["high", "medium", "low"])),
   async undoLastSave(scene) {
-    const { judge, phone, world, group, pick } = scene;
+    const { judge, phone, world, group } = scene;
     if (!group) return;
-    const keepsOwn = pick([false, true]);
     const mayChange = [...phone.choices.entries.keys()].flatMap((id) =>
       FIELDS_OF.schedule.map((field) => `${id} ${field}`),
     );
     const before = phone.choices.copy();
-    await judge.userChooses(phone, mayChange, () => world.lamps.undoLastSave(group.id, { keepsOwn }));
-    const undone = groupIdsIn(scene).filter(
+    await judge.userChooses(phone, mayChange, () => world.lamps.undoLastSave(group.id));
+    const undone = [...before.entries.keys()].filter(
       (id) => JSON.stringify(before.entries.get(id)) !== JSON.stringify(phone.choices.entries.get(id)),
     );
-    order(scene, lampsOf(scene, undone), ["schedule"]);
+    for (const lamp of judge.lamps) {
+      const { mode } = before.pole(lamp.hwId)?.values ?? {};
+      if (!mode) order(scene, lampsOf(scene, undone).includes(lamp) ? [lamp] : [], ["schedule"]);
+      else if (phone.choices.pole(lamp.hwId)!.values.mode !== mode)
+        judge.complain(phone, `lamp ${lamp.n}`, ["Undo has ended its own schedule"]);
+    }
   },
+  async restore(scene) {
+    const { judge, phone, world, target, pick } = scene;
+    const page = pick([target, undefined]) ?? WHOLE_SITE;
+    const covered = page.kind === "site" ? judge.lamps : lampsOf(scene, [page.id]);
+    const changed = covered.filter((lamp) => phone.row(lamp)?.elsewhere.length);
+    await judge.userChooses(phone, [], () => world.lamps.restore(page));
+    order(scene, changed);
+  },
+  keepAsOwn: ({ judge, phone, world, pole, lamp }) =>
+    pole &&
+    !phone.row(lamp)!.elsewhere.includes("mesh") &&
+    judge.userChooses(phone, [pole.id], () => world.lamps.keepAsOwn(pole.id)),
   returnToGroupSettings(scene) {
     const { world, lamp, pole } = scene;
     if (pole && world.device(lamp.n).groupId)
