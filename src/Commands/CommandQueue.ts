@@ -302,7 +302,7 @@ export class CommandQueue {
     }
     const setup = { ...this.setup, onSample: liveTest.listenerFor(run) };
     const lamp = new SettingsContact(setup, connection, progress.lamp, { ...progress.found });
-    const result = await performOperation(lamp, run.operation);
+    const result = await performOperation(lamp, run);
     await this.finish(run.id, { ...progress, found: lamp.found }, result, connection);
     await liveTest.follow(run.id, lamp);
   }

@@ -8,8 +8,8 @@ import type { Request } from "../Protocol/LampProtocol";
 export interface ContactState {
   /** To be written even if the lamp is known to hold them. */
   forced: Set<Setting>;
-  /** Not to be sent again, since the lamp refused or dropped a write. */
-  skipped: Set<Setting>;
+  /** Not to be sent again, since the lamp refused, ignored or dropped a write. */
+  skipped: ReadonlyMap<Setting, unknown>;
   /** Acknowledged and not read back yet. */
   acknowledged: ReadonlyMap<Setting, unknown>;
   /** What its last read-back gave. */

@@ -13,9 +13,11 @@ import { localTimeOf, SECOND, sleep, within, type Clock } from "../Time/Clock";
 import {
   finalFailure,
   fromTransportError,
+  ignoredFailure,
   LampFailed,
   NO_ANSWER,
   NO_CONNECTION,
+  PausedByPhone,
   STOPPED,
   type Failure,
 } from "./LampResult";
@@ -34,9 +36,9 @@ export interface ConnectionSetup {
 }
 
 export type CommandAnswer =
-  | { isRefusal: false; acknowledgements: string[]; tookMs: number }
-  /** `changedNothing`: it refused the first frame that it was sent. */
-  | { isRefusal: true; text: string; changedNothing: boolean };
+  | { failure?: undefined; acknowledgements: string[]; tookMs: number }
+  /** The lamp refused or ignored it. `changedNothing`: it refused the first frame that it was sent. */
+  | { failure: Failure; changedNothing: boolean };
 
 type FrameExchange = FrameAnswer & { frame: string; attempts: number };
 
@@ -57,6 +59,7 @@ export class LampConnection {
   /** Set while a command is open. */
   private onFrame?: (frame: string) => void;
   private lateRepliesUntil = 0;
+  private answeredRead?: Request;
   private closing?: Promise<void>;
 
   constructor(
@@ -97,8 +100,10 @@ export class LampConnection {
       await this.letLateRepliesPass();
       this.throwIfUnusable();
       const answer = await this.exchangeFrame(frameOf).finally(() => (this.onFrame = undefined));
-      if (!answer.isRefusal) return answer.frame;
-      this.cut(new LampFailed(finalFailure(`Login refused: ${refusalText(answer.text)}`)));
+      if (answer && !answer.isRefusal) return answer.frame;
+      this.cut(
+        new LampFailed(answer ? finalFailure(`Login refused: ${refusalText(answer.text)}`) : NO_ANSWER),
+      );
       return this.whenCut;
     });
   }
@@ -120,7 +125,7 @@ export class LampConnection {
     return this.linkProtocol.decodeReply(command, acknowledgements);
   }
 
-  /** Sends each of the command's frames. A timeout cuts the link, since it ends the work on this lamp. */
+  /** Sends each of the command's frames. A timeout cuts the link, unless the lamp still answers a read. */
   async send(request: Request, onAttempt?: () => unknown): Promise<CommandAnswer> {
     const { clock } = this.setup;
     await this.letLateRepliesPass();
@@ -135,14 +140,17 @@ export class LampConnection {
           (sequence) => this.framesOf(request, sequence)[index] ?? "",
           onAttempt,
         );
+        if (!answer) await this.cutUnlessItAnswers(request);
         this.hasAnswered = true;
+        if (!answer) return { failure: ignoredFailure(request.command), changedNothing: false };
         if (answer.isRefusal) {
-          const text = refusalText(answer.text);
-          return { isRefusal: true, text, changedNothing: index === 0 && answer.attempts === 1 };
+          const changedNothing = index === 0 && answer.attempts === 1;
+          return { failure: finalFailure(refusalText(answer.text)), changedNothing };
         }
         acknowledgements.push(answer.frame);
       }
-      return { isRefusal: false, acknowledgements, tookMs: clock.monotonicMs() - startedAt };
+      if (request.command.startsWith("read")) this.answeredRead = request;
+      return { acknowledgements, tookMs: clock.monotonicMs() - startedAt };
     } finally {
       this.onFrame = undefined;
     }
@@ -180,11 +188,28 @@ export class LampConnection {
     return this.linkProtocol.framesOf(request, sequence, localTimeOf(this.setup.clock));
   }
 
+  /** One other read, sent once, tells a lamp that lacks a command from one that is gone. What it says is not used. */
+  private async cutUnlessItAnswers({ command }: Request): Promise<void> {
+    const reads: (Request | undefined)[] = [this.answeredRead, { command: "readClock" }];
+    const read = reads.find((each) => each && each.command !== command) ?? { command: "readData" };
+    const frameOf = (sequence: number): string => this.framesOf(read, sequence)[0] ?? "";
+    const answer =
+      !this.isCancelled && (await this.exchangeFrame(frameOf, undefined, 1).catch(() => undefined));
+    if (!answer) {
+      this.cut(new LampFailed(NO_ANSWER));
+      throw this.cutBy instanceof PausedByPhone ? this.cutBy : new LampFailed(NO_ANSWER);
+    }
+    // That may have been the first of the command's own answers, with the others as late.
+    if (!this.setup.protocol.hasSequenceNumbers)
+      this.lateRepliesUntil = this.setup.clock.monotonicMs() + ATTEMPTS * ACK_MS + LATE_REPLY_MARGIN_MS;
+  }
+
   /** Every attempt carries the same sequence number, so a late answer to an earlier one counts. */
   private async exchangeFrame(
     frameOf: (sequence: number) => string,
     onAttempt?: () => unknown,
-  ): Promise<FrameExchange> {
+    attempts = ATTEMPTS,
+  ): Promise<FrameExchange | undefined> {
     const { clock, protocol, nextSequence } = this.setup;
     const sequence = nextSequence();
     const sent: string[] = [];
@@ -195,7 +220,7 @@ export class LampConnection {
       };
     });
     const firstSentAt = clock.monotonicMs();
-    while (sent.length < ATTEMPTS) {
+    while (sent.length < attempts) {
       if (sent.length > 0 || this.cutBy) this.throwIfUnusable();
       const sentAt = clock.monotonicMs();
       // Made anew, so that a repeated clock frame carries the time of the repeat.
@@ -210,8 +235,7 @@ export class LampConnection {
         this.lateRepliesUntil = sentAt + (clock.monotonicMs() - firstSentAt) + LATE_REPLY_MARGIN_MS;
       return answer;
     }
-    this.cut(new LampFailed(NO_ANSWER));
-    return this.whenCut;
+    return undefined;
   }
 
   /** Not awaited: the reply can beat the write's promise, and on a dead link that may never settle. */

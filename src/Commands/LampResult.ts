@@ -1,6 +1,7 @@
 import { obstacleOf, type Obstacle } from "../Bluetooth/LampTransport";
 import type { LampDefaults, Measurements } from "../Lamps/LampReports";
-import type { TestResult, WalkOutcome } from "../Lamps/Records";
+import type { Command, TestResult, WalkOutcome } from "../Lamps/Records";
+import { COMMAND_NAMES } from "../Wording/Phrases";
 
 /** Why a lamp's part of a run is not ok. */
 export interface Failure {
@@ -12,14 +13,15 @@ export interface Failure {
 
 /** What a lamp told in the course of a run. */
 export interface Found {
+  /** To any command, also with a refusal. */
+  hasAnswered?: boolean;
   driftS?: number | null;
   defaults?: LampDefaults;
   reading?: Measurements;
   /** Of a test that ran to its end. */
   verdict?: TestResult["verdict"];
-  wasReset?: boolean;
   checkStartedAt?: string;
-  /** Every part of a check has been asked for, and answered or refused. */
+  /** A check has run to its end, whichever parts the lamp refused or ignored. */
   isChecked?: boolean;
   /** When it acknowledged the command to light, on the monotonic clock. */
   litAt?: number;
@@ -36,6 +38,11 @@ export const STOPPED: Failure = { status: "stopped", reason: "Not done before St
 
 export function finalFailure(reason: string): Failure {
   return { status: "failed", reason, isFinal: true };
+}
+
+/** For a command that timed out on a link that still works. A walk asks once more on that link, and no further. */
+export function ignoredFailure(command: Command): Failure {
+  return { status: "timeout", reason: `No answer to: ${COMMAND_NAMES[command]}`, isFinal: true };
 }
 
 /** Only a link that the lamp left unanswered makes it silent: a fault of the phone, or a refused login, does not. */

@@ -6,7 +6,7 @@ import type { SiteDraft } from "../Storage/SiteDraft";
 import { requestFor } from "./ContactPlan";
 import { LampFailed, NOT_HEARD, PausedByPhone, type Failure, type LampResult } from "./LampResult";
 import { OPERATIONS } from "./Operations/OperationTable";
-import { boundDevice, isForOneLamp, type LampReference, type Operation, type Run } from "./Run";
+import { boundDevice, isForOneLamp, type LampReference, type Run } from "./Run";
 import type { SettingsContact } from "./SettingsContact";
 
 function recordFailure(draft: SiteDraft, hwId: string, { status, reason }: Failure): void {
@@ -16,13 +16,14 @@ function recordFailure(draft: SiteDraft, hwId: string, { status, reason }: Failu
 /** Gives `undefined` if the phone cut the work short, which is then to be done again. Never throws. */
 export async function performOperation(
   lamp: SettingsContact,
-  operation: Operation,
+  { operation, walks }: Run,
 ): Promise<LampResult | undefined> {
   const { found } = lamp;
   let failure: Failure | undefined;
   try {
     await lamp.connection.logIn();
     await OPERATIONS[operation].perform(lamp);
+    if (walks && lamp.forgetTimeouts()) await OPERATIONS[operation].perform(lamp);
     failure = lamp.failure;
     // Any contact brings out what a bound lamp holds, and delivers an owed leave. Neither is what the result is about.
     await lamp.settle([]).catch(() => undefined);
@@ -31,6 +32,7 @@ export async function performOperation(
     if (!(error instanceof LampFailed)) return { status: "failed", reason: messageOf(error), found };
     failure = error.failure;
   } finally {
+    found.hasAnswered ||= lamp.connection.hasAnswered;
     await lamp.record();
   }
   const cause = failure;

@@ -18,7 +18,6 @@ export interface RunSummary {
   /** The others that are not ok, or not yet. */
   missed: Device[];
   retryHwIds: string[];
-  restoredAfterReset: Device[];
   changedElsewhere: Device[];
 }
 
@@ -31,7 +30,6 @@ export function summarizeRun(site: Site, context: LampContext, run: Run, page?: 
     holding: [],
     missed: [],
     retryHwIds: [],
-    restoredAfterReset: [],
     changedElsewhere: [],
   };
   for (const progress of run.lamps.values()) {
@@ -43,8 +41,6 @@ export function summarizeRun(site: Site, context: LampContext, run: Run, page?: 
     if (progress.stage !== "ended") summary.unfinished++;
     if (result) summary.counts[result.status]++;
     if (device && status?.elsewhere.length && result?.found) summary.changedElsewhere.push(device);
-    if (device && result?.found?.wasReset && status?.owed.length === 0)
-      summary.restoredAfterReset.push(device);
     if (result?.status === "ok") continue;
 
     const need =

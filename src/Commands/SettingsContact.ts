@@ -1,20 +1,18 @@
 import { addLogEntry, closeLogEntry } from "../Edits/HistoryEdits";
 import {
-  editObservation,
   recordDrift,
   recordHeld,
   recordResetIfClockShowsOne,
   recordSync,
   valuesOfReport,
-  type HeldValues,
 } from "../Edits/ObservationEdits";
 import { setOrder } from "../Edits/Orders";
+import { noteWrite, recordAcknowledged, recordUnkept } from "../Edits/WriteEdits";
 import { isClockWrong, isUnsettled, lampNeeds, type LampNeeds } from "../Lamps/LampNeeds";
 import type { SettingsReport } from "../Lamps/LampReports";
 import { addressToJoinWith } from "../Lamps/MeshAddress";
 import { SETTINGS, type Device, type Setting } from "../Lamps/Records";
-import { notesOf, observationsOf, type Site } from "../Lamps/Site";
-import { sendsWith } from "../Lamps/ValueHistory";
+import { notesOf, type Site } from "../Lamps/Site";
 import { sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
 import type { LampProtocol } from "../Protocol/LampProtocol";
 import type { SiteDraft } from "../Storage/SiteDraft";
@@ -66,7 +64,7 @@ function valueToWrite(draft: SiteDraft, device: Device, setting: Setting): Setti
 /** A contact that writes and reads back settings, step by step as `nextStep` plans them. */
 export class SettingsContact extends LampContact implements ContactState {
   readonly forced = new Set<Setting>();
-  readonly skipped = new Set<Setting>();
+  readonly skipped = new Map<Setting, Failure>();
   readonly acknowledged = new Map<Setting, Acknowledgement>();
   told: ContactState["told"];
   private readonly unkept = new Set<Setting>();
@@ -79,6 +77,12 @@ export class SettingsContact extends LampContact implements ContactState {
   isSettled(settings: readonly Setting[]): boolean {
     const { needs } = this;
     return !needs || !settings.some((setting) => isUnsettled(needs[setting]));
+  }
+
+  override forgetTimeouts(): boolean {
+    for (const [setting, { status }] of this.skipped) if (status === "timeout") this.skipped.delete(setting);
+    if (this.missed.get("readSettings")?.status === "timeout") this.told = undefined;
+    return super.forgetTimeouts();
   }
 
   /** Sends what is owed of these settings, and ends with the lamp's own word on them. */
@@ -99,7 +103,12 @@ export class SettingsContact extends LampContact implements ContactState {
         throw error;
       }
     }
-    if (!this.isSettled(mustSettle)) this.fail(this.told === "settings" ? STILL_OWED : CANNOT_REPORT);
+    for (const setting of mustSettle) {
+      // The read-back can show that a frame whose answer was lost has arrived.
+      const failure = this.skipped.get(setting);
+      if (failure?.status === "failed" || !this.isSettled([setting])) this.fail(failure);
+    }
+    if (!this.isSettled(mustSettle)) this.fail(this.reasonForDoubt);
   }
 
   /** Sends what is chosen at that very moment. A `leave` goes to a member, and with `unlists` ends its membership. */
@@ -112,16 +121,8 @@ export class SettingsContact extends LampContact implements ContactState {
         const request = requestFor(setting, value);
         this.connection.throwIfUnusable();
         const failure = this.connection.failureToEncode(request);
-        if (failure) {
-          this.skipped.add(setting);
-          return void this.fail(failure);
-        }
-        const observed = observationsOf(draft.site, device.hwId)[setting] ?? {};
-        const { leaveSentAt } = notesOf(draft.site, device.hwId);
-        const sent = setting === "clock" ? undefined : sendsWith(observed, value, draft.dateFor(device.hwId));
-        // From here on the lamp may hold either value, whatever becomes of the app.
-        editObservation(draft, device.hwId, setting, { doubt: "unanswered", sent });
-        if (leave?.unlists) draft.editNotes(device.hwId, { leaveSentAt: draft.now });
+        if (failure) return void this.skipped.set(setting, failure);
+        const takeBack = noteWrite(draft, device.hwId, { setting, value, ...leave });
         // A value that is left half written would otherwise be taken for a change made elsewhere.
         if (this.connection.frameCountOf(request) > 1) setOrder(draft, device.hwId, setting, true);
         const logId = addLogEntry(draft, device, {
@@ -129,26 +130,27 @@ export class SettingsContact extends LampContact implements ContactState {
           status: "pending",
           error: null,
         });
-        return { value, request, logId, before: { ...observed, leaveSentAt } };
+        return { value, request, logId, takeBack };
       }),
     );
     this.forced.delete(setting);
     if (!sending) return;
-    const { value, request, logId, before } = sending;
+    const { value, request, logId, takeBack } = sending;
     const isVoid = setting === "clock" ? watchForClockJump(clock) : () => false;
     const answer = await this.send(request, { logId, onAttempt: isVoid });
-    if (!answer.isRefusal) {
+    if (!answer.failure) {
       this.acknowledged.set(setting, { value, logId, isVoid });
       if (setting === "schedule")
         await this.record((draft, { hwId }) => setOrder(draft, hwId, "clock", true));
       return;
     }
-    this.failUnkept(setting, finalFailure(answer.text));
+    this.skipped.set(setting, answer.failure);
+    // A lossy radio looks the same as a lamp that ignores the command, so a timeout raises no finding.
+    if (answer.failure.status === "timeout") return;
+    this.unkept.add(setting);
     await this.record((draft, { hwId }) => {
-      editObservation(draft, hwId, setting, { unkeptAt: draft.dateFor(hwId) });
-      if (!answer.changedNothing) return;
-      editObservation(draft, hwId, setting, { doubt: before.doubt, sent: before.sent });
-      if (leave?.unlists) draft.editNotes(hwId, { leaveSentAt: before.leaveSentAt });
+      recordUnkept(draft, hwId, [setting]);
+      if (answer.changedNothing) takeBack(draft);
     });
   }
 
@@ -168,26 +170,35 @@ export class SettingsContact extends LampContact implements ContactState {
     this.told = !readBack ? "nothing" : readBack.report ? "settings" : "clock";
     if (readBack) this.found.driftS = readBack.driftS;
     await this.record((draft, device) => {
+      const lacksReadBack = this.lacksReadBack(draft.site, readBack);
+      draft.editNotes(device.hwId, { refusesReadBack: lacksReadBack || undefined });
       if (!readBack) return this.takeAcknowledgements(draft, device, SETTINGS);
-      if (!readBack.report && isFirstWord) recordResetIfClockShowsOne(draft, device, readBack.driftS);
+      if (isFirstWord && !canReadBack(draft.site, this.setup.protocol, device.hwId))
+        recordResetIfClockShowsOne(draft, device, readBack.driftS);
       this.recordReadBack(draft, device, readBack);
     });
     this.acknowledged.clear();
-    this.found.wasReset ||=
-      SETTINGS.some((setting) => this.needs?.[setting].reason === "wasReset") || undefined;
   }
 
-  private failUnkept(setting: Setting, failure: Failure): void {
-    this.unkept.add(setting);
-    this.skipped.add(setting);
-    this.fail(failure);
+  private get reasonForDoubt(): Failure {
+    if (this.told === "settings") return STILL_OWED;
+    const missed = this.missed.get(this.told === "clock" ? "readSettings" : "readClock");
+    return missed && (missed.status === "timeout" || this.told === "nothing") ? missed : CANNOT_REPORT;
+  }
+
+  /** It refuses the read but not every read, or has let it time out twice on this link. */
+  private lacksReadBack(site: Site, readBack: ReadBack | undefined): boolean {
+    const missed = this.missed.get("readSettings");
+    const isShown =
+      missed?.status === "timeout" ? this.askedAgain.has("readSettings") : readBack !== undefined;
+    return missed !== undefined && (isShown || !!notesOf(site, this.connection.hwId).refusesReadBack);
   }
 
   private async askWhatItHolds(): Promise<ReadBack | undefined> {
     const { protocol, clock } = this.setup;
     const settings = protocol.canReadSettings ? await this.send({ command: "readSettings" }) : undefined;
-    const answer = settings && !settings.isRefusal ? settings : await this.send({ command: "readClock" });
-    if (answer.isRefusal) return void (this.acknowledged.size === 0 && this.fail(finalFailure(answer.text)));
+    const answer = settings && !settings.failure ? settings : await this.send({ command: "readClock" });
+    if (answer.failure) return undefined;
     const report =
       answer === settings ? this.connection.decodeReply("readSettings", answer.acknowledgements) : undefined;
     const { localTime } = report ?? this.connection.decodeReply("readClock", answer.acknowledgements);
@@ -216,33 +227,25 @@ export class SettingsContact extends LampContact implements ContactState {
         status: "failed",
         error: NOT_KEPT.reason,
       });
-      this.failUnkept(setting, NOT_KEPT);
+      this.unkept.add(setting);
+      this.skipped.set(setting, NOT_KEPT);
     }
     // A lamp that drops one write may have dropped the time too, however right its clock is.
-    if (dropped.length > 0 && this.acknowledged.has("clock")) this.skipped.add("clock");
+    if (dropped.length > 0 && this.acknowledged.has("clock")) this.skipped.set("clock", NOT_KEPT);
     else if (this.acknowledged.get("clock")?.isVoid() === false) recordSync(draft, hwId);
     if (!report) this.takeAcknowledgements(draft, device, ["schedule", "powerMode", "mesh"]);
     const held = report && valuesOfReport(draft.site, device, report);
     recordHeld(draft, draft.device(device.id), { ...held, clock: recordDrift(draft, hwId, driftS) });
-    for (const setting of this.unkept)
-      editObservation(draft, hwId, setting, { unkeptAt: draft.dateFor(hwId) });
-    draft.editNotes(hwId, { refusesReadBack: (this.setup.protocol.canReadSettings && !report) || undefined });
+    recordUnkept(draft, hwId, this.unkept);
   }
 
-  /** A lamp that was seen to drop a setting, or to have the wrong time, is not taken at its word for it. */
   private takeAcknowledgements(draft: SiteDraft, device: Device, settings: readonly Setting[]): void {
-    const observations = observationsOf(draft.site, device.hwId);
-    const couldBeRead = this.told !== "clock" && canReadBack(draft.site, this.setup.protocol, device.hwId);
-    const believed = [...this.acknowledged].filter(
-      ([setting, { isVoid }]) =>
-        settings.includes(setting) && !isVoid() && !(couldBeRead && observations[setting]?.unkeptAt),
+    const canBeRead = this.told !== "clock" && canReadBack(draft.site, this.setup.protocol, device.hwId);
+    const taken = [...this.acknowledged].filter(
+      ([setting, { isVoid }]) => settings.includes(setting) && !isVoid(),
     );
-    const held: HeldValues = Object.fromEntries(believed.map(([setting, { value }]) => [setting, value]));
-    if (held.clock !== undefined) {
-      recordSync(draft, device.hwId);
-      if (observations.clock?.value === null) held.clock = null;
-    }
-    recordHeld(draft, device, held);
+    const values = Object.fromEntries(taken.map(([setting, { value }]) => [setting, value]));
+    recordAcknowledged(draft, device, values, canBeRead);
     for (const setting of settings) this.acknowledged.delete(setting);
   }
 }

@@ -41,8 +41,17 @@ export function judgeTest(
 }
 
 /** Dated by its start, so that each verdict that it gave is as late or later. */
-export function recordWholeCheck(draft: SiteDraft, hwId: string, startedAt: string): void {
-  draft.editVerdicts(hwId, { check: { isFault: false, at: startedAt }, walkedPast: undefined });
+export function recordCheck(draft: SiteDraft, hwId: string, startedAt: string): void {
+  draft.editVerdicts(hwId, {
+    check: { isFault: false, at: startedAt },
+    walkedPast: undefined,
+    unchecked: undefined,
+  });
+}
+
+/** It is Not checked yet until a check has run to its end. */
+export function recordUnchecked(draft: SiteDraft, hwId: string): void {
+  judge(draft, hwId, "unchecked", true);
 }
 
 /** A check or an answer that is dated too far ahead would pass for a later one, so it is dropped. */

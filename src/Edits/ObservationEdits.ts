@@ -15,6 +15,7 @@ import {
   type SettingValues,
 } from "../Lamps/Values";
 import type { SiteDraft } from "../Storage/SiteDraft";
+import { latest } from "../Time/Dates";
 import { moveDevice } from "./DeviceEdits";
 import { orderEverything, orderUnlessHeld, setOrder } from "./Orders";
 
@@ -74,6 +75,7 @@ export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): 
   const { id, hwId } = device;
   const needs = lampNeeds(draft.site, device, draft.context);
   const { chosen, observed } = needs.mesh;
+  const joinOrderedAt = notesOf(draft.site, hwId).orderedAt?.mesh;
   const isOutsideMesh = held.mesh === null && !!chosen.value;
   const hasLostMesh = isOutsideMesh && !!observed.value && !observed.doubt;
   const isNew = isOutsideMesh && (observed.value !== null || isNewOrReset(draft.site, device, needs.mesh));
@@ -96,8 +98,10 @@ export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): 
     if (isOrderDone) setOrder(draft, hwId, setting, false);
   }
 
-  if (needs.mesh.isOrdered)
-    for (const setting of LIGHTING_SETTINGS) if (setting in held) orderUnlessHeld(draft, id, setting);
+  // A join orders whatever the first word after it shows to differ.
+  for (const setting of LIGHTING_SETTINGS)
+    if (setting in held && joinOrderedAt && latest(needs[setting].observed.heardAt) <= joinOrderedAt)
+      orderUnlessHeld(draft, id, setting);
   const hasLeft = held.mesh !== undefined && held.mesh?.groupId !== device.groupId;
   if (hasLeft && notesOf(draft.site, hwId).leaveSentAt) moveDevice(draft, id, null);
 }

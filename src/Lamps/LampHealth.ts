@@ -36,18 +36,24 @@ function unkeptVerdict({ unkeptAt, heardAt, value }: Observation<unknown> = {}):
 
 /** Worst first. */
 export function findingsOf(site: Site, { hwId, formerHwIds, chosenAt }: Device): Finding[] {
-  const { light, batteryAtRest, batteryUnderLoad, batteryCharge, check, walkedPast } = verdictsOf(site, hwId);
+  const { light, batteryAtRest, batteryUnderLoad, batteryCharge, check, walkedPast, unchecked } = verdictsOf(
+    site,
+    hwId,
+  );
   const observations = observationsOf(site, hwId);
-  const missed = walkedPast && walkedPast.at > latest(check?.at) ? walkedPast : undefined;
+  const sinceCheck = (verdict?: Verdict): Verdict | undefined =>
+    latest(verdict?.at) > latest(check?.at) ? verdict : undefined;
+  const missed = sinceCheck(walkedPast);
   const hasAnswered = missed !== undefined && latest(observations.answeredAt) > missed.at;
-  const replacedAt = formerHwIds?.length && !check && !missed ? chosenAt.hwId : undefined;
+  const replaced =
+    formerHwIds?.length && !check && chosenAt.hwId ? { isFault: true, at: chosenAt.hwId } : undefined;
   const evidence: Record<FindingKind, (Verdict | undefined)[]> = {
     dark: [light],
     notAnswering: hasAnswered ? [] : [missed],
     lowBattery: [batteryAtRest, batteryUnderLoad],
     batteryTooHigh: [batteryCharge],
     wontKeepSettings: SETTINGS.map((setting) => unkeptVerdict(observations[setting])),
-    notCheckedYet: hasAnswered ? [missed] : replacedAt ? [{ isFault: true, at: replacedAt }] : [],
+    notCheckedYet: missed ? (hasAnswered ? [missed] : []) : [sinceCheck(unchecked), replaced],
   };
   return FINDING_KINDS.flatMap((kind) => {
     const faults = evidence[kind].filter((verdict) => verdict?.isFault);

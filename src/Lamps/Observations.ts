@@ -71,7 +71,7 @@ export const observationsSchema = z
   .partial();
 export type Observations = z.infer<typeof observationsSchema>;
 
-/** `check` is the last whole check, and `walkedPast` the last time that the user got none. */
+/** `check` is the last check that ran to its end. Since then the user may have `walkedPast`, or left it `unchecked`. */
 export const VERDICT_KINDS = [
   "light",
   "batteryAtRest",
@@ -79,6 +79,7 @@ export const VERDICT_KINDS = [
   "batteryCharge",
   "check",
   "walkedPast",
+  "unchecked",
 ] as const;
 export type VerdictKind = (typeof VERDICT_KINDS)[number];
 

@@ -13,7 +13,8 @@ export function wasSent({ sent }: Observed, value: SettingValue | null | undefin
 
 /** Of each value its latest date, and of those the newest few. */
 function newestSends(sends: [checksum: string, at: string][]): ValueHistory["sent"] {
-  const oldestFirst = sends.sort(([, a], [, b]) => (a < b ? -1 : 1));
+  const byDate = ([, a]: string[], [, b]: string[]): number => (latest(a) < latest(b) ? -1 : 1);
+  const oldestFirst = [...new Map(sends.sort(byDate))].sort(byDate);
   return sends.length > 0 ? Object.fromEntries(oldestFirst.slice(-KEPT_SENT_VALUES)) : undefined;
 }
 

@@ -2,7 +2,7 @@ import type { Command } from "../Lamps/Records";
 import type { AdvertisedData } from "../Protocol/LampProtocol";
 import type { SimulatedLamp } from "./SimulatedLamp";
 
-/** The lamp's side of a protocol. The street adds every fault but `refuse`. */
+/** The lamp's side of a protocol. The street adds every fault but `refuse` and `refuses`. */
 export interface Firmware {
   manufacturerDataOf(lamp: SimulatedLamp): Uint8Array;
   otherAdvertisedDataOf?(

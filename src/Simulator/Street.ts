@@ -121,10 +121,10 @@ export class Street {
   deliver(lamp: SimulatedLamp, packet: Uint8Array): Uint8Array | undefined {
     const { fault } = lamp;
     const now = this.clock.now();
-    const hearsIt = fault !== "silent" && fault !== "drop";
     const obeying = { ...lamp, memory: { ...lamp.memory } };
     const { command, reply } = this.firmware.receive(obeying, packet, now) ?? {};
     if (!command) return undefined;
+    const hearsIt = fault !== "silent" && fault !== "drop" && !lamp.ignores.some((each) => each === command);
     if (hearsIt) lamp.litUntil = obeying.litUntil;
     if (hearsIt && fault !== "forget") this.keep(lamp, obeying, packet, now);
     if (command !== "logIn") this.received.push({ hwId: lamp.hwId, command, at: now });

@@ -26,6 +26,7 @@ function laterObservation<Value extends SettingValue>(
     value: isKnown ? mine.value : theirs.value,
     at: later.at,
     heardAt: isKnown && !isInDoubt ? mine.heardAt : undefined,
+    doubt: isLater && mine.doubt === "removal" ? undefined : mine.doubt,
     lost: later.lost,
     // A refusal leaves no observation, so it can be newer than both.
     unkeptAt:

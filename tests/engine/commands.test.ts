@@ -24,12 +24,15 @@ describe("a command", () => {
     expect([world.status(1).word, world.isIdle]).toEqual([word, true]);
   });
 
-  test("is repeated twice, 3 s apart, and its timeout ends the work on that lamp", async () => {
+  test("is repeated twice, 3 s apart, and ends the work on a lamp that then answers no read either", async () => {
     const world = await World.withGroup(1);
     world.set(1, { fault: "silent" });
     await world.save(EVENING);
     const times = world.street.frames().map(({ at }) => at - world.street.frames()[0]!.at);
-    expect([times, world.got(1)]).toEqual([[0, 3000, 6000], Array(3).fill("timeSchedule")]);
+    expect([times, world.got(1)]).toEqual([
+      [0, 3000, 6000, 9000],
+      [...Array(3).fill("timeSchedule"), "readClock"],
+    ]);
   });
 
   test.each([

@@ -306,9 +306,9 @@ describe("a member is owed the time", () => {
     world.forgetFrames();
     world.set(1, { fault: "lateAck" });
     const runId = await world.lamps.syncClock(world.group);
-    await world.clock.until(() => world.got(1).length === 1);
+    await world.clock.until(() => world.writesTo(1).length === 1);
     world.clock.offsetMin = 120;
-    await world.clock.until(() => world.got(1).length === 2);
+    await world.clock.until(() => world.writesTo(1).length === 2);
     world.clock.offsetMin = 60;
     world.set(1, { fault: "silent" });
     await world.ended(runId);

@@ -1,5 +1,6 @@
 // Rules at the edge of what other tests reach, judged by a lamp's status word, what it holds and what it was sent.
 
+import { unjudgedParts } from "../../src/Lamps/LampHealth";
 import { DUSK, EVENING, SHORT } from "../support/samples";
 import { World } from "../support/World";
 
@@ -80,7 +81,7 @@ test.each([
   expect(world.writesTo(2)).toEqual(["meshAdd"]);
 });
 
-test("a lamp that answers a check but gives it no verdict needs a visit, until it gives one", async () => {
+test("a lamp that answers a check but gives it no verdict is not listed, and its light is not judged until it gives one", async () => {
   const world = await confirmedLamp();
   const checked = world.walks.checkAsIWalk(world.group);
   await world.clock.until(() => world.got(1).includes("readData"));
@@ -88,7 +89,11 @@ test("a lamp that answers a check but gives it no verdict needs a visit, until i
   await world.clock.until(() => world.testsOf(1) === 1);
   world.set(1, { fault: null });
   await world.ended(checked);
-  expect([world.lamp(1).lit, world.faults(1)]).toEqual([false, ["notAnswering"]]);
+  expect([world.lamp(1).lit, world.faults(1), unjudgedParts(world.site, world.device(1))]).toEqual([
+    false,
+    [],
+    ["light"],
+  ]);
   await world.check();
-  expect(world.faults(1)).toEqual([]);
+  expect(unjudgedParts(world.site, world.device(1))).toEqual([]);
 });

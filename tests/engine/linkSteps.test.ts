@@ -53,7 +53,7 @@ describe("a login", () => {
     await link.close();
     const next = await linkTo(world);
     expect(await next.send({ command: "powerMode", powerMode: "high" })).toMatchObject({
-      text: "Not logged in",
+      failure: { reason: "Not logged in" },
     });
     expect(world.lamp(1).powerMode).toBe("low");
     await next.logIn();

@@ -147,14 +147,14 @@ describe("a summary", () => {
         return world.walks.updateAsIWalk([WHOLE_SITE]);
       },
     ],
-  ])("of %s names the lamp that it restored and the one that it found changed", async (_, walk) => {
+  ])("of %s names the lamp that it found changed", async (_, walk) => {
     const world = await World.holding(EVENING, 3);
     world.street.reset(mac(1));
     world.alterSchedule(2, DUSK);
     const runId = await walk(world);
     await world.ended(runId);
-    const { restoredAfterReset, changedElsewhere } = world.summary(runId)!;
-    expect([names(restoredAfterReset), names(changedElsewhere)]).toEqual([["Pole 1"], ["Pole 2"]]);
+    const { changedElsewhere } = world.summary(runId)!;
+    expect(names(changedElsewhere)).toEqual(["Pole 2"]);
     expect([world.holds(1), world.holds(2)]).toEqual([EVENING, DUSK]);
   });
 });

@@ -141,7 +141,7 @@ describe("Check as I walk", () => {
       9: "lowBattery",
       17: "notAnswering",
       22: "notAnswering",
-      25: "wontKeepSettings",
+      25: "wontKeepSettings,notCheckedYet",
       28: "wontKeepSettings",
       31: "dark",
       40: "lowBattery",

@@ -1,7 +1,7 @@
 import { choose } from "../../src/Edits/ChoiceEdits";
 import { bindDevice, moveDevice } from "../../src/Edits/DeviceEdits";
 import { createGroup } from "../../src/Edits/GroupEdits";
-import { judgeBatteryAtRest, judgeTest, recordWholeCheck } from "../../src/Edits/HealthEdits";
+import { judgeBatteryAtRest, judgeTest, recordCheck } from "../../src/Edits/HealthEdits";
 import { addLogEntry, addReading, addTestResult, saveDefaults } from "../../src/Edits/HistoryEdits";
 import { recordDrift, recordHeld, recordSync } from "../../src/Edits/ObservationEdits";
 import {
@@ -67,7 +67,7 @@ export function fillSite(draft: SiteDraft, lamps: number, groups: number, name =
       addTestResult(draft, id, { startedAt: draft.now, ...test });
     judgeBatteryAtRest(draft, mac(n), measured.batteryV, defaults);
     judgeTest(draft, draft.device(id), test);
-    recordWholeCheck(draft, mac(n), draft.now);
+    recordCheck(draft, mac(n), draft.now);
     for (const command of ["timeSchedule", "readSettings"] as const)
       addLogEntry(draft, draft.device(id), { command, status: "ok", error: null });
   }

@@ -1,4 +1,4 @@
-import { recordWalkedPast, recordWholeCheck } from "../../Edits/HealthEdits";
+import { recordCheck, recordUnchecked } from "../../Edits/HealthEdits";
 import { setOrder } from "../../Edits/Orders";
 import { datesOfLamp } from "../../Lamps/HeldDates";
 import { findingsOf } from "../../Lamps/LampHealth";
@@ -8,7 +8,7 @@ import { dateAfter } from "../../Time/Dates";
 import { FINDING_NAMES } from "../../Wording/Phrases";
 import { finalFailure } from "../LampResult";
 import type { SettingsContact } from "../SettingsContact";
-import { readData } from "./ReadLamp";
+import { readLimitsAndData } from "./ReadLamp";
 import { testLamp } from "./TestLamp";
 
 async function checkSettings(lamp: SettingsContact): Promise<void> {
@@ -27,19 +27,16 @@ export async function checkLamp(lamp: SettingsContact): Promise<void> {
     clock.now(),
     datesOfLamp(store.site, lamp.connection.hwId),
   ));
-  const checkSettingsOnce = async (): Promise<unknown> =>
-    found.driftS === undefined && !lamp.told && checkSettings(lamp);
+  const checkSettingsOnce = async (): Promise<unknown> => !lamp.told && checkSettings(lamp);
   if (!lamp.isSettled(SETTINGS)) await checkSettings(lamp);
   // Before the test, whose load would pull the battery down.
-  await readData(lamp);
+  await readLimitsAndData(lamp);
   if (!found.verdict) await testLamp(lamp, checkSettingsOnce);
   await checkSettingsOnce();
   const findings = await lamp.record((draft, device) => {
-    const isWhole = [found.driftS, found.defaults, found.reading, found.verdict].every(
-      (part) => part !== undefined,
-    );
-    if (isWhole) recordWholeCheck(draft, device.hwId, startedAt);
-    else if (findingsOf(draft.site, device).length === 0) recordWalkedPast(draft, device.hwId);
+    const parts = [found.driftS, found.defaults, found.reading, found.verdict];
+    if (parts.some((part) => part !== undefined)) recordCheck(draft, device.hwId, startedAt);
+    else recordUnchecked(draft, device.hwId);
     return findingsOf(draft.site, device);
   });
   found.isChecked = true;

@@ -10,7 +10,7 @@ import type { Site } from "../../Lamps/Site";
 import type { Operation } from "../Run";
 import type { SettingsContact } from "../SettingsContact";
 import { checkLamp } from "./CheckLamp";
-import { readClock, readData, readVersionOfReplacement } from "./ReadLamp";
+import { readClock, readData, readLimitsAndData, readVersionOfReplacement } from "./ReadLamp";
 import { lightLamp, testLamp } from "./TestLamp";
 
 interface OperationRule {
@@ -46,6 +46,7 @@ function write(title: string, setting: LightingSetting): OperationRule {
 
 async function leaveMesh(lamp: SettingsContact, unlists: boolean): Promise<void> {
   if (lamp.device?.groupId) await lamp.write("mesh", { unlists });
+  lamp.fail(lamp.skipped.get("mesh"));
   await lamp.settle([], unlists || !lamp.device?.groupId ? ["mesh"] : []);
 }
 
@@ -75,6 +76,8 @@ export const OPERATIONS: Record<Operation, OperationRule> = {
     command: "setClock",
     async perform(lamp) {
       await lamp.record((draft, { hwId }) => setOrder(draft, hwId, "clock", true));
+      // So that the record shows how far off it was.
+      if (!lamp.told) await lamp.readBack();
       await lamp.settle(["clock"]);
     },
   },
@@ -86,7 +89,7 @@ export const OPERATIONS: Record<Operation, OperationRule> = {
     title: "Reading the version",
     settings: [],
     // The battery is read at rest, for the check that follows the binding.
-    perform: (lamp) => readData(lamp).then(() => lightLamp(lamp)),
+    perform: (lamp) => readLimitsAndData(lamp).then(() => lightLamp(lamp)),
   },
   leave: {
     title: "Leaving the group",

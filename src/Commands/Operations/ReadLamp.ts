@@ -3,7 +3,6 @@ import { addReading, saveDefaults } from "../../Edits/HistoryEdits";
 import { plausibleDefaults, plausibleMeasurements } from "../../Lamps/LampReports";
 import { observationsOf } from "../../Lamps/Site";
 import type { LampContact } from "../LampContact";
-import { finalFailure } from "../LampResult";
 import type { SettingsContact } from "../SettingsContact";
 
 async function readDefaults(lamp: LampContact): Promise<void> {
@@ -21,12 +20,17 @@ async function readMeasurements(lamp: LampContact): Promise<void> {
 }
 
 /** A battery is judged by the limits that its lamp reports with it. What an earlier link found is not read again. */
-export async function readData(lamp: LampContact): Promise<void> {
+export async function readLimitsAndData(lamp: LampContact): Promise<void> {
   if (!lamp.found.defaults) await readDefaults(lamp);
   if (!lamp.found.reading) await readMeasurements(lamp);
   const { defaults, reading } = lamp.found;
   if (defaults && reading)
     lamp.recordSoon((draft, { hwId }) => judgeBatteryAtRest(draft, hwId, reading.batteryV, defaults));
+}
+
+export async function readData(lamp: LampContact): Promise<void> {
+  await readLimitsAndData(lamp);
+  lamp.fail(lamp.missed.get("readData"));
 }
 
 /** A replacement that missed its first contact has not told its version yet. */
@@ -39,5 +43,5 @@ export async function readVersionOfReplacement(lamp: LampContact): Promise<void>
 /** Every read-back has the clock in it. */
 export async function readClock(lamp: SettingsContact): Promise<void> {
   if (!lamp.told) await lamp.readBack();
-  if (lamp.found.driftS === undefined) lamp.fail(finalFailure("It did not tell its time"));
+  if (lamp.found.driftS === undefined) lamp.fail(lamp.missed.get("readClock"));
 }

@@ -4,7 +4,7 @@ import { plausible, type TestSample } from "../../Lamps/LampReports";
 import type { TestResult } from "../../Lamps/Records";
 import { SECOND } from "../../Time/Clock";
 import type { LampContact } from "../LampContact";
-import { finalFailure, LampFailed, NO_ANSWER, type Failure } from "../LampResult";
+import { LampFailed, NO_ANSWER, type Failure } from "../LampResult";
 
 export const LIT_SECONDS = 30;
 export const PASS_ABOVE_A = 0.05;
@@ -16,17 +16,17 @@ const SAMPLE_GAP_MS = 350;
 const DARK: Failure = { status: "failed", reason: `Dark: no current within ${VERDICT_SECONDS} s` };
 const CURRENT_NOT_MEASURED: Failure = { status: "timeout", reason: "Current: Not measured", isFinal: true };
 
-/** Gives false if the lamp refuses. */
+/** Gives false if the lamp refuses or ignores it. */
 export async function lightLamp(lamp: LampContact): Promise<boolean> {
-  const answer = await lamp.send({ command: "startTest", seconds: LIT_SECONDS });
-  if (answer.isRefusal) lamp.fail(finalFailure(answer.text));
-  else lamp.found.litAt = lamp.setup.clock.monotonicMs();
-  return !answer.isRefusal;
+  const { failure } = await lamp.send({ command: "startTest", seconds: LIT_SECONDS });
+  lamp.fail(failure);
+  if (!failure) lamp.found.litAt = lamp.setup.clock.monotonicMs();
+  return !failure;
 }
 
 async function takeSample(lamp: LampContact): Promise<TestSample | undefined> {
   const reply = await lamp.read("readTest", { isRepeated: true });
-  if (!reply) return undefined;
+  if (!reply) return void lamp.fail(lamp.missed.get("readTest"));
   const sample = {
     lit: reply.lit,
     currentA: plausible(reply.currentA, "A"),
@@ -38,7 +38,7 @@ async function takeSample(lamp: LampContact): Promise<TestSample | undefined> {
 
 type Measured = Omit<TestResult, "id" | "startedAt">;
 
-/** Fail needs the whole window measured. Gives nothing if the lamp refuses. */
+/** Fail needs the whole window measured. Gives nothing if the lamp gives no sample. */
 async function measure(
   lamp: LampContact,
   meanwhile?: () => Promise<unknown>,
@@ -76,7 +76,8 @@ export async function testLamp(lamp: LampContact, meanwhile?: () => Promise<unkn
       judgeTest(draft, device, measured);
     });
   try {
-    if (!(await lightLamp(lamp))) return;
+    if (!(await lightLamp(lamp)))
+      return lamp.missed.get("startTest")?.status === "timeout" ? keep() : undefined;
     let measured = await measure(lamp, meanwhile);
     if (measured === "late" && meanwhile && (await lightLamp(lamp)))
       measured = await measure(lamp, meanwhile);

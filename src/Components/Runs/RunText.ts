@@ -34,12 +34,11 @@ function missesTexts({ lamps }: Run, { missed, counts }: RunSummary): string[] {
 
 /** What the counts do not say, a sentence each. */
 export function remarksOn(run: Run, summary: RunSummary, { namesMisses = true } = {}): string[] {
-  const { holding, restoredAfterReset, changedElsewhere } = summary;
+  const { holding, changedElsewhere } = summary;
   return [
     namesMisses && missesTexts(run, summary),
     holding.length > 0 &&
       `${holding.length} not reached already ${holding.length === 1 ? "holds" : "hold"} it, so nothing is owed`,
-    restoredAfterReset.length > 0 && `Was reset and is restored: ${namesOf(restoredAfterReset)}`,
     changedElsewhere.length > 0 && `Changed elsewhere and left: ${namesOf(changedElsewhere)}`,
   ].flatMap((remark) => remark || []);
 }

@@ -44,7 +44,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
   // Kept here, since a run's result goes with the lamp's next contact.
   const [inspected, setInspected] = useState<Found>();
   const found = resultOf(progress)?.found;
-  if (!inspected && found?.defaults) setInspected(found);
+  if (!inspected && found?.hasAnswered) setInspected(found);
   const isStuck = !inspected && run && (!isRunning(run) || obstacle);
   const firmware = inspected ? inspected.defaults?.firmware || "Unknown" : isStuck ? "Not read" : "…";
 

@@ -19,9 +19,10 @@ export function screensOf(world: World) {
     const { word, owed, unsure, elsewhere, asOf, reportedDoneAt } = status;
     const text = explainStatus(site, device, status, context.now);
     const isUnanswered = text.includes("No answer yet");
+    const isLeaving = device.groupId !== null && !status.needs.mesh.chosen.value;
     return [
       device.hwId,
-      { isUnanswered, word, owed, unsure, elsewhere, asOf, reportedDoneAt, text, findings },
+      { isUnanswered, isLeaving, word, owed, unsure, elsewhere, asOf, reportedDoneAt, text, findings },
     ] as const;
   });
   return { rows: new Map(rows), tally: tallyLamps(site, lamps) };

@@ -67,15 +67,15 @@ export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRo
     yield `${row.word} with no reason`;
   if (row.word === "Confirmed" && /Owed|elsewhere|No answer|Not in range|file/.test(row.text))
     yield `Confirmed beside "${row.text}"`;
-  if (!phone.isUpToDateOn(lamp) || isToBeUpdated(row)) return;
+  // A member to which a leave has gone out is on the list, but follows its group no longer.
+  if (!phone.isUpToDateOn(lamp) || isToBeUpdated(row) || row.isLeaving) return;
 
   for (const setting of JUDGED_SETTINGS) {
     const { value } = phone.wanted(lamp, setting);
     if (!value) continue;
     const differs = value !== lamp.held(setting).value;
     if (differs && !row.elsewhere.includes(setting)) yield `${row.word}, though its ${setting} differs`;
-    // A member whose leave is slow to work is on the list, but follows its group no longer.
-    if (!differs && row.elsewhere.includes(setting) && !lamp.hasBeen("slow"))
+    if (!differs && row.elsewhere.includes(setting))
       yield `Changed elsewhere, though its ${setting} is the chosen one`;
   }
 }

@@ -46,8 +46,12 @@ export function mayBeWritten(phone: PhoneLedger, lamp: LampLedger, setting: Judg
 }
 
 /** Values that are called changed elsewhere, though the phone read them before its present choice, or wrote them. */
-export function* wronglyLeft(phone: PhoneLedger, lamp: LampLedger, { elsewhere, unsure }: LampRow) {
-  if (!phone.isUpToDateOn(lamp)) return;
+export function* wronglyLeft(
+  phone: PhoneLedger,
+  lamp: LampLedger,
+  { elsewhere, unsure, isLeaving }: LampRow,
+) {
+  if (!phone.isUpToDateOn(lamp) || isLeaving) return;
   const { lastReadAt } = phone.with(lamp);
   for (const setting of elsewhere.includes("mesh") ? (["mesh"] as const) : JUDGED_SETTINGS) {
     const { value, at } = phone.wanted(lamp, setting);

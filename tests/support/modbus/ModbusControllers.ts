@@ -134,13 +134,16 @@ const firmware: Firmware = {
     const reason = unit !== linkUnit ? 0x21 : lamp.fault === "refuse" ? 4 : lacksRegister ? 2 : 0;
     if (code === 3) {
       const [command, values] = readRegisters(lamp, register, now);
-      return { command, reply: reason ? refusal(reason) : data(...values) };
+      const cause = reason || Number(lamp.refuses.includes(command));
+      return { command, reply: cause ? refusal(cause) : data(...values) };
     }
     const values = Array.from({ length: request.readUInt16BE(4) }, (_, place) =>
       request.readUInt16BE(7 + 2 * place),
     );
-    const command = writeRegisters(reason ? structuredClone(lamp) : lamp, register, values, now);
-    return { command, reply: reason ? refusal(reason) : frameOf(...request.subarray(0, 6)) };
+    const command = writeRegisters(structuredClone(lamp), register, values, now);
+    const cause = reason || Number(lamp.refuses.includes(command));
+    if (!cause) writeRegisters(lamp, register, values, now);
+    return { command, reply: cause ? refusal(cause) : frameOf(...request.subarray(0, 6)) };
   },
 };
 
