@@ -60,7 +60,7 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
   const runs = new RunList();
   const pool = new ConnectionPool({ transport, protocol, clock });
   const liveTest = new LiveTest(clock);
-  const queue = new CommandQueue({ runs, pool, liveTest, scan, store, protocol, clock });
+  const queue = new CommandQueue({ runs, pool, liveTest, scan, store, protocol, clock, litUntil: new Map() });
 
   let utcOffsetMin = clock.utcOffsetMin();
   const followPhoneClock = (): Promise<void> => {

@@ -13,6 +13,8 @@ export interface ContactSetup {
   store: SiteStore;
   clock: Clock;
   protocol: LampProtocol;
+  /** By hwId, until when the app has lit each lamp, on the monotonic clock. */
+  litUntil: Map<string, number>;
   /** Given for a test that the user watches. */
   onSample?: (sample: TestSample) => void;
 }

@@ -1,5 +1,5 @@
 import { obstacleOf, type Obstacle } from "../Bluetooth/LampTransport";
-import type { LampDefaults, Measurements } from "../Lamps/LampReports";
+import type { BatteryFigures, LampDefaults, Measurements } from "../Lamps/LampReports";
 import type { Command, TestResult, WalkOutcome } from "../Lamps/Records";
 import { COMMAND_NAMES } from "../Wording/Phrases";
 
@@ -18,6 +18,7 @@ export interface Found {
   driftS?: number | null;
   defaults?: LampDefaults;
   reading?: Measurements;
+  battery?: BatteryFigures;
   /** Of a test that ran to its end. */
   verdict?: TestResult["verdict"];
   checkStartedAt?: string;

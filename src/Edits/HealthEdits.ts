@@ -1,5 +1,5 @@
-import { millivoltsOverLimit } from "../Lamps/LampHealth";
-import type { LampDefaults } from "../Lamps/LampReports";
+import { isBatteryLow, isBatteryTooHigh } from "../Lamps/LampHealth";
+import type { BatteryFigures, LampDefaults } from "../Lamps/LampReports";
 import type { VerdictKind } from "../Lamps/Observations";
 import { WALK_OUTCOMES, type Device, type TestResult, type WalkOutcome } from "../Lamps/Records";
 import { walkNoteOf } from "../Lamps/Round";
@@ -11,33 +11,43 @@ function judge(draft: SiteDraft, hwId: string, kind: VerdictKind, isFault: boole
   draft.editVerdicts(hwId, { [kind]: { isFault, at: draft.dateFor(hwId), figure } });
 }
 
-/** Without a figure or a limit, nothing is raised and nothing cleared. */
-export function judgeBatteryAtRest(
+/** What one check, test or reading has measured. Without a figure or a limit, nothing is raised and nothing cleared. */
+export function judgeBattery(
   draft: SiteDraft,
   hwId: string,
-  volts: number | null,
-  { batteryCutOffV, batteryChargeLimitV }: LampDefaults,
+  { reading, test }: BatteryFigures,
+  { batteryCutOffV: cutOffV, batteryChargeLimitV: chargeLimitV }: Partial<LampDefaults>,
 ): void {
-  if (volts === null) return;
-  if (batteryCutOffV)
-    judge(draft, hwId, "batteryAtRest", millivoltsOverLimit(volts, batteryCutOffV) < 0, volts);
-  if (batteryChargeLimitV)
-    judge(draft, hwId, "batteryCharge", millivoltsOverLimit(volts, batteryChargeLimitV) > 0, volts);
+  const figures = [reading, test].flatMap((figure) => figure ?? []);
+  const lowest = (isUnderLoad: boolean): number | undefined =>
+    figures
+      .flatMap((figure) => (figure.isUnderLoad === isUnderLoad ? figure.volts : []))
+      .sort((a, b) => a - b)[0];
+  const [atRest, underLoad] = [lowest(false), lowest(true)];
+  const before = verdictsOf(draft.site, hwId);
+
+  if (cutOffV && atRest !== undefined)
+    judge(draft, hwId, "batteryAtRest", isBatteryLow(atRest, cutOffV), atRest);
+  if (cutOffV && underLoad !== undefined) {
+    const isLow = isBatteryLow(underLoad, cutOffV);
+    // A lamp that its schedule has lit may be dimmed, so only a test shows that the battery bears the full load again.
+    if (isLow || test?.isUnderLoad || !before.batteryUnderLoad?.isFault)
+      judge(draft, hwId, "batteryUnderLoad", isLow, underLoad);
+    if (!isLow && atRest === undefined && before.batteryAtRest?.isFault)
+      judge(draft, hwId, "batteryAtRest", false);
+  }
+  // A load pulls the voltage down, and can hide that it is too high.
+  const highest = Math.max(...figures.map(({ volts }) => volts));
+  if (chargeLimitV && (atRest !== undefined || isBatteryTooHigh(highest, chargeLimitV)))
+    judge(draft, hwId, "batteryCharge", isBatteryTooHigh(highest, chargeLimitV), highest);
 }
 
-export function judgeTest(
+export function judgeLight(
   draft: SiteDraft,
-  { id, hwId }: Device,
-  test: Omit<TestResult, "id" | "startedAt">,
+  hwId: string,
+  { verdict, peakCurrentA }: Omit<TestResult, "id" | "startedAt">,
 ): void {
-  const { verdict, peakCurrentA, batteryV } = test;
   if (verdict !== "timeout") judge(draft, hwId, "light", verdict === "fail", peakCurrentA);
-  const cutOffV = draft.site.defaults.get(id)?.batteryCutOffV;
-  if (batteryV === undefined || !cutOffV) return;
-  const isLow = millivoltsOverLimit(batteryV, cutOffV) < 0;
-  // Only a measured current shows that the battery was under load.
-  if (verdict === "pass") judge(draft, hwId, "batteryUnderLoad", isLow, batteryV);
-  else if (isLow) judge(draft, hwId, "batteryAtRest", true, batteryV);
 }
 
 /** Dated by its start, so that each verdict that it gave is as late or later. */

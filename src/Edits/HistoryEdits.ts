@@ -56,7 +56,7 @@ export function addTestResult(draft: SiteDraft, deviceId: string, result: Omit<T
 }
 
 export function saveDefaults(draft: SiteDraft, { id, hwId }: Device, defaults: LampDefaults): void {
-  const { firmware, parameters, batteryCutOffV } = defaults;
+  const { firmware, parameters, ...limits } = defaults;
   draft.editObservations(hwId, { firmware: firmware || undefined, answeredAt: draft.dateFor(hwId) });
-  draft.put("defaults", id, { json: JSON.stringify(parameters), readAt: draft.now, batteryCutOffV });
+  draft.put("defaults", id, { json: JSON.stringify(parameters), readAt: draft.now, ...limits });
 }

@@ -3,7 +3,9 @@ import type { Observation, Verdict } from "./Observations";
 import { SETTINGS, type Device } from "./Records";
 import { observationsOf, verdictsOf, type Site } from "./Site";
 
-const BATTERY_MARGIN = 1.05;
+const CUT_OFF_MARGIN = 1.05;
+/** A cold battery is charged higher. */
+const CHARGE_MARGIN = 1.1;
 
 /** Worst first. */
 const FINDING_KINDS = [
@@ -24,9 +26,14 @@ export interface Finding {
   isReported: boolean;
 }
 
-/** In whole millivolts, so that a battery exactly at the limit is not past it by a rounding error. */
-export function millivoltsOverLimit(volts: number, limitV: number): number {
-  return Math.round(volts * 1000) - Math.round(limitV * BATTERY_MARGIN * 1000);
+// In whole millivolts, so that a battery exactly at a limit is not past it by a rounding error.
+
+export function isBatteryLow(volts: number, cutOffV: number): boolean {
+  return Math.round(volts * 1000) < Math.round(cutOffV * CUT_OFF_MARGIN * 1000);
+}
+
+export function isBatteryTooHigh(volts: number, chargeLimitV: number): boolean {
+  return Math.round(volts * 1000) > Math.round(chargeLimitV * CHARGE_MARGIN * 1000);
 }
 
 function unkeptVerdict({ unkeptAt, heardAt, value }: Observation<unknown> = {}): Verdict | undefined {
@@ -62,12 +69,9 @@ export function findingsOf(site: Site, { hwId, formerHwIds, chosenAt }: Device):
   });
 }
 
-/** What the last whole check could not judge, for want of a figure or a limit. */
+/** What the last check could not judge, for want of a figure or a limit. */
 export function unjudgedParts(site: Site, { hwId }: Device): ("light" | "battery")[] {
-  const { check, light, batteryAtRest } = verdictsOf(site, hwId);
-  const parts = [
-    ["light", light],
-    ["battery", batteryAtRest],
-  ] as const;
-  return parts.flatMap(([part, verdict]) => (check && latest(verdict?.at) < check.at ? part : []));
+  const { check, light, batteryAtRest, batteryUnderLoad } = verdictsOf(site, hwId);
+  const judgedAt = { light: latest(light?.at), battery: latest(batteryAtRest?.at, batteryUnderLoad?.at) };
+  return (["light", "battery"] as const).filter((part) => judgedAt[part] < latest(check?.at));
 }

@@ -28,6 +28,9 @@ export interface TestSample {
   voltageV: number | null;
 }
 
+/** The battery's voltage at the last reading and the last test of one piece of work. */
+export type BatteryFigures = Partial<Record<"reading" | "test", { volts: number; isUnderLoad: boolean }>>;
+
 export interface MeshPlace {
   address: number;
   /** A lamp knows its mesh by a number that only the protocol can match to a group. */

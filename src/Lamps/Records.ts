@@ -177,6 +177,7 @@ export const defaultsSchema = z.object({
   json: z.string(),
   readAt: dateSchema,
   batteryCutOffV: z.number().nullish(),
+  batteryChargeLimitV: z.number().nullish(),
 });
 
 export const testResultSchema = z.object({

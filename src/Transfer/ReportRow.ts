@@ -37,7 +37,9 @@ function resultOf({ status, findings }: LampSummary, verdicts: Verdicts, isUnjud
     return { result: "Update", evidence: observed(["schedule"]) };
   if ((needsUpdate(status) && !status.reportedDoneAt) || status.elsewhere.length > 0)
     return { result: "Update", evidence: observed([...status.unsure, ...status.owed, ...status.elsewhere]) };
-  const judged = Object.values(verdicts).flatMap((verdict) => verdict ?? []);
+  const judged = Object.values(verdicts).flatMap((verdict) =>
+    verdict && verdict.at >= latest(verdicts.check?.at) ? verdict : [],
+  );
   if (!verdicts.check || findings.length > 0 || isUnjudged)
     return { result: "Not checked", evidence: judged };
   const chosen = SETTINGS.filter((setting) => status.needs[setting].state !== "free");

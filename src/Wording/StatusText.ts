@@ -11,7 +11,7 @@ import {
   type Setting,
 } from "../Lamps/Records";
 import { groupOf, notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
-import { usableDate } from "../Time/Dates";
+import { latest, usableDate } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
   counted,
@@ -124,13 +124,18 @@ export function describeGroupsValues(site: Site, device: Device, { own, elsewher
   return values.length > 0 ? `The group's: ${values.join("; ")}` : "";
 }
 
-function findingDetail(site: Site, { hwId }: Device, { kind }: Finding): string {
-  const { batteryAtRest, batteryUnderLoad, batteryCharge } = verdictsOf(site, hwId);
+function findingDetail(site: Site, { hwId }: Device, { kind, foundAt }: Finding): string {
+  const { batteryAtRest, batteryUnderLoad, batteryCharge, check } = verdictsOf(site, hwId);
   const observations = observationsOf(site, hwId);
-  if (kind === "batteryTooHigh")
-    return batteryCharge?.figure === undefined ? "" : volts(batteryCharge.figure);
+  if (kind === "batteryTooHigh") {
+    const stands = latest(check?.at) > foundAt && "only a check with the lamp off can clear it";
+    return [batteryCharge?.figure && volts(batteryCharge.figure), stands].filter(Boolean).join(", ");
+  }
   if (kind === "lowBattery") {
-    const [atRest, underLoad] = [batteryAtRest?.figure, batteryUnderLoad?.figure];
+    // A good figure from before the last check says nothing any more.
+    const [atRest, underLoad] = [batteryAtRest, batteryUnderLoad].map((each) =>
+      each?.isFault || latest(each?.at) >= latest(check?.at) ? each?.figure : undefined,
+    );
     if (underLoad === undefined || underLoad === atRest) return atRest === undefined ? "" : volts(atRest);
     return `${atRest === undefined ? "" : `${volts(atRest)} at rest, `}${volts(underLoad)} under load`;
   }

@@ -14,8 +14,12 @@ async function newController(setup: Partial<LampSetup> = {}) {
 async function tapAndSave(world: World) {
   const runId = world.lamps.inspect(mac(1));
   await world.ended(runId);
-  const { defaults, reading } = world.results(runId)[0]!.found!;
-  await world.edits.bind({ hwId: mac(1), name: "Pole 1", group: world.group, defaults, reading });
+  await world.edits.bind({
+    ...world.results(runId)[0]!.found,
+    hwId: mac(1),
+    name: "Pole 1",
+    group: world.group,
+  });
   await world.clock.until(() => world.isIdle);
 }
 

@@ -5,7 +5,7 @@ import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import { WHOLE_SITE } from "../../src/Lamps/Target";
 import { describeFinding } from "../../src/Wording/StatusText";
 import { DUSK, EVENING, mac } from "../support/samples";
-import { World } from "../support/World";
+import { STAND_IN, World } from "../support/World";
 
 const checkPole = (world: World) => world.ended(world.lamps.check(world.device(1).id));
 const unjudged = (world: World) => unjudgedParts(world.site, world.device(1));
@@ -29,8 +29,12 @@ describe("a battery", () => {
     [{ batteryV: 11.33 }, ["Low battery, 11.33 V"]],
     [{ batteryV: 13.8, loadedBatteryV: 11.34 }, []],
     [SAGGING, ["Low battery, 13.80 V at rest, 10.20 V under load"]],
-    [{ batteryV: 15.12 }, []],
-    [{ batteryV: 15.13 }, ["Battery too high, 15.13 V"]],
+    [{ batteryV: 15.45 }, []],
+    [{ batteryV: 15.84 }, []],
+    [{ batteryV: 15.85 }, ["Battery too high, 15.85 V"]],
+    [{ batteryV: 17, stuckLoad: true }, ["Battery too high, 17.00 V"]],
+    [{ ...SAGGING, stuckLoad: true }, ["Low battery, 10.20 V under load"]],
+    [{ batteryV: 13, loadedBatteryV: 12.4, stuckLoad: true }, []],
     [{ batteryV: 17 }, ["Battery too high, 17.00 V"]],
     [{ batteryV: 10.4, zeroCurrent: true }, ["Dark", "Low battery, 10.40 V"]],
   ])("with %j, between limits of 10.8 V and 14.4 V, gives %j", async (setup, findings) => {
@@ -70,11 +74,65 @@ describe("a battery", () => {
     expect([await checkPole(world), world.faults(1)]).toEqual([["ok"], []]);
   });
 
-  test("that was too high is cleared by a good reading", async () => {
-    const world = await checkedLamp({ batteryV: 17 });
+  test("that was too high is cleared only with the lamp off, and a check that cannot says so", async () => {
+    const world = await checkedLamp({ batteryV: 17, loadedBatteryV: 14 });
+    await checkPole(world);
+    await world.ended(world.lamps.readData(world.group));
+    expect(row(world)).toEqual(["Battery too high, 17.00 V, only a check with the lamp off can clear it"]);
     world.set(1, { batteryV: 13.8 });
+    await world.clock.advance(31_000);
     await world.ended(world.lamps.readData(world.group));
     expect(world.faults(1)).toEqual([]);
+  });
+
+  test.each([{}, { measuresCurrent: false }])(
+    "that a reading found low under load (%j) outlasts every other reading",
+    async (setup) => {
+      const world = await World.holding(EVENING, 1);
+      world.set(1, { ...SAGGING, ...setup });
+      await world.ended(world.lamps.identify(mac(1)));
+      for (const change of [{}, { loadedBatteryV: 12.4 }, { stuckLoad: true }]) {
+        world.set(1, change);
+        await world.ended(world.lamps.readData(world.group));
+        expect(world.faults(1)).toEqual(["lowBattery"]);
+        await world.clock.advance(60_000);
+      }
+      await checkPole(world);
+      expect(world.faults(1)).toEqual([]);
+    },
+  );
+
+  test("that was low at rest leaves the list with a check at night, once it is replaced", async () => {
+    const world = await checkedLamp({ batteryV: 10.4 });
+    world.set(1, { batteryV: 12.6, stuckLoad: true });
+    expect([await checkPole(world), world.faults(1), unjudged(world)]).toEqual([["ok"], [], []]);
+  });
+
+  test("on a controller with no meter is under load for as long as the app has lit its lamp", async () => {
+    const { protocol } = STAND_IN;
+    const decodeReply: typeof protocol.decodeReply = (command, frames) => ({
+      ...protocol.decodeReply(command, frames),
+      loadW: null,
+    });
+    const world = await World.holding(EVENING, 1, {
+      controllers: { ...STAND_IN, protocol: { ...protocol, decodeReply } },
+    });
+    world.set(1, { batteryV: 17, loadedBatteryV: 14, measuresCurrent: false });
+    for (let times = 0; times < 2; times++) await checkPole(world);
+    expect(world.faults(1)).toEqual(["batteryTooHigh"]);
+    world.set(1, { batteryV: 13 });
+    await world.clock.advance(31_000);
+    await checkPole(world);
+    expect(world.faults(1)).toEqual([]);
+  });
+
+  test("has no figure at rest if its lamp was lit when it was bound", async () => {
+    const world = await World.holding(EVENING, 0);
+    world.street.load([{ hwId: mac(1), batteryV: 17, loadedBatteryV: 14 }]);
+    await world.ended(world.lamps.identify(mac(1)));
+    await world.bind(1);
+    const { batteryAtRest, batteryUnderLoad, batteryCharge } = world.site.verdicts.get(mac(1))!;
+    expect([batteryAtRest, batteryCharge, batteryUnderLoad?.figure]).toEqual([undefined, undefined, 14]);
   });
 
   test("is judged by the cut-off of each check, so the finding goes when a wrong one is corrected", async () => {

@@ -70,7 +70,7 @@ describe.each([
       await world.clock.until(() => world.isIdle, 200_000);
       expect(world.walks.finishQuestion(WHOLE_SITE).likelyWalkedPastIds).toEqual([]);
       expectAllElse();
-      const unjudged = canBeTested ? (/readDefaults|readData/.test(command) ? ["battery"] : []) : ["light"];
+      const unjudged = canBeTested ? (command === "readDefaults" ? ["battery"] : []) : ["light"];
       expect(unjudgedParts(world.site, world.device(1))).toEqual(unjudged);
       const [row] = await readWorkbook((await world.files.reportFile(WHOLE_SITE)).bytes);
       const isOwed = WRITES.includes(command) && command !== "meshLeave";

@@ -1,7 +1,7 @@
 import { choose } from "../../src/Edits/ChoiceEdits";
 import { bindDevice, moveDevice } from "../../src/Edits/DeviceEdits";
 import { createGroup } from "../../src/Edits/GroupEdits";
-import { judgeBatteryAtRest, judgeTest, recordCheck } from "../../src/Edits/HealthEdits";
+import { judgeBattery, judgeLight, recordCheck } from "../../src/Edits/HealthEdits";
 import { addLogEntry, addReading, addTestResult, saveDefaults } from "../../src/Edits/HistoryEdits";
 import { recordDrift, recordHeld, recordSync } from "../../src/Edits/ObservationEdits";
 import {
@@ -65,8 +65,14 @@ export function fillSite(draft: SiteDraft, lamps: number, groups: number, name =
         : ({ verdict: "pass", peakCurrentA: 2.345, batteryV: 12.41 } as const);
     for (let count = 0; count < KEPT_TESTS; count++)
       addTestResult(draft, id, { startedAt: draft.now, ...test });
-    judgeBatteryAtRest(draft, mac(n), measured.batteryV, defaults);
-    judgeTest(draft, draft.device(id), test);
+    const reading = { volts: measured.batteryV, isUnderLoad: false };
+    judgeBattery(
+      draft,
+      mac(n),
+      { reading, test: { volts: test.batteryV, isUnderLoad: test.verdict === "pass" } },
+      defaults,
+    );
+    judgeLight(draft, mac(n), test);
     recordCheck(draft, mac(n), draft.now);
     for (const command of ["timeSchedule", "readSettings"] as const)
       addLogEntry(draft, draft.device(id), { command, status: "ok", error: null });

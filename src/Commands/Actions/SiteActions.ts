@@ -16,7 +16,7 @@ import type { Found } from "../LampResult";
 /** A group, none, or a new one, which starts with the settings of `modelId`. */
 export type Destination = { id: string } | { newName: string; modelId?: string } | null;
 
-interface Binding extends Pick<Found, "defaults" | "reading"> {
+interface Binding extends Pick<Found, "defaults" | "reading" | "battery"> {
   hwId: string;
   name: string;
   group: Destination;
@@ -35,7 +35,7 @@ export class SiteActions {
   ) {}
 
   /** The lamp then gets its group's settings and a whole check. A blank name is the suggested one. */
-  async bind({ hwId, name, group, defaults, reading }: Binding): Promise<Device> {
+  async bind({ hwId, name, group, defaults, reading, battery }: Binding): Promise<Device> {
     const device = await this.store.change((draft) => {
       const id = bindDevice(draft, hwId, name.trim() || suggestBinding(draft.site).name);
       if (defaults) saveDefaults(draft, draft.device(id), defaults);
@@ -44,7 +44,7 @@ export class SiteActions {
       return draft.device(id);
     });
     this.queue.withdraw([device]);
-    this.queue.start("check", [lampTarget(device.id)], [device], { defaults, reading });
+    this.queue.start("check", [lampTarget(device.id)], [device], { defaults, reading, battery });
     return device;
   }
 

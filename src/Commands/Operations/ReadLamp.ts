@@ -1,9 +1,9 @@
-import { judgeBatteryAtRest } from "../../Edits/HealthEdits";
 import { addReading, saveDefaults } from "../../Edits/HistoryEdits";
 import { plausibleDefaults, plausibleMeasurements } from "../../Lamps/LampReports";
 import { observationsOf } from "../../Lamps/Site";
 import type { LampContact } from "../LampContact";
 import type { SettingsContact } from "../SettingsContact";
+import { PASS_ABOVE_A, recordBattery } from "./TestLamp";
 
 async function readDefaults(lamp: LampContact): Promise<void> {
   const reply = await lamp.read("readDefaults");
@@ -17,15 +17,19 @@ async function readMeasurements(lamp: LampContact): Promise<void> {
   if (!reply) return;
   const reading = (lamp.found.reading = plausibleMeasurements(reply));
   lamp.recordSoon((draft, { id }) => addReading(draft, id, reading));
+  const { clock, litUntil } = lamp.setup;
+  const { batteryV: volts, loadW } = reading;
+  const wasLit = clock.monotonicMs() < (litUntil.get(lamp.connection.hwId) ?? -Infinity);
+  if (volts === null) return;
+  const isUnderLoad = loadW === null ? wasLit : loadW > PASS_ABOVE_A * volts;
+  lamp.found.battery = { ...lamp.found.battery, reading: { volts, isUnderLoad } };
 }
 
-/** A battery is judged by the limits that its lamp reports with it. What an earlier link found is not read again. */
+/** What an earlier link found is not read again. */
 export async function readLimitsAndData(lamp: LampContact): Promise<void> {
   if (!lamp.found.defaults) await readDefaults(lamp);
   if (!lamp.found.reading) await readMeasurements(lamp);
-  const { defaults, reading } = lamp.found;
-  if (defaults && reading)
-    lamp.recordSoon((draft, { hwId }) => judgeBatteryAtRest(draft, hwId, reading.batteryV, defaults));
+  recordBattery(lamp);
 }
 
 export async function readData(lamp: LampContact): Promise<void> {

@@ -1,7 +1,8 @@
-import { judgeTest } from "../../Edits/HealthEdits";
+import { judgeBattery, judgeLight } from "../../Edits/HealthEdits";
 import { addTestResult } from "../../Edits/HistoryEdits";
 import { plausible, type TestSample } from "../../Lamps/LampReports";
 import type { TestResult } from "../../Lamps/Records";
+import { verdictsOf } from "../../Lamps/Site";
 import { SECOND } from "../../Time/Clock";
 import type { LampContact } from "../LampContact";
 import { LampFailed, NO_ANSWER, type Failure } from "../LampResult";
@@ -18,10 +19,23 @@ const CURRENT_NOT_MEASURED: Failure = { status: "timeout", reason: "Current: Not
 
 /** Gives false if the lamp refuses or ignores it. */
 export async function lightLamp(lamp: LampContact): Promise<boolean> {
-  const { failure } = await lamp.send({ command: "startTest", seconds: LIT_SECONDS });
+  const { clock, litUntil } = lamp.setup;
+  // It may obey without an answer.
+  const onAttempt = (): unknown =>
+    litUntil.set(lamp.connection.hwId, clock.monotonicMs() + LIT_SECONDS * SECOND + TRAVEL_MS);
+  const { failure } = await lamp.send({ command: "startTest", seconds: LIT_SECONDS }, { onAttempt });
   lamp.fail(failure);
-  if (!failure) lamp.found.litAt = lamp.setup.clock.monotonicMs();
+  if (!failure) lamp.found.litAt = clock.monotonicMs();
   return !failure;
+}
+
+/** By the limits that the lamp has just reported or, in a test that asks for none, by its last. */
+export function recordBattery(lamp: LampContact): void {
+  const { battery = {}, defaults } = lamp.found;
+  if (lamp.missed.has("readDefaults")) return;
+  lamp.recordSoon((draft, { id, hwId }) =>
+    judgeBattery(draft, hwId, battery, defaults ?? draft.site.defaults.get(id) ?? {}),
+  );
 }
 
 async function takeSample(lamp: LampContact): Promise<TestSample | undefined> {
@@ -70,11 +84,19 @@ async function measure(
 /** A check gives the work that can be done while a lamp is slow to light. It samples less, since each sample can be lost. */
 export async function testLamp(lamp: LampContact, meanwhile?: () => Promise<unknown>): Promise<void> {
   const startedAt = new Date(lamp.setup.clock.now()).toISOString();
-  const keep = (measured: Measured = { verdict: "timeout", peakCurrentA: 0 }): void =>
-    lamp.recordSoon((draft, device) => {
-      addTestResult(draft, device.id, { startedAt, ...measured });
-      judgeTest(draft, device, measured);
+  const keep = (measured: Measured = { verdict: "timeout", peakCurrentA: 0 }): void => {
+    lamp.recordSoon((draft, { id, hwId }) => {
+      addTestResult(draft, id, { startedAt, ...measured });
+      judgeLight(draft, hwId, measured);
     });
+    if (measured.batteryV === undefined) return;
+    // A dark lamp puts no load on its battery. One without a meter is taken to have lit, unless it is known to be dark.
+    const wasDark = verdictsOf(lamp.setup.store.site, lamp.connection.hwId).light?.isFault;
+    const isUnderLoad = measured.verdict === "timeout" ? !wasDark : measured.verdict === "pass";
+    const test = { volts: measured.batteryV, isUnderLoad };
+    lamp.found.battery = { ...lamp.found.battery, test };
+    recordBattery(lamp);
+  };
   try {
     if (!(await lightLamp(lamp)))
       return lamp.missed.get("startTest")?.status === "timeout" ? keep() : undefined;

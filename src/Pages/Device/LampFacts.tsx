@@ -54,15 +54,14 @@ function batteryFact(label: string, verdict: Verdict): Fact {
 
 /** A reading is not judged unless the lamp has told both a voltage and its cut-off. */
 function batteryFacts(site: Site, { id, hwId }: Device): Fact[] {
-  const { batteryAtRest, batteryUnderLoad } = verdictsOf(site, hwId);
+  const { batteryAtRest: atRest, batteryUnderLoad: underLoad } = verdictsOf(site, hwId);
   const reading = site.readings.get(id)?.[0];
-  const atRest: Fact =
-    reading && reading.takenAt > latest(batteryAtRest?.at)
-      ? ["Battery", `${volts(reading.batteryV)} · ${dateTime(reading.takenAt)}`]
-      : batteryAtRest
-        ? batteryFact("Battery", batteryAtRest)
-        : ["Battery", "Not read"];
-  return batteryUnderLoad ? [atRest, batteryFact("Under load", batteryUnderLoad)] : [atRest];
+  const isUnjudged = reading && reading.takenAt > latest(atRest?.at, underLoad?.at);
+  if (isUnjudged) return [["Battery", `${volts(reading.batteryV)} · ${dateTime(reading.takenAt)}`]];
+  return [
+    ...(atRest ? [batteryFact("Battery at rest", atRest)] : []),
+    ...(underLoad ? [batteryFact("Battery under load", underLoad)] : []),
+  ];
 }
 
 function healthFacts(site: Site, device: Device): Fact[] {

@@ -63,9 +63,8 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
       };
       setErrors(problems);
       if (!inspected || problems.name || problems.group) return;
-      const { defaults, reading } = inspected;
       const group = newName !== undefined ? { newName } : groupId === null ? null : { id: groupId };
-      const device = await siteActions.bind({ hwId, name, defaults, reading, group });
+      const device = await siteActions.bind({ ...inspected, hwId, name, group });
       leave(() => goOn(device));
     },
     (message) => setErrors({ save: message }),

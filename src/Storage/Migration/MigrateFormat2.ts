@@ -1,4 +1,4 @@
-import { millivoltsOverLimit } from "../../Lamps/LampHealth";
+import { isBatteryLow } from "../../Lamps/LampHealth";
 import type { Verdicts } from "../../Lamps/Observations";
 import { LIGHTING_SETTINGS, MODES, type Device, type Group, type Schedule } from "../../Lamps/Records";
 import {
@@ -77,7 +77,7 @@ function verdictsFrom({ findings }: OldLamp, checkedAt: string | undefined): Ver
   if (test)
     verdicts.light = { isFault: test.verdict === "fail", at: test.startedAt, figure: test.peakCurrentA };
   if (battery && batteryCutOffV) {
-    const isFault = millivoltsOverLimit(battery.volts, batteryCutOffV) < 0;
+    const isFault = isBatteryLow(battery.volts, batteryCutOffV);
     verdicts.batteryAtRest = { isFault, at: battery.at, figure: battery.volts };
   }
   if (notAnsweringAt) verdicts.walkedPast = { isFault: true, at: notAnsweringAt };
