@@ -16,6 +16,8 @@ type Listener = (advertisement: Advertisement) => void;
 /** The app's one scan. It runs while anybody holds it, and comes back by itself after an obstacle. */
 export class SharedScan {
   readonly status = createStore<ScanStatus>(() => "idle");
+  /** Counts the times that an obstacle or the background has stopped it. */
+  pauses = 0;
   private readonly holders = new Set<{ onHeard: Listener }>();
   private inForeground = true;
   private mayAskPermission = false;
@@ -58,12 +60,12 @@ export class SharedScan {
   setForeground(inForeground: boolean): void {
     this.inForeground = inForeground;
     if (inForeground) this.startIfWanted();
-    else if (this.session) this.end("idle");
+    else if (this.session) this.pause("idle");
   }
 
   /** Also for an obstacle that a link met before the scan did. */
   block(obstacle: Obstacle): void {
-    this.end(this.isHeld ? obstacle : "idle");
+    this.pause(this.isHeld ? obstacle : "idle");
     this.cancelRetry = this.clock.after(RETRY_MS, () => this.startIfWanted());
   }
 
@@ -107,6 +109,11 @@ export class SharedScan {
       this.starting = false;
       this.mayAskPermission = false;
     }
+  }
+
+  private pause(status: ScanStatus): void {
+    this.pauses++;
+    this.end(status);
   }
 
   private end(status: ScanStatus): void {

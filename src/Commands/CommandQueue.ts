@@ -47,8 +47,8 @@ interface QueueSetup extends ContactSetup {
 
 /** The app's one queue, and the one owner of progress. It listens for the lamps of every run, and serves each as it is heard. */
 export class CommandQueue {
-  /** Told how far a walk has got with a lamp, before the lamp's progress shows it. */
-  onWalkOutcome: (walk: Run, hwId: string, outcome: WalkOutcome) => Promise<void> | void = () => undefined;
+  /** Told how far a run has got with a lamp, before the lamp's progress shows it. */
+  onWalkOutcome: (run: Run, hwId: string, outcome: WalkOutcome) => Promise<void> | void = () => undefined;
   /** When each lamp was last heard, on the listening clock, in the order in which they came into range. */
   private readonly heardAt = new Map<string, number>();
   private releaseScan?: Cancel;
@@ -113,8 +113,12 @@ export class CommandQueue {
     for (const { id } of this.setup.runs.running) this.stop(id);
   }
 
-  /** Waits for no more lamps, and lets those under way end. With `servesHeard`, also those in range. */
-  endWalk(walk: Run, { servesHeard = false } = {}): void {
+  /** Waits no more for lamps outside these targets, and lets those under way end. With `servesHeard`, also those in range. */
+  narrowWalk(walk: Run, targets: Target[], { servesHeard = false } = {}): void {
+    if (targets.length > 0) {
+      this.setup.runs.update(walk.id, { fields: { targets } });
+      return this.followSite();
+    }
     const left = unfinishedLamps(walk).filter(
       ({ lamp, stage, lastMiss }) =>
         stage === "waiting" && !(servesHeard && !lastMiss && isFresh(this.heardAt.get(lamp.hwId), this.now)),
@@ -316,8 +320,8 @@ export class CommandQueue {
   ): Promise<void> {
     const { hasAnswered } = connection;
     const { lamp } = progress;
-    const walk = this.runServing(runId, progress);
-    if (walk?.walks && result) await this.onWalkOutcome(walk, lamp.hwId, walkOutcomeOf(result, hasAnswered));
+    const served = this.runServing(runId, progress);
+    if (served && result) await this.onWalkOutcome(served, lamp.hwId, walkOutcomeOf(result, hasAnswered));
     const run = this.runServing(runId, progress);
     if (!run) return;
     const basis = basisOf(this.setup.store, run, lamp);

@@ -19,6 +19,7 @@ import { LiveTest, type LiveSample } from "./LiveTest";
 import type { Run } from "./Run";
 import { RunList } from "./RunList";
 import { upgradeHistories } from "../Storage/Migration/UpgradeHistory";
+import { recordUnchecked } from "../Edits/HealthEdits";
 
 interface EngineSetup extends Omit<StoreSetup, "keptSchedule"> {
   transport: LampTransport;
@@ -54,6 +55,8 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
     upgradeHistories(draft);
     repairSite(draft, loaded.damagedParts);
     closeInterruptedEntries(draft);
+    for (const [hwId, { awaitsCheck }] of [...draft.site.lampNotes])
+      if (awaitsCheck) recordUnchecked(draft, hwId);
   });
 
   const scan = new SharedScan(transport, clock);
@@ -83,7 +86,7 @@ export async function openEngine(setup: EngineSetup): Promise<Engine> {
     runs: runs.state,
     liveSample: liveTest.lastSample,
     lampActions: new LampActions(store, queue),
-    walkActions: new WalkActions({ store, queue, runs, pool, protocol }),
+    walkActions: new WalkActions({ store, queue, runs, pool, scan, protocol }),
     siteActions: new SiteActions(store, queue),
     fileActions: new FileActions(store, protocol.hwIdFormat),
     isLinked: (hwId) => pool.has(hwId),

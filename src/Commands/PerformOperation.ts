@@ -23,7 +23,10 @@ export async function performOperation(
   try {
     await lamp.connection.logIn();
     await OPERATIONS[operation].perform(lamp);
-    if (walks && lamp.forgetTimeouts()) await OPERATIONS[operation].perform(lamp);
+    // A walk asks once more for what timed out. If all was well without it, so it is if that is cut short.
+    const wasWell = !lamp.failure;
+    if (walks && lamp.forgetTimeouts())
+      await OPERATIONS[operation].perform(lamp).catch((error: unknown) => wasWell || Promise.reject(error));
     failure = lamp.failure;
     // Any contact brings out what a bound lamp holds, and delivers an owed leave. Neither is what the result is about.
     await lamp.settle([]).catch(() => undefined);

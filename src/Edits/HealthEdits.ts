@@ -1,8 +1,7 @@
 import { isBatteryLow, isBatteryTooHigh } from "../Lamps/LampHealth";
 import type { BatteryFigures, LampDefaults } from "../Lamps/LampReports";
 import type { VerdictKind } from "../Lamps/Observations";
-import { WALK_OUTCOMES, type Device, type TestResult, type WalkOutcome } from "../Lamps/Records";
-import { walkNoteOf } from "../Lamps/Round";
+import { type TestResult } from "../Lamps/Records";
 import { observationsOf, verdictsOf } from "../Lamps/Site";
 import type { SiteDraft } from "../Storage/SiteDraft";
 import { isTooFarAhead } from "../Time/Dates";
@@ -52,6 +51,7 @@ export function judgeLight(
 
 /** Dated by its start, so that each verdict that it gave is as late or later. */
 export function recordCheck(draft: SiteDraft, hwId: string, startedAt: string): void {
+  draft.editNotes(hwId, { awaitsCheck: undefined });
   draft.editVerdicts(hwId, {
     check: { isFault: false, at: startedAt },
     walkedPast: undefined,
@@ -61,6 +61,7 @@ export function recordCheck(draft: SiteDraft, hwId: string, startedAt: string): 
 
 /** It is Not checked yet until a check has run to its end. */
 export function recordUnchecked(draft: SiteDraft, hwId: string): void {
+  draft.editNotes(hwId, { awaitsCheck: undefined });
   judge(draft, hwId, "unchecked", true);
 }
 
@@ -72,16 +73,4 @@ export function recordWalkedPast(draft: SiteDraft, hwId: string): void {
   if (isTooFarAhead(observationsOf(site, hwId).answeredAt, context.now))
     draft.editObservations(hwId, { answeredAt: undefined });
   judge(draft, hwId, "walkedPast", true);
-}
-
-/** A lamp keeps the most that a round's walks have got from it. */
-export function noteWalkOutcome(draft: SiteDraft, hwId: string, outcome: WalkOutcome): void {
-  const before = walkNoteOf(draft.site, hwId, draft.context.now)?.outcome;
-  if (!before || WALK_OUTCOMES.indexOf(outcome) > WALK_OUTCOMES.indexOf(before))
-    draft.editNotes(hwId, { walk: { outcome, at: draft.now } });
-}
-
-/** Finish: none of the lamps counts as checked any more. */
-export function closeRound(draft: SiteDraft, lamps: Device[]): void {
-  for (const { hwId } of lamps) draft.editNotes(hwId, { walk: undefined });
 }

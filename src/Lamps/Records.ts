@@ -142,7 +142,7 @@ export const earlierSchedulesSchema = z.object({
 });
 export type EarlierSchedule = z.infer<typeof earlierSchedulesSchema>["replaced"][number];
 
-/** What a check on a walk came to, from the least to the most. `silent`: dialled, and it never answered. */
+/** What a check came to in a round, from the least to the most. `silent`: dialled, and it never answered. */
 export const WALK_OUTCOMES = ["heard", "silent", "answered", "checked"] as const;
 export type WalkOutcome = (typeof WALK_OUTCOMES)[number];
 
@@ -154,7 +154,10 @@ export const lampNotesSchema = z
     leaveSentAt: dateSchema,
     refusesReadBack: z.boolean(),
     lastFailure: z.object({ reason: z.string(), at: dateSchema }),
-    walk: z.object({ outcome: z.enum(WALK_OUTCOMES), at: dateSchema }),
+    /** Two checks have one `stretch` if a walk listened all the way between them. */
+    walk: z.object({ outcome: z.enum(WALK_OUTCOMES), at: dateSchema, stretch: z.string().optional() }),
+    /** A check that no walk will repeat is under way. If it is cut short, the lamp is Not checked yet. */
+    awaitsCheck: z.boolean(),
   })
   .partial();
 export type LampNotes = z.infer<typeof lampNotesSchema>;
@@ -205,6 +208,8 @@ export type LogEntry = z.infer<typeof logEntrySchema>;
 export const phoneNotesSchema = z
   .object({
     exportedAt: dateSchema,
+    /** By the id of the page's target: when its round began, and when a walk last went on with it. */
+    rounds: z.record(z.string(), z.object({ beganAt: dateSchema, walkedAt: dateSchema })),
     /** The parts of the stored data that were found damaged, until the user has taken note. */
     damagedParts: z.array(z.string()),
   })

@@ -3,6 +3,7 @@ import { COLLECTIONS, type Site } from "../Lamps/Site";
 import { phoneTimeOf, type Clock } from "../Time/Clock";
 import { idsErasedBy, type JournalState } from "./Journal";
 import { readOlderFormat } from "./Migration/ReadOlderFormat";
+import { withRoundDates } from "./Migration/UpgradeRound";
 import { continuationsIn, journalEntriesIn, olderKeysIn, readJournaled } from "./ReadJournaled";
 import { readValues, type KeyValueStore, type StorageKeys } from "./StorageKeys";
 import { StoredTables, type StoredPart } from "./StoredTables";
@@ -31,7 +32,7 @@ export async function loadSite(storage: KeyValueStore, keys: StorageKeys, clock:
   const isLive = (entry: number): boolean =>
     range !== undefined && entry >= range.first && entry <= range.last;
   return {
-    site,
+    site: withRoundDates(site),
     damagedParts,
     journal: {
       range,

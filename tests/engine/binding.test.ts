@@ -58,11 +58,28 @@ describe("binding", () => {
   test("a lamp that has gone out of range is finished by a walk", async () => {
     const world = await newController({ reachable: false });
     await world.bind(1);
-    expect([world.words(), world.faults(1)]).toEqual([["Waiting"], []]);
+    expect([world.words(), world.faults(1)]).toEqual([["Waiting"], ["notCheckedYet"]]);
     await world.restart();
     world.set(1, { reachable: true });
     await world.ended(world.walks.updateAsIWalk([world.group]));
     expect([world.words(), world.holds(1)]).toEqual([["Confirmed"], EVENING]);
+  });
+
+  test.each<[string, (world: World) => unknown]>([
+    ["leaves range", (world) => world.set(1, { reachable: false })],
+    ["taps Stop", (world) => world.engine.queue.stopAll()],
+    ["closes the app", (world) => world.restart()],
+  ])("a dark lamp leaves it Not checked yet if the user %s during its test", async (_, cutShort) => {
+    const world = await newController({ zeroCurrent: true });
+    await world.edits.bind({ hwId: mac(1), name: "Pole 1", group: world.group });
+    await world.clock.until(() => world.got(1).includes("readTest"));
+    expect(world.faults(1)).toEqual([]);
+    await cutShort(world);
+    await world.clock.advance(20_000);
+    expect(world.faults(1)).toEqual(["notCheckedYet"]);
+    world.set(1, { reachable: true });
+    await world.check();
+    expect(world.faults(1)).toEqual(["dark"]);
   });
 
   test("a controller again cancels the leave that it was owed", async () => {

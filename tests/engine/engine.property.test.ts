@@ -88,7 +88,15 @@ test("every action of the engine is a move", async () => {
   );
   const partsOfOthers = [
     ...["constructor", "planImport", "finishQuestion", "lampsThatCannotBeRead", "chooseAndWrite"],
-    ...["checkingWalks", "isAllChecked", "countTowardsRound", "isMovedElsewhere", "startLeave"],
+    ...[
+      "walk",
+      "isAnsweringWalk",
+      "endRound",
+      "listChecksCutShort",
+      "countTowardsRound",
+      "isMovedElsewhere",
+      "startLeave",
+    ],
   ];
   expect(actions.filter((name) => !(name in ACTIONS) && !partsOfOthers.includes(name))).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import { readFileSync } from "node:fs";
 
-import { roundOf } from "../../src/Lamps/Round";
 import { COLLECTION_SCHEMAS, COLLECTIONS, phoneNotesOf } from "../../src/Lamps/Site";
 import { meshIdOf } from "../../src/Protocol/StandIn/Requests";
 import { encodeList } from "../../src/Storage/ChecksummedList";
@@ -139,7 +138,7 @@ describe("stored data of format 2 with a paused round", () => {
       expect.any(Number),
       expect.any(Number),
     ]);
-    const { unchecked } = roundOf(world.site, [...world.site.devices.values()], world.clock.now());
+    const { unchecked } = world.round();
     expect(polesOf(world).filter((n) => !unchecked.includes(world.device(n)))).toEqual([1, 2, 3, 6, 7, 8]);
   });
 
@@ -312,7 +311,7 @@ test("stored data of format 3 opens whole, with its round, findings and last Sav
     "No schedule",
     "Waiting",
   ]);
-  expect(roundOf(world.site, [...world.site.devices.values()], world.clock.now()).unchecked).toHaveLength(2);
+  expect(world.round().unchecked).toHaveLength(2);
   await world.ended(world.lamps.undoLastSave(world.device(1).groupId!));
   expect([world.holds(1), world.holds(4)]).toEqual([DUSK, DUSK]);
 });

@@ -108,12 +108,57 @@ describe("Finish", () => {
     expect([await world.ended(runId), world.faults(1), checked(world)]).toEqual([["failed"], ["dark"], []]);
   });
 
-  test("covers only the lamps of its page", async () => {
+  test("of a group ends neither the site's count nor its walk", async () => {
     const world = await World.holding(EVENING, 6, undefined, 2);
-    await walkPast(world, [1, 2, 4, 6]);
+    world.set(5, { zeroCurrent: true });
+    await walkPast(world, [1, 2, 4]);
     expect(ticked(world, world.group)).toEqual([]);
     await world.finish(world.group);
-    expect([checked(world), listed(world)]).toEqual([[4, 6], []]);
+    expect([checked(world), listed(world), world.round(world.group).since]).toEqual([
+      [1, 2, 4],
+      [],
+      undefined,
+    ]);
+    world.set(5, { reachable: true });
+    await world.clock.advance(15_000);
+    expect([checked(world), listed(world)]).toEqual([[1, 2, 4, 5], [5]]);
+  });
+
+  test("of one of two groups leaves the other's walk", async () => {
+    const world = await World.holding(EVENING, 4, undefined, 2);
+    for (const id of world.groupIds) await walkPast(world, [1, 3], groupTarget(id));
+    await world.finish(world.group);
+    for (const n of [2, 4]) world.set(n, { reachable: true });
+    await world.clock.advance(15_000);
+    expect([tests(world), world.isIdle]).toEqual([[1, 0, 1, 1], true]);
+  });
+
+  test.each<[string, (world: World, isOn: boolean) => unknown]>([
+    ["a phone call", (world, isOn) => world.engine.setForeground(isOn)],
+    ["Bluetooth", (world, isOn) => world.street.setPhone({ bluetooth: isOn ? "on" : "off" })],
+    ["Stop", (world, isOn) => (isOn ? world.walks.checkAsIWalk(WHOLE_SITE) : world.engine.queue.stopAll())],
+  ])("ticks no pole that was passed while %s had stopped the listening", async (_, listen) => {
+    const world = await World.holding(EVENING, 8);
+    await walkPast(world, [1]);
+    await listen(world, false);
+    await world.clock.advance(5000);
+    for (const n of [5, 7]) world.set(n, { reachable: true });
+    await listen(world, true);
+    await world.clock.advance(15_000);
+    expect([checked(world), ticked(world)]).toEqual([[1, 5, 7], [6]]);
+  });
+
+  test("leaves a dark lamp whose test then loses its link as Not checked yet", async () => {
+    const world = await World.holding(EVENING, 2);
+    world.set(1, { zeroCurrent: true });
+    world.set(2, { reachable: false });
+    await world.walks.checkAsIWalk(WHOLE_SITE);
+    await world.clock.until(() => world.got(1).includes("readTest"));
+    await world.finish();
+    expect(listed(world)).toEqual([]);
+    world.set(1, { reachable: false });
+    await world.clock.until(() => world.isIdle);
+    expect(world.faults(1)).toEqual(["notCheckedYet"]);
   });
 });
 
@@ -227,7 +272,43 @@ describe("a round", () => {
     expect([checked(world), world.holds(1)]).toEqual([[1], DUSK]);
   });
 
-  test("counts neither Check this pole nor the check that ends a binding", async () => {
+  test("of the site counts a group that was checked from its own page", async () => {
+    const world = await World.holding(EVENING, 6, undefined, 2);
+    world.engine.queue.stop(await walkPast(world, [1, 4]));
+    await world.ended(walkPast(world, [1, 2, 3], world.group));
+    expect([checked(world), tests(world)]).toEqual([
+      [1, 2, 3, 4],
+      [1, 1, 1, 1, 0, 0],
+    ]);
+    await world.ended(walkPast(world, [1, 2, 3], world.group));
+    expect([checked(world), tests(world)]).toEqual([
+      [1, 2, 3, 4],
+      [2, 2, 2, 1, 0, 0],
+    ]);
+  });
+
+  test("that was stopped counts Check this pole, and ends with the last one", async () => {
+    const world = await World.holding(EVENING, 3);
+    world.engine.queue.stop(await walkPast(world, [1]));
+    for (const n of [2, 3]) world.set(n, { reachable: true });
+    await world.ended(world.lamps.check(world.device(2).id));
+    expect(checked(world)).toEqual([1, 2]);
+    await world.ended(world.lamps.check(world.device(3).id));
+    expect([checked(world), world.walks.endedRounds.getState()[""]]).toEqual([
+      [],
+      expect.objectContaining({ total: 3, unchecked: [] }),
+    ]);
+  });
+
+  test("does not come back next month with Check this pole", async () => {
+    const world = await World.holding(EVENING, 2);
+    await walkPast(world, [1]);
+    await daysLater(world, 5);
+    await world.ended(world.lamps.check(world.device(1).id));
+    expect(checked(world)).toEqual([]);
+  });
+
+  test("is begun neither by Check this pole nor by the check that ends a binding", async () => {
     const world = await World.open(2);
     world.group = groupTarget(await world.edits.createGroup("Harbour"));
     for (const n of [1, 2]) await world.bind(n);

@@ -12,7 +12,6 @@ import { roundOf } from "../../src/Lamps/Round";
 import { devicesByHwId, logOfLamp, notesOf, observationsOf } from "../../src/Lamps/Site";
 import {
   groupTarget,
-  lampsOf,
   lampTarget,
   WHOLE_SITE,
   type GroupOrLamp,
@@ -210,7 +209,7 @@ export class World {
   }
 
   round(target: GroupOrSite = WHOLE_SITE) {
-    return roundOf(this.site, lampsOf(this.site, [target]), this.engine.store.context.now);
+    return roundOf(this.site, target, this.engine.store.context.now);
   }
 
   /** Waits for the run's end and for its links to close, and gives each lamp's status. */

@@ -90,7 +90,7 @@ export class LampActions {
     return this.queue.start("update", [lampTarget(deviceId)]);
   }
 
-  /** "Check this pole". It counts towards no round. */
+  /** "Check this pole". It starts no round, but counts in one. */
   check(deviceId: string): number {
     return this.queue.start("check", [lampTarget(deviceId)]);
   }

@@ -41,6 +41,7 @@ export class SiteActions {
       if (defaults) saveDefaults(draft, draft.device(id), defaults);
       if (reading) addReading(draft, id, reading);
       moveDevice(draft, id, groupIdOf(draft, group));
+      draft.editNotes(hwId, { awaitsCheck: true });
       return draft.device(id);
     });
     this.queue.withdraw([device]);

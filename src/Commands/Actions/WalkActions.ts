@@ -1,12 +1,31 @@
-import { closeRound, noteWalkOutcome, recordWalkedPast } from "../../Edits/HealthEdits";
+import { createStore } from "zustand/vanilla";
+
+import type { SharedScan } from "../../Bluetooth/SharedScan";
+import { recordUnchecked, recordWalkedPast } from "../../Edits/HealthEdits";
 import { orderEverything } from "../../Edits/Orders";
+import { walkRound, closeRound, noteWalkOutcome } from "../../Edits/RoundEdits";
 import { isUnsettled, lampNeeds } from "../../Lamps/LampNeeds";
+import { type MapIndex, indexOf } from "../../Lamps/Maps";
 import { sortByName } from "../../Lamps/Names";
 import { mayBeSentUnread } from "../../Lamps/OverwriteRules";
-import { SETTINGS, type Device, type WalkOutcome } from "../../Lamps/Records";
-import { countsAsChecked, likelyWalkedPast, roundOf, walkNoteOf } from "../../Lamps/Round";
-import { devicesByHwId, notesOf, verdictsOf } from "../../Lamps/Site";
-import { includesLamp, lampsOf, type GroupOrSite, type Target } from "../../Lamps/Target";
+import { SETTINGS, type Device, type LampNotes, type WalkOutcome } from "../../Lamps/Records";
+import {
+  countsAsChecked,
+  likelyWalkedPast,
+  openRounds,
+  roundOf,
+  type RoundProgress,
+} from "../../Lamps/Round";
+import { devicesByHwId, verdictsOf, type Site } from "../../Lamps/Site";
+import {
+  groupTarget,
+  includesLamp,
+  lampsOf,
+  sameTarget,
+  WHOLE_SITE,
+  type GroupOrSite,
+  type Target,
+} from "../../Lamps/Target";
 import type { LampProtocol } from "../../Protocol/LampProtocol";
 import type { SiteStore } from "../../Storage/SiteStore";
 import type { CommandQueue } from "../CommandQueue";
@@ -20,6 +39,7 @@ interface WalkSetup {
   queue: CommandQueue;
   runs: RunList;
   pool: ConnectionPool;
+  scan: SharedScan;
   protocol: LampProtocol;
 }
 
@@ -33,33 +53,39 @@ export interface FinishQuestion {
   checkedAt: ReadonlyMap<string, string | undefined>;
 }
 
+const AWAITING_CHECK: MapIndex<LampNotes, string[]> = {
+  partOf: (notes) => notes?.awaitsCheck,
+  build: (notes) => [...notes].flatMap(([hwId, { awaitsCheck }]) => (awaitsCheck ? hwId : [])),
+};
+
 /** Finishing a street on foot: updating its lamps, or checking them. */
 export class WalkActions {
+  /** By the id of the page's target: how its round ended, until the next run starts. */
+  readonly endedRounds = createStore<Record<string, RoundProgress>>(() => ({}));
+
   constructor(private readonly setup: WalkSetup) {
     setup.queue.onWalkOutcome = (...outcome) => this.countTowardsRound(...outcome);
+    setup.runs.state.subscribe(([newest], before) => {
+      if (newest && before.every(({ id }) => id < newest.id)) this.endedRounds.setState({}, true);
+      this.listChecksCutShort();
+    });
   }
 
   updateAsIWalk(targets: Target[]): number {
     return this.setup.queue.walk("update", targets);
   }
 
-  /** It skips the lamps that count as checked, unless they all do. */
   async checkAsIWalk(target: GroupOrSite): Promise<number> {
-    if (this.isAllChecked([target]))
-      await this.setup.store.record((draft) => closeRound(draft, lampsOf(draft.site, [target])));
+    await this.setup.store.record((draft) => walkRound(draft, target));
     return this.setup.queue.walk("check", [target]);
   }
 
   finishQuestion(target: GroupOrSite): FinishQuestion {
     const { site, context } = this.setup.store;
-    const lamps = lampsOf(site, [target]);
-    const isAnswering = ({ hwId }: Device): boolean =>
-      this.checkingWalks().some((walk) => walk.lamps.get(hwId)?.stage === "sending") &&
-      this.setup.pool.hasAnswered(hwId);
     const unchecked = sortByName(
-      roundOf(site, lamps, context.now).unchecked.filter((lamp) => !isAnswering(lamp)),
+      roundOf(site, target, context.now).unchecked.filter((lamp) => !this.isAnsweringWalk(lamp)),
     );
-    const likely = new Set(likelyWalkedPast(site, lamps, context.now));
+    const likely = new Set(likelyWalkedPast(site, target, context.now));
     return {
       target,
       unchecked,
@@ -70,15 +96,19 @@ export class WalkActions {
 
   /** Only the lamps that the user walked past become Not answering. A check under way goes on to its end. */
   async finishRound({ target, checkedAt }: FinishQuestion, walkedPastIds: string[]): Promise<void> {
-    const { store, queue } = this.setup;
-    const lamps = lampsOf(store.site, [target]);
-    for (const walk of this.checkingWalks())
-      if (lamps.some((device) => includesLamp(walk.targets, device))) queue.endWalk(walk);
+    const { store } = this.setup;
     await store.change((draft) => {
       for (const { id, hwId } of walkedPastIds.flatMap((each) => draft.site.devices.get(each) ?? []))
         if (verdictsOf(draft.site, hwId).check?.at === checkedAt.get(id)) recordWalkedPast(draft, hwId);
-      closeRound(draft, lampsOf(draft.site, [target]));
+      for (const device of roundOf(draft.site, target, draft.context.now).unchecked)
+        if (this.isAnsweringWalk(device)) draft.editNotes(device.hwId, { awaitsCheck: true });
     });
+    await this.endRound(target);
+  }
+
+  /** For a pole that gave Check this pole no answer. */
+  listAsNotAnswering({ hwId }: Device): Promise<void> {
+    return this.setup.store.change((draft) => recordWalkedPast(draft, hwId));
   }
 
   /** The lamps that cannot report their settings, and that this work would have to overwrite unseen. */
@@ -107,34 +137,54 @@ export class WalkActions {
     );
   }
 
-  private checkingWalks(): Run[] {
-    return this.setup.runs.all.filter((run) => run.operation === "check" && isActiveWalk(run));
+  private get walk(): Run | undefined {
+    return this.setup.runs.all.find((run) => run.operation === "check" && isActiveWalk(run));
   }
 
-  private isAllChecked(targets: Target[]): boolean {
-    const { site, context } = this.setup.store;
-    const lamps = lampsOf(site, targets);
-    // The first test spares a long street the second, which reads dates.
-    return (
-      lamps.every(({ hwId }) => notesOf(site, hwId).walk) &&
-      lamps.every((device) => countsAsChecked(site, device, context.now))
-    );
+  private isAnsweringWalk({ hwId }: Device): boolean {
+    return this.walk?.lamps.get(hwId)?.stage === "sending" && this.setup.pool.hasAnswered(hwId);
   }
 
-  /** A walk that leaves no lamp unchecked finishes itself. */
-  private async countTowardsRound(
-    { operation, targets }: Run,
-    hwId: string,
-    outcome: WalkOutcome,
-  ): Promise<void> {
+  /** A group's end leaves the walk, and the round, of the site and of other groups. */
+  private async endRound(target: GroupOrSite, options?: { servesHeard: boolean }): Promise<void> {
     const { store, queue } = this.setup;
-    if (operation !== "check" || (outcome === "heard" && walkNoteOf(store.site, hwId, store.context.now)))
-      return;
-    await store.record(
-      (draft) => devicesByHwId(draft.site).has(hwId) && noteWalkOutcome(draft, hwId, outcome),
+    const { walk } = this;
+    const others = walk?.targets.filter((each) => target.kind !== "site" && !sameTarget(each, target)) ?? [];
+    if (walk) queue.narrowWalk(walk, others, options);
+    this.endedRounds.setState({ [target.id]: roundOf(store.site, target, store.context.now) });
+    await store.record((draft) => closeRound(draft, target));
+  }
+
+  private listChecksCutShort(): void {
+    const { store, runs } = this.setup;
+    const cutShort = ({ lampNotes }: Site): string[] =>
+      indexOf(lampNotes, AWAITING_CHECK).filter(
+        (hwId) =>
+          !runs.all.some(
+            ({ operation, lamps }) =>
+              operation === "check" && (lamps.get(hwId)?.stage ?? "ended") !== "ended",
+          ),
+      );
+    if (cutShort(store.site).length > 0)
+      void store.record((draft) => cutShort(draft.site).forEach((hwId) => recordUnchecked(draft, hwId)));
+  }
+
+  /** A check that leaves no lamp of a round unchecked finishes it. */
+  private async countTowardsRound({ operation }: Run, hwId: string, outcome: WalkOutcome): Promise<void> {
+    const { store, scan } = this.setup;
+    const device = devicesByHwId(store.site).get(hwId);
+    if (operation !== "check" || !device) return;
+    const rounds = openRounds(store.site, store.context.now);
+    const pages = [...(device.groupId ? [groupTarget(device.groupId)] : []), WHOLE_SITE].filter(
+      ({ id }) => id in rounds,
     );
-    if (outcome !== "checked" || !this.isAllChecked(targets)) return;
-    for (const walk of this.checkingWalks()) queue.endWalk(walk, { servesHeard: true });
-    await store.record((draft) => closeRound(draft, lampsOf(draft.site, targets)));
+    const isOnWalk = this.walk && includesLamp(this.walk.targets, device);
+    const stretch = isOnWalk ? `${rounds[pages[0]?.id ?? ""]?.walkedAt} ${scan.pauses}` : undefined;
+    await store.record(
+      (draft) => draft.site.devices.has(device.id) && noteWalkOutcome(draft, hwId, outcome, stretch),
+    );
+    for (const page of outcome === "checked" ? pages : [])
+      if (roundOf(store.site, page, store.context.now).unchecked.length === 0)
+        await this.endRound(page, { servesHeard: true });
   }
 }

@@ -13,12 +13,10 @@ import {
 } from "../../Commands/Run";
 import { summarizeRun } from "../../Commands/RunSummary";
 import type { Knowledge } from "../../Lamps/Choices";
-import { roundOf } from "../../Lamps/Round";
-import { lampsOf } from "../../Lamps/Target";
 import { announce } from "../../Platform/ScreenReader";
 import { useKeyboardShown } from "../../Platform/useKeyboardShown";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useLampContext, useObstacle, useSite } from "../../Providers/EngineState";
+import { useObstacle, useSite } from "../../Providers/EngineState";
 import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import { nameOfTargets } from "../../Wording/Phrases";
@@ -34,13 +32,7 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
   const { queue } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
-  const { now } = useLampContext();
-  // A round counts the lamps that it did before a Stop or a restart too.
-  const { total, unchecked } =
-    run.operation === "check" && run.walks
-      ? roundOf(site, lampsOf(site, run.targets), now)
-      : { total: run.lamps.size, unchecked: unfinishedLamps(run) };
-  const progress = { done: total - unchecked.length, total };
+  const progress = { done: run.lamps.size - unfinishedLamps(run).length, total: run.lamps.size };
   return (
     <Card style={[styles.bar, { borderColor: usePalette().lamplight }]}>
       <HorizontalStack>
@@ -50,11 +42,7 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
             {OPERATIONS[run.operation].title + (others > 0 ? ` and ${others} more` : "")}
           </ThemedText>
           <ThemedText kind="detail" tone={obstacle ? "amber" : "faint"} numberOfLines={2}>
-            {obstacle
-              ? `Paused: ${OBSTACLE_TEXTS[obstacle].title}`
-              : [`${progress.done}/${progress.total} done`, nameOfTargets(site, run.targets)]
-                  .filter(Boolean)
-                  .join(" · ")}
+            {obstacle ? `Paused: ${OBSTACLE_TEXTS[obstacle].title}` : nameOfTargets(site, run.targets)}
           </ThemedText>
           <ProgressBar {...progress} />
         </VerticalStack>

@@ -20,7 +20,7 @@ export class LampLedger {
   readonly spans = {} as Record<JudgedSetting, Span[]>;
   /** By setting and value: the first date at which any phone had chosen it for this lamp. */
   private readonly firstChosen = new Map<string, number>();
-  /** What it has been at some time: its faults, "dark", "flat", "away", "slow", "swapped", "travel" and "walkedPast". */
+  /** What it has been at some time: its faults, the troubles of `noteTroubles`, "swapped", "cutShort" and "walkedPast". */
   readonly troubles = new Set<string>();
   /** Until when something other than a phone's own fault could keep it from answering. */
   troubledUntil = -Infinity;
@@ -30,9 +30,9 @@ export class LampLedger {
   boundAt = 0;
   /** When some phone last dropped its records of it. */
   forgottenAt = -Infinity;
-  private wasThere = new Set<string | false>();
   /** When some phone last stored that it was about to send it a setting. */
   unansweredAt = -Infinity;
+  private states: Record<string, unknown> = {};
   appliesLastWriteAt = -Infinity;
   settled: Pick<SimulatedLamp, "memory" | "aheadOfUtcMs">;
 
@@ -89,19 +89,26 @@ export class LampLedger {
   }
 
   noteTroubles(now: number) {
-    const { fault, reachable, zeroCurrent, batteryV, applyDelayMs } = this.real;
+    const { fault, reachable, zeroCurrent, batteryV, loadedBatteryV, applyDelayMs, refuses, ignores } =
+      this.real;
+    const isFlat = Math.min(batteryV, loadedBatteryV ?? batteryV) < 11;
     const present = [
       fault,
       !reachable && "away",
       zeroCurrent && "dark",
-      batteryV < 11 && "flat",
+      isFlat && "flat",
+      batteryV > 16 && "overcharged",
       applyDelayMs > 1000 && "slow",
+      refuses.length > 0 && "refuse",
+      (!this.real.readsBack || [...refuses, ...ignores].includes("readSettings")) && "unreadable",
     ];
     for (const trouble of present) if (trouble) this.troubles.add(trouble);
-    for (const [kind, isThere] of Object.entries({ dark: zeroCurrent, lowBattery: batteryV < 11 }))
-      if (!isThere || !this.wasThere.has(kind)) this.soundAt.set(kind, now);
-    this.wasThere = new Set([zeroCurrent && "dark", batteryV < 11 && "lowBattery"]);
-    if (fault || !reachable) this.troubledUntil = Infinity;
+    // A battery that is changed for another bad one is a repair all the same.
+    const states = { dark: zeroCurrent, lowBattery: isFlat && batteryV, batteryTooHigh: batteryV > 16 };
+    for (const [kind, state] of Object.entries(states))
+      if (!state || this.states[kind] !== state) this.soundAt.set(kind, now);
+    this.states = states;
+    if (fault || !reachable || ignores.length > 0) this.troubledUntil = Infinity;
     else this.troubledUntil = Math.min(this.troubledUntil, now);
   }
 

@@ -2,7 +2,7 @@ import type { World } from "../World";
 import { ChoiceLedger } from "./ChoiceLedger";
 import type { LampLedger } from "./LampLedger";
 import type { ControllerTraits, JudgedSetting } from "./LampValues";
-import { screensOf, type Screens } from "./PhoneScreens";
+import { screensOf, type LampRow, type Screens } from "./PhoneScreens";
 
 export interface Link {
   /** It read Waiting or Unsure, or the phone could not know that it should. */
@@ -25,6 +25,7 @@ export class Dealings {
   heldChoiceAt: Partial<Record<JudgedSetting, number>> = {};
   /** By setting and value: until when this phone, or one that it has heard from, may have sent it. */
   readonly chosenUntil = new Map<string, number>();
+  lastRow?: LampRow;
   lastReadAt = -Infinity;
 }
 

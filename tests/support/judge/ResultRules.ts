@@ -19,6 +19,8 @@ export function* untruthsInNewResult(
   wasReachable: boolean,
 ) {
   const { verdict } = result.found ?? {};
+  if (result.found?.isChecked && phone.row(lamp)?.findings.some(({ kind }) => kind === "notAnswering"))
+    yield "Not answering, though it has answered this check";
   if (verdict === "fail" && !lamp.hasBeen("dark")) yield "a good lamp failed its test";
   if (result.status !== "ok") {
     const blamesLamp = result.status === "timeout" || /Connection lost/.test(result.reason);
@@ -40,11 +42,8 @@ export function* contradictionsInResult(phone: PhoneLedger, lamp: LampLedger, ru
   if (!row) return;
   const written = writtenBy(run);
   if (result.status !== "ok") {
-    if (
-      run.operation === "update" &&
-      !isToBeUpdated(row) &&
-      !lamp.hasBeen("refuse", "forget", "slow", "travel")
-    )
+    // A refusal or a dropped write stays failed, though the lamp may have held the value all along.
+    if (run.operation === "update" && !isToBeUpdated(row) && !lamp.hasBeen("refuse", "forget", "slow"))
       yield `${result.status} beside ${row.word}`;
     if (run.operation === "test" && result.found?.verdict === "fail")
       if (!row.findings.some(({ kind }) => kind === "dark")) yield "failed beside a lamp that is not dark";

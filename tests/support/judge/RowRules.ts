@@ -12,10 +12,10 @@ const TRAVEL_MS = 1000;
 const CAUSES = {
   dark: ["dark"],
   lowBattery: ["flat"],
-  batteryTooHigh: [],
-  notAnswering: ["walkedPast", "refuse"],
+  batteryTooHigh: ["overcharged"],
+  notAnswering: ["walkedPast"],
   wontKeepSettings: ["refuse", "forget", "slow"],
-  notCheckedYet: ["walkedPast", "refuse", "swapped"],
+  notCheckedYet: ["walkedPast", "refuse", "swapped", "cutShort"],
 };
 
 export function clockErrorS({ world }: PhoneLedger, { settled }: LampLedger) {

@@ -14,7 +14,7 @@ import {
   contradictionsInTally,
   untruthsInNewResult,
 } from "./ResultRules";
-import { untruthsInConfirmed, untruthsInDate, untruthsInRow } from "./RowRules";
+import { findingsDropped, untruthsInConfirmed, untruthsInDate, untruthsInRow } from "./RowRules";
 import { wronglyLeft } from "./WriteRules";
 
 /** Watches a street from outside, and collects all that a phone claims or does against the rules. */
@@ -160,8 +160,12 @@ export class StreetJudge {
 
   private judgeRow(phone: PhoneLedger, lamp: LampLedger) {
     const row = phone.row(lamp);
-    if (!row) return;
+    if (!row) return void (phone.with(lamp).lastRow = undefined);
     const about = `lamp ${lamp.n}`;
+    const dealings = phone.with(lamp);
+    if (this.trustsDatesOf(lamp) && !lamp.hasBeen("swapped"))
+      this.complain(phone, about, findingsDropped(lamp, dealings.lastRow, row, this.clocks.spanMs));
+    dealings.lastRow = row;
     if (phone.isLinkedTo(lamp) && row.isUnanswered) lamp.unansweredAt = this.now;
     this.complain(phone, about, untruthsInConfirmed(phone, lamp, row));
     this.complain(phone, about, untruthsInRow(phone, lamp, row));

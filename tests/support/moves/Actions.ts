@@ -156,8 +156,13 @@ export const ACTIONS: Moves = {
       question.likelyWalkedPastIds,
       question.unchecked.slice(0, 1).map(({ id }) => id),
     ]);
+    for (const lamp of scene.judge.lamps) if (scene.phone.isLinkedTo(lamp)) lamp.troubles.add("cutShort");
     for (const lamp of lampsOf(scene, [...ticked])) lamp.troubles.add("walkedPast");
     return world.walks.finishRound(question, [...ticked]);
+  },
+  listAsNotAnswering({ world, pole, lamp }) {
+    lamp.troubles.add("walkedPast");
+    return pole && world.walks.listAsNotAnswering(world.device(lamp.n));
   },
   allowSendingAgain: (scene) => allowSendingAgain(scene, scene.pick(["update", "check"])),
   retry: (scene) => scene.world.engine.queue.retry(runIdIn(scene)),
@@ -167,6 +172,7 @@ export const ACTIONS: Moves = {
   bind(scene) {
     const { world, group = null, pole, lamp } = scene;
     const binding = { hwId: lamp.hwId, name: `Pole ${lamp.n}`, defaults: DEFAULTS, group };
+    lamp.troubles.add("cutShort");
     return !pole && changePole(scene, () => world.edits.bind(binding));
   },
   replaceController(scene) {

@@ -90,7 +90,7 @@ export class Play {
     const { phones, lamps } = this.judge;
     const { world: first } = phones[0]!;
     first.street.setPhone({ bluetooth: "on" });
-    for (const { n } of lamps) first.set(n, { fault: null, reachable: true });
+    for (const { n } of lamps) first.set(n, { fault: null, reachable: true, refuses: [], ignores: [] });
     for (const { world } of phones) {
       world.storage.beforeWrite = () => undefined;
       world.engine.setForeground(true);
@@ -105,7 +105,7 @@ export class Play {
       await this.walkRound(phone);
       // The first round may have found a lamp that cannot be read, or that an earlier one must give way to.
       const hasClash = lamps.some((lamp) => phone.row(lamp)?.text.includes("Shares its mesh address"));
-      if (hasClash || lamps.some(({ real }) => !real.readsBack)) await this.walkRound(phone);
+      if (hasClash || lamps.some((lamp) => lamp.hasBeen("unreadable"))) await this.walkRound(phone);
       const bound = lamps.filter((lamp) => phone.row(lamp));
       const unsettled = bound.filter((lamp) => isToBeUpdated(phone.row(lamp)) && !lamp.hasBeen("slow"));
       expect(
@@ -150,7 +150,7 @@ export class Play {
       for (const lamp of judge.lamps)
         judge.complain(phone, `lamp ${lamp.n}`, takenForChanged(judge, phone, lamp));
     // The first walk may find a lamp that cannot be read, for which the app asks before the next.
-    for (const _ of range(judge.lamps.every(({ real }) => real.readsBack) ? 1 : 2)) {
+    for (let walks = judge.lamps.some((lamp) => lamp.hasBeen("unreadable")) ? 2 : 1; walks > 0; walks--) {
       await allowSendingAgain({ judge, phone: walker, world: walker.world }, "update");
       walker.world.walks.updateAsIWalk([WHOLE_SITE]);
       await this.watchUntilIdle();

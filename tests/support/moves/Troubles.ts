@@ -1,7 +1,12 @@
+import type { Command } from "fast-check";
 import { FAULTS, FLAT_BATTERY_V } from "../../../src/Simulator/SimulatedLamp";
 import { EVENING } from "../samples";
 import type { Moves, Scene } from "./Scene";
 
+const COMMANDS = [
+  ...["timeSchedule", "photoSchedule", "powerMode", "setClock", "meshAdd", "meshLeave"],
+  ...["readClock", "readData", "readDefaults", "startTest", "readTest", "readSettings"],
+] as Command[];
 const HOUR = 3_600_000;
 
 /** What goes wrong with a lamp, the radio or the phone. */
@@ -9,14 +14,38 @@ export const TROUBLES: Moves = {
   fault: ({ world, lamp, pick }) => world.set(lamp.n, { fault: pick(FAULTS) }),
   loseAcks: ({ world, lamp }) => world.set(lamp.n, { fault: "lostAck" }),
   leaveRange: ({ world, lamp }) => world.set(lamp.n, { reachable: false }),
-  mend: ({ world, lamp }) => world.set(lamp.n, { fault: null, reachable: true }),
+  mend: ({ world, lamp }) => world.set(lamp.n, { fault: null, reachable: true, refuses: [], ignores: [] }),
   wearOut: ({ world, lamp, pick }) =>
-    world.set(lamp.n, { zeroCurrent: pick([true, false]), batteryV: pick([FLAT_BATTERY_V, 12.6, 12.6]) }),
+    world.set(lamp.n, {
+      zeroCurrent: pick([true, false]),
+      ...pick([
+        { batteryV: FLAT_BATTERY_V, loadedBatteryV: null },
+        { batteryV: 13, loadedBatteryV: 10.2 },
+        { batteryV: 17, loadedBatteryV: 14 },
+        { batteryV: 12.6, loadedBatteryV: null },
+        { batteryV: 12.6, loadedBatteryV: 12.2 },
+      ]),
+    }),
+  nightOrDay: ({ judge, world, pick }) => {
+    const stuckLoad = pick([true, true, false]);
+    for (const { n } of judge.lamps) world.set(n, { stuckLoad });
+  },
+  lackCommand({ world, lamp, pick }) {
+    const commands = [pick(COMMANDS), pick(COMMANDS)].slice(pick([0, 1, 1]));
+    world.set(
+      lamp.n,
+      pick([
+        { refuses: commands, ignores: [] },
+        { refuses: [], ignores: commands },
+      ]),
+    );
+  },
   bluetooth: ({ world, pick }) => world.street.setPhone({ bluetooth: pick(["on", "on", "off"]) }),
   background: ({ world, pick }) => world.engine.setForeground(pick([true, true, false])),
   travel({ judge, world, pick }) {
-    for (const lamp of judge.lamps) lamp.troubles.add("travel");
     world.clock.offsetMin = pick([60, 120]);
+    // The app looks at the zone once a minute, and whenever it comes to the front.
+    for (const phone of judge.phones) phone.world.engine.queue.followSite();
   },
   fillDisk({ world, pick }) {
     let writesLeft = pick([0, 1, 2, 3]);
