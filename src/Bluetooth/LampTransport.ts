@@ -28,7 +28,8 @@ export interface Advertisement {
   /** As the protocol reads it from the advertisement, the same on every phone. */
   hwId: string;
   name: string | null;
-  rssi: number;
+  /** `null` where the phone heard it but measured no signal. */
+  rssi: number | null;
 }
 
 export interface ScanListener {

@@ -1,22 +1,29 @@
 import type { Advertisement } from "../Bluetooth/LampTransport";
 import type { SharedScan } from "../Bluetooth/SharedScan";
 import { SECOND, type Cancel, type Clock } from "../Time/Clock";
-import { averageSignal, hasPhoneMoved, RECENT_MS, recentSamples, type SignalSample } from "./SignalHistory";
 
 const SEARCH_MS = 15 * SECOND;
 /** Time to look up at one pole and walk to the next. */
 const WALKING_SEARCH_MS = 60 * SECOND;
-/** The first 15 s of a walk can pass for noise, so a search that has ended watches a little longer for one. */
+/** A walk brings a new pole into range about every 20 s, so a search that has ended watches a little longer for one. */
 const WATCH_AFTER_END_MS = 10 * SECOND;
+/** By then a phone that stands still has heard all that is in range. */
+const ALL_HEARD_MS = 6 * SECOND;
+/** Several advertisements, and only a few steps of a walk. */
+const RECENT_MS = 3 * SECOND;
+/** More than noise makes of an average, and less than the step to a pole across the road. */
+const CLEARLY_LOUDER_DB = 6;
 /** Two advertising intervals, so that the first list is whole and is sorted by more than one sample. */
 const FIRST_LIST_MS = SECOND;
 const REFRESH_MS = 600;
+const WEAKEST_RSSI = -127;
 const SILENCE_MS = 4 * SECOND;
 /** A smaller change is noise, and would only make a row's figure flicker. */
 const SHOWN_STEP_DB = 3;
 
 /** `rssi` is an average. */
 export interface FoundController extends Advertisement {
+  rssi: number;
   isSilent: boolean;
 }
 
@@ -24,6 +31,8 @@ export interface SearchState {
   found: FoundController[];
   /** Of the controllers that are unbound and not silent. None once a walk would go unnoticed. */
   strongestHwId?: string;
+  /** A bound lamp that is clearly louder, and in whose place nothing is marked. */
+  nearestHwId?: string;
   secondsLeft: number;
 }
 
@@ -31,13 +40,13 @@ interface SearchOptions {
   isBound?: (hwId: string) => boolean;
   /** A lamp that this phone is linked to does not advertise, but is there. */
   isLinked?: (hwId: string) => boolean;
-  /** The user is about to walk to the next pole. */
-  expectsWalk?: boolean;
+  /** The lamp that has just been bound. The user stands under it, about to walk to the next pole. */
+  justBoundHwId?: string;
 }
 
 interface HeardController {
   name: string | null;
-  samples: SignalSample[];
+  samples: { atMs: number; rssi: number }[];
   lastSignMs: number;
 }
 
@@ -63,65 +72,76 @@ function listen(
 }
 
 /**
- * Listens for 15 s, and on for as long as the signals show that the phone moves. Newcomers join the end, unbound
+ * Listens for 15 s, and on for as long as new controllers show that the phone moves. Newcomers join the end, unbound
  * and strong ones first, so that no row moves under a finger.
  */
 export function searchForLamps(
   scan: SharedScan,
   clock: Clock,
   onChange: (state: SearchState) => void,
-  { isBound = () => false, isLinked = () => false, expectsWalk = false }: SearchOptions = {},
+  { isBound = () => false, isLinked = () => false, justBoundHwId }: SearchOptions = {},
 ): Cancel {
   const startMs = scan.listenedMs();
-  let endMs = startMs + (expectsWalk ? WALKING_SEARCH_MS : SEARCH_MS);
-  let reportedMs = startMs;
-  let found: FoundController[] = [];
+  let endMs = startMs + (justBoundHwId ? WALKING_SEARCH_MS : SEARCH_MS);
+  let [reportedMs, linkedMs, pauses] = [startMs, startMs, scan.pauses];
   const heard = new Map<string, HeardController>();
-  const order = new Set<string>();
+  const shown = new Map<string, FoundController>();
+
+  /** The phone may be somewhere else after a pause, so all that was heard before it counts as silent. */
+  const forgetAcrossPause = (): void => {
+    if (pauses === scan.pauses) return;
+    pauses = scan.pauses;
+    for (const [hwId, { name }] of heard) heard.set(hwId, { name, samples: [], lastSignMs: -Infinity });
+  };
 
   const onHeard = ({ hwId, name, rssi }: Advertisement): void => {
+    forgetAcrossPause();
     const atMs = scan.listenedMs();
-    const { name: earlierName = null, samples = [] } = heard.get(hwId) ?? {};
-    samples.push({ atMs, rssi });
-    heard.set(hwId, { name: name ?? earlierName, samples, lastSignMs: atMs });
+    const earlier = heard.get(hwId);
+    if (!earlier && atMs - startMs > ALL_HEARD_MS) endMs = atMs + WALKING_SEARCH_MS;
+    const { samples = [] } = earlier ?? {};
+    const recent =
+      rssi === null ? samples : [...samples.filter((each) => atMs - each.atMs < RECENT_MS), { atMs, rssi }];
+    heard.set(hwId, { name: name ?? earlier?.name ?? null, samples: recent, lastSignMs: atMs });
   };
 
-  const prolongIfMoving = (nowMs: number): void => {
-    const controllers = [...heard.values()];
-    if (!hasPhoneMoved(controllers.map(({ samples }) => samples))) return;
-    endMs = nowMs + WALKING_SEARCH_MS;
-    for (const controller of controllers) controller.samples = recentSamples(controller.samples);
-  };
+  const rowsBySignal = (nowMs: number): FoundController[] =>
+    [...heard]
+      .map(([hwId, controller]) => {
+        if (isLinked(hwId)) controller.lastSignMs = nowMs;
+        const { name, samples, lastSignMs } = controller;
+        const rssi =
+          Math.round(samples.reduce((sum, each) => sum + each.rssi, 0) / samples.length) || WEAKEST_RSSI;
+        return { hwId, name, rssi, isSilent: nowMs - lastSignMs > RECENT_MS };
+      })
+      .sort((a, b) => b.rssi - a.rssi);
 
   const report = (): boolean => {
+    forgetAcrossPause();
     const nowMs = scan.listenedMs();
-    if (nowMs >= endMs) prolongIfMoving(nowMs);
     if (reportedMs >= endMs) {
       const isWatching = nowMs < endMs + WATCH_AFTER_END_MS;
-      if (!isWatching) onChange({ found, secondsLeft: 0 });
+      if (!isWatching) onChange({ found: [...shown.values()], secondsLeft: 0 });
       return isWatching;
     }
     reportedMs = nowMs;
-    const rows = new Map<string, FoundController>();
-    for (const [hwId, controller] of nowMs - startMs < FIRST_LIST_MS ? [] : heard) {
-      if (isLinked(hwId)) controller.lastSignMs = nowMs;
-      const { name, samples, lastSignMs } = controller;
-      const rssi = Math.round(averageSignal(recentSamples(samples)));
-      rows.set(hwId, { hwId, name, rssi, isSilent: nowMs - lastSignMs > RECENT_MS });
+    const rows = nowMs - startMs < FIRST_LIST_MS ? [] : rowsBySignal(nowMs);
+    // A row keeps its place, since a map keeps the order in which it first got each key.
+    for (const row of [...rows.filter(({ hwId }) => !isBound(hwId)), ...rows]) {
+      const { rssi = row.rssi } = shown.get(row.hwId) ?? {};
+      shown.set(row.hwId, Math.abs(rssi - row.rssi) < SHOWN_STEP_DB ? { ...row, rssi } : row);
     }
-    const bySignal = [...rows.values()].sort((a, b) => b.rssi - a.rssi);
-    const unbound = bySignal.filter(({ hwId }) => !isBound(hwId));
-    for (const { hwId } of [...unbound, ...bySignal]) order.add(hwId);
-    // A row keeps its place, since the order only grows.
-    found = [...order]
-      .flatMap((hwId) => rows.get(hwId) ?? [])
-      .map((row, place) => {
-        const { rssi = row.rssi } = found[place] ?? {};
-        return Math.abs(rssi - row.rssi) < SHOWN_STEP_DB ? { ...row, rssi } : row;
-      });
+    const live = scan.isListening ? rows.filter(({ isSilent }) => !isSilent) : [];
+    const [loudest, strongest] = [live[0], live.find(({ hwId }) => !isBound(hwId))];
+    // It does not advertise while it is being checked.
+    if (justBoundHwId && isLinked(justBoundHwId)) linkedMs = nowMs;
+    const isLouder = loudest && strongest && loudest.rssi - strongest.rssi > CLEARLY_LOUDER_DB;
+    const nearestHwId =
+      (nowMs - linkedMs < FIRST_LIST_MS && justBoundHwId) || (isLouder ? loudest.hwId : undefined);
     onChange({
-      found,
-      strongestHwId: scan.isListening ? unbound.find(({ isSilent }) => !isSilent)?.hwId : undefined,
+      found: [...shown.values()],
+      nearestHwId,
+      strongestHwId: nearestHwId ? undefined : strongest?.hwId,
       secondsLeft: Math.max(0, Math.ceil((endMs - nowMs) / SECOND)),
     });
     return true;

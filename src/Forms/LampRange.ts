@@ -1,7 +1,6 @@
 import type { Device } from "../Lamps/Records";
-import { foldText } from "../Lamps/Search";
+import { foldText, wordsOf } from "../Lamps/Search";
 import { someNames } from "../Wording/Phrases";
-import { tidy } from "./TypedNumbers";
 
 export const RANGE_ENDS = ["From", "To"] as const;
 export type RangeEnd = (typeof RANGE_ENDS)[number];
@@ -20,22 +19,17 @@ export interface RangeReading {
   problem?: RangeProblem;
 }
 
-/** Words and numbers alone, so that "hr 5" is "HR-005" and "pole7" is "Pole 7". */
-function partsOf(name: string): string[] {
-  const parts = foldText(tidy(name)).match(/\d+|\p{L}+/gu) ?? [];
-  return parts.map((part) => part.replace(/^0+(?=\d)/, ""));
-}
-
-/** Best first: all of a name's parts were typed, or its last ones. */
+/** Best first: all of a name's parts were typed, or its last ones, or some. */
 const FITS: ((name: string, typed: string) => boolean)[] = [
   (name, typed) => name === typed,
   (name, typed) => name.endsWith(typed),
+  (name, typed) => name.includes(`${typed} `),
 ];
 
 /** Gives the function that reads a range of these lamps, which are in the order of their list. */
 export function createRangeReader(lamps: Device[]): (typed: TypedRange) => RangeReading {
   let keys: string[] | undefined;
-  const keyOf = (name: string): string => ` ${partsOf(name).join(" ") || name.trim()}`;
+  const keyOf = (name: string): string => ` ${wordsOf(name)}`;
 
   const placeOf = (end: RangeEnd, typed: string): number | RangeProblem => {
     const which = end === "From" ? "first" : "last";

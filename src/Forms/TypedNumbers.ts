@@ -1,22 +1,4 @@
-const DIGIT = /\p{Nd}/u;
-
-/** Unicode has each script's digits in a run that starts at its zero. */
-function valueOfDigit(digit: string): number {
-  const code = digit.codePointAt(0) ?? 0;
-  let zero = code;
-  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero--;
-  return (code - zero) % 10;
-}
-
-/** Digits of any script and full-width signs become plain ones, and the marks of writing direction go. */
-export function tidy(text: string): string {
-  return text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .replace(/\p{Nd}/gu, (digit) => String(valueOfDigit(digit)))
-    .trim()
-    .toLowerCase();
-}
+import { tidy } from "../Lamps/Search";
 
 /** Minutes since midnight for "18:30", "18.30", "1830", "18" or "6:30 pm". "7:5" could mean two times. */
 export function readTimeOfDay(text: string): number | undefined {

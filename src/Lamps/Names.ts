@@ -4,6 +4,7 @@ import { MAX_GROUP_NAME, MAX_LAMP_NAME } from "./Limits";
 import { Problem } from "./Problem";
 import type { Device, Group } from "./Records";
 import { membersOf, type Site } from "./Site";
+import { wordsOf } from "./Search";
 
 function nameSchema(max: number): z.ZodString {
   const error = `must have 1 to ${max} characters`;
@@ -112,13 +113,16 @@ const collator = new Intl.Collator(undefined, { numeric: true });
 let ranks = new Map<string, number>();
 
 /**
- * As people count: Pole 2 before Pole 10. Lists are sorted at every result and Hermes collates through
+ * As people count: Pole 2 before Pole3 and Pole 10. Lists are sorted at every result and Hermes collates through
  * a native call, so names are ranked once and again only when a new one appears.
  */
 export function sortByName<T extends { name: string }>(items: T[]): T[] {
   if (items.some(({ name }) => !ranks.has(name))) {
     const names = new Set([...ranks.keys(), ...items.map(({ name }) => name)]);
-    ranks = new Map([...names].sort(collator.compare).map((name, rank) => [name, rank]));
+    const inOrder = [...names]
+      .map((name) => ({ name, words: wordsOf(name) }))
+      .sort((a, b) => collator.compare(a.words, b.words) || collator.compare(a.name, b.name));
+    ranks = new Map(inOrder.map(({ name }, rank) => [name, rank]));
   }
   return [...items].sort((a, b) => (ranks.get(a.name) ?? 0) - (ranks.get(b.name) ?? 0));
 }

@@ -16,8 +16,7 @@ function deleteOldShares(): void {
 }
 
 /** Resolves when the share sheet closes, whether or not the file went anywhere. */
-export async function shareFile(source: NamedFile | Promise<BinaryFile>): Promise<void> {
-  const shared = await source;
+export async function shareFile(shared: NamedFile | BinaryFile): Promise<void> {
   deleteOldShares();
   // A folder of its own, since two files of one minute can have one name.
   const file = new File(Paths.cache, `${FILE_NAME_PREFIX}${randomUUID()}`, shared.name);

@@ -3,8 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { FILE_TYPES, type BinaryFile, type NamedFile } from "../Transfer/NamedFile";
 import { checkFileSize } from "../Transfer/ParseJson";
 
-export async function shareFile(source: NamedFile | Promise<BinaryFile>): Promise<void> {
-  const shared = await source;
+export async function shareFile(shared: NamedFile | BinaryFile): Promise<void> {
   const content = "text" in shared ? shared.text : new Uint8Array(shared.bytes);
   const link = document.createElement("a");
   link.href = URL.createObjectURL(new Blob([content], { type: FILE_TYPES[shared.type].mimeType }));

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { AppState } from "react-native";
-import { useStore } from "zustand";
+import { createStore, useStore } from "zustand";
 
 import { isObstacle } from "../Bluetooth/LampTransport";
 import type { Engine } from "../Commands/Engine";
@@ -21,12 +21,24 @@ export function useEngine(): Engine & Omit<EngineAccess, "engine"> {
   return engine;
 }
 
+const isWantedByPage = createStore(() => false);
+
+/** For a page that works without a run. */
+export function useScreenAwake(isWanted: boolean): void {
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    isWantedByPage.setState(true, true);
+    return () => isWantedByPage.setState(false, true);
+  }, [isWanted]);
+}
+
 export function EngineProvider({
   engine,
   shareStoredData,
   children,
 }: EngineAccess & { children: ReactNode }): ReactElement {
   const running = useStore(engine.runs, (runs) => runs.some(isRunning));
+  const wanted = useStore(isWantedByPage);
   const paused = useStore(engine.scan.status, isObstacle);
   const access = useMemo(() => ({ ...engine, shareStoredData }), [engine, shareStoredData]);
 
@@ -40,7 +52,7 @@ export function EngineProvider({
 
   return (
     <EngineContext value={access}>
-      {running && !paused && <ScreenAwake />}
+      {(running || wanted) && !paused && <ScreenAwake />}
       {children}
     </EngineContext>
   );

@@ -165,6 +165,20 @@ describe.each(["android", "ios"] as const)("failures seen in the field, on %s", 
   });
 });
 
+test("an iPhone's 127 for a signal that it did not measure keeps a lamp heard, and is no sample", async () => {
+  const world = await World.open(2, onPhone("ios"));
+  world.set(1, { rssi: -60 });
+  world.set(2, { rssi: -70 });
+  const result = search(world);
+  await world.clock.advance(2000);
+  world.set(1, { rssi: 127 });
+  await world.clock.advance(5000);
+  expect(result).toMatchObject({
+    strongestHwId: mac(1),
+    found: [{ rssi: -60, isSilent: false }, { rssi: -70 }],
+  });
+});
+
 test("a file exported on an iPhone reaches its lamps from Android, with no foreign id", async () => {
   const iphone = await World.withGroup(2, onPhone("ios"));
   await iphone.save(EVENING);

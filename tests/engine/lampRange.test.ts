@@ -27,6 +27,8 @@ test.each([
   [["7", "8", "Pole 7"], "7", "8", ["7", "8"]],
   [["P-07", "P-8", "P7"], "p-07", "P-07", ["P-07"]],
   [["Pole 7", "Pole 7a", "Pole 8"], "7", "7A", ["Pole 7", "Pole 7a"]],
+  [["Pole 1", "Pole 2", "Pole3", "Pole 4"], "1", "3", ["Pole 1", "Pole 2", "Pole3"]],
+  [["HR 16 North", "HR 17 North", "HR 160 North"], "HR 16", "HR 17", ["HR 16 North", "HR 17 North"]],
   [["★", "☂"], "★", "★", ["★"]],
 ])("among %j, “%s” to “%s” is %j", (names, from, to, expected) => {
   expect(read(names, from, to)).toEqual(expected);

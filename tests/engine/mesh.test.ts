@@ -179,7 +179,7 @@ describe("the lists", () => {
     [" main STREET ", "already a group named “Main Street”"],
   ])("refuse the group name %j, and with it the binding", async (newName, message) => {
     const world = await World.withGroup(0);
-    const binding = { hwId: mac(1), name: "", defaults: DEFAULTS, group: { newName } };
+    const binding = { hwId: mac(1), name: "Pole 2", defaults: DEFAULTS, group: { newName } };
     await expect(world.edits.bind(binding)).rejects.toThrow(message);
     expect(world.site.devices.size).toBe(0);
   });

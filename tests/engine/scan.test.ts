@@ -1,12 +1,34 @@
 import { newStreet, openScan, positionOf, SCAN_CASES, timesRight } from "../support/scanning";
 
-test("unbound controllers come first, by signal, and a bound one is never marked", async () => {
+test("unbound controllers come first, by signal, and none is marked under a lamp that is added", async () => {
   const world = await newStreet();
   for (const n of [3, 4]) await world.bind(n, null);
   world.street.setPhone({ positionM: positionOf(4) - 5 });
   const scan = openScan(world);
   await world.clock.advance(2000);
-  expect([scan.rows(), scan.strongest()]).toEqual([[5, 2, 6, 4, 3], 5]);
+  expect([scan.rows(), scan.strongest(), scan.nearest()]).toEqual([[5, 2, 6, 4, 3], undefined, 4]);
+  await world.moveTo(positionOf(5));
+  expect([scan.strongest(), scan.nearest()]).toEqual([5, undefined]);
+});
+
+test("none is marked while the lamp that has just been bound is silent for its check", async () => {
+  const world = await newStreet();
+  world.set(4, { zeroCurrent: true });
+  await world.edits.bind({ hwId: world.hwId(4), name: "Pole 4", group: null });
+  const scan = openScan(world, 4);
+  expect(await world.clock.advance(15_000, () => scan.strongest() !== undefined)).toBe(false);
+  expect([scan.nearest(), world.faults(4)]).toEqual([4, ["dark"]]);
+});
+
+test("after a pause the mark rests on no sample from before it", async () => {
+  const world = await newStreet();
+  const scan = openScan(world);
+  await world.clock.advance(3000);
+  world.engine.setForeground(false);
+  await world.moveTo(positionOf(5));
+  world.engine.setForeground(true);
+  expect(await world.clock.advance(3000, () => scan.strongest() === 4)).toBe(false);
+  expect(scan.strongest()).toBe(5);
 });
 
 test("on a walk of 90 m no row moves, the mark follows, and what is left behind falls silent", async () => {

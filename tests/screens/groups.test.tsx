@@ -144,11 +144,20 @@ describe("Move lamps", () => {
     expect(member(2)).toHaveTextContent(word);
   });
 
+  test("moves only the lamps of a range that a search shows", async () => {
+    await installGroups(3, 1);
+    await openMove("1", "3");
+    phone.type("Search", "pole 2");
+    await phone.tap("No group", "Move");
+    await phone.wait(5000);
+    expect(range(3).map((n) => phone.lamp(n).meshAddress !== null)).toEqual([true, false, true]);
+  });
+
   test("moves a range, less one lamp found by search, into no group", async () => {
     await installGroups(3, 1);
     await openMove("1", "3");
     phone.type("Search", "pole 2");
-    await phone.tap("Pole 2", "No group", "Move");
+    await phone.tap("Pole 2", "Clear", "No group", "Move");
     await phone.wait(5000);
     expect(range(3).map((n) => phone.lamp(n).meshAddress !== null)).toEqual([false, true, false]);
     expect(screen.getAllByTestId(/^device-/)).toHaveLength(2);

@@ -86,6 +86,17 @@ test("the screen stays on in mid-walk when Android replaces the activity, and sl
   expect(android.activity).toEqual({ keepsScreenOn: false });
 });
 
+test("the screen stays on for as long as Scan listens", async () => {
+  await phone.install(1);
+  await phone.tap("Scan");
+  await phone.wait(5000);
+  expect(android.activity).toEqual({ keepsScreenOn: true });
+  await phone.wait(12_000);
+  expect(android.activity).toEqual({ keepsScreenOn: false });
+  await phone.tap("Scan again", "Back");
+  expect(android.activity).toEqual({ keepsScreenOn: false });
+});
+
 test("a shared file outlasts later shares for a day, and Settings says when the last was made", async () => {
   await phone.install(0);
   phoneFiles.disk.set("file:///cache/another-library's", new Uint8Array());
@@ -105,6 +116,18 @@ test("a shared file outlasts later shares for a day, and Settings says when the 
   expect(later).toEqual([foreign, first, second, ownFile]);
   expect(await cacheAfterShare(2)).toEqual([foreign, later[3], ownFile]);
   expect(screen.getByText(/^Last file made/)).toBeOnTheScreen();
+});
+
+test("Share report says that it is working before it starts", async () => {
+  await phone.installGroup(1);
+  phoneFiles.lastShare = undefined;
+  await act(async () => void fireEvent.press(phone.control("Share report")));
+  expect([screen.getByText("Making the report…"), phoneFiles.lastShare]).toEqual([
+    expect.anything(),
+    undefined,
+  ]);
+  await phone.wait(1000);
+  expect([screen.queryByText("Making the report…"), phoneFiles.lastShare]).toEqual([null, expect.anything()]);
 });
 
 test("the report reaches the share sheet as a whole workbook, with its type for Android and for iOS", async () => {

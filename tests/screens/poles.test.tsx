@@ -110,6 +110,7 @@ describe("binding", () => {
     await phone.set(1, { fault: null });
     await tapController(1);
     expect(screen.getByText("Should be lit now")).toBeOnTheScreen();
+    expect(screen.getByText(/or this one and its lamp is dark/)).toBeOnTheScreen();
     await phone.tap("Back");
     await phone.wait(1500);
     expect(rowOf(1)).not.toHaveTextContent(/locked/);

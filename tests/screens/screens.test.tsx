@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { AppState } from "react-native";
 
@@ -56,6 +56,9 @@ describe("Scan & Add", () => {
     await phone.wait(4000);
     expect(rows()).toEqual([2, 3, 1].map((n) => `found-${mac(n)}`));
     expect(screen.getByTestId(`found-${mac(2)}`)).toHaveTextContent(/Silent/);
+    const nameOf = (n: number) => within(screen.getByTestId(`found-${mac(n)}`)).getByText("SLC-200");
+    expect(nameOf(2)).toHaveStyle({ color: "#5c5c60" });
+    expect(nameOf(3)).toHaveStyle({ color: "#141414" });
     expect(screen.getByTestId(`found-${mac(3)}`)).toHaveTextContent(/Strongest/);
     await phone.tap("Use strongest");
     await phone.wait(3000);

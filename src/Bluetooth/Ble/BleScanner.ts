@@ -12,7 +12,6 @@ const MAX_STARTS = 5;
 const STARTS_WINDOW_MS = 31 * SECOND;
 /** A refused start resolves all the same, and its error follows as an event. */
 const REFUSAL_WAIT_MS = 250;
-const WEAKEST_RSSI = -127;
 
 function advertisedDataOf(device: Device): AdvertisedData {
   const serviceData = Object.entries(device.serviceData ?? {});
@@ -115,7 +114,7 @@ export class BleScanner {
     if (!hwId) return;
     this.osIds.set(hwId, device.id);
     // iOS gives 127 for a signal that it could not measure.
-    const rssi = device.rssi !== null && device.rssi < 0 ? device.rssi : WEAKEST_RSSI;
+    const rssi = device.rssi !== null && device.rssi < 0 ? device.rssi : null;
     listener.onHeard({ hwId, name: advertised.name, rssi });
   }
 }

@@ -5,7 +5,6 @@ import { addReading, saveDefaults } from "../../Edits/HistoryEdits";
 import { dismissDamage } from "../../Edits/RepairSite";
 import { lampNeeds } from "../../Lamps/LampNeeds";
 import { checkedLampName } from "../../Lamps/Names";
-import { suggestBinding } from "../../Lamps/NameSuggestion";
 import type { Device } from "../../Lamps/Records";
 import { groupTarget, lampTarget, WHOLE_SITE } from "../../Lamps/Target";
 import type { SiteDraft } from "../../Storage/SiteDraft";
@@ -34,10 +33,10 @@ export class SiteActions {
     private readonly queue: CommandQueue,
   ) {}
 
-  /** The lamp then gets its group's settings and a whole check. A blank name is the suggested one. */
+  /** The lamp then gets its group's settings and a whole check. */
   async bind({ hwId, name, group, defaults, reading, battery }: Binding): Promise<Device> {
     const device = await this.store.change((draft) => {
-      const id = bindDevice(draft, hwId, name.trim() || suggestBinding(draft.site).name);
+      const id = bindDevice(draft, hwId, name);
       if (defaults) saveDefaults(draft, draft.device(id), defaults);
       if (reading) addReading(draft, id, reading);
       moveDevice(draft, id, groupIdOf(draft, group));

@@ -19,7 +19,7 @@ export interface LampPicking {
   clear: () => void;
 }
 
-/** The lamps of a typed range are chosen at once, and a lamp's own tick outranks the range. */
+/** The listed lamps of a typed range are chosen at once, and a lamp's own tick outranks the range. */
 export function useLampPicking(lamps: Device[], groupNameOf?: (device: Device) => string): LampPicking {
   const [search, setSearch] = useState("");
   const [range, setRange] = useState(NO_RANGE);
@@ -34,9 +34,10 @@ export function useLampPicking(lamps: Device[], groupNameOf?: (device: Device) =
     return amongListed.problem ? amongAll : amongListed;
   }, [readAmongAll, range, listed]);
   const chosen = useMemo(() => {
-    const inRange = new Set(reading.lamps);
+    const shown = new Set(listed);
+    const inRange = new Set(reading.lamps.filter((device) => shown.has(device)));
     return new Set(lamps.filter((device) => ticks.get(device.id) ?? inRange.has(device)));
-  }, [lamps, reading, ticks]);
+  }, [lamps, listed, reading, ticks]);
   const tick = useCallback(
     (some: Device[], isChosen: boolean) =>
       setTicks((before) => new Map([...before, ...some.map(({ id }) => [id, isChosen] as const)])),

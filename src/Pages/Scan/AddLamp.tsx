@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 
 import type { Found } from "../../Commands/LampResult";
 import { isRunning, resultOf } from "../../Commands/Run";
@@ -16,7 +16,6 @@ import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
 import { lightingOf } from "../../Lamps/Choices";
 import { groupNameProblem, lampNameProblem, lampNameWarning } from "../../Lamps/Names";
-import { suggestBinding } from "../../Lamps/NameSuggestion";
 import type { Device } from "../../Lamps/Records";
 import { groupOf, membersOf } from "../../Lamps/Site";
 import { controllerTarget, groupTarget } from "../../Lamps/Target";
@@ -26,17 +25,20 @@ import { useRunOfThisOpening } from "../Diagnostics/useRunOfThisOpening";
 import { GroupChoices } from "../Group/GroupChoices";
 import type { PageProps } from "../Routes";
 import { IdentifyStatus } from "./IdentifyStatus";
+import { suggestName } from "../../Lamps/NameSuggestion";
 
 export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactElement {
   const { hwId } = route.params;
   const { store, lampActions, siteActions } = useEngine();
   const obstacle = useObstacle();
-  const [suggested] = useState(() => suggestBinding(store.site));
-  const [name, setName] = useState(suggested.name);
-  const [groupId, setGroupId] = useState(suggested.groupId);
+  const [siteAtFirst] = useState(store.site);
+  const [groupId, setGroupId] = useState(() => [...siteAtFirst.devices.values()].at(-1)?.groupId ?? null);
+  const suggested = useMemo(() => suggestName(siteAtFirst, groupId), [siteAtFirst, groupId]);
+  const [typedName, setName] = useState<string>();
+  const name = typedName ?? suggested;
   const [newName, setNewName] = useState<string>();
   const [errors, setErrors] = useState<{ name?: string; group?: string; save?: string }>({});
-  const leave = useLeaveGuard(name !== suggested.name || Boolean(newName));
+  const leave = useLeaveGuard(name !== suggested || Boolean(newName));
 
   const inspect = (): number => lampActions.inspect(hwId);
   const run = useRunOfThisOpening(controllerTarget(hwId), ["inspect", "identify"], inspect);
@@ -64,7 +66,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
       setErrors(problems);
       if (!inspected || problems.name || problems.group) return;
       const group = newName !== undefined ? { newName } : groupId === null ? null : { id: groupId };
-      const device = await siteActions.bind({ ...inspected, hwId, name, group });
+      const device = await siteActions.bind({ ...inspected, hwId, name: name.trim() || suggested, group });
       leave(() => goOn(device));
     },
     (message) => setErrors({ save: message }),
@@ -114,11 +116,14 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
             </IdentifyStatus>
           )}
         </Card>
+        {inspected && (
+          <Hint>If the pole stays unlit, this is another pole, or this one and its lamp is dark.</Hint>
+        )}
         {isStuck && <RunCard run={run} />}
         <Field
           label="Name"
           value={name}
-          placeholder={suggested.name}
+          placeholder={suggested}
           error={errors.name}
           warning={newName === undefined ? lampNameWarning(store.site, name, groupId) : undefined}
           onChangeText={(typed) => {

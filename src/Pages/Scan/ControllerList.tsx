@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { memo, useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -21,7 +21,7 @@ import { ThemedText } from "../../Components/ThemedText";
 import { useAnnouncement } from "../../Components/useAnnouncement";
 import type { Device } from "../../Lamps/Records";
 import { devicesByHwId } from "../../Lamps/Site";
-import { useEngine } from "../../Providers/EngineProvider";
+import { useEngine, useScreenAwake } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
 import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
@@ -124,8 +124,7 @@ function useSearch(): [SearchState, () => void] {
     stop.current = searchForLamps(scan, clock, setSearch, {
       isBound: (hwId) => bound.has(hwId),
       isLinked,
-      // Back from binding a lamp, so the next pole is a walk away.
-      expectsWalk: bound.size > lampsAtFirst,
+      justBoundHwId: bound.size > lampsAtFirst ? [...bound.keys()].at(-1) : undefined,
     });
   }, [scan, clock, store, isLinked, lampsAtFirst]);
   useFocusEffect(
@@ -135,12 +134,6 @@ function useSearch(): [SearchState, () => void] {
     }, [start]),
   );
   return [search, start];
-}
-
-/** Most controllers share one name, so a name is used only where it stands out among several. */
-function shortLabelOf(hwId: string, found: readonly FoundController[]): string {
-  const name = found.find((each) => each.hwId === hwId)?.name;
-  return name && found.length > 1 && found.filter((each) => each.name === name).length === 1 ? name : hwId;
 }
 
 /** A page that listens for controllers and lists them. */
@@ -155,8 +148,10 @@ export function ControllerList({
   const runs = useRuns().filter((run) => !endedBeforeOpening(run));
   const obstacle = useObstacle();
   const bound = devicesByHwId(site);
-  const [{ found, strongestHwId, secondsLeft }, scanAgain] = useSearch();
+  const [{ found, strongestHwId, nearestHwId, secondsLeft }, scanAgain] = useSearch();
   const searching = secondsLeft > 0;
+  const nearest = bound.get(nearestHwId ?? "");
+  useScreenAwake(useIsFocused() && searching);
   const outcome = `${counted(found.length, "controller")} found`;
   useAnnouncement(searching || obstacle ? undefined : outcome);
 
@@ -167,14 +162,7 @@ export function ControllerList({
       footer={
         <>
           {footnote}
-          {/* After a long walk the marked row may lie below the fold. */}
-          {strongestHwId !== undefined && (
-            <StatusLabel
-              icon="star"
-              word={`Strongest: ${shortLabelOf(strongestHwId, found)}`}
-              tone="accent"
-            />
-          )}
+          {nearest && <Hint centred>{`Nearest: ${nearest.name}, which is added already`}</Hint>}
           <ButtonPair
             first={{
               look: searching ? "plain" : "main",

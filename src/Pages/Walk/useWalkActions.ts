@@ -1,4 +1,5 @@
 import { askYesOrNo } from "../../Components/ConfirmHost";
+import { showToast, hideToast } from "../../Components/Toasts";
 import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import { lampTarget, type GroupOrSite, type Target } from "../../Lamps/Target";
@@ -42,6 +43,11 @@ export function useWalkActions(): WalkHandlers {
       async (deviceId: string) =>
         (await mayGoAhead([lampTarget(deviceId)], "check")) && lampActions.check(deviceId),
     ),
-    shareReport: useAction((target: GroupOrSite) => shareFile(fileActions.reportFile(target))),
+    shareReport: useAction(async (target: GroupOrSite) => {
+      // A phone compresses the workbook in JavaScript, which holds the screen still for seconds.
+      showToast({ icon: "file-table-outline", tone: "accent", title: "Making the report…" });
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      await shareFile(await fileActions.reportFile(target).finally(hideToast));
+    }),
   };
 }
