@@ -13,12 +13,12 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { useStartup } from "./Assembly/useStartup";
 import { ConfirmHost } from "./Components/ConfirmHost";
 import { DoubleTapGuard } from "./Components/DoubleTapGuard";
+import { OverlayHost } from "./Components/Overlay";
 import { Toasts } from "./Components/Toasts";
 import { Navigation } from "./Navigation";
 import { UnreadableData } from "./Pages/Home/UnreadableData";
 import { EngineProvider } from "./Providers/EngineProvider";
 import { PaletteProvider, usePalette } from "./Providers/Theme";
-import { OverlayHost } from "./Components/Overlay";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -2,11 +2,13 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { LampTransport } from "../Bluetooth/LampTransport";
 import { SharedScan } from "../Bluetooth/SharedScan";
+import { recordUnchecked } from "../Edits/HealthEdits";
 import { closeInterruptedEntries } from "../Edits/HistoryEdits";
 import { orderSyncsAfterClockCorrection } from "../Edits/Orders";
 import { repairSite } from "../Edits/RepairSite";
 import type { LampProtocol } from "../Protocol/LampProtocol";
 import { loadSite } from "../Storage/LoadSite";
+import { upgradeHistories } from "../Storage/Migration/UpgradeHistory";
 import { SiteStore, type StoreSetup } from "../Storage/SiteStore";
 import { MINUTE, type Clock } from "../Time/Clock";
 import { FileActions } from "./Actions/FileActions";
@@ -18,8 +20,6 @@ import { ConnectionPool } from "./ConnectionPool";
 import { LiveTest, type LiveSample } from "./LiveTest";
 import type { Run } from "./Run";
 import { RunList } from "./RunList";
-import { upgradeHistories } from "../Storage/Migration/UpgradeHistory";
-import { recordUnchecked } from "../Edits/HealthEdits";
 
 interface EngineSetup extends Omit<StoreSetup, "keptSchedule"> {
   transport: LampTransport;

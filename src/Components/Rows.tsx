@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
-import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { layout, VerticalStack } from "./Layout";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
+import { Icon, ThemedText, type IconName } from "./ThemedText";
 
 /** A full-width row that can be pressed. */
 export function Row({ style, ...props }: PressableSurfaceProps): ReactElement {

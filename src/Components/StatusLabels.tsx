@@ -5,11 +5,11 @@ import type { FindingKind } from "../Lamps/LampHealth";
 import type { StatusWord } from "../Lamps/LampStatus";
 import type { LampSummary } from "../Lamps/LampSummary";
 import type { Mode, PowerMode, Schedule, TestResult } from "../Lamps/Records";
-import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { usePalette, type Tone } from "../Providers/Theme";
+import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
 import { scheduleHours } from "../Wording/ScheduleText";
-import { Icon, OnAccentContext, ThemedText, type IconName } from "./ThemedText";
 import { HorizontalStack } from "./Layout";
+import { Icon, OnAccentContext, ThemedText, type IconName } from "./ThemedText";
 
 export interface StatusLabelProps {
   icon: IconName;

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
+
 import { askYesOrNo } from "./ConfirmHost";
 
 /** Asks before a page with unsaved changes is left. Returns a function that leaves without asking. */

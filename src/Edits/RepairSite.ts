@@ -9,8 +9,8 @@ import {
   type Owner,
   type Site,
 } from "../Lamps/Site";
-import type { StoredPart } from "../Storage/StoredTables";
 import type { SiteDraft } from "../Storage/SiteDraft";
+import type { StoredPart } from "../Storage/StoredTables";
 import { putChoices } from "./ChoiceEdits";
 import { removeLampRecords } from "./DeviceEdits";
 import { addBlankGroup, tellGroupNamesApart } from "./GroupEdits";

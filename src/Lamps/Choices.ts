@@ -1,5 +1,5 @@
-import { latest, UNDATED } from "../Time/Dates";
 import type { PhoneTime } from "../Time/Clock";
+import { latest, UNDATED } from "../Time/Dates";
 import {
   isLamp,
   type ChoiceField,

@@ -2,9 +2,9 @@ import { str as crc32 } from "crc-32";
 
 import { MAX_MESH_ADDRESS } from "./Limits";
 import { indexOf, type MapIndex } from "./Maps";
+import type { Observations } from "./Observations";
 import type { Device } from "./Records";
 import { devicesByHwId, membersOf, observationsOf, type Site } from "./Site";
-import type { Observations } from "./Observations";
 
 /** Stored data and files of format 1 count addresses up from 1, and their lamps keep them. */
 const FIRST_DERIVED_ADDRESS = 0x1000;

@@ -3,8 +3,8 @@ import { z } from "zod";
 import { MAX_GROUP_NAME, MAX_LAMP_NAME } from "./Limits";
 import { Problem } from "./Problem";
 import type { Device, Group } from "./Records";
-import { membersOf, type Site } from "./Site";
 import { wordsOf } from "./Search";
+import { membersOf, type Site } from "./Site";
 
 function nameSchema(max: number): z.ZodString {
   const error = `must have 1 to ${max} characters`;

@@ -4,6 +4,7 @@ import { choicesOf, lightingOf } from "../Lamps/Choices";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
 import { meshAddressOf } from "../Lamps/MeshAddress";
 import { VERDICT_KINDS, type Observation, type Verdicts } from "../Lamps/Observations";
+import { isOurMesh } from "../Lamps/OverwriteRules";
 import {
   DATED_FIELDS,
   isLamp,
@@ -19,7 +20,6 @@ import { byHwId, devicesByHwId, observationsOf, orderedGroups, verdictsOf, type 
 import { sameJson, sameValue, withoutSegmentIds, type SettingValue } from "../Lamps/Values";
 import { FILE_FORMAT, FILE_VERSION, type FileSegment } from "./FileFormat";
 import { datedFileName, type NamedFile } from "./NamedFile";
-import { isOurMesh } from "../Lamps/OverwriteRules";
 
 /** A lamp's are those of the schedule that it holds and, for the other mode, those of its own. */
 function segmentsOf(site: Site, owners: (Group | Device)[], mode: Mode): FileSegment[] {

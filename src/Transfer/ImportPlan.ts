@@ -1,5 +1,4 @@
 import { controllersOf } from "../Edits/DeviceEdits";
-
 import { RECOVERED_GROUP_NAME } from "../Edits/RepairSite";
 import { choicesOf, ownerOf, sameChoice, type Choices } from "../Lamps/Choices";
 import { CHOICE_FIELDS, isLamp, type ChoiceField, type Device, type Group } from "../Lamps/Records";

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { meshIdOf } from "../../src/Protocol/StandIn/Requests";
+import { MINUTE } from "../../src/Time/Clock";
 import { MODBUS, MODBUS_WITH_READ_BACK } from "../support/modbus/ModbusControllers";
 import { modbusMeshIdOf } from "../support/modbus/ModbusProtocol";
 import { ACTIONS } from "../support/moves/Actions";
@@ -8,7 +9,6 @@ import { LAMPS, Play, type Variant } from "../support/moves/Play";
 import { CHANGES_ELSEWHERE, TROUBLES, WRONG_CLOCKS } from "../support/moves/Troubles";
 import { range } from "../support/samples";
 import { STAND_IN, World } from "../support/World";
-import { MINUTE } from "../../src/Time/Clock";
 
 const FIRST = { controllers: STAND_IN, meshIdOf, brightnessStep: 1, writesInParts: false };
 const SECOND = { meshIdOf: modbusMeshIdOf, brightnessStep: 10, writesInParts: true };

@@ -1,8 +1,8 @@
 // What puts a pole on the list of those that need a visit, and what takes it off.
 
 import { findingsOf, unjudgedParts } from "../../src/Lamps/LampHealth";
-import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import { WHOLE_SITE } from "../../src/Lamps/Target";
+import type { LampSetup } from "../../src/Simulator/SimulatedLamp";
 import { describeFinding } from "../../src/Wording/StatusText";
 import { DUSK, EVENING, mac } from "../support/samples";
 import { STAND_IN, World } from "../support/World";

@@ -1,6 +1,6 @@
-import { meshIdOf } from "../../src/Protocol/StandIn/Requests";
 import { MAX_GROUPS } from "../../src/Lamps/Limits";
 import { logOfGroup, orderedGroups } from "../../src/Lamps/Site";
+import { meshIdOf } from "../../src/Protocol/StandIn/Requests";
 import { DEFAULTS, DUSK, EVENING, mac, range } from "../support/samples";
 import { World } from "../support/World";
 

@@ -9,10 +9,10 @@ import { VERDICT_KINDS } from "../../src/Lamps/Observations";
 import { DATED_FIELDS } from "../../src/Lamps/Records";
 import { orderedGroups, removalKey } from "../../src/Lamps/Site";
 import { recordsOf } from "../../src/Transfer/ImportPlan";
+import { stillWrittenOf } from "../support/olderExport";
 import { playSteps, siteSteps } from "../support/randomSite";
 import { DUSK, EVENING, mac, range, SHORT } from "../support/samples";
 import { World } from "../support/World";
-import { stillWrittenOf } from "../support/olderExport";
 
 const CLEAN = readFileSync("tests/fixtures/export-v1.json", "utf8");
 

@@ -5,8 +5,8 @@ import { fileAsSite, hasDatesTooFarAhead } from "../../Transfer/FileAsSite";
 import type { HwIdFormat } from "../../Transfer/FileFormat";
 import { checkLeastRoom, importFile, type ImportAnswers } from "../../Transfer/ImportFile";
 import { importOutcomeOf, type ImportOutcome } from "../../Transfer/ImportOutcome";
-import type { BinaryFile, NamedFile } from "../../Transfer/NamedFile";
 import { planImport, type ImportPlan } from "../../Transfer/ImportPlan";
+import type { BinaryFile, NamedFile } from "../../Transfer/NamedFile";
 import { readExportFile } from "../../Transfer/ReadFile";
 import { reportOf } from "../../Transfer/ReportFile";
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { Hint } from "../../Components/Cards";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 import { VerticalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { ActionRow, Row } from "../../Components/Rows";
@@ -15,7 +16,6 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { dayWithYear, MODE_NAMES, someNames } from "../../Wording/Phrases";
 import { scheduleHours } from "../../Wording/ScheduleText";
-import { askYesOrNo } from "../../Components/ConfirmHost";
 
 function datesText({ from, until }: EarlierSchedule): string {
   if (!from) return `Until ${dayWithYear(until)}`;

@@ -6,6 +6,7 @@ import { OPERATIONS } from "../../Commands/Operations/OperationTable";
 import { failureOf, hasFailures, isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 import { LogCard } from "../../Components/LogCard";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
@@ -28,7 +29,6 @@ import { IdentifyStatus } from "../Scan/IdentifyStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
 import { LampFacts } from "./LampFacts";
 import { HeldScheduleCard, LampStanding } from "./LampStanding";
-import { askYesOrNo } from "../../Components/ConfirmHost";
 
 const RECENT_COMMANDS = 8;
 

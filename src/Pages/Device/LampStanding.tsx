@@ -17,9 +17,9 @@ import { groupTarget, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampContext } from "../../Providers/EngineState";
 import { describeGroupsValues, explainStatus } from "../../Wording/StatusText";
+import { Restore } from "../Control/Restore";
 import type { Navigator } from "../Routes";
 import { useWalkActions } from "../Walk/useWalkActions";
-import { Restore } from "../Control/Restore";
 
 interface LampStandingProps {
   site: Site;

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { askYesOrNo } from "../../Components/ConfirmHost";
 import { PageHeader } from "../../Components/PageHeader";
 import { useAction } from "../../Components/useAction";
 import { lampTarget } from "../../Lamps/Target";
@@ -7,7 +8,6 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useNameOf } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 import { ControllerList } from "../Scan/ControllerList";
-import { askYesOrNo } from "../../Components/ConfirmHost";
 
 export function ReplaceController({ navigation, route }: PageProps<"ReplaceController">): ReactElement {
   const { deviceId } = route.params;

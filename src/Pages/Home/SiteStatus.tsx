@@ -4,6 +4,7 @@ import { isRunning, type Run } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack } from "../../Components/Layout";
+import { AlertRow } from "../../Components/Rows";
 import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { needsUpdate } from "../../Lamps/LampStatus";
@@ -11,13 +12,12 @@ import { isAllReportedDone, type LampSummary, type LampTally } from "../../Lamps
 import { WHOLE_SITE } from "../../Lamps/Target";
 import { counted, needVisitText } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
+import { Restore } from "../Control/Restore";
 import { confirmedText } from "../Group/GroupLabels";
 import { useWalkButtons } from "../Group/useWalkButtons";
 import type { Navigator } from "../Routes";
 import { RoundStatus } from "../Walk/RoundStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
-import { AlertRow } from "../../Components/Rows";
-import { Restore } from "../Control/Restore";
 
 /** "114 lamps waiting in 6 groups" */
 function waitingText(lamps: LampSummary[]): string {

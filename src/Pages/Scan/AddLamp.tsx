@@ -16,6 +16,7 @@ import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
 import { lightingOf } from "../../Lamps/Choices";
 import { groupNameProblem, lampNameProblem, lampNameWarning } from "../../Lamps/Names";
+import { suggestName } from "../../Lamps/NameSuggestion";
 import type { Device } from "../../Lamps/Records";
 import { groupOf, membersOf } from "../../Lamps/Site";
 import { controllerTarget, groupTarget } from "../../Lamps/Target";
@@ -25,7 +26,6 @@ import { useRunOfThisOpening } from "../Diagnostics/useRunOfThisOpening";
 import { GroupChoices } from "../Group/GroupChoices";
 import type { PageProps } from "../Routes";
 import { IdentifyStatus } from "./IdentifyStatus";
-import { suggestName } from "../../Lamps/NameSuggestion";
 
 export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactElement {
   const { hwId } = route.params;

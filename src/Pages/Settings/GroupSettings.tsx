@@ -3,20 +3,20 @@ import { StyleSheet } from "react-native";
 import DragList, { type DragListRenderItemInfo } from "react-native-draglist";
 
 import { IconButton } from "../../Components/Buttons";
-import { ThemedText } from "../../Components/ThemedText";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 import { Card, layout, HorizontalStack } from "../../Components/Layout";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PAGE_BODY } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
+import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import type { Group } from "../../Lamps/Records";
 import { membersOf, orderedGroups } from "../../Lamps/Site";
-import { counted } from "../../Wording/Phrases";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import { SIZE, usePalette } from "../../Providers/Theme";
-import { askYesOrNo } from "../../Components/ConfirmHost";
+import { counted } from "../../Wording/Phrases";
 
 export function GroupSettings(): ReactElement {
   const { store, siteActions } = useEngine();

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from "react";
 
 import { version } from "../../../package.json";
 import { FactCard, Notice, type NoticeProps } from "../../Components/Cards";
-import type { IconName } from "../../Components/ThemedText";
+import { askYesOrNo } from "../../Components/ConfirmHost";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
+import type { IconName } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { phoneNotesOf } from "../../Lamps/Site";
 import { pickFile, shareFile } from "../../Platform/Files";
@@ -17,7 +18,6 @@ import { describeOutcome } from "../../Wording/ImportText";
 import { dateTime } from "../../Wording/Phrases";
 import type { DocumentName, PageProps } from "../Routes";
 import { ConflictDialog } from "./ConflictDialog";
-import { askYesOrNo } from "../../Components/ConfirmHost";
 
 const DOCUMENTS: [DocumentName, IconName][] = [
   ["User guide", "book-open-variant-outline"],

@@ -1,4 +1,5 @@
 import type { Command } from "fast-check";
+
 import { FAULTS, FLAT_BATTERY_V } from "../../../src/Simulator/SimulatedLamp";
 import { EVENING } from "../samples";
 import type { Moves, Scene } from "./Scene";
