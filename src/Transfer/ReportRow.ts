@@ -5,10 +5,13 @@ import { summarizeLamp, type LampSummary } from "../Lamps/LampSummary";
 import type { Drift, Observations, Verdict, Verdicts } from "../Lamps/Observations";
 import { SETTINGS, type Device, type Reading, type Setting, type TestResult } from "../Lamps/Records";
 import { observationsOf, verdictsOf, type Site } from "../Lamps/Site";
+import { MINUTE } from "../Time/Clock";
 import { latest, UNDATED } from "../Time/Dates";
 
+export const RESULTS = ["Repair", "Update", "Not checked", "OK"] as const;
+
 interface PoleResult {
-  result: "Repair" | "Update" | "Not checked" | "OK";
+  result: (typeof RESULTS)[number];
   /** What the result rests on. */
   evidence: Pick<Verdict, "isReported">[];
 }
@@ -21,8 +24,8 @@ export interface ReportRow extends LampSummary, PoleResult {
   checkedAt?: string;
   light?: Verdict;
   test?: TestResult;
-  /** A file gives its date alone. */
-  reading?: Partial<Reading>;
+  reading?: Reading;
+  drift?: Drift;
   correctedDrift?: Drift;
 }
 
@@ -51,21 +54,26 @@ function standingLight({ light, check, walkedPast }: Verdicts): Verdict | undefi
   return light && (light.isFault || light.at >= latest(check?.at, walkedPast?.at)) ? light : undefined;
 }
 
-/** A pole's history outlives its controller, and a file may tell of a later reading than the phone's. */
-function standingReading(site: Site, device: Device): ReportRow["reading"] {
-  const { batteryAtRest, check } = verdictsOf(site, device.hwId);
-  const reportedAt = latest(...[batteryAtRest, check].map((each) => (each?.isReported ? each.at : UNDATED)));
-  const replacedAt = device.formerHwIds?.length ? device.chosenAt.hwId : UNDATED;
+/** A pole's history outlives its controller, and a later check or a file's later verdict outdates a reading. */
+function standingReading(site: Site, device: Device): Reading | undefined {
+  const { batteryAtRest, batteryUnderLoad, check } = verdictsOf(site, device.hwId);
   const reading = site.readings.get(device.id)?.[0];
-  if (reading && reading.takenAt > latest(replacedAt, reportedAt)) return reading;
-  return batteryAtRest?.isReported ? { takenAt: batteryAtRest.at } : undefined;
+  // A binding takes its reading just before its check.
+  const isOfCheck =
+    !check?.isReported && Date.parse(latest(check?.at)) - Date.parse(latest(reading?.takenAt)) < MINUTE;
+  const newer = latest(
+    device.formerHwIds?.length ? device.chosenAt.hwId : UNDATED,
+    isOfCheck ? UNDATED : check?.at,
+    ...[batteryAtRest, batteryUnderLoad].map((each) => (each?.isReported ? each.at : UNDATED)),
+  );
+  return reading && reading.takenAt > newer ? reading : undefined;
 }
 
 export function reportRow(site: Site, device: Device, context: LampContext): ReportRow {
   const lamp = summarizeLamp(site, device, context);
   const verdicts = verdictsOf(site, device.hwId);
   const observations = observationsOf(site, device.hwId);
-  const { correctedDrift } = observations;
+  const { drift, correctedDrift, clock } = observations;
   const unjudged = unjudgedParts(site, device);
   const light = standingLight(verdicts);
   const ownTests = light && !light.isReported ? site.testResults.get(device.id) : undefined;
@@ -79,6 +87,7 @@ export function reportRow(site: Site, device: Device, context: LampContext): Rep
     light,
     test: ownTests?.find(({ verdict }) => verdict !== "timeout"),
     reading: standingReading(site, device),
+    drift: latest(drift?.at) >= latest(clock?.at) ? drift : undefined,
     correctedDrift: latest(correctedDrift?.at) >= latest(verdicts.check?.at) ? correctedDrift : undefined,
   };
 }

@@ -1,3 +1,5 @@
+import { strFromU8, unzipSync } from "fflate";
+
 import { choose } from "../../src/Edits/ChoiceEdits";
 import { WHOLE_SITE, type GroupOrSite } from "../../src/Lamps/Target";
 import { readWorkbook } from "../support/readWorkbook";
@@ -258,7 +260,6 @@ describe("what a file reported", () => {
   test("takes the place of this phone's older Pass and figures", async () => {
     const world = await scheduled(1);
     await world.check();
-    const [before] = await report(world);
     const other = await world.secondPhone();
     await other.import(world.export());
     await world.clock.advance(5 * DAY_MS);
@@ -267,11 +268,48 @@ describe("what a file reported", () => {
     await world.import(other.export());
     const [row] = await report(world);
     expect(row).toMatchObject({ ...NO_FIGURES, Result: "Repair", Source: "A file", Verdict: "Fail" });
-    expect(daysBetween(before!["Battery date"], row!["Battery date"])).toBe(5);
+    expect(row!["Battery date"]).toBeNull();
+  });
+
+  test("takes the place of a clock that this phone found unset", async () => {
+    const world = await scheduled(1);
+    const other = await world.secondPhone();
+    await other.import(world.export());
+    world.street.reset(world.hwId(1));
+    await world.ended(world.lamps.readClock(world.group));
+    expect(await report(world)).toMatchObject([{ "Clock drift seconds": "Clock not set" }]);
+    await other.check();
+    await world.import(other.export());
+    expect(await report(world)).toMatchObject([{ Result: "OK", "Clock drift seconds": null }]);
   });
 });
 
 describe("in a spreadsheet", () => {
+  test("it opens on a client's eight columns with a filter, and prints them under the totals", async () => {
+    const world = await scheduled(3);
+    await world.edits.renameGroup(world.group.id, "Quay & Dock/2");
+    world.set(2, { zeroCurrent: true });
+    await world.check();
+    const { name, bytes } = await world.files.reportFile(world.group);
+    expect(name).toMatch(/^street-lamps-report-Quay-Dock-2-2027/);
+    expect(
+      Object.keys((await readWorkbook(bytes))[0]!)
+        .slice(0, 8)
+        .join(),
+    ).toBe("Result,Pole,Group,Findings,Schedule,Power mode,Battery volts,Check date");
+    const part = (path: string) => strFromU8(unzipSync(bytes)[`xl/${path}.xml`]!);
+    const sheet = part("worksheets/sheet1");
+    expect(sheet.match(/<col [^>]*>/g)!.map((column) => column.includes("hidden"))).toEqual(
+      range(28).map((n) => n > 8),
+    );
+    expect(sheet).toContain('<autoFilter ref="A1:AB4"');
+    expect(sheet).toContain("Quay &amp;&amp; Dock/2, 6 Jan 2027");
+    expect(sheet).toContain("3 poles: 1 Repair, 0 Update, 0 Not checked, 2 OK");
+    expect(part("workbook")).toContain("Poles!$A$1:$H$4");
+    const [ok, repair, alsoOk] = [2, 3, 4].map((row) => sheet.match(`<c r="A${row}"[^>]* s="(\\d+)"`)![1]);
+    expect([ok === alsoOk, ok === repair]).toEqual([true, false]);
+  });
+
   test("every name is that text in one cell", async () => {
     const names = ["007", "3/4", "12.10", "1E5", "x;=1+1;", "=1+1", "-5", "TRUE", "#N/A", "#12", "__proto__"];
     names.push('<b>&"A"', "a\u0001b\rc\nd\te", "_x000D_", "_x0041\u0002", "a\uFFFFb", "Straße ۱۸ 💡");

@@ -135,7 +135,7 @@ test("the report reaches the share sheet as a whole workbook, with its type for 
   await phone.tap("Share report");
   const { bytes, ...share } = phoneFiles.lastShare!;
   expect(share).toEqual({
-    uri: expect.stringMatching(/\/street-lamps-report-[\d-]+\.xlsx$/),
+    uri: expect.stringMatching(/\/street-lamps-report-Main-Street-[\d-]+\.xlsx$/),
     mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
     UTI: "org.openxmlformats.spreadsheetml.sheet",
   });
