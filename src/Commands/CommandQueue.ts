@@ -168,10 +168,9 @@ export class CommandQueue {
     found?: Found,
   ): number {
     const { runs, store, liveTest } = this.setup;
-    const knowledge = { site: store.site, context: store.context };
     const waiting = lamps
-      .filter((lamp) => isDue(knowledge, request, lamp))
-      .map((lamp) => ({ ...waitingFrom(lamp, basisOf(knowledge, request, lamp), this.now), found }));
+      .filter((lamp) => isDue(store, request, lamp))
+      .map((lamp) => ({ ...waitingFrom(lamp, basisOf(store, request, lamp), this.now), found }));
     const run = runs.add({
       ...request,
       lastServedAt: this.now,
@@ -297,10 +296,10 @@ export class CommandQueue {
     const { runs, liveTest } = this.setup;
     const { hwId } = progress.lamp;
     runs.update(run.id, { set: [{ ...progress, stage: "sending" }] });
-    // This contact is newer than any result that the lamp has.
+    // This contact is newer than any failure that the lamp has.
     for (const { id, lamps } of runs.all) {
       const other = lamps.get(hwId);
-      if (other?.stage === "ended") runs.update(id, { drop: [hwId] });
+      if (other?.stage === "ended" && failureOf(other)) runs.update(id, { drop: [hwId] });
       else if (other?.stage === "waiting" && other.lastMiss)
         runs.update(id, { set: [{ ...other, lastMiss: undefined }] });
     }

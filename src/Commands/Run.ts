@@ -30,6 +30,7 @@ export interface LampReference {
 export interface Basis {
   choices: string;
   states: string;
+  findings: string;
   observations?: Observations;
 }
 
@@ -107,11 +108,6 @@ export function failureOf(progress: LampProgress | undefined): Failure | undefin
 
 export function hasFailures(run: Run): boolean {
   return [...run.lamps.values()].some(failureOf);
-}
-
-/** Whether the run has ended with every lamp ok. */
-export function succeeded(run: Run | undefined): boolean {
-  return run !== undefined && !isRunning(run) && !hasFailures(run);
 }
 
 export function isForOneLamp({ targets }: Run): boolean {

@@ -1,55 +1,45 @@
-import type { LampContext } from "../Lamps/Choices";
-import { isUnsettled } from "../Lamps/LampNeeds";
-import { lampStatus } from "../Lamps/LampStatus";
-import type { Device } from "../Lamps/Records";
-import type { Site } from "../Lamps/Site";
-import { includesLamp, type Target } from "../Lamps/Target";
+import type { Knowledge } from "../Lamps/Choices";
+import { lampNeeds, isUnsure } from "../Lamps/LampNeeds";
+import { includesLamp, type Target, WHOLE_SITE } from "../Lamps/Target";
 import type { LampResult } from "./LampResult";
 import { OPERATIONS } from "./Operations/OperationTable";
-import { boundDevice, resultOf, type Run } from "./Run";
+import { boundDevice, resultOf, type Run, failureOf } from "./Run";
 
 /** What one page says of a run. It counts exactly the results of that page's lamps. */
 export interface RunSummary {
-  total: number;
   unfinished: number;
   counts: Record<LampResult["status"], number>;
-  /** Not reached by a write, but known to hold its value, so that nothing is owed. */
-  holding: Device[];
-  /** The others that are not ok, or not yet. */
-  missed: Device[];
+  /** Not reached by a write, but known to hold its value. */
+  holdingHwIds: string[];
   retryHwIds: string[];
-  changedElsewhere: Device[];
+  /** How many lamps of other pages the run has missed. */
+  missedOutside: number;
 }
 
-export function summarizeRun(site: Site, context: LampContext, run: Run, page?: Target): RunSummary {
-  const { forces, settings } = OPERATIONS[run.operation];
+export function summarizeRun({ site, context }: Knowledge, run: Run, page: Target = WHOLE_SITE): RunSummary {
+  const { forces } = OPERATIONS[run.operation];
   const summary: RunSummary = {
-    total: 0,
     unfinished: 0,
     counts: { ok: 0, failed: 0, timeout: 0, stopped: 0 },
-    holding: [],
-    missed: [],
+    holdingHwIds: [],
     retryHwIds: [],
-    changedElsewhere: [],
+    missedOutside: 0,
   };
-  for (const progress of run.lamps.values()) {
+  for (const [hwId, progress] of run.lamps) {
     const device = boundDevice(site, progress.lamp);
-    if (page && device && !includesLamp([page], device)) continue;
-    const result = resultOf(progress);
-    const status = result && device && settings.length > 0 ? lampStatus(site, device, context) : undefined;
-    summary.total++;
-    if (progress.stage !== "ended") summary.unfinished++;
-    if (result) summary.counts[result.status]++;
-    if (device && status?.elsewhere.length && result?.found) summary.changedElsewhere.push(device);
-    if (result?.status === "ok") continue;
-
+    const status = resultOf(progress)?.status;
+    const isUnreached = status === "timeout" || status === "stopped";
     const need =
-      forces && forces !== "mesh" && result?.status !== "failed" ? status?.needs[forces] : undefined;
-    if (device && need?.state === "held" && !isUnsettled(need)) summary.holding.push(device);
-    else {
-      if (device) summary.missed.push(device);
-      if (result) summary.retryHwIds.push(progress.lamp.hwId);
+      device && isUnreached && forces && forces !== "mesh" && lampNeeds(site, device, context)[forces];
+    const holds = need && need.state === "held" && !isUnsure(need);
+    if (device && !includesLamp([page], device)) {
+      if (failureOf(progress) && !holds) summary.missedOutside++;
+      continue;
     }
+    if (progress.stage !== "ended") summary.unfinished++;
+    if (status) summary.counts[status]++;
+    if (holds) summary.holdingHwIds.push(hwId);
+    else if (status === "failed" || status === "timeout") summary.retryHwIds.push(hwId);
   }
   return summary;
 }

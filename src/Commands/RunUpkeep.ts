@@ -1,7 +1,8 @@
 // Keeps a run true to the site: which lamps it is for, and how long their results stand.
 
 import type { Knowledge } from "../Lamps/Choices";
-import { lampNeeds } from "../Lamps/LampNeeds";
+import { findingsOf } from "../Lamps/LampHealth";
+import { lampNeeds, isUnsure } from "../Lamps/LampNeeds";
 import { addressRivalsOf } from "../Lamps/MeshAddress";
 import { COLLECTIONS_BY_HW_ID, devicesByHwId, type Collection, type Site } from "../Lamps/Site";
 import { includesLamp } from "../Lamps/Target";
@@ -16,6 +17,7 @@ import {
   type LampProgress,
   type LampReference,
   type Run,
+  failureOf,
 } from "./Run";
 import type { RunChange } from "./RunList";
 
@@ -29,7 +31,8 @@ export function basisOf({ site, context }: Knowledge, { operation }: Request, la
   const needs = OPERATIONS[operation].settings.flatMap((setting) => all?.[setting] ?? []);
   return {
     choices: needs.map(({ chosen }) => keyOfValue(chosen.value)).join(),
-    states: needs.map(({ state }) => state).join(),
+    states: needs.map((need) => need.state + isUnsure(need)).join(),
+    findings: (device ? findingsOf(site, device) : []).map(({ kind }) => kind).join(),
     observations: device && site.observations.get(lamp.hwId),
   };
 }
@@ -51,14 +54,17 @@ export function isOvertaken({ operation }: Request, atStart: Basis, atEnd: Basis
   return forces !== undefined && forces !== "mesh" && atStart.choices !== atEnd.choices;
 }
 
-/** The one rule for every result: it stands until the lamp is observed again, or a setting that it is about changes. */
-function stillStands(knowledge: Knowledge, run: Run, { lamp, stage, basis }: LampProgress): boolean {
+/** A result stands until a setting that it is about changes. A failure also goes when the lamp is observed again. */
+function stillStands(knowledge: Knowledge, run: Run, progress: LampProgress): boolean {
+  const { lamp, stage, basis } = progress;
   if (stage === "sending") return lamp.id === undefined || boundDevice(knowledge.site, lamp) !== undefined;
   if (!isInScope(knowledge.site, run, lamp)) return false;
-  const { choices, states, observations } = basisOf(knowledge, run, lamp);
-  if (stage === "ended")
-    return choices === basis.choices && states === basis.states && observations === basis.observations;
-  return isDue(knowledge, run, lamp) && (choices === basis.choices || !OPERATIONS[run.operation].forces);
+  const { choices, states, findings, observations } = basisOf(knowledge, run, lamp);
+  const { forces } = OPERATIONS[run.operation];
+  if (stage !== "ended") return isDue(knowledge, run, lamp) && (choices === basis.choices || !forces);
+  if (choices !== basis.choices || states !== basis.states) return false;
+  if (failureOf(progress)) return observations === basis.observations;
+  return forces !== undefined || findings === basis.findings;
 }
 
 /** Drops those of the lamps whose progress no longer stands and, on a walk, takes in those that are due. */

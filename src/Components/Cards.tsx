@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
-import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { Card, HorizontalStack, VerticalStack } from "./Layout";
 import type { StatusLabelProps } from "./StatusLabels";
+import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { useAnnouncement } from "./useAnnouncement";
 
 export type Fact = [label: string, value: string, tone?: Tone];
@@ -44,7 +44,7 @@ export function StatusCard({
   tone,
   testID,
   role = "status",
-}: StatusLabelProps & { testID?: string; role?: "status" | "timer" }): ReactElement {
+}: StatusLabelProps & { role?: "status" | "timer" }): ReactElement {
   return (
     <Card testID={testID} style={styles.status} role={role}>
       <HorizontalStack>
@@ -90,12 +90,19 @@ export function Notice({
   );
 }
 
-export function Hint({ children, centred }: { children: ReactNode; centred?: boolean }): ReactElement {
-  return (
+/** Without a text it takes no room. */
+export function Hint({
+  children,
+  centred,
+}: {
+  children?: string | false;
+  centred?: boolean;
+}): ReactElement | null {
+  return children ? (
     <ThemedText kind="detail" tone="faint" centred={centred}>
       {children}
     </ThemedText>
-  );
+  ) : null;
 }
 
 export function ProgressBar({ done, total }: { done: number; total: number }): ReactElement {

@@ -1,33 +1,31 @@
 import type { ReactElement } from "react";
 
 import type { LampSummary } from "../Lamps/LampSummary";
-import type { Site } from "../Lamps/Site";
+import { useEngine } from "../Providers/EngineProvider";
 import { dateTime } from "../Wording/Phrases";
 import { describeFinding } from "../Wording/StatusText";
-import { Hint } from "./Cards";
-import { HorizontalStack } from "./Layout";
+import { Notice } from "./Cards";
 import { FINDING_ICONS, StatusLabel } from "./StatusLabels";
 
 /** A lamp's reasons for a visit, each with its date. */
-export function Findings({
-  site,
-  lamp: { device, findings },
-}: {
-  site: Site;
-  lamp: LampSummary;
-}): ReactElement {
-  return (
-    <>
-      {findings.map((finding) => (
-        <HorizontalStack key={finding.kind} wrap style={{ rowGap: 0 }}>
-          <StatusLabel
-            tone={finding.kind === "notCheckedYet" ? "amber" : "bad"}
-            icon={FINDING_ICONS[finding.kind]}
-            word={describeFinding(site, device, finding)}
-          />
-          <Hint>{dateTime(finding.foundAt)}</Hint>
-        </HorizontalStack>
-      ))}
-    </>
+export function Findings({ lamp: { device, findings } }: { lamp: LampSummary }): ReactElement[] {
+  const { site } = useEngine().store;
+  return findings.map((finding) => (
+    <StatusLabel
+      key={finding.kind}
+      tone={finding.kind === "notCheckedYet" ? "amber" : "bad"}
+      icon={FINDING_ICONS[finding.kind]}
+      word={describeFinding(site, device, finding)}
+      detail={dateTime(finding.foundAt)}
+    />
+  ));
+}
+
+/** Heads the pages of a lamp that has any. */
+export function FindingsNotice({ lamp }: { lamp: LampSummary }): ReactElement | null {
+  return lamp.findings.length === 0 ? null : (
+    <Notice tone="bad" icon="wrench-outline" title="Needs a visit">
+      <Findings lamp={lamp} />
+    </Notice>
   );
 }

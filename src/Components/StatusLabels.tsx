@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { FindingKind } from "../Lamps/LampHealth";
-import type { StatusWord } from "../Lamps/LampStatus";
+import { type StatusWord, needsUpdate } from "../Lamps/LampStatus";
 import type { LampSummary } from "../Lamps/LampSummary";
 import type { Mode, PowerMode, Schedule, TestResult } from "../Lamps/Records";
 import { usePalette, type Tone } from "../Providers/Theme";
-import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES } from "../Wording/Phrases";
+import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES, dayWithYear } from "../Wording/Phrases";
 import { scheduleHours } from "../Wording/ScheduleText";
 import { HorizontalStack } from "./Layout";
 import { Icon, OnAccentContext, ThemedText, type IconName } from "./ThemedText";
@@ -15,16 +15,25 @@ export interface StatusLabelProps {
   icon: IconName;
   word: string;
   tone?: Tone;
+  detail?: string;
+  testID?: string;
 }
 
 /** A status is always a word and an icon, never a colour alone. */
-export function StatusLabel({ icon, word, tone }: StatusLabelProps): ReactElement {
+export function StatusLabel({ icon, word, tone, detail, testID }: StatusLabelProps): ReactElement {
   return (
-    <HorizontalStack style={styles.label}>
-      <Icon name={icon} tone={tone} size={18} />
-      <ThemedText kind="label" tone={tone}>
-        {word}
-      </ThemedText>
+    <HorizontalStack wrap style={styles.label}>
+      <HorizontalStack style={styles.label}>
+        <Icon name={icon} tone={tone} size={18} />
+        <ThemedText kind="label" tone={tone} testID={testID}>
+          {word}
+        </ThemedText>
+      </HorizontalStack>
+      {detail !== undefined && (
+        <ThemedText kind="detail" tone="faint">
+          {detail}
+        </ThemedText>
+      )}
     </HorizontalStack>
   );
 }
@@ -64,22 +73,24 @@ export const FINDING_ICONS: Record<FindingKind, IconName> = {
   notCheckedYet: "clipboard-alert-outline",
 };
 
-/** A lamp that needs a repair is never green, although its settings may be Confirmed. */
-export function lampStatusLabel({ status: { word }, findings }: LampSummary): StatusLabelProps {
-  return { ...STATUS_LABELS[word], ...(word === "Confirmed" && findings.length > 0 && { tone: "faint" }) };
+/** A lamp that needs a visit is never green, although its settings may be Confirmed. */
+export function LampStatusLabel({ lamp: { status, findings } }: { lamp: LampSummary }): ReactElement {
+  const { word, asOf } = status;
+  return (
+    <StatusLabel
+      {...STATUS_LABELS[word]}
+      {...(word === "Confirmed" && findings.length > 0 && { tone: "faint" })}
+      detail={asOf && !needsUpdate(status) ? `as of ${dayWithYear(asOf)}` : undefined}
+    />
+  );
 }
 
-function Badge({
-  unsure,
-  detail,
-  ...label
-}: StatusLabelProps & { unsure?: boolean; detail?: string }): ReactElement {
+function Badge({ unsure, ...label }: StatusLabelProps & { unsure?: boolean }): ReactElement {
   return (
     <OnAccentContext value={false}>
-      <HorizontalStack wrap style={[styles.badge, { backgroundColor: usePalette().inset }]}>
+      <View style={[styles.badge, { backgroundColor: usePalette().inset }]}>
         <StatusLabel {...label} {...(unsure && { ...STATUS_LABELS.Unsure, word: `${label.word}, unsure` })} />
-        {detail !== undefined && <ThemedText kind="detail">{detail}</ThemedText>}
-      </HorizontalStack>
+      </View>
     </OnAccentContext>
   );
 }
@@ -120,6 +131,6 @@ export function ModeBadges({
 }
 
 const styles = StyleSheet.create({
-  label: { columnGap: 5, flexShrink: 1 },
-  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: 14, rowGap: 0, maxWidth: "100%" },
+  label: { columnGap: 5, rowGap: 0, flexShrink: 1 },
+  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: 14, maxWidth: "100%" },
 });

@@ -24,6 +24,11 @@ export const lampTarget = (id: string): LampTarget => ({ kind: "lamp", id });
 export const groupTarget = (id: string): GroupTarget => ({ kind: "group", id });
 export const controllerTarget = (hwId: string): Target => ({ kind: "controller", id: hwId });
 
+/** Where a lamp's settings are chosen, unless it has its own. */
+export function groupOrLampOf({ id, groupId }: Device): GroupOrLamp {
+  return groupId === null ? lampTarget(id) : groupTarget(groupId);
+}
+
 export function sameTarget(a: Target, b: Target): boolean {
   return a.kind === b.kind && a.id === b.id;
 }

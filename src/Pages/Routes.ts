@@ -15,7 +15,7 @@ export type Routes = {
   MeshSetting: { groupId: string; back: string };
   AddMembers: { groupId: string };
   MoveLamps: { groupId: string };
-  CommandLog: { groupId: string };
+  CommandLog: { target: GroupOrLamp };
   DeviceDetail: { deviceId: string; back: string };
   MoveToGroup: { deviceId: string };
   ReplaceController: { deviceId: string };

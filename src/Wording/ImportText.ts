@@ -68,10 +68,14 @@ type OutcomeKind = keyof typeof OUTCOME_LINES;
 export function describeOutcome(
   outcome: Record<OutcomeKind | "added", Records> & { newStatuses: ReadonlyMap<string, number> },
 ): { title: string; lines: string[] } {
-  const statuses = [...outcome.newStatuses].map(([word, count]) => `${count} ${word}`).join(", ");
   const kinds = (Object.keys(OUTCOME_LINES) as OutcomeKind[]).filter((kind) => outcome[kind].length > 0);
   const lines = kinds.map((kind) => OUTCOME_LINES[kind](outcome[kind]));
-  if (statuses) lines.push(`New statuses: ${statuses}.`);
+  for (const [word, count] of outcome.newStatuses)
+    lines.push(
+      word === "Reported done"
+        ? `The file reports ${counted(count, "lamp")} as done.`
+        : `${counted(count, "lamp")} now ${count === 1 ? "reads" : "read"} ${word}.`,
+    );
   const imported = countRecords(outcome.added) || (lines.length > 0 && "the file's changes");
   return { title: imported ? `Imported ${imported}` : "No setting or status has changed", lines };
 }

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import type { FindingKind } from "../Lamps/LampHealth";
 import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
+import type { Drift } from "../Lamps/Observations";
 import type { Command, Device, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
 import { groupOf, type Site } from "../Lamps/Site";
 import type { Target } from "../Lamps/Target";
@@ -23,7 +24,7 @@ export const SETTING_NAMES: Record<Setting, string> = {
   schedule: "schedule",
   powerMode: "power mode",
   clock: "clock",
-  mesh: "mesh join",
+  mesh: "place in the group",
 };
 
 export const COMMAND_NAMES: Record<Command, string> = {
@@ -83,6 +84,10 @@ export function nameOfTargets(site: Site, targets: Target[]): string {
   return targets.length > 1
     ? `${targets.length} groups`
     : targets.map((target) => nameOfTarget(site, target)).join();
+}
+
+export function describePlace(site: Site, device: Device): string {
+  return `${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}`;
 }
 
 export const NAMES_IN_A_WARNING = 20;
@@ -154,4 +159,9 @@ export function driftText(seconds: number): string {
     return count > 0 ? [say(count)] : [];
   });
   return `${parts.join(" ")} ${seconds < 0 ? "behind" : "ahead"}`;
+}
+
+/** "Was 30 min behind · 6 Jan 2027, 20:15" */
+export function describeCorrection({ seconds, at }: Drift): string {
+  return `Was ${seconds === null ? "not set" : driftText(seconds)} · ${dateTime(at)}`;
 }

@@ -1,8 +1,8 @@
-import { lightingOf } from "../Lamps/Choices";
+import { lightingOf, type Knowledge } from "../Lamps/Choices";
 import type { Finding } from "../Lamps/LampHealth";
-import { doubtAbout, type LampNeeds, type OwedReason } from "../Lamps/LampNeeds";
+import { doubtAbout, type OwedReason, type LampNeeds } from "../Lamps/LampNeeds";
 import { needsUpdate, type LampStatus } from "../Lamps/LampStatus";
-import type { LampTally } from "../Lamps/LampSummary";
+import type { LampTally, LampSummary } from "../Lamps/LampSummary";
 import {
   LIGHTING_SETTINGS,
   type Device,
@@ -11,7 +11,7 @@ import {
   type Setting,
 } from "../Lamps/Records";
 import { groupOf, notesOf, observationsOf, verdictsOf, type Site } from "../Lamps/Site";
-import { latest, usableDate } from "../Time/Dates";
+import { latest, usableDate, UNDATED } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
   counted,
@@ -22,7 +22,7 @@ import {
   SETTING_NAMES,
   volts,
 } from "./Phrases";
-import { describeValue } from "./ScheduleText";
+import { describeValue, briefValue } from "./ScheduleText";
 
 const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   wasReset: "Was reset",
@@ -35,23 +35,20 @@ const OWED_REASON_TEXTS: Record<OwedReason, string> = {
   addressClash: "Shares its mesh address",
 };
 
-/** A lamp that is on record in its group's mesh may also have been told to leave, by an Unbind that was dropped. */
-function meshStepName({ mesh: { chosen, observed } }: LampNeeds): string {
-  if (!chosen.value) return "mesh leave";
-  const mayHaveLeft = observed.doubt === "unanswered" && observed.value?.groupId === chosen.value.groupId;
-  return mayHaveLeft ? "mesh change" : SETTING_NAMES.mesh;
+function settingNames(settings: Setting[]): string {
+  return settings.map((setting) => SETTING_NAMES[setting]).join(", ");
 }
 
-function settingNames({ needs }: LampStatus, settings: Setting[]): string {
-  return settings
-    .map((setting) => (setting === "mesh" ? meshStepName(needs) : SETTING_NAMES[setting]))
-    .join(", ");
+function describeMeshStep({ chosen, observed }: LampNeeds["mesh"]): string | undefined {
+  if (!chosen.value) return "Has not left its old group yet";
+  const hasJoined = observed.value?.groupId === chosen.value.groupId && observed.value.address !== null;
+  return hasJoined && observed.doubt !== "removal" ? undefined : "Has not joined the group yet";
 }
 
 function describeDoubts(status: LampStatus): string | undefined {
   const { unsure, needs, reportedDoneAt } = status;
   const unanswered = unsure.filter((setting) => needs[setting].observed.doubt === "unanswered");
-  if (unanswered.length > 0) return `No answer yet to: ${settingNames(status, unanswered)}`;
+  if (unanswered.length > 0) return `No answer yet to: ${settingNames(unanswered)}`;
   if (unsure.some((setting) => needs[setting].observed.doubt === "damage"))
     return "Its stored record was damaged";
   if (unsure.length === 0) return undefined;
@@ -77,13 +74,16 @@ function listLighting(
 export function describeStatus(status: LampStatus): string {
   const { reason, needs, owed, elsewhere, own, word } = status;
   const certainlyOwed = owed.filter((setting) => needs[setting].observed.doubt !== "unanswered");
+  const meshStep = certainlyOwed.includes("mesh") && describeMeshStep(needs.mesh);
+  const toSend = certainlyOwed.filter((setting) => setting !== "mesh" || !meshStep);
   const changed = listLighting(status, elsewhere, "observed");
   const [held, powerMode] = [needs.schedule.observed.value, needs.powerMode.observed.value];
   const cap = powerMode && POWER_CAPS[powerMode];
   return [
     reason && OWED_REASON_TEXTS[reason],
     describeDoubts(status),
-    certainlyOwed.length > 0 && `Owed: ${settingNames(status, certainlyOwed)}`,
+    toSend.length > 0 && `Still needs: ${settingNames(toSend)}`,
+    meshStep,
     elsewhere.includes("mesh") && "Moved elsewhere: it is in another group's mesh",
     changed && `Changed elsewhere: ${changed}`,
     own.length > 0 && `Its own: ${listLighting(status, own, "chosen")}`,
@@ -97,31 +97,22 @@ export function describeStatus(status: LampStatus): string {
     .join(" · ");
 }
 
-/** With the date of the evidence, or the last failure unless that is `shownFailure` and stands beside it already. */
+/** With the last failure, unless that is `shownFailure` and stands beside it already. */
 export function explainStatus(
-  site: Site,
-  { hwId }: Device,
-  status: LampStatus,
-  now: number,
+  { site, context }: Knowledge,
+  { device, status }: LampSummary,
   shownFailure?: string,
 ): string {
-  const { lastFailure } = notesOf(site, hwId);
-  const isNews = lastFailure && lastFailure.at >= usableDate(observationsOf(site, hwId).answeredAt, now);
-  const last = needsUpdate(status)
-    ? isNews && lastFailure.reason !== shownFailure && lastFailure.reason
-    : status.asOf && `As of ${dateTime(status.asOf)}`;
-  return [describeStatus(status), last].filter(Boolean).join("\n");
+  const { at = UNDATED, reason } = notesOf(site, device.hwId).lastFailure ?? {};
+  const isNews =
+    needsUpdate(status) && at >= usableDate(observationsOf(site, device.hwId).answeredAt, context.now);
+  return [describeStatus(status), isNews && reason !== shownFailure && reason].filter(Boolean).join("\n");
 }
 
-/** What the group has where the lamp differs from it, or nothing. */
-export function describeGroupsValues(site: Site, device: Device, { own, elsewhere }: LampStatus): string {
-  const values = LIGHTING_SETTINGS.filter((setting) => [...own, ...elsewhere].includes(setting)).flatMap(
-    (setting) => {
-      const { value } = lightingOf(site, groupOf(site, device), setting);
-      return value ? describeLighting(setting, value) : [];
-    },
-  );
-  return values.length > 0 ? `The group's: ${values.join("; ")}` : "";
+export function describeGroupsValues(site: Site, device: Device): string {
+  return LIGHTING_SETTINGS.flatMap((setting) => lightingOf(site, groupOf(site, device), setting).value ?? [])
+    .map(briefValue)
+    .join("; ");
 }
 
 function findingDetail(site: Site, { hwId }: Device, { kind, foundAt }: Finding): string {
@@ -172,14 +163,12 @@ export function explainTally({
 }
 
 export function describeMeshPlace({ needs: { mesh } }: LampStatus): string {
-  const { chosen, observed, state, reason } = mesh;
-  const isUnanswered = observed.doubt === "unanswered";
+  const { observed, state } = mesh;
+  if (observed.doubt === "unanswered") return `No answer yet to: ${SETTING_NAMES.mesh}`;
   if (state === "elsewhere") return "Moved elsewhere";
-  if (state === "free")
-    return observed.value ? "In another phone's mesh" : observed.value === null ? "None" : "Unknown";
-  if (!chosen.value) return isUnanswered ? "No answer yet to: mesh leave" : "Leaves at next contact";
-  if (observed.value?.groupId !== chosen.value.groupId || observed.value.address === null)
-    return isUnanswered ? "No answer yet to: mesh join" : "Has not joined yet";
-  const remark = doubtAbout(observed) ? ", unsure" : reason === "addressClash" ? ", shared" : "";
-  return `Mesh address ${observed.value.address}${remark}`;
+  if (state === "free") return "In no group";
+  return (
+    describeMeshStep(mesh) ??
+    `Mesh address ${observed.value?.address}${doubtAbout(observed) ? ", unsure" : ""}`
+  );
 }

@@ -102,9 +102,9 @@ for (const gapMs of [40, 300]) {
     });
 
     await test.step("the mesh", async () => {
-      await user.tap("Mesh Setting", "Remove Pole 3");
+      await user.tap("Mesh Setting", "Remove Pole 3", "Remove");
       await summary("1 ok");
-      await user.tap("Remove Pole 4", "Remove anyway");
+      await user.tap("Remove Pole 4", "Remove", "Remove anyway");
       await expect(page.getByLabel(/^Remove Pole/)).toHaveCount(2);
       await user.tap("Add lamps", "Pole 3", "Add 1 lamp");
       await summary("1 ok");

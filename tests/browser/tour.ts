@@ -97,7 +97,7 @@ export async function tour(user: Installer, look: (screen: string) => Promise<vo
   await look("group-test");
   await user.tap("Back", "Command log");
   await look("log");
-  await user.tap("Back", "Mesh Setting", "Remove Pole 3");
+  await user.tap("Back", "Mesh Setting", "Remove Pole 3", "Remove");
   await expect(user.control("Remove anyway")).toBeVisible();
   await look("mesh");
   await user.tap("Add lamps", "Pole 6");

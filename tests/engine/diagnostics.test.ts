@@ -153,6 +153,6 @@ describe("a reading", () => {
     await world.save(EVENING);
     world.street.lamps.get(mac(1))!.aheadOfUtcMs = null;
     expect(await world.ended(world.lamps.readClock(world.group))).toEqual(["ok"]);
-    expect(world.explanation(1)).toBe("Clock not set · Owed: clock");
+    expect(world.explanation(1)).toBe("Clock not set · Still needs: clock");
   });
 });

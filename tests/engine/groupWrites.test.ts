@@ -271,7 +271,7 @@ describe("a member is owed the time", () => {
     await world.save(EVENING);
     world.clock.offsetMin = 120;
     expect([world.explanation(1), Math.round(world.lamp(1).clockOffsetS / 60)]).toEqual([
-      "Summer time began · Owed: clock",
+      "Summer time began · Still needs: clock",
       -60,
     ]);
     await world.catchUp();

@@ -30,7 +30,7 @@ describe("the mesh", () => {
       const world = await World.withGroup(1);
       world.set(1, { fault });
       await world.ended(world.edits.leave(world.device(1)));
-      expect(world.explanation(1)).toContain("No answer yet to: mesh leave");
+      expect(world.explanation(1)).toContain("No answer yet to: place in the group");
       world.set(1, { fault: null });
       await world.catchUp();
       expect([
@@ -117,7 +117,7 @@ describe("the mesh", () => {
     const { meshAddress } = world.lamp(2);
     world.street.alter(mac(1), { meshAddress });
     await world.ended(world.lamps.readData(world.alone(1)));
-    expect(world.explanation(2)).toBe("Shares its mesh address · Owed: mesh join");
+    expect(world.explanation(2)).toBe("Shares its mesh address · Still needs: place in the group");
     await world.catchUp();
     expect([world.writesTo(1), world.writesTo(2), world.words()]).toEqual([
       [],

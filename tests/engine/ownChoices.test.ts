@@ -34,7 +34,7 @@ describe("a choice for one lamp", () => {
     world.street.setPhone({ bluetooth: "off" });
     await world.lamps.saveSchedule(world.alone(1), DUSK);
     await world.clock.advance(30_000);
-    expect(world.explanation(1)).toMatch(/^Owed: schedule · Its own: Photo/);
+    expect(world.explanation(1)).toMatch(/^Still needs: schedule · Its own: Photo/);
     const runId = await world.lamps.saveSchedule(world.alone(1), SHORT);
     world.street.setPhone({ bluetooth: "on" });
     expect(await world.ended(runId)).toEqual(["ok"]);

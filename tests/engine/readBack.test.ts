@@ -25,7 +25,7 @@ test.each<[string, (world: World) => number]>([
     expect([2, 3, 5].map((n) => world.explanation(n))).toEqual([
       expect.stringContaining("Changed elsewhere: Photo schedule"),
       expect.stringContaining("Changed elsewhere: power mode Low"),
-      "Was reset · Owed: schedule, power mode, clock, mesh join",
+      "Was reset · Still needs: schedule, power mode, clock · Has not joined the group yet",
     ]);
     expect(await world.catchUp()).toEqual(["ok"]);
     expect([world.holds(2), world.lamp(3).powerMode, world.holds(5), world.lamp(5).powerMode]).toEqual([

@@ -81,7 +81,7 @@ test.each([
     world.street.reset(world.hwId(1));
     moveClock(world);
     await world.ended(world.lamps.syncClock(world.group));
-    expect(world.explanation(1)).toBe("Was reset · Owed: schedule, mesh join");
+    expect(world.explanation(1)).toBe("Was reset · Still needs: schedule · Has not joined the group yet");
     expect(world.walks.lampsThatCannotBeRead([WHOLE_SITE], "update")).toEqual([]);
     await world.catchUp();
     expect([world.holds(1), world.status(1).word]).toEqual([DUSK, "Confirmed"]);

@@ -130,7 +130,7 @@ test("11. a write to three lamps with one off gives 2 ok and 1 timeout, with Ret
   await phone.wait(10_000);
   expect(screen.getByTestId("run-summary")).toHaveTextContent("2 ok · 1 timeout");
   expect(screen.getByTestId(`member-${mac(2)}`)).toHaveTextContent(
-    /Waiting.*Owed: schedule, clock.*timeout/s,
+    /Waiting.*Still needs: schedule, clock.*timeout/s,
   );
   expect([1, 2, 3].map((n) => phone.lamp(n).mode)).toEqual(["time", null, "time"]);
 

@@ -68,7 +68,7 @@ test("a difference shows both values and the newer side, and what is taken reach
     /^Time scheduleThis phoneNoneNo dateThe file · newerTime schedule from 20:00: 1 h 30 min at 40%\d+ \w+ \d{4}, /,
   );
   await phone.tap("Take the newer of all");
-  expect(screen.getByText(/^Changed 1 group: Main Street\.\sNew statuses: 1 Waiting\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Changed 1 group: Main Street\.\s1 lamp now reads Waiting\.$/)).toBeOnTheScreen();
   await phone.tap("Back", "Update as I walk");
   await phone.wait(8000);
   expect(phone.lamp(1).time).toMatchObject([{ startMinute, brightness: 40 }]);

@@ -205,7 +205,7 @@ describe("a screen reader", () => {
     ]);
     await phone.set(2, { reachable: false });
     expect(await heard(() => phone.tap("Power Mode", "High", "Back"))).toEqual([
-      "Main Street: 1 ok · 1 timeout. Power mode write. Not heard from here, further down the street or off: Pole 2",
+      "Main Street: 1 ok · 1 timeout. Power mode write",
     ]);
     expect(await heard(() => phone.tapText("Main Street"))).toEqual([]);
   });

@@ -156,7 +156,7 @@ describe("a lamp's page", () => {
     await phone.tap("Save");
     await phone.wait(3000);
     expect(screen.getByText(/Its own: .* at 35%/)).toBeOnTheScreen();
-    expect(screen.getByText(/The group's: .* at 100%/)).toBeOnTheScreen();
+    expect(phone.control("Use the group's settings")).toHaveTextContent(/at 100%/);
   });
 
   test("sends a write that was dropped when Update this lamp is tapped", async () => {
@@ -169,6 +169,29 @@ describe("a lamp's page", () => {
     await phone.tap("Update this lamp");
     await phone.wait(3000);
     expect([phone.lamp(1).powerMode, screen.queryByLabelText("Retry")]).toEqual(["low", null]);
+  });
+
+  test("is headed by a dark lamp's fault", async () => {
+    await phone.installGroup(1);
+    await phone.set(1, { zeroCurrent: true });
+    await phone.tap("Lamp Control", "Save", "Pole 1", "Check this pole");
+    await phone.wait(12_000);
+    expect(screen.getAllByText(/^(Dark|Confirmed)$/).map(({ children }) => children[0])).toEqual([
+      "Dark",
+      "Confirmed",
+    ]);
+  });
+
+  test("offers to list a pole that gives Check this pole no answer", async () => {
+    await phone.installLamp();
+    await phone.set(1, { reachable: false });
+    await phone.tap("Check this pole");
+    await phone.wait(10_000);
+    expect(screen.queryByText("Not answering")).toBeNull();
+    await phone.tap("List as Not answering");
+    expect(screen.queryByLabelText("List as Not answering")).toBeNull();
+    await phone.tap("Back", "1 needs a visit");
+    expect(screen.getByTestId(`visit-${mac(1)}`)).toHaveTextContent(/Not answering/);
   });
 
   test("clears a mended battery with Check this pole", async () => {
@@ -226,7 +249,7 @@ describe("a lamp's page", () => {
     await phone.tapText("Pole 1");
     await phone.tap("Unbind", "Unbind");
     await phone.wait(15_000);
-    expect(screen.getByText(/^No answer yet to: mesh change/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No answer yet to: place in the group/)).toBeOnTheScreen();
   });
 });
 

@@ -193,7 +193,7 @@ describe("a run", () => {
 test("Mesh Setting removes a dead lamp anyway, and adds several at once", async () => {
   await phone.installGroup(2);
   await phone.set(2, { reachable: false });
-  await phone.tap("Mesh Setting", "Remove Pole 2", "Remove Pole 1");
+  await phone.tap("Mesh Setting", "Remove Pole 2", "Remove", "Remove Pole 1", "Remove");
   await phone.wait(10_000);
   expect([phone.lamp(1).meshAddress, phone.lamp(2).meshAddress]).toEqual([null, expect.any(Number)]);
   await phone.tap("Remove anyway");
@@ -210,7 +210,7 @@ test("Mesh Setting removes a dead lamp anyway, and adds several at once", async 
 
 test("Mesh Setting shows no timeout for a join that catching up has made since", async () => {
   await phone.installGroup(1);
-  await phone.tap("Mesh Setting", "Remove Pole 1");
+  await phone.tap("Mesh Setting", "Remove Pole 1", "Remove");
   await phone.wait(2500);
   await phone.set(1, { reachable: false });
   await phone.tap("Add lamps", "All ungrouped", "Add 1 lamp");

@@ -27,7 +27,7 @@ describe("a round", () => {
     await phone.tap("Finish", "Pole 4", "Finish");
     await phone.relaunch();
     await phone.tapText("Main Street");
-    expect(member(2)).toHaveTextContent(/Confirmed.*Dark/s);
+    expect(member(2)).toHaveTextContent(/Dark.*Confirmed/s);
     expect(screen.getByTestId("street-drawing")).toHaveAccessibleName(/3 faulty, 1 confirmed/);
     await phone.tap("3 need a visit");
     const reasons = ["Dark", "Low battery, 10.40 V under load", "Not answering"];
@@ -264,7 +264,7 @@ describe("an ok is gone once its lamp has said otherwise", () => {
 
   test("in Mesh Setting, after a join", async () => {
     await phone.installGroup(1);
-    await phone.tap("Mesh Setting", "Remove Pole 1");
+    await phone.tap("Mesh Setting", "Remove Pole 1", "Remove");
     await phone.wait(2500);
     await phone.tap("Add lamps", "All ungrouped", "Add 1 lamp");
     await phone.wait(2500);
@@ -272,7 +272,7 @@ describe("an ok is gone once its lamp has said otherwise", () => {
     await phone.tap("Back");
     await findReset();
     await phone.tap("Mesh Setting");
-    expect(screen.getByText("Has not joined yet")).toBeOnTheScreen();
+    expect(screen.getByText("Has not joined the group yet")).toBeOnTheScreen();
     expect([screen.queryByTestId(`result-${mac(1)}`), phone.lamp(1).meshAddress]).toEqual([null, null]);
   });
 

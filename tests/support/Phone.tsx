@@ -53,7 +53,8 @@ export const phone = {
       await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 500)));
   },
 
-  control: (name: string) => screen.getAllByLabelText(name).at(-1)!,
+  /** A lamp's row has no label, so that a screen reader says all of its text. */
+  control: (name: string) => screen.queryAllByLabelText(name).at(-1) ?? screen.getByText(name),
 
   async tap(...names: string[]) {
     for (const name of names) {

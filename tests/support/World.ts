@@ -6,6 +6,7 @@ import { bindDevice, moveDevice } from "../../src/Edits/DeviceEdits";
 import { createGroup } from "../../src/Edits/GroupEdits";
 import { findingsOf } from "../../src/Lamps/LampHealth";
 import { lampStatus } from "../../src/Lamps/LampStatus";
+import { summarizeLamp } from "../../src/Lamps/LampSummary";
 import { meshAddressOf } from "../../src/Lamps/MeshAddress";
 import type { Schedule } from "../../src/Lamps/Records";
 import { roundOf } from "../../src/Lamps/Round";
@@ -205,7 +206,7 @@ export class World {
   /** What a page says of the run, unless no result of it stands. */
   summary(runId: number | undefined, page?: Target) {
     const run = this.run(runId);
-    return run && summarizeRun(this.site, this.engine.store.context, run, page);
+    return run && summarizeRun(this.engine.store, run, page);
   }
 
   round(target: GroupOrSite = WHOLE_SITE) {
@@ -336,7 +337,8 @@ export class World {
 
   /** What its row says under its status. */
   explanation(n: number) {
-    return explainStatus(this.site, this.device(n), this.status(n), this.engine.store.context.now);
+    const { store } = this.engine;
+    return explainStatus(store, summarizeLamp(store.site, this.device(n), store.context));
   }
 
   words() {

@@ -6,10 +6,9 @@ import {
   failureOf,
   isForOneLamp,
   isRunning,
-  resultOf,
-  succeeded,
   unfinishedLamps,
   type Run,
+  hasFailures,
 } from "../../Commands/Run";
 import { summarizeRun } from "../../Commands/RunSummary";
 import type { Knowledge } from "../../Lamps/Choices";
@@ -26,7 +25,7 @@ import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { OBSTACLE_TEXTS } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
 import { showToast } from "../Toasts";
-import { countsText, remarksOn } from "./RunText";
+import { countsText } from "./RunCard";
 
 function RunningBar({ run, others }: { run: Run; others: number }): ReactElement {
   const { queue } = useEngine();
@@ -52,25 +51,19 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
 }
 
 /** A toast speaks for itself. One lamp that did as it was told, or that the user stopped, needs none. */
-function tellEnd(run: Run, { site, context }: Knowledge, isShown: boolean): void {
-  const summary = summarizeRun(site, context, run);
-  const [first] = run.lamps.values();
-  const failure = isForOneLamp(run) ? failureOf(first) : undefined;
-  const remarks = remarksOn(run, summary, { namesMisses: !failure });
-  const isNews = run.lamps.size > 1 || remarks.length > 0 || (failure && failure.status !== "stopped");
-  const isListed = failure?.status === "failed" && resultOf(first)?.found?.isChecked;
+function tellEnd(run: Run, known: Knowledge, isShown: boolean): void {
+  const summary = summarizeRun(known, run);
+  const [single] = isForOneLamp(run) ? run.lamps.values() : [];
+  const failure = failureOf(single);
+  // A round may span several walks, so one walk's counts would mislead.
+  const outcome = run.operation === "check" && !single ? "the walk has ended" : countsText(summary);
   const notice: NoticeProps = {
-    title: `${nameOfTargets(site, run.targets)}: ${failure?.reason ?? countsText(summary)}`,
-    text: [
-      isListed
-        ? "It needs a visit"
-        : OPERATIONS[run.operation].title + (failure ? `: ${failure.status}` : ""),
-      ...remarks,
-      ...(failure && run.operation === "unbind" ? ["It is still bound"] : []),
-    ].join(". "),
+    title: `${nameOfTargets(known.site, run.targets)}: ${failure?.reason ?? outcome}`,
+    text: failure && run.operation === "unbind" ? "It is still bound" : OPERATIONS[run.operation].title,
     ...(summary.counts.failed > 0 && { tone: "bad" }),
-    ...(succeeded(run) && { icon: "check", tone: "good" }),
+    ...(!hasFailures(run) && { icon: "check", tone: "good" }),
   };
+  const isNews = run.lamps.size > 1 || summary.retryHwIds.length > 0;
   if (isNews && !isShown) showToast(notice);
   else announce(spokenNotice(notice));
 }

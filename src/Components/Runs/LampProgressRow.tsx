@@ -1,42 +1,30 @@
 import type { ReactElement } from "react";
 
 import { failureOf, resultOf, type LampProgress } from "../../Commands/Run";
-import { useEngine } from "../../Providers/EngineProvider";
-import { Button } from "../Buttons";
 import { Hint } from "../Cards";
-import { HorizontalStack, VerticalStack } from "../Layout";
+import { HorizontalStack } from "../Layout";
 import { RESULT_LABELS, StatusLabel } from "../StatusLabels";
 
-interface LampProgressRowProps {
-  runId: number;
+/** One lamp's part of a run, the same for every action. With `isWholeRun` it is the run's summary too. */
+export function LampProgressRow({
+  progress,
+  isWholeRun,
+}: {
   progress: LampProgress;
-  /** Offers Retry for this lamp alone, under this name. */
-  retryName?: string;
-}
-
-/** One lamp's part of a run, the same for every action. */
-export function LampProgressRow({ runId, progress, retryName }: LampProgressRowProps): ReactElement {
-  const { queue } = useEngine();
-  const { hwId } = progress.lamp;
-  const failure = failureOf(progress);
+  isWholeRun?: boolean;
+}): ReactElement {
+  const result = resultOf(progress);
+  const label = RESULT_LABELS[result?.status ?? (progress.stage === "sending" ? "sending" : "pending")];
+  // What a check has found stands beside it as a finding.
+  const reason =
+    result?.status === "failed" && result.found?.isChecked ? undefined : failureOf(progress)?.reason;
   return (
-    <HorizontalStack testID={`result-${hwId}`}>
-      <VerticalStack>
-        <StatusLabel
-          {...RESULT_LABELS[
-            resultOf(progress)?.status ?? (progress.stage === "sending" ? "sending" : "pending")
-          ]}
-        />
-        {failure && <Hint>{failure.reason}</Hint>}
-      </VerticalStack>
-      {retryName !== undefined && failure && (
-        <Button
-          look="link"
-          label="Retry"
-          aria-label={`Retry ${retryName}`}
-          onPress={() => queue.retry(runId, [hwId])}
-        />
-      )}
+    <HorizontalStack wrap testID={`result-${progress.lamp.hwId}`} style={{ rowGap: 0 }}>
+      <StatusLabel
+        {...label}
+        {...(isWholeRun && result && { word: `1 ${label.word}`, testID: "run-summary" })}
+      />
+      <Hint>{reason}</Hint>
     </HorizontalStack>
   );
 }

@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { OPERATIONS } from "../../Commands/Operations/OperationTable";
-import { isForOneLamp, isRunning, type Run } from "../../Commands/Run";
-import { summarizeRun } from "../../Commands/RunSummary";
+import { isForOneLamp, isRunning, type Run, isActiveWalk } from "../../Commands/Run";
+import { summarizeRun, type RunSummary } from "../../Commands/RunSummary";
 import type { Target } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampContext, useObstacle, useSite } from "../../Providers/EngineState";
+import { SETTING_NAMES, counted } from "../../Wording/Phrases";
 import { Button } from "../Buttons";
 import { Hint } from "../Cards";
 import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { ObstacleNotice } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
 import { LampProgressRow } from "./LampProgressRow";
-import { countsText, remarksOn } from "./RunText";
 
 interface RunCardProps {
   run: Run;
@@ -27,49 +27,63 @@ export function PausedRunNotice({ run }: { run: Run | undefined }): ReactElement
   return run && obstacle && isRunning(run) ? <ObstacleNotice obstacle={obstacle} /> : undefined;
 }
 
-/** A run's state and, once it has ended, its summary with Retry. A single lamp's result is in it too, unless the page has rows for that. */
-export function RunSummary({ run, page, hasOwnRows }: RunCardProps & { hasOwnRows?: boolean }): ReactElement {
+/** "2 ok · 1 timeout" */
+export function countsText({ counts }: RunSummary): string {
+  return Object.entries(counts)
+    .flatMap(([ending, count]) => (count > 0 || ending === "ok" ? `${count} ${ending}` : []))
+    .join(" · ");
+}
+
+/** A run's state and, once it has ended, its summary with Retry. */
+export function RunOutcome({ run, page }: RunCardProps): ReactElement {
   const { queue } = useEngine();
-  const obstacle = useObstacle();
-  const summary = summarizeRun(useSite(), useLampContext(), run, page);
-  const { unfinished, counts, retryHwIds } = summary;
-  const running = unfinished > 0;
-  const isOneLamp = !hasOwnRows && (isForOneLamp(run) || page?.kind === "lamp");
-  const single =
-    isOneLamp && [...run.lamps.values()].find(({ lamp }) => page?.kind !== "lamp" || lamp.id === page.id);
-  // A round goes on by its own button.
-  const canRetry = !running && retryHwIds.length > 0 && (run.operation !== "check" || isForOneLamp(run));
+  const summary = summarizeRun({ site: useSite(), context: useLampContext() }, run, page);
+  const { unfinished, counts, holdingHwIds, retryHwIds, missedOutside } = summary;
+  const { title, forces } = OPERATIONS[run.operation];
+  const [single] = isForOneLamp(run) || page?.kind === "lamp" ? run.lamps.values() : [];
+  const hasEnded = unfinished === 0;
+  // An update or a check goes on by the button that began it.
+  const canRetry =
+    hasEnded && retryHwIds.length > 0 && run.operation !== "update" && run.operation !== "check";
   return (
     <HorizontalStack>
       <VerticalStack role="status">
-        <HorizontalStack wrap>
-          <Hint>{`${OPERATIONS[run.operation].title}:`}</Hint>
+        <Hint>{title}</Hint>
+        {single ? (
+          <LampProgressRow progress={single} isWholeRun />
+        ) : (
           <ThemedText
-            kind={single ? "detail" : "label"}
-            tone={counts.failed > 0 && !running ? "bad" : single ? "faint" : "text"}
-            testID={running ? undefined : "run-summary"}
+            kind="label"
+            tone={counts.failed > 0 ? "bad" : "text"}
+            testID={hasEnded ? "run-summary" : undefined}
           >
-            {running ? (obstacle ? "Paused" : "Under way…") : countsText(summary)}
+            {countsText(summary) + (hasEnded ? "" : " so far")}
           </ThemedText>
-        </HorizontalStack>
-        {single && <LampProgressRow runId={run.id} progress={single} />}
-        {remarksOn(run, summary, { namesMisses: !single }).map((remark) => (
-          <Hint key={remark}>{remark}</Hint>
-        ))}
+        )}
+        {forces && holdingHwIds.length > 0 && (
+          <Hint>{`Not reached, but already on this ${SETTING_NAMES[forces]}: ${counted(holdingHwIds.length, "lamp")}`}</Hint>
+        )}
+        {forces && missedOutside > 0 && (
+          <Hint>{`Missed in other groups: ${counted(missedOutside, "lamp")}`}</Hint>
+        )}
       </VerticalStack>
       {canRetry && <Button label="Retry" onPress={() => queue.retry(run.id, retryHwIds)} />}
     </HorizontalStack>
   );
 }
 
+/** A walk under way has the activity bar instead, and a round has its own count. */
 export function RunCard({ run, page, children }: RunCardProps): ReactElement {
+  const isRound = run.operation === "check" && !isForOneLamp(run);
   return (
     <>
       <PausedRunNotice run={run} />
-      <Card style={{ paddingVertical: 8 }}>
-        <RunSummary run={run} page={page} />
-        {children}
-      </Card>
+      {!isActiveWalk(run) && !isRound && (
+        <Card style={{ paddingVertical: 6 }}>
+          <RunOutcome run={run} page={page} />
+          {children}
+        </Card>
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { AlertRow } from "../../Components/Rows";
 import { useAction } from "../../Components/useAction";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import { LIGHTING_SETTINGS } from "../../Lamps/Records";
-import { groupTarget, lampTarget, type Target } from "../../Lamps/Target";
+import { type Target, groupOrLampOf } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { counted, lampNames, SETTING_NAMES } from "../../Wording/Phrases";
 import type { Navigator } from "../Routes";
@@ -32,11 +32,7 @@ export function Restore({
   const [unchosen] = changed.flatMap(({ device, status: { needs } }) =>
     LIGHTING_SETTINGS.filter(
       (setting) => needs[setting].state === "elsewhere" && !needs[setting].chosen.value,
-    ).map((setting) => ({
-      setting,
-      device,
-      owner: device.groupId ? groupTarget(device.groupId) : lampTarget(device.id),
-    })),
+    ).map((setting) => ({ setting, device, owner: groupOrLampOf(device) })),
   );
   const close = (): void => setStep(undefined);
   const restore = useAction(async () => {

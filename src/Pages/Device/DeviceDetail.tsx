@@ -3,57 +3,31 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
 import { OPERATIONS } from "../../Commands/Operations/OperationTable";
-import { failureOf, hasFailures, isRunning, resultOf, type Run } from "../../Commands/Run";
+import { failureOf, isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { askYesOrNo } from "../../Components/ConfirmHost";
-import { LogCard } from "../../Components/LogCard";
+import { FindingsNotice } from "../../Components/Findings";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { lampNameWarning } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
-import { logOfLamp } from "../../Lamps/Site";
 import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useLampSummaries, useObstacle, useSite } from "../../Providers/EngineState";
+import { useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useCurrentRun, useRunFor } from "../../Providers/RunState";
+import { describeGroupsValues } from "../../Wording/StatusText";
 import { ActionGrid } from "../Control/ActionGrid";
 import { useEndedBeforeOpening } from "../Diagnostics/useRunOfThisOpening";
 import type { PageProps } from "../Routes";
 import { IdentifyStatus } from "../Scan/IdentifyStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
 import { LampFacts } from "./LampFacts";
-import { HeldScheduleCard, LampStanding } from "./LampStanding";
-
-const RECENT_COMMANDS = 8;
-
-/** Offered while a leave is not getting through, since a dead lamp must be removable. */
-function GoAheadAnyway({ device, run }: { device: Device; run: Run }): ReactElement | null {
-  const { siteActions } = useEngine();
-  const obstacle = useObstacle();
-  const isUnbinding = run.operation === "unbind";
-  const goAhead = useAction(() =>
-    isUnbinding ? siteActions.unbindAnyway(device) : siteActions.removeAnyway(device.id),
-  );
-  const isStuck = isRunning(run) ? obstacle !== undefined : hasFailures(run);
-  if (!isStuck || !(isUnbinding || (run.operation === "leave" && device.groupId !== null))) return null;
-  return (
-    <>
-      <Hint>{isUnbinding ? "It is still bound." : "It is still in its group."}</Hint>
-      <Button
-        look="link"
-        tone="bad"
-        label={isUnbinding ? "Unbind anyway" : "Remove anyway"}
-        onPress={goAhead}
-      />
-    </>
-  );
-}
+import { LampStanding } from "./LampStanding";
+import { NoAnswerOffer } from "./NoAnswerOffer";
 
 function Unbind({ device }: { device: Device }): ReactElement {
   const { siteActions } = useEngine();
@@ -85,6 +59,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const site = useSite();
   const [lamp] = useLampSummaries(target);
   const { checkThisPole } = useWalkActions();
+  const returnToGroup = useAction(() => lampActions.returnToGroupSettings(deviceId));
   const endedBeforeOpening = useEndedBeforeOpening();
   const run = useCurrentRun(
     (each) => isAboutSettingsOf(each, deviceId) && (!endedBeforeOpening(each) || isStillToBeDone(each)),
@@ -102,10 +77,9 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   }, [gone, navigation]);
   if (!lamp) return null;
 
-  const { device } = lamp;
+  const { device, status } = lamp;
   const { groupId, name, hwId } = device;
   const move = (): void => navigation.navigate("MoveToGroup", { deviceId });
-  const log = logOfLamp(site, deviceId).slice(0, RECENT_COMMANDS);
   return (
     <Page
       header={<PageHeader back={back} title={name} />}
@@ -130,19 +104,27 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
       }
     >
       <PageScroll ref={scroll}>
-        <LampStanding site={site} lamp={lamp} shownFailure={failureOf(run?.lamps.get(hwId))?.reason}>
-          {run && (
-            <RunCard run={run} page={target}>
-              <GoAheadAnyway device={device} run={run} />
-            </RunCard>
-          )}
-        </LampStanding>
-        <HeldScheduleCard status={lamp.status} />
+        <FindingsNotice lamp={lamp} />
+        {run && (
+          <RunCard run={run} page={target}>
+            <NoAnswerOffer device={device} run={run} />
+          </RunCard>
+        )}
+        <LampStanding site={site} lamp={lamp} shownFailure={failureOf(run?.lamps.get(hwId))?.reason} />
         <ActionGrid
           target={target}
           navigation={navigation}
           onMesh={groupId === null ? move : () => navigation.navigate("MeshSetting", { groupId, back: name })}
         />
+        {groupId !== null && status.own.length + status.elsewhere.length > 0 && (
+          <ActionRow
+            icon="backup-restore"
+            label="Use the group's settings"
+            detail={describeGroupsValues(site, device)}
+            endIcon="send-outline"
+            onPress={returnToGroup}
+          />
+        )}
         <ActionRow
           icon="pencil-outline"
           label="Rename"
@@ -155,12 +137,12 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
           label="Replace controller"
           onPress={() => navigation.navigate("ReplaceController", { deviceId })}
         />
-        <LampFacts site={site} lamp={lamp} />
-        <ThemedText kind="section">Recent commands</ThemedText>
-        {log.length === 0 && <Hint>Nothing has been sent to this lamp lately.</Hint>}
-        {log.map((entry) => (
-          <LogCard key={entry.id} entry={entry} />
-        ))}
+        <ActionRow
+          icon="history"
+          label="Command log"
+          onPress={() => navigation.navigate("CommandLog", { target })}
+        />
+        <LampFacts site={site} device={device} />
         <Unbind device={device} />
       </PageScroll>
       {renaming && (

@@ -1,20 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
 import { resultOf, type Run } from "../../Commands/Run";
 import { Hint } from "../../Components/Cards";
-import { HorizontalStack } from "../../Components/Layout";
+import { LampRow } from "../../Components/LampRow";
 import { PageList } from "../../Components/Page";
-import { LampCard } from "../../Components/Runs/LampCard";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel, type StatusLabelProps } from "../../Components/StatusLabels";
-import { ThemedText } from "../../Components/ThemedText";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { membersOf } from "../../Lamps/Site";
 import { useLampLabel, useSite } from "../../Providers/EngineState";
 import { dateTime } from "../../Wording/Phrases";
-import type { Navigator } from "../Routes";
+import { useOpenLamp } from "../Device/useOpenLamp";
 
 /** What a lamp last answered. */
 export interface LastResult extends StatusLabelProps {
@@ -42,7 +39,7 @@ export function GroupResults({
   lastResultOf,
   children,
 }: GroupResultsProps): ReactElement {
-  const navigation = useNavigation<Navigator>();
+  const openLamp = useOpenLamp(back);
   const labelOf = useLampLabel();
   const lamps = sortByName(membersOf(useSite(), groupId))
     .map((device) => ({ id: device.id, device, last: lastResultOf(device) }))
@@ -53,19 +50,15 @@ export function GroupResults({
     // Only what has just been read looks live. A fault keeps its colour at any age.
     const keepsTone = resultOf(progress)?.status === "ok" || last?.tone === "bad" || last?.tone === "amber";
     return (
-      <LampCard
+      <LampRow
         testID={`finding-${device.hwId}`}
-        onPress={() => navigation.navigate("DeviceDetail", { deviceId: device.id, back })}
-        runId={run?.id}
+        name={labelOf(device)}
+        headline={last && <StatusLabel {...last} tone={keepsTone ? last.tone : "faint"} />}
         progress={progress}
-        retryName={labelOf(device)}
+        onPress={() => openLamp(device.id)}
       >
-        <HorizontalStack wrap spread>
-          <ThemedText kind="row">{labelOf(device)}</ThemedText>
-          {last && <StatusLabel {...last} tone={keepsTone ? last.tone : "faint"} />}
-        </HorizontalStack>
         <Hint>{last ? `${last.isReported ? "Reported " : ""}${dateTime(last.at)}` : "No result yet"}</Hint>
-      </LampCard>
+      </LampRow>
     );
   };
 

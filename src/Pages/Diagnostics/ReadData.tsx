@@ -86,7 +86,7 @@ function ReadingPage({ target, run, canRefresh, children }: ReadingPageProps): R
         isEmpty ? undefined : (
           <>
             {/* Beside its button, since a long reading would push a failure out of view. */}
-            {run && failed && <LampProgressRow runId={run.id} progress={failed} />}
+            {failed && <LampProgressRow progress={failed} />}
             <Button
               look="main"
               icon="refresh"

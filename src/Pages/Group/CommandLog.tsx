@@ -1,24 +1,40 @@
 import type { ReactElement } from "react";
 
 import { Hint } from "../../Components/Cards";
-import { LogCard } from "../../Components/LogCard";
+import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
-import { logOfGroup } from "../../Lamps/Site";
+import { TargetPageHeader } from "../../Components/PageHeader";
+import { StatusLabel, RESULT_LABELS } from "../../Components/StatusLabels";
+import { ThemedText } from "../../Components/ThemedText";
+import type { LogEntry } from "../../Lamps/Records";
+import { logOfGroup, logOfLamp } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
+import { COMMAND_NAMES, dateTimeToSecond } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
 
 export function CommandLog({ route }: PageProps<"CommandLog">): ReactElement {
-  const { groupId } = route.params;
+  const { target } = route.params;
   const site = useSite();
-  const entries = logOfGroup(site, groupId);
+  const entries = (target.kind === "group" ? logOfGroup : logOfLamp)(site, target.id);
+  const renderEntry = ({
+    item: { command, status, deviceId, sentAt, error },
+  }: {
+    item: LogEntry;
+  }): ReactElement => (
+    <Card accessible testID="log-entry" style={{ gap: 3 }}>
+      <HorizontalStack wrap spread>
+        <ThemedText kind="row">{COMMAND_NAMES[command]}</ThemedText>
+        <StatusLabel {...RESULT_LABELS[status]} />
+      </HorizontalStack>
+      <Hint>
+        {[site.devices.get(deviceId)?.name, dateTimeToSecond(sentAt), error].filter(Boolean).join(" · ")}
+      </Hint>
+    </Card>
+  );
   return (
-    <Page header={<PageHeader back={site.groups.get(groupId)?.name ?? ""} title="Command log" />}>
-      <PageList
-        data={entries}
-        renderItem={({ item }) => <LogCard entry={item} lampName={site.devices.get(item.deviceId)?.name} />}
-      >
-        {entries.length === 0 && <Hint centred>Nothing has been sent to these lamps yet.</Hint>}
+    <Page header={<TargetPageHeader target={target} title="Command log" />}>
+      <PageList data={entries} renderItem={renderEntry}>
+        {entries.length === 0 && <Hint centred>Nothing has been sent lately.</Hint>}
       </PageList>
     </Page>
   );

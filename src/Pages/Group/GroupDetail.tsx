@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { isRunFor, isRunning, type Operation } from "../../Commands/Run";
 import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
+import { LampStatusRow } from "../../Components/LampRow";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
@@ -16,12 +17,12 @@ import { useCurrentRun } from "../../Providers/RunState";
 import { needVisitText } from "../../Wording/Phrases";
 import { ActionGrid } from "../Control/ActionGrid";
 import { Restore } from "../Control/Restore";
+import { useOpenLamp } from "../Device/useOpenLamp";
 import type { PageProps } from "../Routes";
 import { RoundStatus } from "../Walk/RoundStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
 import { lacksSchedule, tallyLabel } from "./GroupLabels";
 import { GroupOverview } from "./GroupOverview";
-import { MemberRow } from "./MemberRow";
 import { useWalkButtons } from "./useWalkButtons";
 
 const WRITES: Operation[] = ["writeSchedule", "writePowerMode"];
@@ -42,10 +43,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   // After a choice for several groups, the walk is for all of them.
   const walks = useWalkButtons(target, tally, run && WRITES.includes(run.operation) ? run.targets : [target]);
   const back = useNameOf(target);
-  const openLamp = useCallback(
-    (deviceId: string) => navigation.navigate("DeviceDetail", { deviceId, back }),
-    [navigation, back],
-  );
+  const openLamp = useOpenLamp(back);
   const openMesh = useCallback(
     () => navigation.navigate("MeshSetting", { groupId, back }),
     [navigation, groupId, back],
@@ -60,11 +58,10 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   const lookOf = (step: typeof next): "main" | "plain" =>
     step === next && !walks.isWalking ? "main" : "plain";
   const renderMember = ({ item }: { item: LampSummary }): ReactElement => (
-    <MemberRow
-      site={site}
+    <LampStatusRow
+      testID={`member-${item.device.hwId}`}
       lamp={item}
       name={labelOf(item.device)}
-      runId={run?.id}
       progress={run?.lamps.get(item.device.hwId)}
       onOpen={openLamp}
     />
@@ -79,7 +76,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
             <IconButton
               icon="history"
               label="Command log"
-              onPress={() => navigation.navigate("CommandLog", { groupId })}
+              onPress={() => navigation.navigate("CommandLog", { target })}
             />
             <StatusCard testID="group-status" {...tallyLabel(group, tally)} />
             <IconButton

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
+import { LampStatusRow } from "../../Components/LampRow";
 import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { SearchField } from "../../Components/SearchField";
@@ -10,15 +11,17 @@ import { ThemedText } from "../../Components/ThemedText";
 import { tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
 import { createLampSearch, findGroups } from "../../Lamps/Search";
-import { orderedGroups } from "../../Lamps/Site";
+import { orderedGroups, observationsOf } from "../../Lamps/Site";
 import { groupTarget, WHOLE_SITE } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useRunFor } from "../../Providers/RunState";
 import { SIZE, usePalette } from "../../Providers/Theme";
+import { describePlace } from "../../Wording/Phrases";
+import { useOpenLamp } from "../Device/useOpenLamp";
 import { useWalkButtons } from "../Group/useWalkButtons";
 import type { PageProps } from "../Routes";
 import { DamageNotice } from "./DamageNotice";
-import { GroupRow, LampRow } from "./HomeRows";
+import { GroupRow } from "./HomeRows";
 import { SiteStatus } from "./SiteStatus";
 import { StreetScene } from "./StreetScene";
 
@@ -60,6 +63,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
     ? [...section("Groups", findGroups(orderedGroups(site), typed)), ...section("Lamps", findLamps(typed))]
     : [...section("Groups", orderedGroups(site)), ...section("Ungrouped lamps", members.get(null) ?? [])];
 
+  const openLamp = useOpenLamp("Home");
   const openScan = (): void => {
     // The search would hide the lamp that is about to be added.
     setTyped("");
@@ -68,16 +72,17 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     if (typeof item === "string") return <ThemedText kind="section">{item}</ThemedText>;
     if ("device" in item) {
-      const open = (): void =>
-        navigation.navigate("DeviceDetail", { deviceId: item.device.id, back: "Home" });
+      const { device } = item;
+      const detail = isSearching
+        ? describePlace(site, device)
+        : `Firmware ${observationsOf(site, device.hwId).firmware ?? "unknown"}`;
       return (
-        <LampRow
+        <LampStatusRow
           testID={keyOf(item)}
-          site={site}
           lamp={item}
-          name={labelOf(item.device)}
-          isFound={isSearching}
-          onPress={open}
+          name={labelOf(device)}
+          detail={detail}
+          onOpen={openLamp}
         />
       );
     }

@@ -2,16 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Hint } from "../../Components/Cards";
-import { Findings } from "../../Components/Findings";
 import { Card, HorizontalStack, layout, VerticalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { ActionRow, Row } from "../../Components/Rows";
-import { lampStatusLabel, StatusLabel } from "../../Components/StatusLabels";
+import { StatusLabel } from "../../Components/StatusLabels";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { lightingOf } from "../../Lamps/Choices";
-import type { LampSummary, LampTally } from "../../Lamps/LampSummary";
+import type { LampTally } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
-import { groupOf, observationsOf, type Site } from "../../Lamps/Site";
+import type { Site } from "../../Lamps/Site";
 import { usePalette } from "../../Providers/Theme";
 import { counted, dateTime } from "../../Wording/Phrases";
 import { explainTally } from "../../Wording/StatusText";
@@ -68,36 +67,6 @@ export function GroupRow({ site, group, tally, onSetSchedule, ...row }: GroupRow
         />
       )}
     </Card>
-  );
-}
-
-/** An ungrouped lamp, or one that a search has found. */
-export function LampRow({
-  site,
-  lamp,
-  name,
-  isFound,
-  ...row
-}: HomeRowProps & { lamp: LampSummary; name: string; isFound: boolean }): ReactElement {
-  const { device } = lamp;
-  const group = groupOf(site, device);
-  return (
-    <Row aria-label={name} {...row}>
-      <Icon name="lightbulb-outline" />
-      <VerticalStack>
-        <HorizontalStack wrap spread>
-          <ThemedText kind="row">{name}</ThemedText>
-          <StatusLabel {...lampStatusLabel(lamp)} />
-        </HorizontalStack>
-        <Findings site={site} lamp={lamp} />
-        <Hint>
-          {isFound
-            ? `${group?.name ?? "In no group"} · ${device.hwId}`
-            : `Firmware ${observationsOf(site, device.hwId).firmware ?? "unknown"}`}
-        </Hint>
-      </VerticalStack>
-      <Icon name="chevron-right" />
-    </Row>
   );
 }
 

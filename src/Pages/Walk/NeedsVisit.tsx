@@ -1,75 +1,55 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { isRunning, resultOf } from "../../Commands/Run";
+import { isRunning } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Findings } from "../../Components/Findings";
-import { Card, layout, VerticalStack } from "../../Components/Layout";
+import { LampRow } from "../../Components/LampRow";
+import { Card, layout } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
-import { Row } from "../../Components/Rows";
-import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { PausedRunNotice } from "../../Components/Runs/RunCard";
-import { Icon, ThemedText } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
-import { groupOf } from "../../Lamps/Site";
 import { lampTarget } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useCurrentRun, useRunFor } from "../../Providers/RunState";
 import { SIZE } from "../../Providers/Theme";
-import { nameOfTarget } from "../../Wording/Phrases";
+import { nameOfTarget, describePlace } from "../../Wording/Phrases";
+import { useOpenLamp } from "../Device/useOpenLamp";
 import type { PageProps } from "../Routes";
 import { useWalkActions } from "./useWalkActions";
 
 const TITLE = "Needs a visit";
 
-function PoleCard({
-  lamp,
-  label,
-  namesGroup,
-  onOpen,
-}: {
-  lamp: LampSummary;
-  label: string;
-  namesGroup: boolean;
-  onOpen: () => void;
-}): ReactElement {
+function PoleCard({ lamp, name }: { lamp: LampSummary; name: string }): ReactElement {
   const { device } = lamp;
-  const site = useSite();
+  const openLamp = useOpenLamp(TITLE);
   const { checkThisPole } = useWalkActions();
   const check = useRunFor(lampTarget(device.id), ["check"]);
-  const progress = check?.lamps.get(device.hwId);
-  // The findings above say what a check found. Only one that is not through needs a line of its own.
-  const isThrough = resultOf(progress)?.found?.isChecked;
   return (
     <Card testID={`visit-${device.hwId}`} style={layout.bare}>
-      <Row onPress={onOpen}>
-        <VerticalStack>
-          <ThemedText kind="row">{label}</ThemedText>
-          <Findings site={site} lamp={lamp} />
-          <Hint>
-            {namesGroup ? `${groupOf(site, device)?.name ?? "In no group"} · ${device.hwId}` : device.hwId}
-          </Hint>
-        </VerticalStack>
-        <Icon name="chevron-right" />
-      </Row>
-      <View style={styles.check}>
-        {check && progress && !isThrough && <LampProgressRow runId={check.id} progress={progress} />}
-        <Button
-          isCompact
-          icon="clipboard-check-outline"
-          label="Check this pole"
-          accessibilityHint={label}
-          disabled={check && isRunning(check)}
-          onPress={() => checkThisPole(device.id)}
-        />
-      </View>
+      <LampRow
+        name={name}
+        headline={<Findings lamp={lamp} />}
+        progress={check?.lamps.get(device.hwId)}
+        onPress={() => openLamp(device.id)}
+      >
+        <Hint>{describePlace(useSite(), device)}</Hint>
+      </LampRow>
+      <Button
+        isCompact
+        icon="clipboard-check-outline"
+        label="Check this pole"
+        accessibilityHint={name}
+        disabled={check && isRunning(check)}
+        style={{ marginHorizontal: SIZE.margin, marginBottom: 12 }}
+        onPress={() => checkThisPole(device.id)}
+      />
     </Card>
   );
 }
 
-export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): ReactElement {
+export function NeedsVisit({ route }: PageProps<"NeedsVisit">): ReactElement {
   const { target, back } = route.params;
   const site = useSite();
   const { shareReport } = useWalkActions();
@@ -78,12 +58,7 @@ export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): Reac
   const check = useCurrentRun(({ operation }) => operation === "check");
 
   const renderLamp = ({ item }: { item: LampSummary }): ReactElement => (
-    <PoleCard
-      lamp={item}
-      label={labelOf(item.device)}
-      namesGroup={target.kind === "site"}
-      onOpen={() => navigation.navigate("DeviceDetail", { deviceId: item.device.id, back: TITLE })}
-    />
+    <PoleCard lamp={item} name={labelOf(item.device)} />
   );
   return (
     <Page
@@ -106,5 +81,3 @@ export function NeedsVisit({ navigation, route }: PageProps<"NeedsVisit">): Reac
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ check: { paddingHorizontal: SIZE.margin, paddingBottom: 12, gap: 8 } });

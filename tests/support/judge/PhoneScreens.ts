@@ -17,7 +17,7 @@ export function screensOf(world: World) {
   const lamps = [...site.devices.values()].map((device) => summarizeLamp(site, device, context));
   const rows = lamps.map(({ device, status, findings }) => {
     const { word, owed, unsure, elsewhere, asOf, reportedDoneAt } = status;
-    const text = explainStatus(site, device, status, context.now);
+    const text = explainStatus({ site, context }, { device, status, findings });
     const isUnanswered = text.includes("No answer yet");
     const isLeaving = device.groupId !== null && !status.needs.mesh.chosen.value;
     return [
@@ -38,7 +38,7 @@ export function resultRowsOf(run: Run) {
 }
 
 export function summaryOf(world: World, run: Run, page: Target) {
-  return summarizeRun(world.site, world.engine.store.context, run, page);
+  return summarizeRun(world.engine.store, run, page);
 }
 
 /** It is waiting in a run, or can be retried there. */

@@ -65,7 +65,7 @@ export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRo
   for (const { kind } of row.findings) if (!lamp.hasBeen(...CAUSES[kind])) yield `blamed for ${kind}`;
   if (row.word !== "Confirmed" && row.word !== "No schedule" && row.text === "")
     yield `${row.word} with no reason`;
-  if (row.word === "Confirmed" && /Owed|elsewhere|No answer|Not in range|file/.test(row.text))
+  if (row.word === "Confirmed" && /Still needs|Has not|elsewhere|No answer|Not in range|file/.test(row.text))
     yield `Confirmed beside "${row.text}"`;
   // A member to which a leave has gone out is on the list, but follows its group no longer.
   if (!phone.isUpToDateOn(lamp) || isToBeUpdated(row) || row.isLeaving) return;
