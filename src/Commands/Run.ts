@@ -77,6 +77,11 @@ export function unfinishedLamps({ lamps }: Run): UnfinishedLamp[] {
   return [...lamps.values()].filter((progress) => progress.stage !== "ended");
 }
 
+export function hwIdsInContact(runs: Run[]): string[] {
+  const lamps = runs.filter(isRunning).flatMap(unfinishedLamps);
+  return lamps.filter(({ stage }) => stage === "sending").map(({ lamp }) => lamp.hwId);
+}
+
 const HAS_UNFINISHED: MapIndex<LampProgress, boolean> = {
   build(lamps) {
     for (const { stage } of lamps.values()) if (stage !== "ended") return true;

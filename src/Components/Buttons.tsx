@@ -2,12 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
+import { Hint } from "./Cards";
 import { HorizontalStack, layout } from "./Layout";
-import { Icon, ThemedText, type IconName } from "./ThemedText";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
+import { Icon, ThemedText, type IconName } from "./ThemedText";
 
 export interface ButtonProps extends PressableSurfaceProps {
   label: string;
+  /** A few words under the label. */
+  detail?: string;
   icon?: IconName;
   /** `main` is the filled pill, and `link` the underlined text of a destructive or minor choice. */
   look?: "main" | "plain" | "link";
@@ -17,6 +20,7 @@ export interface ButtonProps extends PressableSurfaceProps {
 
 export function Button({
   label,
+  detail,
   icon,
   look = "plain",
   tone,
@@ -28,12 +32,14 @@ export function Button({
   return (
     <PressableSurface
       aria-label={label}
+      accessibilityHint={detail}
       filled={look === "main"}
       {...props}
       style={[
         styles.button,
         look === "link" ? styles.narrow : { backgroundColor: palette.inset },
         isCompact && styles.compact,
+        detail !== undefined && styles.twoLines,
         style,
       ]}
     >
@@ -46,6 +52,7 @@ export function Button({
       >
         {label}
       </ThemedText>
+      <Hint>{detail}</Hint>
     </PressableSurface>
   );
 }
@@ -98,6 +105,7 @@ const styles = StyleSheet.create({
   },
   narrow: { paddingHorizontal: 10 },
   compact: { paddingHorizontal: 10, gap: 6 },
+  twoLines: { flexDirection: "column", gap: 0 },
   underlined: { textDecorationLine: "underline" },
   icon: { alignItems: "center", justifyContent: "center" },
 });

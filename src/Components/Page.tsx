@@ -59,7 +59,10 @@ export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<S
   );
 }
 
-type PageListProps<T> = Pick<FlatListProps<T>, "data" | "renderItem" | "keyExtractor" | "windowSize"> & {
+type PageListProps<T> = Pick<
+  FlatListProps<T>,
+  "data" | "renderItem" | "keyExtractor" | "windowSize" | "ListFooterComponent"
+> & {
   /** What stands above the rows. */
   children?: ReactNode;
 };

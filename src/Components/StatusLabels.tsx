@@ -100,17 +100,10 @@ interface ModeBadgesProps {
   powerMode: PowerMode | undefined;
   /** What to say where there is no schedule. */
   noSchedule: string;
-  noScheduleTone?: Tone;
   unsure?: { schedule?: unknown; powerMode?: unknown };
 }
 
-export function ModeBadges({
-  schedule,
-  powerMode,
-  noSchedule,
-  noScheduleTone = "faint",
-  unsure,
-}: ModeBadgesProps): ReactElement {
+export function ModeBadges({ schedule, powerMode, noSchedule, unsure }: ModeBadgesProps): ReactElement {
   return (
     <>
       {schedule ? (
@@ -121,7 +114,7 @@ export function ModeBadges({
           unsure={Boolean(unsure?.schedule)}
         />
       ) : (
-        <Badge icon="calendar-blank-outline" word={noSchedule} tone={noScheduleTone} />
+        <Badge {...STATUS_LABELS["No schedule"]} word={noSchedule} />
       )}
       {powerMode && (
         <Badge icon="flash-outline" word={POWER_MODE_NAMES[powerMode]} unsure={Boolean(unsure?.powerMode)} />

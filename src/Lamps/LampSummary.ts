@@ -1,6 +1,5 @@
 import type { LampContext } from "./Choices";
 import { findingsOf, type Finding } from "./LampHealth";
-import type { OwedReason } from "./LampNeeds";
 import { isDone, lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
 import { mustGiveUpAddress } from "./MeshAddress";
 import type { Device } from "./Records";
@@ -45,21 +44,18 @@ export function summarizeLamp(site: Site, device: Device, context: LampContext):
 /** Unsure and Waiting share a rank, or each row would jump while its frame is in the air. */
 export function byNeedForAttention(a: LampSummary, b: LampSummary): number {
   const rank = ({ status, findings }: LampSummary): number =>
-    needsUpdate(status) ? 0 : findings.length > 0 ? 1 : isDone(status) ? 3 : 2;
+    findings.length > 0 ? 0 : needsUpdate(status) ? 1 : isDone(status) ? 3 : 2;
   return rank(a) - rank(b);
 }
 
 export interface LampTally {
   lamps: number;
   confirmed: number;
-  changed: number;
   needUpdate: number;
   needVisit: number;
   reportedDone: number;
   /** The oldest of those reports. */
   reportedDoneAt?: string;
-  /** The most common reason for which lamps are owed something, and how many have it. */
-  mainReason?: { reason: OwedReason; lamps: number };
   lastSyncAt?: string;
 }
 
@@ -71,18 +67,13 @@ export function isAllReportedDone({ needUpdate, reportedDone }: LampTally): bool
 export function tallyLamps(site: Site, lamps: readonly LampSummary[]): LampTally {
   const count = (counts: (lamp: LampSummary) => boolean): number => lamps.filter(counts).length;
   const reports = lamps.flatMap(({ status }) => status.reportedDoneAt ?? []).sort();
-  const [mainReason] = [...new Set(lamps.flatMap(({ status }) => status.reason ?? []))]
-    .map((reason) => ({ reason, lamps: count(({ status }) => status.reason === reason) }))
-    .sort((a, b) => b.lamps - a.lamps);
   return {
     lamps: lamps.length,
     confirmed: count(({ status }) => isDone(status)),
-    changed: count(({ status }) => status.elsewhere.length > 0),
     needUpdate: count(({ status }) => needsUpdate(status)),
     needVisit: count(({ findings }) => findings.length > 0),
     reportedDone: reports.length,
     reportedDoneAt: reports[0],
-    mainReason,
     lastSyncAt: lamps
       .flatMap(({ device }) => observationsOf(site, device.hwId).syncedAt ?? [])
       .sort()

@@ -18,6 +18,8 @@ export interface RoundProgress {
   unchecked: Device[];
   /** The date of the first check, if there is one. */
   since?: string;
+  /** Whether any of its lamps has been heard in it. */
+  hasBegun: boolean;
 }
 
 function isRecent(date: string, now: number): boolean {
@@ -66,9 +68,10 @@ export function roundOf(
 ): RoundProgress {
   const noteOf = notesInRound(site, start, now);
   const lamps = lampsOf(site, [target]);
-  const round: RoundProgress = { total: lamps.length, unchecked: [] };
+  const round: RoundProgress = { total: lamps.length, unchecked: [], hasBegun: false };
   for (const device of lamps) {
     const note = noteOf(device);
+    round.hasBegun ||= note !== undefined;
     if (note?.outcome === "checked") round.since = earliest(note.at, round.since ?? note.at);
     else round.unchecked.push(device);
   }

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { isObstacle, type Obstacle } from "../Bluetooth/LampTransport";
+import { hwIdsInContact } from "../Commands/Run";
 import type { LampContext } from "../Lamps/Choices";
 import { summarizeLamp, type LampSummary } from "../Lamps/LampSummary";
 import { lampsWithNamesake, sortByName } from "../Lamps/Names";
@@ -46,13 +47,16 @@ export function useLampContext(): LampContext {
 export function useLampSummaries({ kind, id }: Target): LampSummary[] {
   const site = useSite();
   const context = useLampContext();
-  return useMemo(
-    () =>
-      sortByName(lampsOf(site, [{ kind, id } as Target])).map((device) =>
-        summarizeLamp(site, device, context),
-      ),
-    [site, context, kind, id],
-  );
+  const inContact = useWhileShown(useEngine().runs, (runs) => hwIdsInContact(runs).join());
+  return useMemo(() => {
+    const hwIds = inContact.split(",");
+    return sortByName(lampsOf(site, [{ kind, id } as Target])).map((device) => {
+      const lamp = summarizeLamp(site, device, context);
+      // The doubt is stored before each frame, and is no news while the answer may still come.
+      const isAwaited = lamp.status.word === "Unsure" && hwIds.includes(device.hwId);
+      return isAwaited ? { ...lamp, status: { ...lamp.status, word: "Waiting" } } : lamp;
+    });
+  }, [site, context, kind, id, inContact]);
 }
 
 /** Gives a lamp's name, with the end of its hwId if another lamp of its group has that name too. */

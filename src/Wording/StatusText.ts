@@ -14,7 +14,6 @@ import { groupOf, notesOf, observationsOf, verdictsOf, type Site } from "../Lamp
 import { latest, usableDate, UNDATED } from "../Time/Dates";
 import {
   CLOCK_NOT_SET,
-  counted,
   dateTime,
   dayAndMonth,
   FINDING_NAMES,
@@ -145,21 +144,15 @@ export function describeFinding(site: Site, device: Device, finding: Finding): s
   return [FINDING_NAMES[finding.kind], detail, finding.isReported && "reported"].filter(Boolean).join(", ");
 }
 
-/** "Summer time began", "5 of 6 reported done, 6 Jan", or nothing. */
-export function explainTally({
-  lamps,
-  needUpdate,
-  mainReason,
-  reportedDone,
-  reportedDoneAt,
-}: LampTally): string {
-  const share = mainReason && mainReason.lamps < needUpdate ? ` (${counted(mainReason.lamps, "lamp")})` : "";
-  return [
-    mainReason && OWED_REASON_TEXTS[mainReason.reason] + share,
-    reportedDoneAt && `${reportedDone} of ${lamps} reported done, ${dayAndMonth(reportedDoneAt)}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+/** "Summer time began", or nothing. */
+export function describeReasons(lamps: LampSummary[]): string {
+  const reasons = new Set(lamps.flatMap(({ status }) => status.reason ?? []));
+  return [...reasons].map((reason) => OWED_REASON_TEXTS[reason]).join(" · ");
+}
+
+/** "5 of 6 reported done, 6 Jan", or nothing. */
+export function reportedDoneText({ lamps, reportedDone, reportedDoneAt }: LampTally): string | undefined {
+  return reportedDoneAt && `${reportedDone} of ${lamps} reported done, ${dayAndMonth(reportedDoneAt)}`;
 }
 
 export function describeMeshPlace({ needs: { mesh } }: LampStatus): string {

@@ -267,6 +267,20 @@ describe("Group Detail", () => {
     await phone.wait(6000);
     expect([summary().props.children, screen.queryByText(/Pole 2/)]).toEqual(["1 ok", null]);
     expect(screen.getByText("Missed in other groups: 1 lamp")).toBeOnTheScreen();
+    await phone.set(2, { reachable: true });
+    await phone.tap("Update as I walk");
+    await phone.wait(3000);
+    expect(starts(3)).toEqual([960, 960, 960]);
+  });
+
+  test("never calls a sound lamp Unsure while it is being written", async () => {
+    await installGroups(1, 1);
+    await phone.tap("Power Mode", "Low");
+    while (!screen.queryByTestId("run-summary")) {
+      expect(member(1)).not.toHaveTextContent(/Unsure/);
+      await phone.wait(20);
+    }
+    expect(phone.lamp(1).powerMode).toBe("low");
   });
 
   test("says what differs on a lamp that was dimmed elsewhere, and Keep their own spares it", async () => {
@@ -372,7 +386,7 @@ describe("Home", () => {
     expect(filledButtons()).toEqual(["Set a schedule"]);
     await phone.tap("Back");
     expect(screen.getByText("0 of 1 confirmed")).toHaveStyle({ color: "#8f4f00" });
-    await phone.tap("Set a schedule for Main Street", "Save");
+    await phone.tap("Main Street", "Set a schedule", "Save");
     await phone.wait(3000);
     expect([phone.lamp(1).mode, screen.queryByText("Set a schedule")]).toEqual(["time", null]);
   });
@@ -386,9 +400,7 @@ describe("Home", () => {
     await phone.tap("Settings");
     await phone.importFile(file);
     await phone.tap("Back");
-    expect(screen.getByTestId("site-status")).toHaveTextContent(
-      /2 of 2 reported done.*0 of 2 confirmed.*Update as I walk/s,
-    );
+    expect(screen.getByTestId("site-status")).toHaveTextContent(/2 of 2 reported done.*Update as I walk/s);
     expect(filledButtons()).toEqual(["Scan"]);
   });
 

@@ -129,7 +129,7 @@ describe("Lamp Control", () => {
     await phone.installLamp();
     await phone.set(1, { fault: "lostAck" });
     await phone.tap("Power Mode", "Low", "Back");
-    await phone.wait(11_000);
+    await phone.wait(15_000);
     expect(screen.getByTestId(`device-${mac(1)}`)).toHaveTextContent(/Unsure/);
   });
 

@@ -1,32 +1,34 @@
 import { useCallback, useMemo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { isRunFor, isRunning, type Operation } from "../../Commands/Run";
+import { isRunFor, type Operation } from "../../Commands/Run";
 import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
 import { Hint, StatusCard } from "../../Components/Cards";
 import { LampStatusRow } from "../../Components/LampRow";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { PageHeader } from "../../Components/PageHeader";
-import { AlertRow } from "../../Components/Rows";
-import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
+import { RunCard } from "../../Components/Runs/RunCard";
+import { StreetDrawing } from "../../Components/StreetDrawing";
 import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { groupTarget } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useNameOf, useSite } from "../../Providers/EngineState";
 import { useCurrentRun } from "../../Providers/RunState";
-import { needVisitText } from "../../Wording/Phrases";
+import { SIZE } from "../../Providers/Theme";
+import { reportedDoneText } from "../../Wording/StatusText";
 import { ActionGrid } from "../Control/ActionGrid";
-import { Restore } from "../Control/Restore";
 import { useOpenLamp } from "../Device/useOpenLamp";
 import type { PageProps } from "../Routes";
-import { RoundStatus } from "../Walk/RoundStatus";
+import { LampAlerts } from "../Walk/LampAlerts";
+import { RoundStatus, FinishedRound } from "../Walk/RoundStatus";
 import { useWalkActions } from "../Walk/useWalkActions";
-import { lacksSchedule, tallyLabel } from "./GroupLabels";
-import { GroupOverview } from "./GroupOverview";
+import { tallyLabel, GroupBadges } from "./GroupLabels";
 import { useWalkButtons } from "./useWalkButtons";
 
 const WRITES: Operation[] = ["writeSchedule", "writePowerMode"];
 const SHOWN_RUNS: Operation[] = [...WRITES, "update", "check"];
+/** In a lower window the drawing would push the lamps themselves out of view. */
+const DRAWING_WINDOW_HEIGHT = 800;
 
 export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): ReactElement | null {
   const { groupId } = route.params;
@@ -41,22 +43,22 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
     (each) => isRunFor(each, target, SHOWN_RUNS) && lamps.some(({ device }) => each.lamps.has(device.hwId)),
   );
   // After a choice for several groups, the walk is for all of them.
-  const walks = useWalkButtons(target, tally, run && WRITES.includes(run.operation) ? run.targets : [target]);
+  const walks = useWalkButtons(target, run && WRITES.includes(run.operation) ? run.targets : [target]);
   const back = useNameOf(target);
   const openLamp = useOpenLamp(back);
   const openMesh = useCallback(
     () => navigation.navigate("MeshSetting", { groupId, back }),
     [navigation, groupId, back],
   );
+  const hasRoomToDraw = useWindowDimensions().height >= DRAWING_WINDOW_HEIGHT;
   const group = site.groups.get(groupId);
   if (!group) return null;
 
   const isEmpty = lamps.length === 0;
-  const { check, update } = walks;
+  const { check, update, round } = walks;
   // A walk before there is a schedule would have to be walked again.
-  const next = lacksSchedule(group, tally) && !walks.isInRound ? "schedule" : (walks.filled ?? "check");
-  const lookOf = (step: typeof next): "main" | "plain" =>
-    step === next && !walks.isWalking ? "main" : "plain";
+  const needsSchedule = group.mode === null && !isEmpty && !round;
+  const look = needsSchedule ? "plain" : walks.isNext ? undefined : "main";
   const renderMember = ({ item }: { item: LampSummary }): ReactElement => (
     <LampStatusRow
       testID={`member-${item.device.hwId}`}
@@ -72,13 +74,8 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
       header={
         <>
           <PageHeader back="Home" title={group.name} />
-          <HorizontalStack spread style={styles.status}>
-            <IconButton
-              icon="history"
-              label="Command log"
-              onPress={() => navigation.navigate("CommandLog", { target })}
-            />
-            <StatusCard testID="group-status" {...tallyLabel(group, tally)} />
+          <HorizontalStack centred style={styles.status}>
+            <StatusCard testID="group-status" {...tallyLabel(tally)} />
             <IconButton
               icon="share-variant-outline"
               label="Share report"
@@ -90,48 +87,51 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
       }
       shownRunId={run?.id}
       footer={
-        isEmpty || check.disabled ? undefined : (
+        check && !isEmpty ? (
           <ButtonPair
-            first={{ ...check, look: lookOf("check") }}
-            second={update && { ...update, look: lookOf("update") }}
+            first={{ ...check, look: look ?? check.look }}
+            second={update && { ...update, look: look ?? update.look }}
           />
-        )
+        ) : undefined
       }
     >
-      <PageList data={rows} keyExtractor={({ device }) => device.id} renderItem={renderMember}>
-        <GroupOverview site={site} group={group} lamps={lamps} tally={tally}>
-          {lacksSchedule(group, tally) && (
-            <Button
-              look={lookOf("schedule")}
-              label="Set a schedule"
-              onPress={() => navigation.navigate("LampControl", { target })}
-            />
-          )}
-        </GroupOverview>
-        {walks.isInRound && (
-          <Card>
-            <RoundStatus target={target} />
-          </Card>
-        )}
-        <ActionGrid target={target} navigation={navigation} onMesh={openMesh} isEmpty={isEmpty} />
-        {run &&
-          (run.operation === "check" && isRunning(run) ? (
-            <PausedRunNotice run={run} />
-          ) : (
-            <RunCard run={run} page={target} />
-          ))}
-        {tally.needVisit > 0 && (
-          <AlertRow
-            testID="needs-visit"
-            label={needVisitText(tally.needVisit)}
-            onPress={() => navigation.navigate("NeedsVisit", { target, back })}
+      <PageList
+        data={rows}
+        keyExtractor={({ device }) => device.id}
+        renderItem={renderMember}
+        ListFooterComponent={
+          <Button
+            look="link"
+            label="Command log"
+            onPress={() => navigation.navigate("CommandLog", { target })}
+          />
+        }
+      >
+        {hasRoomToDraw && !isEmpty && <StreetDrawing lamps={lamps} unchecked={round?.unchecked} />}
+        <HorizontalStack wrap centred>
+          <GroupBadges site={site} group={group} />
+        </HorizontalStack>
+        <Hint centred>{!round && reportedDoneText(tally)}</Hint>
+        {needsSchedule && (
+          <Button
+            look="main"
+            label="Set a schedule"
+            onPress={() => navigation.navigate("LampControl", { target })}
           />
         )}
-        <Restore target={target} lamps={lamps} />
+        {round && (
+          <Card>
+            <RoundStatus target={target} round={round} />
+          </Card>
+        )}
+        <FinishedRound target={target} />
+        <ActionGrid target={target} navigation={navigation} onMesh={openMesh} isEmpty={isEmpty} />
+        {run && <RunCard run={run} page={target} />}
+        <LampAlerts target={target} lamps={lamps} back={back} />
         {isEmpty && <Hint centred>Add bound lamps under Mesh Setting, or scan for new ones.</Hint>}
       </PageList>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: 6, paddingBottom: 4, columnGap: 0 } });
+const styles = StyleSheet.create({ status: { paddingLeft: SIZE.touch, paddingBottom: 4, columnGap: 0 } });

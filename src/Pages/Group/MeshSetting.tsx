@@ -11,7 +11,7 @@ import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { PausedRunNotice, RunOutcome, RunCard } from "../../Components/Runs/RunCard";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
-import { summarizeLamp, tallyLamps } from "../../Lamps/LampSummary";
+import { summarizeLamp } from "../../Lamps/LampSummary";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { groupTarget, lampsOf, lampTarget } from "../../Lamps/Target";
@@ -32,7 +32,7 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
   const context = useLampContext();
   const labelOf = useLampLabel();
   const members = useLampSummaries(target);
-  const { update } = useWalkButtons(target, tallyLamps(site, members));
+  const { update } = useWalkButtons(target);
   const endedBeforeOpening = useEndedBeforeOpening();
   // A lamp that leaves keeps its row while the page is open, so that no other moves under a finger.
   const [removedIds, setRemovedIds] = useState<string[]>([]);

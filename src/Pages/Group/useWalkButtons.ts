@@ -1,51 +1,50 @@
 import type { ButtonProps } from "../../Components/Buttons";
-import { isAllReportedDone, type LampTally } from "../../Lamps/LampSummary";
-import type { GroupOrSite, Target } from "../../Lamps/Target";
+import { needsUpdate } from "../../Lamps/LampStatus";
+import { summarizeLamp } from "../../Lamps/LampSummary";
+import type { RoundProgress } from "../../Lamps/Round";
+import { type GroupOrSite, type Target, lampsOf } from "../../Lamps/Target";
+import { useSite, useLampContext } from "../../Providers/EngineState";
 import { useActiveWalk } from "../../Providers/RunState";
 import { useRound } from "../Walk/useRound";
 import { useWalkActions } from "../Walk/useWalkActions";
 
-interface WalkButtons {
-  check: ButtonProps;
+export interface WalkButtons {
+  /** Unless that walk is under way. */
+  check?: ButtonProps;
   /** Only while there is something to update, and no walk is doing it. */
   update?: ButtonProps;
-  /** The walk that is the page's next step, if one is. */
-  filled?: "check" | "update";
-  isInRound: boolean;
-  isWalking: boolean;
+  round?: RoundProgress;
+  /** Whether a walk is the page's next step, or is under way. */
+  isNext: boolean;
 }
 
 /** A page's two walks. A round that was begun comes first, since a check also updates. */
-export function useWalkButtons(
-  target: GroupOrSite,
-  tally: LampTally,
-  toUpdate: Target[] = [target],
-): WalkButtons {
+export function useWalkButtons(target: GroupOrSite, toUpdate: Target[] = [target]): WalkButtons {
   const { updateAsIWalk, checkAsIWalk } = useWalkActions();
-  const isInRound = useRound(target) !== undefined;
+  const [site, context] = [useSite(), useLampContext()];
+  const round = useRound(target);
   const isChecking = useActiveWalk(target, "check") !== undefined;
   const isWalking = useActiveWalk(target, "update") !== undefined || isChecking;
-  const canUpdate = tally.needUpdate > 0 && !isWalking;
-  const next = isInRound ? "check" : canUpdate && !isAllReportedDone(tally) ? "update" : undefined;
-  const filled = isWalking ? undefined : next;
+  const open = (isWalking ? [] : lampsOf(site, toUpdate))
+    .map((device) => summarizeLamp(site, device, context).status)
+    .filter(needsUpdate);
+  const mustUpdate = open.some(({ reportedDoneAt }) => !reportedDoneAt);
+  const check: ButtonProps = {
+    label: "Check as I walk",
+    detail: "Updates and tests",
+    look: round && !isWalking ? "main" : "plain",
+    onPress: () => checkAsIWalk(target),
+  };
+  const update: ButtonProps = {
+    label: "Update as I walk",
+    detail: "Settings only",
+    look: mustUpdate && !round ? "main" : "plain",
+    onPress: () => updateAsIWalk(toUpdate),
+  };
   return {
-    check: {
-      label: "Check as I walk",
-      icon: "clipboard-check-outline",
-      look: filled === "check" ? "main" : "plain",
-      disabled: isChecking,
-      onPress: () => checkAsIWalk(target),
-    },
-    update: canUpdate
-      ? {
-          label: "Update as I walk",
-          icon: "walk",
-          look: filled === "update" ? "main" : "plain",
-          onPress: () => updateAsIWalk(toUpdate),
-        }
-      : undefined,
-    filled,
-    isInRound,
-    isWalking,
+    check: isChecking ? undefined : check,
+    update: open.length > 0 ? update : undefined,
+    round,
+    isNext: isWalking || mustUpdate || round !== undefined,
   };
 }

@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { LampStatusRow } from "../../Components/LampRow";
-import { HorizontalStack } from "../../Components/Layout";
+import { HorizontalStack, layout } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { SearchField } from "../../Components/SearchField";
 import { ThemedText } from "../../Components/ThemedText";
-import { tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
+import type { LampSummary } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
 import { createLampSearch, findGroups } from "../../Lamps/Search";
 import { orderedGroups, observationsOf } from "../../Lamps/Site";
-import { groupTarget, WHOLE_SITE } from "../../Lamps/Target";
+import { WHOLE_SITE } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
 import { useRunFor } from "../../Providers/RunState";
 import { SIZE, usePalette } from "../../Providers/Theme";
@@ -20,6 +20,7 @@ import { describePlace } from "../../Wording/Phrases";
 import { useOpenLamp } from "../Device/useOpenLamp";
 import { useWalkButtons } from "../Group/useWalkButtons";
 import type { PageProps } from "../Routes";
+import { useWalkActions } from "../Walk/useWalkActions";
 import { DamageNotice } from "./DamageNotice";
 import { GroupRow } from "./HomeRows";
 import { SiteStatus } from "./SiteStatus";
@@ -48,8 +49,8 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const site = useSite();
   const lamps = useLampSummaries(WHOLE_SITE);
   const labelOf = useLampLabel();
-  const tally = useMemo(() => tallyLamps(site, lamps), [site, lamps]);
-  const { filled, isWalking } = useWalkButtons(WHOLE_SITE, tally);
+  const walks = useWalkButtons(WHOLE_SITE);
+  const { shareReport } = useWalkActions();
   const run = useRunFor(WHOLE_SITE, ["update", "check"]);
   const [typed, setTyped] = useState("");
   const isSearching = typed.trim() !== "";
@@ -86,17 +87,13 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
         />
       );
     }
-    const open = (): void => navigation.navigate("GroupDetail", { groupId: item.id });
     return (
       <GroupRow
-        testID={keyOf(item)}
         site={site}
         group={item}
-        tally={tallyLamps(site, members.get(item.id) ?? [])}
-        onPress={open}
-        onSetSchedule={() =>
-          navigation.navigate("LampControl", { target: groupTarget(item.id), back: "Home" })
-        }
+        lamps={members.get(item.id) ?? []}
+        isInRound={walks.round !== undefined}
+        onPress={() => navigation.navigate("GroupDetail", { groupId: item.id })}
       />
     );
   };
@@ -106,7 +103,16 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       header={
         <>
           <HorizontalStack spread style={styles.header}>
-            <ThemedText kind="title">Lamps</ThemedText>
+            <ThemedText kind="title" style={layout.fill}>
+              Lamps
+            </ThemedText>
+            {lamps.length > 0 && (
+              <IconButton
+                icon="share-variant-outline"
+                label="Share report"
+                onPress={() => shareReport(WHOLE_SITE)}
+              />
+            )}
             <IconButton
               label="Settings"
               icon="cog-outline"
@@ -124,7 +130,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       shownRunId={isSearching ? undefined : run?.id}
       floating={
         <Button
-          look={filled || isWalking ? "plain" : "main"}
+          look={walks.isNext ? "plain" : "main"}
           label="Scan"
           icon="radar"
           style={[styles.scan, { borderColor: palette.lamplight }]}
@@ -137,9 +143,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
         {isSearching && items.length === 0 && (
           <Hint centred>No group or lamp has that in its name or id.</Hint>
         )}
-        {!isSearching && lamps.length > 0 && (
-          <SiteStatus lamps={lamps} tally={tally} run={run} navigation={navigation} />
-        )}
+        {!isSearching && lamps.length > 0 && <SiteStatus lamps={lamps} walks={walks} run={run} />}
         {!isSearching && lamps.length === 0 && (
           <View style={[styles.empty, items.length === 0 && styles.alone]}>
             <StreetScene />

@@ -1,77 +1,47 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { Hint } from "../../Components/Cards";
-import { Card, HorizontalStack, layout, VerticalStack } from "../../Components/Layout";
+import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
-import { ActionRow, Row } from "../../Components/Rows";
+import { Row } from "../../Components/Rows";
 import { StatusLabel } from "../../Components/StatusLabels";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { lightingOf } from "../../Lamps/Choices";
-import type { LampTally } from "../../Lamps/LampSummary";
+import { type LampSummary, tallyLamps, isAllReportedDone } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
 import type { Site } from "../../Lamps/Site";
-import { usePalette } from "../../Providers/Theme";
 import { counted, dateTime } from "../../Wording/Phrases";
-import { explainTally } from "../../Wording/StatusText";
-import { GroupBadges, lacksSchedule, tallyLabel } from "../Group/GroupLabels";
+import { GroupBadges, tallyLabel } from "../Group/GroupLabels";
 
-interface HomeRowProps {
-  testID: string;
+interface GroupRowProps {
   site: Site;
+  group: Group;
+  lamps: LampSummary[];
+  /** The round's count is then the page's only one. */
+  isInRound: boolean;
   onPress: () => void;
 }
 
-interface GroupRowProps extends HomeRowProps {
-  group: Group;
-  tally: LampTally;
-  onSetSchedule: () => void;
-}
-
-export function GroupRow({ site, group, tally, onSetSchedule, ...row }: GroupRowProps): ReactElement {
-  const palette = usePalette();
+export function GroupRow({ site, group, lamps, isInRound, onPress }: GroupRowProps): ReactElement {
   const schedule = lightingOf(site, group, "schedule").value;
-  const explanation = explainTally(tally);
+  const tally = tallyLamps(site, lamps);
   const lastSync = tally.lastSyncAt ? `Last sync ${dateTime(tally.lastSyncAt)}` : "Never synced";
   return (
-    <Card style={layout.bare}>
-      <Row {...row}>
-        <VerticalStack style={styles.group}>
-          <HorizontalStack spread>
-            <ThemedText kind="row">{group.name}</ThemedText>
-            <Icon name="chevron-right" />
-          </HorizontalStack>
-          <HorizontalStack wrap>
-            <GroupBadges site={site} group={group} tally={tally} />
-          </HorizontalStack>
-          {schedule && <NightChart schedule={schedule} size="small" />}
-          {tally.lamps > 0 && (
-            <HorizontalStack wrap style={styles.labels}>
-              <StatusLabel {...tallyLabel(group, tally)} />
-              {tally.needVisit > 0 && (
-                <StatusLabel icon="wrench-outline" tone="bad" word={`${tally.needVisit} to repair`} />
-              )}
-            </HorizontalStack>
-          )}
-          {explanation !== "" && <Hint>{explanation}</Hint>}
-          <Hint>{`${counted(tally.lamps, "lamp")} · ${lastSync}`}</Hint>
-        </VerticalStack>
-      </Row>
-      {lacksSchedule(group, tally) && (
-        <ActionRow
-          icon="lightbulb-on-outline"
-          label="Set a schedule"
-          aria-label={`Set a schedule for ${group.name}`}
-          style={[styles.below, { borderTopColor: palette.page }]}
-          onPress={onSetSchedule}
-        />
-      )}
-    </Card>
+    <Row testID={`group-${group.id}`} onPress={onPress}>
+      <VerticalStack style={{ gap: 6, paddingVertical: 2 }}>
+        <HorizontalStack spread>
+          <ThemedText kind="row">{group.name}</ThemedText>
+          <Icon name="chevron-right" />
+        </HorizontalStack>
+        <HorizontalStack wrap>
+          <GroupBadges site={site} group={group} />
+        </HorizontalStack>
+        {schedule && <NightChart schedule={schedule} size="small" />}
+        {lamps.length > 0 && !isInRound && !isAllReportedDone(tally) && (
+          <StatusLabel {...tallyLabel(tally)} />
+        )}
+        <Hint>{`${counted(lamps.length, "lamp")} · ${lastSync}`}</Hint>
+      </VerticalStack>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: 6, paddingVertical: 2 },
-  labels: { columnGap: 14 },
-  below: { borderTopWidth: 1, borderRadius: 0 },
-});

@@ -1,23 +1,20 @@
 import type { ReactElement } from "react";
 
-import { isRunning, type Run } from "../../Commands/Run";
-import { Button, ButtonPair } from "../../Components/Buttons";
+import type { Run } from "../../Commands/Run";
+import { Button } from "../../Components/Buttons";
 import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack } from "../../Components/Layout";
-import { AlertRow } from "../../Components/Rows";
-import { PausedRunNotice, RunCard } from "../../Components/Runs/RunCard";
+import { RunCard } from "../../Components/Runs/RunCard";
 import { Icon, ThemedText } from "../../Components/ThemedText";
 import { needsUpdate } from "../../Lamps/LampStatus";
-import { isAllReportedDone, type LampSummary, type LampTally } from "../../Lamps/LampSummary";
+import { isAllReportedDone, type LampSummary, tallyLamps } from "../../Lamps/LampSummary";
 import { WHOLE_SITE } from "../../Lamps/Target";
-import { counted, needVisitText } from "../../Wording/Phrases";
-import { explainTally } from "../../Wording/StatusText";
-import { Restore } from "../Control/Restore";
-import { confirmedText } from "../Group/GroupLabels";
-import { useWalkButtons } from "../Group/useWalkButtons";
-import type { Navigator } from "../Routes";
-import { RoundStatus } from "../Walk/RoundStatus";
-import { useWalkActions } from "../Walk/useWalkActions";
+import { useSite } from "../../Providers/EngineState";
+import { counted } from "../../Wording/Phrases";
+import { reportedDoneText, describeReasons } from "../../Wording/StatusText";
+import type { WalkButtons } from "../Group/useWalkButtons";
+import { LampAlerts } from "../Walk/LampAlerts";
+import { RoundStatus, FinishedRound } from "../Walk/RoundStatus";
 
 /** "114 lamps waiting in 6 groups" */
 function waitingText(lamps: LampSummary[]): string {
@@ -31,54 +28,35 @@ function waitingText(lamps: LampSummary[]): string {
 
 interface SiteStatusProps {
   lamps: LampSummary[];
-  tally: LampTally;
+  walks: WalkButtons;
   /** The walk over the whole site, going or ended. */
   run: Run | undefined;
-  navigation: Navigator;
 }
 
 /** The work that is left on the whole site, and the walks that do it. */
-export function SiteStatus({ lamps, tally, run, navigation }: SiteStatusProps): ReactElement {
-  const { shareReport } = useWalkActions();
-  const { update, check, isInRound } = useWalkButtons(WHOLE_SITE, tally);
+export function SiteStatus({ lamps, walks: { round, update, check }, run }: SiteStatusProps): ReactElement {
+  const tally = tallyLamps(useSite(), lamps);
   const isReported = isAllReportedDone(tally);
-  const [headline, detail] = isReported
-    ? [explainTally(tally), confirmedText(tally)]
-    : [waitingText(lamps), explainTally(tally)];
   return (
     <>
-      {(tally.needUpdate > 0 || isInRound) && (
+      {(round || tally.needUpdate > 0) && (
         <Card testID="site-status">
-          {tally.needUpdate > 0 && (
-            <>
-              <HorizontalStack role="status">
-                {isReported ? <Icon name="file-check-outline" /> : <Icon name="timer-sand" tone="amber" />}
-                <ThemedText kind="row">{headline}</ThemedText>
-              </HorizontalStack>
-              {detail !== "" && <Hint>{detail}</Hint>}
-              {update && <Button {...update} />}
-            </>
+          {round ? (
+            <RoundStatus target={WHOLE_SITE} round={round} />
+          ) : (
+            <HorizontalStack role="status">
+              {isReported ? <Icon name="file-check-outline" /> : <Icon name="timer-sand" tone="amber" />}
+              <ThemedText kind="row">{isReported ? reportedDoneText(tally) : waitingText(lamps)}</ThemedText>
+            </HorizontalStack>
           )}
-          <RoundStatus target={WHOLE_SITE} />
+          <Hint>{describeReasons(lamps)}</Hint>
+          {update && <Button {...update} />}
         </Card>
       )}
-      {run && (isRunning(run) ? <PausedRunNotice run={run} /> : <RunCard run={run} />)}
-      {tally.needVisit > 0 && (
-        <AlertRow
-          testID="site-needs-visit"
-          label={needVisitText(tally.needVisit)}
-          onPress={() => navigation.navigate("NeedsVisit", { target: WHOLE_SITE, back: "Home" })}
-        />
-      )}
-      <Restore target={WHOLE_SITE} lamps={lamps} />
-      <ButtonPair
-        first={check}
-        second={{
-          icon: "share-variant-outline",
-          label: "Share report",
-          onPress: () => shareReport(WHOLE_SITE),
-        }}
-      />
+      <FinishedRound target={WHOLE_SITE} />
+      {run && <RunCard run={run} />}
+      <LampAlerts target={WHOLE_SITE} lamps={lamps} back="Home" />
+      {check && <Button {...check} />}
     </>
   );
 }
