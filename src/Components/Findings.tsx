@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import type { Finding } from "../Lamps/LampHealth";
 import type { LampSummary } from "../Lamps/LampSummary";
 import { useEngine } from "../Providers/EngineProvider";
 import { dateTime } from "../Wording/Phrases";
@@ -21,11 +22,16 @@ export function Findings({ lamp: { device, findings } }: { lamp: LampSummary }):
   ));
 }
 
-/** Heads the pages of a lamp that has any. */
-export function FindingsNotice({ lamp }: { lamp: LampSummary }): ReactElement | null {
-  return lamp.findings.length === 0 ? null : (
+interface FindingsNoticeProps {
+  lamp: LampSummary;
+  only?: (finding: Finding) => boolean;
+}
+
+export function FindingsNotice({ lamp, only = Boolean }: FindingsNoticeProps): ReactElement | null {
+  const findings = lamp.findings.filter(only);
+  return findings.length === 0 ? null : (
     <Notice tone="bad" icon="wrench-outline" title="Needs a visit">
-      <Findings lamp={lamp} />
+      <Findings lamp={{ ...lamp, findings }} />
     </Notice>
   );
 }

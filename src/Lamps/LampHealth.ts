@@ -26,6 +26,10 @@ export interface Finding {
   isReported: boolean;
 }
 
+export function isAboutBattery({ kind }: Finding): boolean {
+  return kind === "lowBattery" || kind === "batteryTooHigh";
+}
+
 // In whole millivolts, so that a battery exactly at a limit is not past it by a rounding error.
 
 export function isBatteryLow(volts: number, cutOffV: number): boolean {

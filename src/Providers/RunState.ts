@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
-import { isActiveWalk, isForOneLamp, isRunFor, isRunning, type Operation, type Run } from "../Commands/Run";
 import { OPERATIONS } from "../Commands/Operations/OperationTable";
+import { isActiveWalk, isForOneLamp, isRunFor, isRunning, type Operation, type Run } from "../Commands/Run";
 import type { Target } from "../Lamps/Target";
 import { useEngine } from "./EngineProvider";
 import { useWhileShown } from "./useWhileShown";
@@ -33,7 +33,14 @@ function endsWithItsPage(run: Run): boolean {
   return isForOneLamp(run) && OPERATIONS[run.operation].settings.length === 0;
 }
 
-/** The run that a page is there for. `startOnOpening` is called unless one is going already. */
+/** Tells the runs that had ended when the page opened. A result has no date, so theirs would pass for fresh. */
+export function useEndedBeforeOpening(): (run: Run) => boolean {
+  const { runs } = useEngine();
+  const [ids] = useState(() => runs.getState().flatMap((run) => (isRunning(run) ? [] : run.id)));
+  return ({ id }) => ids.includes(id);
+}
+
+/** The run that a page is there for, on this opening. `startOnOpening` is called unless one is going already. */
 export function usePageRun(
   target: Target,
   operations: readonly Operation[],
@@ -49,5 +56,6 @@ export function usePageRun(
         .filter(endsWithItsPage)
         .forEach(({ id }) => queue.stop(id));
   }, [queue]);
-  return useRunFor(target, operations);
+  const endedBeforeOpening = useEndedBeforeOpening();
+  return useCurrentRun((run) => isRunFor(run, target, operations) && !endedBeforeOpening(run));
 }

@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import type { FindingKind } from "../Lamps/LampHealth";
 import { NOT_MEASURED } from "../Lamps/LampReports";
 import { MINUTES_PER_DAY } from "../Lamps/Limits";
-import type { Drift } from "../Lamps/Observations";
+import type { Drift, Verdict } from "../Lamps/Observations";
 import type { Command, Device, Mode, PowerMode, Setting, TestResult } from "../Lamps/Records";
 import { groupOf, type Site } from "../Lamps/Site";
 import type { Target } from "../Lamps/Target";
@@ -161,7 +161,10 @@ export function driftText(seconds: number): string {
   return `${parts.join(" ")} ${seconds < 0 ? "behind" : "ahead"}`;
 }
 
-/** "Was 30 min behind · 6 Jan 2027, 20:15" */
-export function describeCorrection({ seconds, at }: Drift): string {
-  return `Was ${seconds === null ? "not set" : driftText(seconds)} · ${dateTime(at)}`;
+export function describeCorrection({ seconds }: Drift): string {
+  return `Was ${seconds === null ? "not set" : driftText(seconds)}`;
+}
+
+export function dateOfVerdict({ at, isReported }: Verdict): string {
+  return `${isReported ? "Reported " : ""}${dateTime(at)}`;
 }

@@ -6,45 +6,31 @@ import type { Verdict } from "../../Lamps/Observations";
 import type { Device } from "../../Lamps/Records";
 import { groupOf, observationsOf, verdictsOf, type Site } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
-import { latest } from "../../Time/Dates";
-import { dateTime, figure, VERDICT_NAMES, volts, describeCorrection } from "../../Wording/Phrases";
+import { dateTime, VERDICT_NAMES, volts, describeCorrection, dateOfVerdict } from "../../Wording/Phrases";
 
-function verdictFact(label: string, { isFault, isReported, at }: Verdict, outcome?: string): Fact {
-  const text = [outcome, `${isReported ? "reported " : ""}${dateTime(at)}`].filter(Boolean).join(" · ");
-  return [label, text, isFault ? "bad" : isReported ? "faint" : undefined];
+function verdictFact(label: string, verdict: Verdict | undefined, outcome?: string): Fact {
+  if (!verdict) return [label, "Never"];
+  const text = [outcome, dateOfVerdict(verdict)].filter(Boolean).join(" · ");
+  return [label, text, verdict.isFault ? "bad" : verdict.isReported ? "faint" : undefined];
 }
 
-function lightFact(light: Verdict | undefined): Fact {
-  if (!light) return ["Last test", "None"];
-  const current = light.figure === undefined ? "" : `, ${figure(light.figure, 2, "A")}`;
-  return verdictFact("Last test", light, VERDICT_NAMES[light.isFault ? "fail" : "pass"] + current);
-}
-
-function batteryFact(label: string, verdict: Verdict): Fact {
-  const word = verdict.isFault ? "Low" : "Not low";
-  return verdictFact(label, verdict, verdict.figure === undefined ? word : volts(verdict.figure));
-}
-
-/** A reading is not judged unless the lamp has told both a voltage and its cut-off. */
-function batteryFacts(site: Site, { id, hwId }: Device): Fact[] {
-  const { batteryAtRest: atRest, batteryUnderLoad: underLoad } = verdictsOf(site, hwId);
-  const reading = site.readings.get(id)?.[0];
-  const isUnjudged = reading && reading.takenAt > latest(atRest?.at, underLoad?.at);
-  if (isUnjudged) return [["Battery", `${volts(reading.batteryV)} · ${dateTime(reading.takenAt)}`]];
-  return [
-    ...(atRest ? [batteryFact("Battery at rest", atRest)] : []),
-    ...(underLoad ? [batteryFact("Battery under load", underLoad)] : []),
-  ];
+function batteryFacts(label: string, verdict: Verdict | undefined): Fact[] {
+  return verdict?.figure === undefined ? [] : [verdictFact(label, verdict, volts(verdict.figure))];
 }
 
 function healthFacts(site: Site, device: Device): Fact[] {
-  const { check, light } = verdictsOf(site, device.hwId);
+  const { check, light, batteryAtRest, batteryUnderLoad } = verdictsOf(site, device.hwId);
   const { correctedDrift } = observationsOf(site, device.hwId);
   const unjudged = unjudgedParts(site, device);
-  const facts: Fact[] = [check ? verdictFact("Last check", check) : ["Last check", "Never"]];
+  const facts: Fact[] = [
+    verdictFact("Last check", check),
+    verdictFact("Last test", light, VERDICT_NAMES[light?.isFault ? "fail" : "pass"]),
+    ...batteryFacts("Battery at rest", batteryAtRest),
+    ...batteryFacts("Battery under load", batteryUnderLoad),
+  ];
   if (unjudged.length > 0) facts.push(["Not judged", `The ${unjudged.join(" and the ")}`, "amber"]);
-  facts.push(lightFact(light), ...batteryFacts(site, device));
-  if (correctedDrift) facts.push(["Clock corrected", describeCorrection(correctedDrift)]);
+  if (correctedDrift)
+    facts.push(["Clock corrected", `${describeCorrection(correctedDrift)} · ${dateTime(correctedDrift.at)}`]);
   return facts;
 }
 

@@ -6,43 +6,35 @@ import { LampRow } from "../../Components/LampRow";
 import { PageList } from "../../Components/Page";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel, type StatusLabelProps } from "../../Components/StatusLabels";
-import { sortByName } from "../../Lamps/Names";
-import type { Device } from "../../Lamps/Records";
-import { membersOf } from "../../Lamps/Site";
-import { useLampLabel, useSite } from "../../Providers/EngineState";
-import { dateTime } from "../../Wording/Phrases";
+import { ThemedText } from "../../Components/ThemedText";
+import type { LampSummary } from "../../Lamps/LampSummary";
+import type { GroupTarget } from "../../Lamps/Target";
+import { useLampLabel, useLampSummaries } from "../../Providers/EngineState";
 import { useOpenLamp } from "../Device/useOpenLamp";
 
 /** What a lamp last answered. */
 export interface LastResult extends StatusLabelProps {
-  at: string;
-  /** Known only from a file. */
-  isReported?: boolean;
+  when: string;
+  note?: string;
   /** The lowest comes first. */
   rank: number;
 }
 
 interface GroupResultsProps {
-  groupId: string;
+  target: GroupTarget;
   /** The page's title. */
   back: string;
   run: Run | undefined;
-  lastResultOf: (device: Device) => LastResult | undefined;
+  lastResultOf: (lamp: LampSummary) => LastResult | undefined;
   children?: ReactNode;
 }
 
 /** A group's lamps, each with its last finding and date whether or not the run has reached it. */
-export function GroupResults({
-  groupId,
-  back,
-  run,
-  lastResultOf,
-  children,
-}: GroupResultsProps): ReactElement {
+export function GroupResults({ target, back, run, lastResultOf, children }: GroupResultsProps): ReactElement {
   const openLamp = useOpenLamp(back);
   const labelOf = useLampLabel();
-  const lamps = sortByName(membersOf(useSite(), groupId))
-    .map((device) => ({ id: device.id, device, last: lastResultOf(device) }))
+  const lamps = useLampSummaries(target)
+    .map((lamp) => ({ id: lamp.device.id, device: lamp.device, last: lastResultOf(lamp) }))
     .sort((a, b) => (a.last?.rank ?? Number.MAX_VALUE) - (b.last?.rank ?? Number.MAX_VALUE));
 
   const renderLamp = ({ item: { device, last } }: { item: (typeof lamps)[number] }): ReactElement => {
@@ -57,7 +49,12 @@ export function GroupResults({
         progress={progress}
         onPress={() => openLamp(device.id)}
       >
-        <Hint>{last ? `${last.isReported ? "Reported " : ""}${dateTime(last.at)}` : "No result yet"}</Hint>
+        <Hint>{last ? last.when : "No result yet"}</Hint>
+        {!!last?.note && (
+          <ThemedText kind="label" tone="amber">
+            {last.note}
+          </ThemedText>
+        )}
       </LampRow>
     );
   };

@@ -5,6 +5,7 @@ import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Opera
 import { isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Hint, StatusCard } from "../../Components/Cards";
+import { FindingsNotice } from "../../Components/Findings";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
 import { TargetPageHeader } from "../../Components/PageHeader";
@@ -12,18 +13,20 @@ import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel, VERDICT_LABELS, type StatusLabelProps } from "../../Components/StatusLabels";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAnnouncement } from "../../Components/useAnnouncement";
-import type { Verdict } from "../../Lamps/Observations";
+import { isAboutBattery } from "../../Lamps/LampHealth";
+import type { LampSummary } from "../../Lamps/LampSummary";
 import type { TestResult } from "../../Lamps/Records";
-import { membersOf, verdictsOf } from "../../Lamps/Site";
-import { lampsOf } from "../../Lamps/Target";
+import { verdictsOf, type Site } from "../../Lamps/Site";
+import type { LampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useSite, useTicking } from "../../Providers/EngineState";
+import { useSite, useTicking, useLampSummaries } from "../../Providers/EngineState";
+import { usePageRun } from "../../Providers/RunState";
 import { useWhileShown } from "../../Providers/useWhileShown";
 import { SECOND } from "../../Time/Clock";
-import { dateTime, dateTimeToSecond, figure, volts } from "../../Wording/Phrases";
+import { dateTimeToSecond, figure, volts, dateOfVerdict } from "../../Wording/Phrases";
+import { describeFinding } from "../../Wording/StatusText";
 import type { PageProps } from "../Routes";
 import { GroupResults, type LastResult } from "./GroupResults";
-import { useRunOfThisOpening } from "./useRunOfThisOpening";
 
 const TITLE = "Test";
 const RULE = `The test lights a lamp for ${LIT_SECONDS} s. It passes if it draws more than ${PASS_ABOVE_A} A within ${VERDICT_SECONDS} s.`;
@@ -35,8 +38,20 @@ function verdictLabel(verdict: TestResult["verdict"], currentA: number | undefin
   return { ...label, word: `${label.word} · ${figure(currentA, 2, "A")}` };
 }
 
-function lastResultOf({ isFault, figure: currentA, at, isReported }: Verdict): LastResult {
-  return { ...verdictLabel(isFault ? "fail" : "pass", currentA), rank: isFault ? 0 : 1, at, isReported };
+function lastResultOf(site: Site, { device, findings }: LampSummary, run?: Run): LastResult | undefined {
+  const { light } = verdictsOf(site, device.hwId);
+  if (!light) return undefined;
+  const isSaidByResult = resultOf(run?.lamps.get(device.hwId))?.status === "ok";
+  return {
+    ...verdictLabel(light.isFault ? "fail" : "pass", light.figure),
+    ...(isSaidByResult && { word: figure(light.figure ?? null, 2, "A") }),
+    rank: light.isFault ? 0 : 1,
+    when: dateOfVerdict(light),
+    note: findings
+      .filter(isAboutBattery)
+      .map((each) => describeFinding(site, device, each))
+      .join("\n"),
+  };
 }
 
 function LiveState({ sample, takenAt }: LiveSample): ReactElement {
@@ -55,41 +70,7 @@ function LiveState({ sample, takenAt }: LiveSample): ReactElement {
   );
 }
 
-/** Counts each member's last measured verdict, but no earlier Pass of a lamp that this test has not judged. */
-function GroupTest({ groupId, run }: { groupId: string; run: Run | undefined }): ReactElement {
-  const site = useSite();
-  const verdicts = membersOf(site, groupId).map(({ hwId }) => {
-    const { light } = verdictsOf(site, hwId);
-    const progress = run?.lamps.get(hwId);
-    const isOutdated = progress && !light?.isFault && resultOf(progress)?.found?.verdict !== "pass";
-    return isOutdated ? undefined : light;
-  });
-  const [lit = 0, dark = 0, untested = 0] = [false, true, undefined].map(
-    (isFault) => verdicts.filter((verdict) => verdict?.isFault === isFault).length,
-  );
-  return (
-    <GroupResults
-      groupId={groupId}
-      back={TITLE}
-      run={run}
-      lastResultOf={({ hwId }) => {
-        const { light } = verdictsOf(site, hwId);
-        return light && lastResultOf(light);
-      }}
-    >
-      <Hint centred>{RULE}</Hint>
-      {lit + dark > 0 && (
-        <StatusCard
-          {...VERDICT_LABELS[dark > 0 ? "fail" : untested > 0 ? "timeout" : "pass"]}
-          {...(!run && dark === 0 && { tone: "faint" })}
-          word={`${run ? "" : "Last tests: "}${lit} lit, ${dark} dark${untested > 0 ? `, ${untested} not tested` : ""}`}
-        />
-      )}
-    </GroupResults>
-  );
-}
-
-function HistoryCard({ label, when }: { label: StatusLabelProps; when: string }): ReactElement {
+function HistoryCard({ when, ...label }: StatusLabelProps & { when: string }): ReactElement {
   return (
     <Card testID="test-result" accessible>
       <HorizontalStack wrap spread>
@@ -100,15 +81,14 @@ function HistoryCard({ label, when }: { label: StatusLabelProps; when: string })
   );
 }
 
-function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefined }): ReactElement {
+function SingleLampTest({ target, run }: { target: LampTarget; run: Run | undefined }): ReactElement {
   const live = useWhileShown(useEngine().liveSample, (latest) =>
     latest?.runId === run?.id ? latest : undefined,
   );
   const site = useSite();
-  const history = site.testResults.get(deviceId) ?? [];
-  const device = site.devices.get(deviceId);
-  const light = device && verdictsOf(site, device.hwId).light;
-  const reported = light?.isReported ? light : undefined;
+  const [lamp] = useLampSummaries(target);
+  const history = site.testResults.get(target.id) ?? [];
+  const reported = lamp && verdictsOf(site, lamp.device.hwId).light?.isReported && lastResultOf(site, lamp);
   const [progress] = run?.lamps.values() ?? [];
   const verdict = resultOf(progress)?.found?.verdict;
   useAnnouncement(verdict && VERDICT_LABELS[verdict].word);
@@ -116,17 +96,14 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
     <PageScroll>
       <Hint centred>{RULE}</Hint>
       {verdict && <StatusCard testID="verdict" {...VERDICT_LABELS[verdict]} />}
+      {lamp && <FindingsNotice lamp={lamp} only={isAboutBattery} />}
       {live && <LiveState {...live} />}
       {run && <RunCard run={run} />}
       <ThemedText kind="section">History</ThemedText>
-      {reported && <HistoryCard label={lastResultOf(reported)} when={`Reported ${dateTime(reported.at)}`} />}
+      {reported && <HistoryCard {...reported} />}
       {history.length === 0 && !reported && <Hint>This lamp has not been tested yet.</Hint>}
-      {history.map((result) => (
-        <HistoryCard
-          key={result.id}
-          label={verdictLabel(result.verdict, result.peakCurrentA)}
-          when={dateTimeToSecond(result.startedAt)}
-        />
+      {history.map(({ id, verdict, peakCurrentA, startedAt }) => (
+        <HistoryCard key={id} {...verdictLabel(verdict, peakCurrentA)} when={dateTimeToSecond(startedAt)} />
       ))}
     </PageScroll>
   );
@@ -135,28 +112,28 @@ function SingleLampTest({ deviceId, run }: { deviceId: string; run: Run | undefi
 export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
   const { target } = route.params;
   const { lampActions } = useEngine();
-  const run = useRunOfThisOpening(target, ["test"]);
-  const isEmpty = lampsOf(useSite(), [target]).length === 0;
+  const run = usePageRun(target, ["test"]);
+  const site = useSite();
+  const start = (): number => lampActions.test(target);
   return (
     <Page
       header={<TargetPageHeader target={target} title={TITLE} />}
       shownRunId={run?.id}
       footer={
-        isEmpty ? undefined : (
-          <Button
-            look="main"
-            icon="play"
-            label="Start"
-            disabled={run && isRunning(run)}
-            onPress={() => lampActions.test(target)}
-          />
-        )
+        <Button look="main" icon="play" label="Start" disabled={run && isRunning(run)} onPress={start} />
       }
     >
       {target.kind === "group" ? (
-        <GroupTest groupId={target.id} run={run} />
+        <GroupResults
+          target={target}
+          back={TITLE}
+          run={run}
+          lastResultOf={(lamp) => lastResultOf(site, lamp, run)}
+        >
+          <Hint centred>{RULE}</Hint>
+        </GroupResults>
       ) : (
-        <SingleLampTest deviceId={target.id} run={run} />
+        <SingleLampTest target={target} run={run} />
       )}
     </Page>
   );

@@ -17,10 +17,9 @@ import type { Device } from "../../Lamps/Records";
 import { groupTarget, lampsOf, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampContext, useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
-import { currentRunAmong, useRuns } from "../../Providers/RunState";
+import { currentRunAmong, useRuns, useEndedBeforeOpening } from "../../Providers/RunState";
 import { describeMeshPlace } from "../../Wording/StatusText";
 import { NoAnswerOffer } from "../Device/NoAnswerOffer";
-import { useEndedBeforeOpening } from "../Diagnostics/useRunOfThisOpening";
 import type { PageProps } from "../Routes";
 import { useWalkButtons } from "./useWalkButtons";
 

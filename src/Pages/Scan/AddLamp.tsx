@@ -22,7 +22,7 @@ import { groupOf, membersOf } from "../../Lamps/Site";
 import { controllerTarget, groupTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle } from "../../Providers/EngineState";
-import { useRunOfThisOpening } from "../Diagnostics/useRunOfThisOpening";
+import { usePageRun } from "../../Providers/RunState";
 import { GroupChoices } from "../Group/GroupChoices";
 import type { PageProps } from "../Routes";
 import { IdentifyStatus } from "./IdentifyStatus";
@@ -41,7 +41,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
   const leave = useLeaveGuard(name !== suggested || Boolean(newName));
 
   const inspect = (): number => lampActions.inspect(hwId);
-  const run = useRunOfThisOpening(controllerTarget(hwId), ["inspect", "identify"], inspect);
+  const run = usePageRun(controllerTarget(hwId), ["inspect", "identify"], inspect);
   const progress = run?.lamps.get(hwId);
   // Kept here, since a run's result goes with the lamp's next contact.
   const [inspected, setInspected] = useState<Found>();

@@ -23,11 +23,10 @@ import type { Device } from "../../Lamps/Records";
 import { devicesByHwId } from "../../Lamps/Site";
 import { useEngine, useScreenAwake } from "../../Providers/EngineProvider";
 import { useObstacle, useSite } from "../../Providers/EngineState";
-import { useRuns } from "../../Providers/RunState";
+import { useRuns, useEndedBeforeOpening } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import type { Cancel } from "../../Time/Clock";
 import { counted } from "../../Wording/Phrases";
-import { useEndedBeforeOpening } from "../Diagnostics/useRunOfThisOpening";
 import { identifyRunOf, IdentifyStatus } from "./IdentifyStatus";
 import { SignalBars } from "./SignalBars";
 
