@@ -168,9 +168,10 @@ export class CommandQueue {
     found?: Found,
   ): number {
     const { runs, store, liveTest } = this.setup;
+    const known = { site: store.site, context: store.context };
     const waiting = lamps
-      .filter((lamp) => isDue(store, request, lamp))
-      .map((lamp) => ({ ...waitingFrom(lamp, basisOf(store, request, lamp), this.now), found }));
+      .filter((lamp) => isDue(known, request, lamp))
+      .map((lamp) => ({ ...waitingFrom(lamp, basisOf(known, request, lamp), this.now), found }));
     const run = runs.add({
       ...request,
       lastServedAt: this.now,

@@ -48,7 +48,7 @@ export async function performOperation(
 export function recordUnreached(draft: SiteDraft, run: Run, lamp: LampReference, failure: Failure): void {
   const device = boundDevice(draft.site, lamp);
   if (!device) return;
-  const needs = lampNeeds(draft.site, device, draft.context);
+  const needs = lampNeeds(draft, device);
   const { command, forces = SETTINGS.find((setting) => needs[setting].state === "owed") } =
     OPERATIONS[run.operation];
   const value = forces && needs[forces].chosen.value;

@@ -16,7 +16,7 @@ export interface RunSummary {
   missedOutside: number;
 }
 
-export function summarizeRun({ site, context }: Knowledge, run: Run, page: Target = WHOLE_SITE): RunSummary {
+export function summarizeRun(known: Knowledge, run: Run, page: Target = WHOLE_SITE): RunSummary {
   const { forces } = OPERATIONS[run.operation];
   const summary: RunSummary = {
     unfinished: 0,
@@ -26,11 +26,10 @@ export function summarizeRun({ site, context }: Knowledge, run: Run, page: Targe
     missedOutside: 0,
   };
   for (const [hwId, progress] of run.lamps) {
-    const device = boundDevice(site, progress.lamp);
+    const device = boundDevice(known.site, progress.lamp);
     const status = resultOf(progress)?.status;
     const isUnreached = status === "timeout" || status === "stopped";
-    const need =
-      device && isUnreached && forces && forces !== "mesh" && lampNeeds(site, device, context)[forces];
+    const need = device && isUnreached && forces && forces !== "mesh" && lampNeeds(known, device)[forces];
     const holds = need && need.state === "held" && !isUnsure(need);
     if (device && !includesLamp([page], device)) {
       if (failureOf(progress) && !holds) summary.missedOutside++;

@@ -25,9 +25,10 @@ type Request = Pick<Run, "operation" | "targets" | "walks">;
 
 const CHOICES: Collection[] = ["groups", "devices", "segments"];
 
-export function basisOf({ site, context }: Knowledge, { operation }: Request, lamp: LampReference): Basis {
+export function basisOf(known: Knowledge, { operation }: Request, lamp: LampReference): Basis {
+  const { site } = known;
   const device = boundDevice(site, lamp);
-  const all = device && lampNeeds(site, device, context);
+  const all = device && lampNeeds(known, device);
   const needs = OPERATIONS[operation].settings.flatMap((setting) => all?.[setting] ?? []);
   return {
     choices: needs.map(({ chosen }) => keyOfValue(chosen.value)).join(),
@@ -42,10 +43,10 @@ function isInScope(site: Site, { targets }: Request, lamp: LampReference): boole
   return lamp.id === undefined || (device !== undefined && includesLamp(targets, device));
 }
 
-export function isDue({ site, context }: Knowledge, run: Request, lamp: LampReference): boolean {
-  const device = boundDevice(site, lamp);
+export function isDue(known: Knowledge, run: Request, lamp: LampReference): boolean {
+  const device = boundDevice(known.site, lamp);
   const rule = OPERATIONS[run.operation].isDue;
-  return isInScope(site, run, lamp) && (!device || !rule || rule(site, device, context, run.walks));
+  return isInScope(known.site, run, lamp) && (!device || !rule || rule(known, device, run.walks));
 }
 
 /** A newer choice came while a write was under way, so its result would be about another value. */
@@ -55,28 +56,28 @@ export function isOvertaken({ operation }: Request, atStart: Basis, atEnd: Basis
 }
 
 /** A result stands until a setting that it is about changes. A failure also goes when the lamp is observed again. */
-function stillStands(knowledge: Knowledge, run: Run, progress: LampProgress): boolean {
+function stillStands(known: Knowledge, run: Run, progress: LampProgress): boolean {
   const { lamp, stage, basis } = progress;
-  if (stage === "sending") return lamp.id === undefined || boundDevice(knowledge.site, lamp) !== undefined;
-  if (!isInScope(knowledge.site, run, lamp)) return false;
-  const { choices, states, findings, observations } = basisOf(knowledge, run, lamp);
+  if (stage === "sending") return lamp.id === undefined || boundDevice(known.site, lamp) !== undefined;
+  if (!isInScope(known.site, run, lamp)) return false;
+  const { choices, states, findings, observations } = basisOf(known, run, lamp);
   const { forces } = OPERATIONS[run.operation];
-  if (stage !== "ended") return isDue(knowledge, run, lamp) && (choices === basis.choices || !forces);
+  if (stage !== "ended") return isDue(known, run, lamp) && (choices === basis.choices || !forces);
   if (choices !== basis.choices || states !== basis.states) return false;
   if (failureOf(progress)) return observations === basis.observations;
   return forces !== undefined || findings === basis.findings;
 }
 
 /** Drops those of the lamps whose progress no longer stands and, on a walk, takes in those that are due. */
-export function upkeepOf(knowledge: Knowledge, run: Run, hwIds: Iterable<string>, now: number): RunChange {
+export function upkeepOf(known: Knowledge, run: Run, hwIds: Iterable<string>, now: number): RunChange {
   const change = { set: [] as LampProgress[], drop: [] as string[] };
   for (const hwId of hwIds) {
     const progress = run.lamps.get(hwId);
-    if (progress && stillStands(knowledge, run, progress)) continue;
+    if (progress && stillStands(known, run, progress)) continue;
     if (progress) change.drop.push(hwId);
-    const device = isActiveWalk(run) ? devicesByHwId(knowledge.site).get(hwId) : undefined;
-    if (!device || !isDue(knowledge, run, device)) continue;
-    const basis = basisOf(knowledge, run, device);
+    const device = isActiveWalk(run) ? devicesByHwId(known.site).get(hwId) : undefined;
+    if (!device || !isDue(known, run, device)) continue;
+    const basis = basisOf(known, run, device);
     if (run.leftAlone.get(hwId) !== basis.choices) change.set.push(waitingFrom(device, basis, now));
   }
   return change;

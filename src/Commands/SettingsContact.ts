@@ -54,7 +54,7 @@ function driftOf(lampTime: number, phoneTime: number, exchangeMs: number): numbe
 }
 
 function valueToWrite(draft: SiteDraft, device: Device, setting: Setting): SettingValue | null | undefined {
-  const needs = lampNeeds(draft.site, device, draft.context);
+  const needs = lampNeeds(draft, device);
   const place = setting === "mesh" && needs.mesh.chosen.value;
   return place
     ? { ...place, address: addressToJoinWith(draft.site, device) }
@@ -71,7 +71,7 @@ export class SettingsContact extends LampContact implements ContactState {
 
   get needs(): LampNeeds | undefined {
     const { device, setup } = this;
-    return device && lampNeeds(setup.store.site, device, setup.store.context);
+    return device && lampNeeds(setup.store, device);
   }
 
   isSettled(settings: readonly Setting[]): boolean {

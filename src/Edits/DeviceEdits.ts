@@ -65,7 +65,7 @@ export function moveDevice(
 export function returnToGroup(draft: SiteDraft, deviceId: string): void {
   for (const setting of LIGHTING_SETTINGS) followGroup(draft, draft.device(deviceId), setting);
   const device = draft.device(deviceId);
-  const needs = lampNeeds(draft.site, device, draft.context);
+  const needs = lampNeeds(draft, device);
   for (const setting of LIGHTING_SETTINGS) {
     const { state, chosen, observed } = needs[setting];
     if (state !== "elsewhere" || chosen.value) continue;

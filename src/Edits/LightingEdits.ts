@@ -36,7 +36,7 @@ export function keepOrEndOwn(
 
 /** Makes what was changed elsewhere the lamp's own choice. */
 export function keepAsOwn(draft: SiteDraft, device: Device): void {
-  const needs = lampNeeds(draft.site, device, draft.context);
+  const needs = lampNeeds(draft, device);
   for (const { state, observed } of LIGHTING_SETTINGS.map((setting) => needs[setting]))
     if (state === "elsewhere" && observed.value) choose(draft, device, choicesFor(observed.value));
 }

@@ -73,7 +73,7 @@ function observationAfter(
 /** The lamp has acknowledged or reported these values. */
 export function recordHeld(draft: SiteDraft, device: Device, held: HeldValues): void {
   const { id, hwId } = device;
-  const needs = lampNeeds(draft.site, device, draft.context);
+  const needs = lampNeeds(draft, device);
   const { chosen, observed } = needs.mesh;
   const joinOrderedAt = notesOf(draft.site, hwId).orderedAt?.mesh;
   const isOutsideMesh = held.mesh === null && !!chosen.value;

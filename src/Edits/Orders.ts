@@ -17,7 +17,7 @@ export function setOrder(draft: SiteDraft, hwId: string, setting: Setting, isOrd
 /** A lamp that is known to hold the value stays owed nothing. */
 export function orderUnlessHeld(draft: SiteDraft, deviceId: string, setting: LightingSetting): void {
   const device = draft.device(deviceId);
-  const { chosen, observed } = lampNeeds(draft.site, device, draft.context)[setting];
+  const { chosen, observed } = lampNeeds(draft, device)[setting];
   const isHeld = !doubtAbout(observed) && sameValue(observed.value, chosen.value);
   setOrder(draft, device.hwId, setting, chosen.value !== undefined && !isHeld);
 }
@@ -35,7 +35,7 @@ export function orderJoin(draft: SiteDraft, deviceId: string): void {
 /** Also what it is known to hold. Where nobody has chosen a value, one that is in doubt is forgotten. */
 export function orderEverything(draft: SiteDraft, device: Device): void {
   orderJoin(draft, device.id);
-  const needs = lampNeeds(draft.site, device, draft.context);
+  const needs = lampNeeds(draft, device);
   for (const setting of [...LIGHTING_SETTINGS, "mesh"] as const) {
     const need = needs[setting];
     if (need.chosen.value) setOrder(draft, device.hwId, setting, true);
@@ -49,7 +49,7 @@ export function orderSyncsAfterClockCorrection(draft: SiteDraft): void {
   const { site, context } = draft;
   for (const device of site.devices.values()) {
     if (!wasSyncedInFuture(observationsOf(site, device.hwId), context.now)) continue;
-    const { state, isOrdered } = lampNeeds(site, device, context).clock;
+    const { state, isOrdered } = lampNeeds(draft, device).clock;
     if (state === "owed" && !isOrdered) setOrder(draft, device.hwId, "clock", true);
   }
 }

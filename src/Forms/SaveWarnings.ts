@@ -76,7 +76,7 @@ export function overrideTexts(site: Site, overrides: Override[]): string[] {
 
 export function undoTexts({ site, context }: Knowledge, { groups, own, lamps, left }: Undo): string[] {
   const changed = lamps.filter((device) => {
-    const { schedule, mesh } = lampNeeds(site, device, context);
+    const { schedule, mesh } = lampNeeds({ site, context }, device);
     return schedule.state === "elsewhere" || mesh.state === "elsewhere";
   });
   return [

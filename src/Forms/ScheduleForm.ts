@@ -1,9 +1,9 @@
-import { choicesOf, type LampContext } from "../Lamps/Choices";
+import { choicesOf, type LampContext, type Knowledge } from "../Lamps/Choices";
 import { MAX_BRIGHTNESS, MAX_NIGHT_MIN } from "../Lamps/Limits";
 import { messageOf } from "../Lamps/Problem";
 import type { Mode, Schedule, Segment } from "../Lamps/Records";
 import { totalMinutesOf } from "../Lamps/Schedule";
-import { groupOf, type Site } from "../Lamps/Site";
+import { groupOf } from "../Lamps/Site";
 import type { GroupOrLamp } from "../Lamps/Target";
 import { sameValue } from "../Lamps/Values";
 import { duration, timeOfDay } from "../Wording/Phrases";
@@ -128,14 +128,11 @@ export function readForm(form: ScheduleForm, context: LampContext): FormReading 
 export type ScheduleForms = Record<Mode, ScheduleForm>;
 
 /** What Lamp Control opens with. On a lamp's other tab, its own schedule comes before its group's. */
-export function openingForms(
-  site: Site,
-  target: GroupOrLamp,
-  context: LampContext,
-): { mode: Mode; forms: ScheduleForms } {
+export function openingForms(known: Knowledge, target: GroupOrLamp): { mode: Mode; forms: ScheduleForms } {
+  const { site } = known;
   const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
   const group = device ? groupOf(site, device) : site.groups.get(target.id);
-  const active = device && settingOfLamp(site, device, "schedule", context);
+  const active = device && settingOfLamp(known, device, "schedule");
   const formOf = (mode: Mode): ScheduleForm =>
     formFor(
       (active?.mode === mode ? active : undefined) ??

@@ -2,13 +2,20 @@
 
 import { isInFuture } from "../Time/Clock";
 import { UNDATED } from "../Time/Dates";
-import { chosenLighting, chosenMesh, keptValue, type Chosen, type LampContext } from "./Choices";
+import {
+  chosenLighting,
+  chosenMesh,
+  keptValue,
+  type Chosen,
+  type LampContext,
+  type Knowledge,
+} from "./Choices";
 import { MAX_DRIFT_S } from "./Limits";
 import { mustGiveUpAddress } from "./MeshAddress";
 import type { Observation, Observations } from "./Observations";
 import { isOurMesh, mayBeOverwritten, wasChangedUnchosen } from "./OverwriteRules";
 import type { Device, LightingSetting, Setting } from "./Records";
-import { notesOf, observationsOf, type Site } from "./Site";
+import { notesOf, observationsOf } from "./Site";
 import { wasSent } from "./ValueHistory";
 import { sameValue, type SettingValues } from "./Values";
 
@@ -45,7 +52,8 @@ export function wasSyncedInFuture({ clock }: Observations, now: number): boolean
   return isInFuture(clock?.heardAt, now);
 }
 
-function meshNeed(site: Site, device: Device, context: LampContext): LampNeeds["mesh"] {
+function meshNeed(known: Knowledge, device: Device): LampNeeds["mesh"] {
+  const { site } = known;
   const chosen = chosenMesh(site, device);
   const observed = observationsOf(site, device.hwId).mesh ?? {};
   const isOrdered = notesOf(site, device.hwId).orderedAt?.mesh !== undefined;
@@ -53,7 +61,7 @@ function meshNeed(site: Site, device: Device, context: LampContext): LampNeeds["
   if (!chosen.value)
     return { ...need, state: isOurMesh(observed) || observed.doubt === "unanswered" ? "owed" : "free" };
   if (!sameValue(observed.value, chosen.value)) {
-    const isOwed = mayBeOverwritten({ site, context }, device, need);
+    const isOwed = mayBeOverwritten(known, device, need);
     return { ...need, state: isOwed ? "owed" : "elsewhere", reason: observed.lost && "wasReset" };
   }
   const hasLeft = observed.doubt === "removal";
@@ -62,12 +70,12 @@ function meshNeed(site: Site, device: Device, context: LampContext): LampNeeds["
 }
 
 function lightingNeed<S extends LightingSetting>(
-  site: Site,
+  known: Knowledge,
   device: Device,
   setting: S,
   mesh: LampNeeds["mesh"],
-  context: LampContext,
 ): Need<SettingValues[S]> {
+  const { site, context } = known;
   const { value, at } = chosenLighting(site, device, setting);
   const chosen = { value: keptValue(value, context), at };
   const observed = (observationsOf(site, device.hwId)[setting] ?? {}) as Observation<SettingValues[S]>;
@@ -79,7 +87,7 @@ function lightingNeed<S extends LightingSetting>(
     return { ...need, state: wasChangedUnchosen(observed) ? "elsewhere" : isKept ? "held" : "free" };
   }
   if (!isOrdered && sameValue(observed.value, chosen.value)) return { ...need, state: "held" };
-  const isOwed = mayBeOverwritten({ site, context }, device, need, mesh);
+  const isOwed = mayBeOverwritten(known, device, need, mesh);
   const wasReset = observed.lost !== undefined && observed.at !== undefined;
   return { ...need, state: isOwed ? "owed" : "elsewhere", reason: wasReset ? "wasReset" : undefined };
 }
@@ -96,10 +104,9 @@ function reasonToSync(
 }
 
 function clockNeed(
-  site: Site,
+  { site, context }: Knowledge,
   { hwId }: Device,
   { schedule, mesh }: Pick<LampNeeds, "schedule" | "mesh">,
-  context: LampContext,
 ): LampNeeds["clock"] {
   const observations = observationsOf(site, hwId);
   const observed = observations.clock ?? {};
@@ -112,13 +119,13 @@ function clockNeed(
   return { ...need, state: isOrdered || wasNeverSynced || reason ? "owed" : "held", reason };
 }
 
-export function lampNeeds(site: Site, device: Device, context: LampContext): LampNeeds {
-  const mesh = meshNeed(site, device, context);
-  const schedule = lightingNeed(site, device, "schedule", mesh, context);
+export function lampNeeds(known: Knowledge, device: Device): LampNeeds {
+  const mesh = meshNeed(known, device);
+  const schedule = lightingNeed(known, device, "schedule", mesh);
   return {
     schedule,
-    powerMode: lightingNeed(site, device, "powerMode", mesh, context),
-    clock: clockNeed(site, device, { schedule, mesh }, context),
+    powerMode: lightingNeed(known, device, "powerMode", mesh),
+    clock: clockNeed(known, device, { schedule, mesh }),
     mesh,
   };
 }

@@ -1,8 +1,7 @@
 import { earliest, UNDATED } from "../Time/Dates";
-import { groupFollowedBy, lightingOf, type LampContext } from "./Choices";
+import { groupFollowedBy, lightingOf, type Knowledge } from "./Choices";
 import { isUnsure, lampNeeds, type LampNeeds, type Need, type OwedReason } from "./LampNeeds";
 import { LIGHTING_SETTINGS, SETTINGS, type Device, type LightingSetting, type Setting } from "./Records";
-import type { Site } from "./Site";
 
 export type StatusWord = "Unsure" | "Waiting" | "Changed" | "Custom" | "No schedule" | "Confirmed";
 
@@ -27,8 +26,9 @@ function oldestOf(needs: Need<unknown>[], field: "at" | "heardAt"): string | und
 }
 
 /** Derived by value from choices and observations; never stored. */
-export function lampStatus(site: Site, device: Device, context: LampContext): LampStatus {
-  const needs = lampNeeds(site, device, context);
+export function lampStatus(known: Knowledge, device: Device): LampStatus {
+  const { site } = known;
+  const needs = lampNeeds(known, device);
   const group = groupFollowedBy(site, device);
   const unsure = SETTINGS.filter((setting) => isUnsure(needs[setting]));
   const owed = SETTINGS.filter((setting) => needs[setting].state === "owed");

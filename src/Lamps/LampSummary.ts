@@ -1,4 +1,4 @@
-import type { LampContext } from "./Choices";
+import type { Knowledge } from "./Choices";
 import { findingsOf, type Finding } from "./LampHealth";
 import { isDone, lampStatus, needsUpdate, type LampStatus } from "./LampStatus";
 import { mustGiveUpAddress } from "./MeshAddress";
@@ -13,7 +13,7 @@ export interface LampSummary {
 }
 
 /** All that a lamp's summary depends on, besides its own record. */
-function inputsOf(site: Site, device: Device, context: LampContext): unknown[] {
+function inputsOf({ site, context }: Knowledge, device: Device): unknown[] {
   const { hwId } = device;
   return [
     site.groups,
@@ -32,11 +32,11 @@ function inputsOf(site: Site, device: Device, context: LampContext): unknown[] {
 const summaries = new WeakMap<Device, { inputs: unknown[]; summary: LampSummary }>();
 
 /** The same object until something about this lamp changes, since a page asks for all its lamps at every result. */
-export function summarizeLamp(site: Site, device: Device, context: LampContext): LampSummary {
-  const inputs = inputsOf(site, device, context);
-  const known = summaries.get(device);
-  if (known?.inputs.every((input, place) => input === inputs[place])) return known.summary;
-  const summary = { device, status: lampStatus(site, device, context), findings: findingsOf(site, device) };
+export function summarizeLamp(known: Knowledge, device: Device): LampSummary {
+  const inputs = inputsOf(known, device);
+  const last = summaries.get(device);
+  if (last?.inputs.every((input, place) => input === inputs[place])) return last.summary;
+  const summary = { device, status: lampStatus(known, device), findings: findingsOf(known.site, device) };
   summaries.set(device, { inputs, summary });
   return summary;
 }

@@ -23,7 +23,7 @@ export function ownChoiceAgainst(
 }
 
 export function overrideOf(known: Knowledge, device: Device, values: LightingValue[]): Override | undefined {
-  const needs = lampNeeds(known.site, device, known.context);
+  const needs = lampNeeds(known, device);
   const isMovedElsewhere = needs.mesh.state === "elsewhere";
   const ownValues = values.flatMap((value) => {
     const { state, observed } = needs[settingOf(value)];

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { isObstacle, type Obstacle } from "../Bluetooth/LampTransport";
 import { hwIdsInContact } from "../Commands/Run";
-import type { LampContext } from "../Lamps/Choices";
+import type { Knowledge } from "../Lamps/Choices";
 import { summarizeLamp, type LampSummary } from "../Lamps/LampSummary";
 import { lampsWithNamesake, sortByName } from "../Lamps/Names";
 import type { Device } from "../Lamps/Records";
@@ -36,27 +36,30 @@ function watchPhoneClock(onChange: () => void): Cancel {
 }
 
 /** Its time is rounded up to the minute, so that nothing just recorded lies in its future. */
-export function useLampContext(): LampContext {
+export function useKnowledge(): Knowledge {
+  const site = useSite();
   const { clock, store } = useEngine();
   const now = useSyncExternalStore(watchPhoneClock, () => Math.ceil(clock.now() / MINUTE) * MINUTE);
   const utcOffsetMin = useSyncExternalStore(watchPhoneClock, () => clock.utcOffsetMin());
-  return useMemo(() => ({ ...store.context, now, utcOffsetMin }), [store, now, utcOffsetMin]);
+  return useMemo(
+    () => ({ site, context: { ...store.context, now, utcOffsetMin } }),
+    [site, store, now, utcOffsetMin],
+  );
 }
 
 /** The target's lamps in the order of their names, each with its status and health. */
 export function useLampSummaries({ kind, id }: Target): LampSummary[] {
-  const site = useSite();
-  const context = useLampContext();
+  const known = useKnowledge();
   const inContact = useWhileShown(useEngine().runs, (runs) => hwIdsInContact(runs).join());
   return useMemo(() => {
     const hwIds = inContact.split(",");
-    return sortByName(lampsOf(site, [{ kind, id } as Target])).map((device) => {
-      const lamp = summarizeLamp(site, device, context);
+    return sortByName(lampsOf(known.site, [{ kind, id } as Target])).map((device) => {
+      const lamp = summarizeLamp(known, device);
       // The doubt is stored before each frame, and is no news while the answer may still come.
       const isAwaited = lamp.status.word === "Unsure" && hwIds.includes(device.hwId);
       return isAwaited ? { ...lamp, status: { ...lamp.status, word: "Waiting" } } : lamp;
     });
-  }, [site, context, kind, id, inContact]);
+  }, [known, kind, id, inContact]);
 }
 
 /** Gives a lamp's name, with the end of its hwId if another lamp of its group has that name too. */

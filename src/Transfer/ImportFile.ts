@@ -149,7 +149,7 @@ function closeOrders(draft: SiteDraft, before: Site, device: Device): void {
   if (old.groupId !== device.groupId) draft.editNotes(hwId, { leaveSentAt: undefined });
   const { orderedAt = {} } = notesOf(draft.site, hwId);
   if (!SETTINGS.some((setting) => orderedAt[setting])) return;
-  const [was, is] = [lampNeeds(before, old, draft.context), lampNeeds(draft.site, device, draft.context)];
+  const [was, is] = [lampNeeds({ site: before, context: draft.context }, old), lampNeeds(draft, device)];
   for (const setting of SETTINGS) {
     const { chosen, observed } = is[setting];
     const doneAt = setting === "clock" ? observationsOf(draft.site, hwId).syncedAt : observed.at;

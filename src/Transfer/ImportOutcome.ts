@@ -41,7 +41,7 @@ export function importOutcomeOf(
     return CHOICE_FIELDS.some((field) => !sameChoice(was[field], is[field]));
   };
   const wordOf = (site: Site, device: Device): OutcomeWord => {
-    const { word, reportedDoneAt } = lampStatus(site, device, context);
+    const { word, reportedDoneAt } = lampStatus({ site, context }, device);
     return reportedDoneAt ? "Reported done" : word;
   };
   const toVisit = (site: Site): Set<string> =>

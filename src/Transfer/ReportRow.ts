@@ -70,7 +70,7 @@ function standingReading(site: Site, device: Device): Reading | undefined {
 }
 
 export function reportRow(site: Site, device: Device, context: LampContext): ReportRow {
-  const lamp = summarizeLamp(site, device, context);
+  const lamp = summarizeLamp({ site, context }, device);
   const verdicts = verdictsOf(site, device.hwId);
   const observations = observationsOf(site, device.hwId);
   const { drift, correctedDrift, clock } = observations;

@@ -113,7 +113,7 @@ describe("a group write", () => {
     world.set(9, { reachable: false });
     await world.save(SHORT);
     const lamps = sortByName([...world.site.devices.values()]).map((device) =>
-      summarizeLamp(world.site, device, world.engine.store.context),
+      summarizeLamp(world.engine.store, device),
     );
     expect(lamps.sort(byNeedForAttention).map(({ device }) => device.name)).toEqual(
       [9, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11].map((n) => `Pole ${n}`),

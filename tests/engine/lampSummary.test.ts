@@ -12,8 +12,12 @@ test("a kept summary equals a fresh one after every change, and another lamp's c
   const stale: string[] = [];
   store.state.subscribe((site) => {
     for (const device of site.devices.values()) {
-      const fresh = { device, status: lampStatus(site, device, context), findings: findingsOf(site, device) };
-      if (JSON.stringify(summarizeLamp(site, device, context)) !== JSON.stringify(fresh))
+      const fresh = {
+        device,
+        status: lampStatus({ site, context }, device),
+        findings: findingsOf(site, device),
+      };
+      if (JSON.stringify(summarizeLamp({ site, context }, device)) !== JSON.stringify(fresh))
         stale.push(device.name);
     }
   });
@@ -22,10 +26,10 @@ test("a kept summary equals a fresh one after every change, and another lamp's c
   await world.save(DUSK);
   await world.save(SHORT, world.alone(1));
   await world.ended(world.lamps.setPowerMode(world.group, "low"));
-  const untouched = summarizeLamp(world.site, world.device(2), context);
+  const untouched = summarizeLamp({ site: world.site, context }, world.device(2));
   world.set(1, { zeroCurrent: true });
   await world.ended(world.lamps.check(world.device(1).id));
-  expect(summarizeLamp(world.site, world.device(2), context)).toBe(untouched);
+  expect(summarizeLamp({ site: world.site, context }, world.device(2))).toBe(untouched);
 
   world.street.alter(world.hwId(1), { meshAddress: world.address(2) });
   await world.ended(world.lamps.readData(world.alone(1)));

@@ -13,9 +13,7 @@ describe("a lamp reads", () => {
     world.group = groupTarget(await world.edits.createGroup("Harbour"));
     world.alterSchedule(1, DUSK);
     for (const n of range(12)) await world.bind(n);
-    const lamps = range(12).map((n) =>
-      summarizeLamp(world.site, world.device(n), world.engine.store.context),
-    );
+    const lamps = range(12).map((n) => summarizeLamp(world.engine.store, world.device(n)));
     expect([world.words(), tallyLamps(world.site, lamps).confirmed]).toEqual([
       Array(12).fill("No schedule"),
       0,

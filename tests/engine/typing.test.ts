@@ -77,7 +77,10 @@ test.each(["time", "photo"] as const)(
   "the %s schedule that a new form suggests lights for the whole 12 h",
   async (mode) => {
     const world = await World.withGroup(0);
-    const { schedule } = readForm(openingForms(world.site, world.group, context).forms[mode], context);
+    const { schedule } = readForm(
+      openingForms({ site: world.site, context }, world.group).forms[mode],
+      context,
+    );
     expect([totalMinutesOf(schedule), schedule.segments.every(({ brightness }) => brightness > 0)]).toEqual([
       720,
       true,

@@ -63,6 +63,19 @@ describe("binding", () => {
     expect(screen.getByText("Pole 1: Low battery")).toBeOnTheScreen();
   });
 
+  test("says so when a tap on its bulb left no reading of the battery at rest", async () => {
+    await phone.install(1);
+    await phone.set(1, { batteryV: 17, loadedBatteryV: 14 });
+    await phone.tap("Scan");
+    await phone.wait(1300);
+    await phone.tap(`Identify ${mac(1)}`);
+    await phone.wait(2000);
+    await tapController(1);
+    await phone.tap("Save and next");
+    await phone.wait(5000);
+    expect(screen.getByText("Battery read only while lit")).toBeOnTheScreen();
+  });
+
   test("is not green for a sound lamp that has no schedule, even with a power mode of its own", async () => {
     await phone.install(1);
     await phone.tap("Scan");

@@ -332,13 +332,13 @@ export class World {
   }
 
   status(n: number) {
-    return lampStatus(this.site, this.device(n), this.engine.store.context);
+    return lampStatus(this.engine.store, this.device(n));
   }
 
   /** What its row says under its status. */
   explanation(n: number) {
     const { store } = this.engine;
-    return explainStatus(store, summarizeLamp(store.site, this.device(n), store.context));
+    return explainStatus(store, summarizeLamp(store, this.device(n)));
   }
 
   words() {

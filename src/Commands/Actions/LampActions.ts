@@ -66,7 +66,7 @@ export class LampActions {
   async restore(target: Target): Promise<number> {
     const lamps = await this.store.change((draft) => {
       const changed = lampsOf(draft.site, [target]).filter(
-        (device) => lampStatus(draft.site, device, draft.context).elsewhere.length > 0,
+        (device) => lampStatus(draft, device).elsewhere.length > 0,
       );
       for (const device of changed) orderEverything(draft, device);
       return changed;

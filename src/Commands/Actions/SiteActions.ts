@@ -93,7 +93,7 @@ export class SiteActions {
 
   /** A lamp in a mesh of this phone's is told to leave it first. Without an answer it stays bound, and a member. */
   async unbind(device: Device): Promise<number | undefined> {
-    const { state } = lampNeeds(this.store.site, device, this.store.context).mesh;
+    const { state } = lampNeeds(this.store, device).mesh;
     const isInOurMesh = state === "held" || state === "owed";
     return isInOurMesh ? this.startLeave("unbind", device) : void (await this.unbindAnyway(device));
   }
@@ -123,7 +123,7 @@ export class SiteActions {
   }
 
   private isMovedElsewhere(device: Device): boolean {
-    return lampNeeds(this.store.site, device, this.store.context).mesh.state === "elsewhere";
+    return lampNeeds(this.store, device).mesh.state === "elsewhere";
   }
 
   private startLeave(operation: "leave" | "unbind", device: Device): number {

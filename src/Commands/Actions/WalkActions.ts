@@ -119,7 +119,7 @@ export class WalkActions {
       if (canReadBack(site, protocol, device.hwId)) return false;
       const isToBeChecked =
         purpose === "check" && (targets[0]?.kind === "lamp" || !countsAsChecked(site, device, context.now));
-      const needs = lampNeeds(site, device, context);
+      const needs = lampNeeds({ site, context }, device);
       return SETTINGS.some(
         (setting) =>
           setting !== "clock" &&

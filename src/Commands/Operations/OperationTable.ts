@@ -1,12 +1,11 @@
 import { unbindDevices } from "../../Edits/DeviceEdits";
 import { setOrder } from "../../Edits/Orders";
-import type { LampContext } from "../../Lamps/Choices";
+import type { Knowledge } from "../../Lamps/Choices";
 import { findingsOf } from "../../Lamps/LampHealth";
 import { lampNeeds } from "../../Lamps/LampNeeds";
 import { lampStatus, needsUpdate } from "../../Lamps/LampStatus";
 import { SETTINGS, type Command, type Device, type LightingSetting, type Setting } from "../../Lamps/Records";
 import { countsAsChecked } from "../../Lamps/Round";
-import type { Site } from "../../Lamps/Site";
 import type { Operation } from "../Run";
 import type { SettingsContact } from "../SettingsContact";
 import { checkLamp } from "./CheckLamp";
@@ -22,12 +21,12 @@ interface OperationRule {
   /** What the log names for a lamp that got no frame. Without it, the first thing that the lamp is owed. */
   command?: Command;
   /** Without it, there is always something to do. */
-  isDue?: (site: Site, device: Device, context: LampContext, walks: boolean) => boolean;
+  isDue?: (known: Knowledge, device: Device, walks: boolean) => boolean;
   perform: (lamp: SettingsContact) => Promise<unknown>;
 }
 
-function isOwedUpdate(site: Site, device: Device, context: LampContext): boolean {
-  return needsUpdate(lampStatus(site, device, context));
+function isOwedUpdate(known: Knowledge, device: Device): boolean {
+  return needsUpdate(lampStatus(known, device));
 }
 
 /** The lamp gets all that it is owed, on the one link. */
@@ -36,7 +35,7 @@ function write(title: string, setting: LightingSetting): OperationRule {
     title,
     settings: [setting],
     forces: setting,
-    isDue: (site, device, context) => lampNeeds(site, device, context)[setting].state !== "free",
+    isDue: (known, device) => lampNeeds(known, device)[setting].state !== "free",
     perform(lamp) {
       lamp.forced.add(setting);
       return lamp.settle(SETTINGS, [setting]);
@@ -63,11 +62,11 @@ export const OPERATIONS: Record<Operation, OperationRule> = {
   check: {
     title: "Checking lamps",
     settings: SETTINGS,
-    isDue: (site, device, context, walks) =>
+    isDue: (known, device, walks) =>
       !walks ||
-      !countsAsChecked(site, device, context.now) ||
-      findingsOf(site, device).length > 0 ||
-      isOwedUpdate(site, device, context),
+      !countsAsChecked(known.site, device, known.context.now) ||
+      findingsOf(known.site, device).length > 0 ||
+      isOwedUpdate(known, device),
     perform: checkLamp,
   },
   syncClock: {

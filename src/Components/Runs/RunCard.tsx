@@ -5,7 +5,7 @@ import { isForOneLamp, isRunning, type Run, isActiveWalk } from "../../Commands/
 import { summarizeRun, type RunSummary } from "../../Commands/RunSummary";
 import type { Target } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useLampContext, useObstacle, useSite } from "../../Providers/EngineState";
+import { useObstacle, useKnowledge } from "../../Providers/EngineState";
 import { SETTING_NAMES, counted } from "../../Wording/Phrases";
 import { Button } from "../Buttons";
 import { Hint } from "../Cards";
@@ -37,7 +37,7 @@ export function countsText({ counts }: RunSummary): string {
 /** A run's state and, once it has ended, its summary with Retry. */
 export function RunOutcome({ run, page }: RunCardProps): ReactElement {
   const { queue } = useEngine();
-  const summary = summarizeRun({ site: useSite(), context: useLampContext() }, run, page);
+  const summary = summarizeRun(useKnowledge(), run, page);
   const { unfinished, counts, holdingHwIds, retryHwIds, missedOutside } = summary;
   const { title, forces } = OPERATIONS[run.operation];
   const [single] = isForOneLamp(run) || page?.kind === "lamp" ? run.lamps.values() : [];

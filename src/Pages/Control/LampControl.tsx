@@ -36,7 +36,7 @@ const BECOMES_CUSTOM = "Saving makes this lamp Custom: it stops following its gr
 export function LampControl({ navigation, route }: PageProps<"LampControl">): ReactElement {
   const { target, back } = route.params;
   const { store, lampActions } = useEngine();
-  const [opening] = useState(() => openingForms(store.site, target, store.context));
+  const [opening] = useState(() => openingForms(store, target));
   const [mode, setMode] = useState(opening.mode);
   const [forms, setForms] = useState(opening.forms);
   const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);

@@ -13,7 +13,7 @@ import { POWER_MODES, type Device, type PowerMode } from "../../Lamps/Records";
 import type { Site } from "../../Lamps/Site";
 import type { GroupOrLamp } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useLampContext, useSite } from "../../Providers/EngineState";
+import { useSite } from "../../Providers/EngineState";
 import { POWER_CAPS, POWER_MODE_NAMES } from "../../Wording/Phrases";
 import { AlsoApplyTo } from "./AlsoApplyTo";
 import { askBeforeChoice } from "./askBeforeChoice";
@@ -42,11 +42,10 @@ export function PowerModeSheet({
 }): ReactElement {
   const { store, lampActions } = useEngine();
   const site = useSite();
-  const context = useLampContext();
   const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);
   const device = target.kind === "lamp" ? site.devices.get(target.id) : undefined;
   const current = device
-    ? settingOfLamp(site, device, "powerMode", context)
+    ? settingOfLamp(store, device, "powerMode")
     : lightingOf(site, site.groups.get(target.id), "powerMode").value;
   const warning = device && customWarning(site, device);
 

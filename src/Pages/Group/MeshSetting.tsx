@@ -16,7 +16,7 @@ import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
 import { groupTarget, lampsOf, lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
-import { useLampContext, useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
+import { useLampLabel, useLampSummaries, useKnowledge } from "../../Providers/EngineState";
 import { currentRunAmong, useRuns, useEndedBeforeOpening } from "../../Providers/RunState";
 import { describeMeshPlace } from "../../Wording/StatusText";
 import { NoAnswerOffer } from "../Device/NoAnswerOffer";
@@ -27,15 +27,14 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
   const { groupId, back } = route.params;
   const target = groupTarget(groupId);
   const { siteActions } = useEngine();
-  const site = useSite();
-  const context = useLampContext();
+  const known = useKnowledge();
   const labelOf = useLampLabel();
   const members = useLampSummaries(target);
   const { update } = useWalkButtons(target);
   const endedBeforeOpening = useEndedBeforeOpening();
   // A lamp that leaves keeps its row while the page is open, so that no other moves under a finger.
   const [removedIds, setRemovedIds] = useState<string[]>([]);
-  const lamps = sortByName(lampsOf(site, [target, ...removedIds.map(lampTarget)]));
+  const lamps = sortByName(lampsOf(known.site, [target, ...removedIds.map(lampTarget)]));
   const runs = useRuns().filter(
     (run) => !endedBeforeOpening(run) && (run.operation === "leave" || isRunFor(run, target, ["update"])),
   );
@@ -57,7 +56,7 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
         <HorizontalStack>
           <VerticalStack>
             <ThemedText kind="row">{labelOf(device)}</ThemedText>
-            <Hint>{describeMeshPlace(summarizeLamp(site, device, context).status)}</Hint>
+            <Hint>{describeMeshPlace(summarizeLamp(known, device).status)}</Hint>
           </VerticalStack>
           {device.groupId === groupId && (
             <IconButton icon="close" label={`Remove ${labelOf(device)}`} onPress={() => remove(device)} />

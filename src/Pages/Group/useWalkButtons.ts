@@ -3,7 +3,7 @@ import { needsUpdate } from "../../Lamps/LampStatus";
 import { summarizeLamp } from "../../Lamps/LampSummary";
 import type { RoundProgress } from "../../Lamps/Round";
 import { type GroupOrSite, type Target, lampsOf } from "../../Lamps/Target";
-import { useSite, useLampContext } from "../../Providers/EngineState";
+import { useKnowledge } from "../../Providers/EngineState";
 import { useActiveWalk } from "../../Providers/RunState";
 import { useRound } from "../Walk/useRound";
 import { useWalkActions } from "../Walk/useWalkActions";
@@ -21,12 +21,12 @@ export interface WalkButtons {
 /** A page's two walks. A round that was begun comes first, since a check also updates. */
 export function useWalkButtons(target: GroupOrSite, toUpdate: Target[] = [target]): WalkButtons {
   const { updateAsIWalk, checkAsIWalk } = useWalkActions();
-  const [site, context] = [useSite(), useLampContext()];
+  const known = useKnowledge();
   const round = useRound(target);
   const isChecking = useActiveWalk(target, "check") !== undefined;
   const isWalking = useActiveWalk(target, "update") !== undefined || isChecking;
-  const open = (isWalking ? [] : lampsOf(site, toUpdate))
-    .map((device) => summarizeLamp(site, device, context).status)
+  const open = (isWalking ? [] : lampsOf(known.site, toUpdate))
+    .map((device) => summarizeLamp(known, device).status)
     .filter(needsUpdate);
   const mustUpdate = open.some(({ reportedDoneAt }) => !reportedDoneAt);
   const check: ButtonProps = {

@@ -26,7 +26,7 @@ export function upgradeHistories(draft: SiteDraft): void {
   for (const [hwId, observations] of site.observations) {
     if (SETTINGS.every((setting) => observations[setting]?.heldChoiceAt === undefined)) continue;
     const device = devicesByHwId(site).get(hwId);
-    const needs = device && lampNeeds(site, device, context);
+    const needs = device && lampNeeds({ site, context }, device);
     for (const setting of SETTINGS) {
       const observed: Observation<SettingValue> | undefined = observations[setting];
       const { value, at } = needs?.[setting].chosen ?? {};

@@ -14,7 +14,7 @@ export const isToBeUpdated = (row: LampRow | undefined) => row?.word === "Waitin
 
 export function screensOf(world: World) {
   const { site, context } = world.engine.store;
-  const lamps = [...site.devices.values()].map((device) => summarizeLamp(site, device, context));
+  const lamps = [...site.devices.values()].map((device) => summarizeLamp({ site, context }, device));
   const rows = lamps.map(({ device, status, findings }) => {
     const { word, owed, unsure, elsewhere, asOf, reportedDoneAt } = status;
     const text = explainStatus({ site, context }, { device, status, findings });
