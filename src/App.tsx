@@ -43,14 +43,14 @@ function Shell(): ReactElement | null {
           <SafeAreaView style={styles.fill}>
             {startup.Banner && <startup.Banner engine={"engine" in startup ? startup.engine : undefined} />}
             {"engine" in startup ? (
-              <EngineProvider engine={startup.engine} shareStoredData={startup.shareStoredData}>
+              <EngineProvider engine={startup.engine}>
                 <Navigation />
                 <ConfirmHost />
                 <OverlayHost />
               </EngineProvider>
             ) : (
               <>
-                <UnreadableData {...startup.failure} saveCopy={startup.shareStoredData} />
+                <UnreadableData {...startup.failure} />
                 <OverlayHost />
               </>
             )}

@@ -3,10 +3,11 @@ import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 import { createStore, useStore } from "zustand";
 
-import { openEngine, type Engine } from "../Commands/Engine";
+import { openEngine } from "../Commands/Engine";
 import { messageOf } from "../Lamps/Problem";
 import type { StartupFailure } from "../Pages/Home/UnreadableData";
 import { shareFile } from "../Platform/Files";
+import type { AppEngine } from "../Providers/EngineProvider";
 import { GuardedStorage } from "../Storage/GuardedStorage";
 import { StorageKeys } from "../Storage/StorageKeys";
 import { systemClock } from "../Time/Clock";
@@ -14,9 +15,7 @@ import { datedFileName } from "../Transfer/NamedFile";
 import { openLampEnvironment } from "./LampEnvironment";
 import type { LampEnvironment } from "./LampEnvironmentType";
 
-type Startup = Pick<LampEnvironment, "Banner"> & { shareStoredData: () => Promise<void> } & (
-    { engine: Engine } | { failure: StartupFailure }
-  );
+type Startup = Pick<LampEnvironment, "Banner"> & ({ engine: AppEngine } | { failure: StartupFailure });
 
 /** One per process: Android mounts the app anew after a change of font size or language, and JavaScript lives on. */
 export const processStartup = createStore<Startup | "starting" | undefined>(() => undefined);
@@ -38,10 +37,14 @@ async function start(environment: LampEnvironment, storage: GuardedStorage): Pro
       clock: systemClock,
       newId: randomUUID,
     });
-    processStartup.setState({ Banner, shareStoredData, engine }, true);
+    processStartup.setState({ Banner, engine: { ...engine, shareStoredData } }, true);
   } catch (error) {
-    const failure = { cause: messageOf(error), tryAgain: () => start(environment, storage) };
-    processStartup.setState({ Banner, shareStoredData, failure }, true);
+    const failure = {
+      cause: messageOf(error),
+      tryAgain: () => start(environment, storage),
+      saveCopy: shareStoredData,
+    };
+    processStartup.setState({ Banner, failure }, true);
   }
 }
 

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
-import { Hint } from "./Cards";
 import { HorizontalStack, layout } from "./Layout";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
-import { Icon, ThemedText, type IconName } from "./ThemedText";
+import { Icon, ThemedText, type IconName, Hint } from "./ThemedText";
 
 export interface ButtonProps extends PressableSurfaceProps {
   label: string;

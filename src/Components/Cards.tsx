@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type Role } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
 import { Card, HorizontalStack, VerticalStack } from "./Layout";
@@ -38,18 +38,12 @@ export function FactCard({
 }
 
 /** The small card under a page's title. As a `timer`, a browser does not announce its every change. */
-export function StatusCard({
-  word,
-  icon,
-  tone,
-  testID,
-  role = "status",
-}: StatusLabelProps & { role?: "status" | "timer" }): ReactElement {
+export function StatusCard({ testID, role, ...label }: StatusLabelProps & { role?: Role }): ReactElement {
   return (
-    <Card testID={testID} style={styles.status} role={role}>
+    <Card testID={testID} style={styles.status} role={role ?? "status"}>
       <HorizontalStack>
-        <ThemedText kind="row">{word}</ThemedText>
-        <Icon name={icon} tone={tone} />
+        <ThemedText kind="row">{label.word}</ThemedText>
+        <Icon name={label.icon} tone={label.tone} />
       </HorizontalStack>
     </Card>
   );
@@ -88,21 +82,6 @@ export function Notice({
       {children}
     </Card>
   );
-}
-
-/** Without a text it takes no room. */
-export function Hint({
-  children,
-  centred,
-}: {
-  children?: string | false;
-  centred?: boolean;
-}): ReactElement | null {
-  return children ? (
-    <ThemedText kind="detail" tone="faint" centred={centred}>
-      {children}
-    </ThemedText>
-  ) : null;
 }
 
 export function ProgressBar({ done, total }: { done: number; total: number }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { SIZE, TYPE, usePalette } from "../Providers/Theme";
-import { ThemedText } from "./ThemedText";
+import { ThemedText, Hint } from "./ThemedText";
 import { useAnnouncement } from "./useAnnouncement";
 
 interface FieldProps extends Omit<TextInputProps, "style"> {
@@ -45,9 +45,7 @@ export function Field({
   };
   return (
     <View style={styles.field}>
-      <ThemedText kind="detail" tone="faint">
-        {label}
-      </ThemedText>
+      <Hint>{label}</Hint>
       <TextInput
         aria-label={label}
         selectTextOnFocus

@@ -5,13 +5,12 @@ import { type LampProgress, failureOf } from "../Commands/Run";
 import type { LampSummary } from "../Lamps/LampSummary";
 import { useEngine } from "../Providers/EngineProvider";
 import { explainStatus } from "../Wording/StatusText";
-import { Hint } from "./Cards";
 import { Findings } from "./Findings";
 import { VerticalStack, HorizontalStack } from "./Layout";
 import { Row } from "./Rows";
 import { LampProgressRow } from "./Runs/LampProgressRow";
 import { LampStatusLabel } from "./StatusLabels";
-import { ThemedText } from "./ThemedText";
+import { ThemedText, Hint } from "./ThemedText";
 
 interface LampRowProps {
   testID?: string;

@@ -5,9 +5,9 @@ import Svg, { G, Rect, Text } from "react-native-svg";
 import { MAX_BRIGHTNESS } from "../Lamps/Limits";
 import type { Schedule, Segment } from "../Lamps/Records";
 import { eveningSegments, minutesOf, startOfSegment } from "../Lamps/Schedule";
-import { duration, timeOfDay } from "../Wording/Phrases";
-import { segmentTitle } from "../Wording/ScheduleText";
 import { FONT, usePalette } from "../Providers/Theme";
+import { timeOfDay } from "../Wording/Phrases";
+import { describeValue } from "../Wording/ScheduleText";
 import { useTextColour } from "./ThemedText";
 
 const TOP = 17;
@@ -55,14 +55,6 @@ function ticksOf(schedule: Schedule, bars: Bar[]): Tick[] {
   return [...ticks, [100, schedule.mode === "time" ? labelAfter(evening.length) : "Dawn"]];
 }
 
-function describe(schedule: Schedule): string {
-  const parts = schedule.segments.map(
-    ({ durationMin, brightness }, index) =>
-      `${segmentTitle(schedule.mode, index)}: ${duration(durationMin)} at ${brightness}%`,
-  );
-  return `From ${schedule.mode === "time" ? timeOfDay(schedule.startMinute) : "dusk"}. ${parts.join(". ")}`;
-}
-
 interface NightChartProps {
   schedule: Schedule;
   /** `small` is for a row, which names the hours itself. */
@@ -80,7 +72,7 @@ export const NightChart = memo(function NightChart({
   const palette = usePalette();
   const bars = barsOf(schedule);
   return (
-    <View accessible role="img" aria-label={describe(schedule)}>
+    <View accessible role="img" aria-label={describeValue(schedule)}>
       <Svg width="100%" height={chartHeight}>
         {bars.map(({ left, width, brightness }, index) => {
           const height = ((floor - TOP) * brightness) / MAX_BRIGHTNESS;

@@ -7,10 +7,12 @@ import { SIZE, usePalette } from "../Providers/Theme";
 import { useWhileShown } from "../Providers/useWhileShown";
 import { Notice } from "./Cards";
 import { layout } from "./Layout";
+import { type PageHeaderProps, PageHeader } from "./PageHeader";
 import { ActivityBar } from "./Runs/ActivityBar";
 
-interface PageProps {
-  header: ReactNode;
+interface PageProps extends Partial<PageHeaderProps> {
+  /** Stays in view, under the title. */
+  header?: ReactNode;
   /** A `PageScroll` or a `PageList`. */
   children: ReactNode;
   /** The bar at the foot, for the page's main action. */
@@ -20,12 +22,14 @@ interface PageProps {
   shownRunId?: number;
 }
 
-export function Page({ header, children, footer, floating, shownRunId }: PageProps): ReactElement {
+export function Page(props: PageProps): ReactElement {
+  const { title, target, back, header, children, footer, floating, shownRunId } = props;
   const palette = usePalette();
   const focused = useIsFocused();
   const unsavedReason = useWhileShown(useEngine().store.unsavedReason, (reason) => reason);
   return (
     <View style={styles.page}>
+      {title !== undefined && <PageHeader title={title} target={target} back={back} />}
       {header}
       <View style={layout.fill}>
         {children}

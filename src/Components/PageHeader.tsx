@@ -1,21 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import type { GroupOrLamp } from "../Lamps/Target";
+import { type Target, WHOLE_SITE } from "../Lamps/Target";
 import { useEngine } from "../Providers/EngineProvider";
 import { useNameOf } from "../Providers/EngineState";
 import { SIZE } from "../Providers/Theme";
-import { Icon, ThemedText } from "./ThemedText";
 import { HorizontalStack } from "./Layout";
 import { PressableSurface } from "./PressableSurface";
+import { Icon, ThemedText, Hint } from "./ThemedText";
 
 const LONG_TITLE = 14;
-const BACK_SHARE = 0.4;
-const BACK_ICON_WIDTH = 40;
-/** On the wide side, for the Back button's type. */
-const LETTER_WIDTH = 9.5;
+/** The Back button may have to cut a longer name short. */
+const LONG_NAME = 9;
 
 function RadioIndicator(): ReactElement | null {
   const status = useStore(useEngine().scan.status);
@@ -32,17 +30,17 @@ function RadioIndicator(): ReactElement | null {
   );
 }
 
-/** `back` is the name of the page before. */
-export function PageHeader({
-  back,
-  title,
-  subtitle,
-}: {
-  back: string;
+export interface PageHeaderProps {
   title: string;
-  subtitle?: string;
-}): ReactElement {
+  /** What the page is about. */
+  target?: Target;
+  /** The name of the page before, unless that is the target's own. */
+  back?: string;
+}
+
+export function PageHeader({ title, target, back }: PageHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const name = useNameOf(target ?? WHOLE_SITE);
   return (
     <HorizontalStack style={styles.header}>
       <PressableSurface
@@ -52,7 +50,7 @@ export function PageHeader({
       >
         <Icon name="chevron-left" size={28} />
         <ThemedText kind="row" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {back}
+          {back ?? name}
         </ThemedText>
       </PressableSurface>
       <RadioIndicator />
@@ -64,29 +62,19 @@ export function PageHeader({
         >
           {title}
         </ThemedText>
-        {subtitle !== undefined && (
-          <ThemedText kind="detail" tone="faint" numberOfLines={2} style={styles.title}>
-            {subtitle}
-          </ThemedText>
+        {target && ((back ?? name) !== name || name.length > LONG_NAME) && (
+          <Hint numberOfLines={2} style={styles.title}>
+            {name}
+          </Hint>
         )}
       </View>
     </HorizontalStack>
   );
 }
 
-/** For a page about one group or lamp, whose name the Back button may have to cut short. */
-export function TargetPageHeader(props: { target: GroupOrLamp; title: string; back?: string }): ReactElement {
-  const name = useNameOf(props.target);
-  const { title, back = name } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const fits =
-    name.length * LETTER_WIDTH * fontScale <= Math.min(width, SIZE.column) * BACK_SHARE - BACK_ICON_WIDTH;
-  return <PageHeader back={back} title={title} subtitle={fits && back === name ? undefined : name} />;
-}
-
 const styles = StyleSheet.create({
   header: { paddingLeft: 6, paddingRight: SIZE.margin, paddingVertical: 6, columnGap: 0 },
-  back: { flexDirection: "row", alignItems: "center", paddingRight: 6, maxWidth: `${BACK_SHARE * 100}%` },
+  back: { flexDirection: "row", alignItems: "center", paddingRight: 6, maxWidth: "40%" },
   titles: { flex: 1, marginLeft: 4 },
   title: { textAlign: "right" },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { usePalette, type Tone } from "../Providers/Theme";
 import { layout, VerticalStack } from "./Layout";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
-import { Icon, ThemedText, type IconName } from "./ThemedText";
+import { Icon, ThemedText, type IconName, Hint } from "./ThemedText";
 
 /** A full-width row that can be pressed. */
 export function Row({ style, ...props }: PressableSurfaceProps): ReactElement {
@@ -16,45 +16,20 @@ interface LabelledRowProps extends PressableSurfaceProps {
   detail?: string;
   icon?: IconName;
   endIcon?: IconName;
+  tone?: Tone;
 }
 
-export function ActionRow({
-  label,
-  detail,
-  icon,
-  endIcon = "chevron-right",
-  ...props
-}: LabelledRowProps): ReactElement {
+export function ActionRow({ label, detail, icon, endIcon, tone, ...props }: LabelledRowProps): ReactElement {
   return (
     <Row aria-label={label} accessibilityHint={detail} {...props}>
-      {icon && <Icon name={icon} />}
+      {icon && <Icon name={icon} tone={tone} />}
       <VerticalStack>
-        <ThemedText kind="row">{label}</ThemedText>
-        {detail !== undefined && (
-          <ThemedText kind="detail" tone="faint">
-            {detail}
-          </ThemedText>
-        )}
+        <ThemedText kind="row" tone={tone}>
+          {label}
+        </ThemedText>
+        <Hint>{detail}</Hint>
       </VerticalStack>
-      <Icon name={endIcon} />
-    </Row>
-  );
-}
-
-/** Leads to lamps that need the user. */
-export function AlertRow({
-  label,
-  icon = "wrench-outline",
-  tone = "bad",
-  ...props
-}: LabelledRowProps & { tone?: Tone }): ReactElement {
-  return (
-    <Row aria-label={label} {...props}>
-      <Icon name={icon} tone={tone} />
-      <ThemedText kind="row" tone={tone} style={layout.fill}>
-        {label}
-      </ThemedText>
-      <Icon name="chevron-right" />
+      <Icon name={endIcon ?? "chevron-right"} />
     </Row>
   );
 }

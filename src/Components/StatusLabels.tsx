@@ -9,7 +9,7 @@ import { usePalette, type Tone } from "../Providers/Theme";
 import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES, dayWithYear } from "../Wording/Phrases";
 import { scheduleHours } from "../Wording/ScheduleText";
 import { HorizontalStack } from "./Layout";
-import { Icon, OnAccentContext, ThemedText, type IconName } from "./ThemedText";
+import { Icon, OnAccentContext, ThemedText, type IconName, Hint } from "./ThemedText";
 
 export interface StatusLabelProps {
   icon: IconName;
@@ -29,11 +29,7 @@ export function StatusLabel({ icon, word, tone, detail, testID }: StatusLabelPro
           {word}
         </ThemedText>
       </HorizontalStack>
-      {detail !== undefined && (
-        <ThemedText kind="detail" tone="faint">
-          {detail}
-        </ThemedText>
-      )}
+      <Hint>{detail}</Hint>
     </HorizontalStack>
   );
 }

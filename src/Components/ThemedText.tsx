@@ -44,14 +44,17 @@ export function ThemedText({
   );
 }
 
-export function Icon({
-  name,
-  tone = "text",
-  size = 22,
-}: {
+/** Without a text it takes no room. */
+export function Hint(props: ThemedTextProps): ReactElement | null {
+  return props.children ? <ThemedText kind="detail" tone="faint" {...props} /> : null;
+}
+
+interface IconProps {
   name: IconName;
   tone?: Tone;
   size?: number;
-}): ReactElement {
+}
+
+export function Icon({ name, tone = "text", size = 22 }: IconProps): ReactElement {
   return <MaterialDesignIcons name={name} size={size} color={useTextColour(tone)} aria-hidden />;
 }

@@ -1,21 +1,20 @@
-import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from "react";
+import { createContext, useContext, useEffect, type ReactElement, type PropsWithChildren } from "react";
 import { AppState } from "react-native";
-import { createStore, useStore } from "zustand";
+import { useStore, createStore } from "zustand";
 
 import { isObstacle } from "../Bluetooth/LampTransport";
 import type { Engine } from "../Commands/Engine";
 import { isRunning } from "../Commands/Run";
 import { ScreenAwake } from "../Platform/ScreenAwake";
 
-interface EngineAccess {
-  engine: Engine;
+export interface AppEngine extends Engine {
   /** Hands every stored value, as it is, to the share sheet. */
   shareStoredData: () => Promise<void>;
 }
 
-const EngineContext = createContext<(Engine & Omit<EngineAccess, "engine">) | null>(null);
+const EngineContext = createContext<AppEngine | null>(null);
 
-export function useEngine(): Engine & Omit<EngineAccess, "engine"> {
+export function useEngine(): AppEngine {
   const engine = useContext(EngineContext);
   if (!engine) throw new Error("useEngine needs an EngineProvider above it");
   return engine;
@@ -32,15 +31,10 @@ export function useScreenAwake(isWanted: boolean): void {
   }, [isWanted]);
 }
 
-export function EngineProvider({
-  engine,
-  shareStoredData,
-  children,
-}: EngineAccess & { children: ReactNode }): ReactElement {
+export function EngineProvider({ engine, children }: PropsWithChildren<{ engine: AppEngine }>): ReactElement {
   const running = useStore(engine.runs, (runs) => runs.some(isRunning));
   const wanted = useStore(isWantedByPage);
   const paused = useStore(engine.scan.status, isObstacle);
-  const access = useMemo(() => ({ ...engine, shareStoredData }), [engine, shareStoredData]);
 
   useEffect(() => {
     // iOS is "inactive" under its own prompts and panels, where Bluetooth still works.
@@ -51,7 +45,7 @@ export function EngineProvider({
   }, [engine]);
 
   return (
-    <EngineContext value={access}>
+    <EngineContext value={engine}>
       {(running || wanted) && !paused && <ScreenAwake />}
       {children}
     </EngineContext>

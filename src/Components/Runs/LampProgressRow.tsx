@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { failureOf, resultOf, type LampProgress } from "../../Commands/Run";
-import { Hint } from "../Cards";
 import { HorizontalStack } from "../Layout";
 import { RESULT_LABELS, StatusLabel } from "../StatusLabels";
+import { Hint } from "../ThemedText";
 
 /** One lamp's part of a run, the same for every action. With `isWholeRun` it is the run's summary too. */
 export function LampProgressRow({

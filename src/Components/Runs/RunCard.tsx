@@ -8,10 +8,9 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useKnowledge } from "../../Providers/EngineState";
 import { SETTING_NAMES, counted } from "../../Wording/Phrases";
 import { Button } from "../Buttons";
-import { Hint } from "../Cards";
 import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { ObstacleNotice } from "../ObstacleNotice";
-import { ThemedText } from "../ThemedText";
+import { ThemedText, Hint } from "../ThemedText";
 import { LampProgressRow } from "./LampProgressRow";
 
 interface RunCardProps {

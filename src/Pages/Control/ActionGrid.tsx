@@ -1,17 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PressableSurface } from "../../Components/PressableSurface";
 import { Icon, ThemedText, type IconName } from "../../Components/ThemedText";
 import type { GroupOrLamp } from "../../Lamps/Target";
+import { useNameOf } from "../../Providers/EngineState";
 import { usePalette } from "../../Providers/Theme";
 import type { Navigator } from "../Routes";
 import { PowerModeSheet } from "./PowerModeSheet";
 
 interface ActionGridProps {
   target: GroupOrLamp;
-  navigation: Navigator;
-  onMesh: () => void;
+  /** Its own, or that of its lamp. */
+  groupId: string | null;
   /** A group without lamps has none to sync, test or read. */
   isEmpty?: boolean;
 }
@@ -19,19 +21,22 @@ interface ActionGridProps {
 /** The six actions that a group and a single lamp share. */
 export const ActionGrid = memo(function ActionGrid({
   target,
-  navigation,
-  onMesh,
+  groupId,
   isEmpty,
 }: ActionGridProps): ReactElement {
+  const { navigate } = useNavigation<Navigator>();
+  const back = useNameOf(target);
+  const openMesh = (): void =>
+    groupId ? navigate("MeshSetting", { groupId, back }) : navigate("MoveToGroup", { deviceId: target.id });
   const palette = usePalette();
   const [choosingPower, setChoosingPower] = useState(false);
   const actions: [label: string, icon: IconName, onPress: () => void, disabled?: boolean][] = [
-    ["Lamp Control", "lightbulb-on-outline", () => navigation.navigate("LampControl", { target })],
+    ["Lamp Control", "lightbulb-on-outline", () => navigate("LampControl", { target })],
     ["Power Mode", "flash-outline", () => setChoosingPower(true)],
-    ["Clock Sync", "clock-check-outline", () => navigation.navigate("ClockSync", { target }), isEmpty],
-    ["Test", "clipboard-pulse-outline", () => navigation.navigate("LampTest", { target }), isEmpty],
-    ["Read Data", "gauge", () => navigation.navigate("ReadData", { target }), isEmpty],
-    ["Mesh Setting", "lan", onMesh],
+    ["Clock Sync", "clock-check-outline", () => navigate("ClockSync", { target }), isEmpty],
+    ["Test", "clipboard-pulse-outline", () => navigate("LampTest", { target }), isEmpty],
+    ["Read Data", "gauge", () => navigate("ReadData", { target }), isEmpty],
+    ["Mesh Setting", "lan", openMesh],
   ];
   return (
     <View style={styles.grid}>

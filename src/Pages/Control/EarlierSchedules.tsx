@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from "react";
 
-import { Hint } from "../../Components/Cards";
 import { askYesOrNo } from "../../Components/ConfirmHost";
 import { VerticalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { ActionRow, Row } from "../../Components/Rows";
-import { Icon, ThemedText } from "../../Components/ThemedText";
+import { Icon, ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { undoTexts } from "../../Forms/SaveWarnings";
 import { formFor, type ScheduleForm } from "../../Forms/ScheduleForm";

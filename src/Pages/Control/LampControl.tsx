@@ -2,13 +2,11 @@ import { useRef, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
 
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { FieldError } from "../../Components/Field";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { Page, PageScroll } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
 import { makesCustom, overridesInGroups, replacedText } from "../../Forms/SaveWarnings";
@@ -99,12 +97,10 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
 
   return (
     <Page
-      header={
-        <>
-          <TargetPageHeader target={target} back={back} title="Lamp Control" />
-          {pinned && overview}
-        </>
-      }
+      target={target}
+      back={back}
+      title="Lamp Control"
+      header={pinned && overview}
       footer={
         <>
           {becomesCustom && (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { Button } from "../../Components/Buttons";
 import { Answers } from "../../Components/ConfirmHost";
 import { Dialog } from "../../Components/Dialog";
-import { AlertRow } from "../../Components/Rows";
+import { ActionRow } from "../../Components/Rows";
 import { useAction } from "../../Components/useAction";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import { LIGHTING_SETTINGS } from "../../Lamps/Records";
@@ -51,7 +51,7 @@ export function Restore({
       {target.kind === "lamp" ? (
         <Button look="main" icon="backup-restore" label="Restore" onPress={restore} />
       ) : (
-        <AlertRow
+        <ActionRow
           testID={`${target.kind}-changed`}
           icon="swap-horizontal"
           tone="amber"

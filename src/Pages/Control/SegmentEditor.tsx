@@ -2,13 +2,12 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
-import { ThemedText } from "../../Components/ThemedText";
 import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { LevelSlider } from "../../Components/LevelSlider";
-import { MAX_BRIGHTNESS } from "../../Lamps/Limits";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import type { SegmentErrors, SegmentFields } from "../../Forms/ScheduleForm";
+import { MAX_BRIGHTNESS } from "../../Lamps/Limits";
 import { usePalette } from "../../Providers/Theme";
 
 const FIELDS = [

@@ -9,7 +9,6 @@ import { askYesOrNo } from "../../Components/ConfirmHost";
 import { FindingsNotice } from "../../Components/Findings";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
@@ -78,10 +77,10 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
 
   const { device, status } = lamp;
   const { groupId, name, hwId } = device;
-  const move = (): void => navigation.navigate("MoveToGroup", { deviceId });
   return (
     <Page
-      header={<PageHeader back={back} title={name} />}
+      back={back}
+      title={name}
       shownRunId={identify && isRunning(identify) ? identify.id : runId}
       footer={
         <>
@@ -110,11 +109,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
           </RunCard>
         )}
         <LampStanding site={site} lamp={lamp} shownFailure={failureOf(run?.lamps.get(hwId))?.reason} />
-        <ActionGrid
-          target={target}
-          navigation={navigation}
-          onMesh={groupId === null ? move : () => navigation.navigate("MeshSetting", { groupId, back: name })}
-        />
+        <ActionGrid target={target} groupId={groupId} />
         {groupId !== null && status.own.length + status.elsewhere.length > 0 && (
           <ActionRow
             icon="backup-restore"
@@ -130,7 +125,11 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
           endIcon="dots-horizontal"
           onPress={() => setRenaming(true)}
         />
-        <ActionRow icon="folder-move-outline" label="Move to group" onPress={move} />
+        <ActionRow
+          icon="folder-move-outline"
+          label="Move to group"
+          onPress={() => navigation.navigate("MoveToGroup", { deviceId })}
+        />
         <ActionRow
           icon="swap-horizontal"
           label="Replace controller"

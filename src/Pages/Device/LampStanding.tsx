@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { ModeBadges, LampStatusLabel } from "../../Components/StatusLabels";
+import { Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { doubtAbout } from "../../Lamps/LampNeeds";
 import { needsUpdate } from "../../Lamps/LampStatus";

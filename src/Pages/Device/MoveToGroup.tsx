@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from "react";
 
-import { Hint } from "../../Components/Cards";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
+import { Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
@@ -32,7 +31,7 @@ export function MoveToGroup({ navigation, route }: PageProps<"MoveToGroup">): Re
   };
 
   return (
-    <Page header={<PageHeader back={device?.name ?? ""} title="Move to group" />}>
+    <Page back={device?.name ?? ""} title="Move to group">
       <PageScroll>
         <Hint>{"The lamp joins the group's mesh and gets the group's settings."}</Hint>
         <AddRow label="New group" onPress={() => setNaming(true)} />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { type Run, failureOf, resultOf } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
+import { Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { findingsOf } from "../../Lamps/LampHealth";
 import type { Device } from "../../Lamps/Records";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
 import { askYesOrNo } from "../../Components/ConfirmHost";
-import { PageHeader } from "../../Components/PageHeader";
 import { useAction } from "../../Components/useAction";
 import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
@@ -22,7 +21,8 @@ export function ReplaceController({ navigation, route }: PageProps<"ReplaceContr
   });
   return (
     <ControllerList
-      header={<PageHeader back={name} title="Replace controller" />}
+      back={name}
+      title="Replace controller"
       hint={`Tap the new controller of ${name}, or its bulb to light it.`}
       onChooseNew={replace}
     />

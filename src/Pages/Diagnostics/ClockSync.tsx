@@ -4,7 +4,6 @@ import { resultOf } from "../../Commands/Run";
 import { ButtonPair } from "../../Components/Buttons";
 import { FactCard, type Fact } from "../../Components/Cards";
 import { Page, PageScroll } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
 import { isClockWrong } from "../../Lamps/LampNeeds";
@@ -92,7 +91,8 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
   const [progress] = run?.lamps.values() ?? [];
   return (
     <Page
-      header={<TargetPageHeader target={target} title={TITLE} />}
+      target={target}
+      title={TITLE}
       shownRunId={run?.id}
       footer={
         <ButtonPair

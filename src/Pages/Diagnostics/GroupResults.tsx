@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { resultOf, type Run } from "../../Commands/Run";
-import { Hint } from "../../Components/Cards";
 import { LampRow } from "../../Components/LampRow";
 import { PageList } from "../../Components/Page";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel, type StatusLabelProps } from "../../Components/StatusLabels";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { GroupTarget } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries } from "../../Providers/EngineState";

@@ -4,14 +4,13 @@ import type { LiveSample } from "../../Commands/LiveTest";
 import { LIT_SECONDS, PASS_ABOVE_A, VERDICT_SECONDS } from "../../Commands/Operations/TestLamp";
 import { isRunning, resultOf, type Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
-import { FactCard, Hint, StatusCard } from "../../Components/Cards";
+import { FactCard, StatusCard } from "../../Components/Cards";
 import { FindingsNotice } from "../../Components/Findings";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel, VERDICT_LABELS, type StatusLabelProps } from "../../Components/StatusLabels";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAnnouncement } from "../../Components/useAnnouncement";
 import { isAboutBattery } from "../../Lamps/LampHealth";
 import type { LampSummary } from "../../Lamps/LampSummary";
@@ -117,7 +116,8 @@ export function LampTest({ route }: PageProps<"LampTest">): ReactElement {
   const start = (): number => lampActions.test(target);
   return (
     <Page
-      header={<TargetPageHeader target={target} title={TITLE} />}
+      target={target}
+      title={TITLE}
       shownRunId={run?.id}
       footer={
         <Button look="main" icon="play" label="Start" disabled={run && isRunning(run)} onPress={start} />

@@ -5,13 +5,13 @@ import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/LampResult";
 import { failureOf } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
-import { FactCard, Hint, Notice, type Fact } from "../../Components/Cards";
+import { FactCard, Notice, type Fact } from "../../Components/Cards";
 import { FindingsNotice } from "../../Components/Findings";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageScroll } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
 import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { FINDING_ICONS } from "../../Components/StatusLabels";
+import { Hint } from "../../Components/ThemedText";
 import { isAboutBattery } from "../../Lamps/LampHealth";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { Reading } from "../../Lamps/Records";
@@ -70,11 +70,7 @@ function GroupData({ target }: { target: GroupTarget }): ReactElement {
   const opensWithRecord = membersOf(site, target.id).some(({ id }) => site.readings.has(id));
   const run = usePageRun(target, ["readData"], opensWithRecord ? undefined : read);
   return (
-    <Page
-      header={<TargetPageHeader target={target} title={TITLE} />}
-      shownRunId={run?.id}
-      footer={<Button {...REFRESH} onPress={read} />}
-    >
+    <Page target={target} title={TITLE} shownRunId={run?.id} footer={<Button {...REFRESH} onPress={read} />}>
       <GroupResults target={target} back={TITLE} run={run} lastResultOf={(lamp) => lastResultOf(site, lamp)}>
         <Hint centred>Battery faults first, and then the lowest battery.</Hint>
       </GroupResults>
@@ -114,7 +110,8 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
   const greyed = reading === stale.reading;
   return (
     <Page
-      header={<TargetPageHeader target={target} title={TITLE} />}
+      target={target}
+      title={TITLE}
       shownRunId={run?.id}
       footer={
         <>

@@ -1,10 +1,9 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
+import { Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { sortByName } from "../../Lamps/Names";
 import type { Device } from "../../Lamps/Records";
@@ -38,7 +37,9 @@ export function AddMembers({ navigation, route }: PageProps<"AddMembers">): Reac
 
   return (
     <Page
-      header={<TargetPageHeader target={groupTarget(groupId)} back="Mesh Setting" title="Add lamps" />}
+      target={groupTarget(groupId)}
+      back="Mesh Setting"
+      title="Add lamps"
       footer={
         <HorizontalStack wrap spread>
           <Button

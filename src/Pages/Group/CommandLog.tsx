@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
 import { StatusLabel, RESULT_LABELS } from "../../Components/StatusLabels";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import type { LogEntry } from "../../Lamps/Records";
 import { logOfGroup, logOfLamp } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
@@ -32,7 +30,7 @@ export function CommandLog({ route }: PageProps<"CommandLog">): ReactElement {
     </Card>
   );
   return (
-    <Page header={<TargetPageHeader target={target} title="Command log" />}>
+    <Page target={target} title="Command log">
       <PageList data={entries} renderItem={renderEntry}>
         {entries.length === 0 && <Hint centred>Nothing has been sent lately.</Hint>}
       </PageList>

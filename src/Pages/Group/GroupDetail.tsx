@@ -1,15 +1,15 @@
-import { useCallback, useMemo, type ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { isRunFor, type Operation } from "../../Commands/Run";
 import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
-import { Hint, StatusCard } from "../../Components/Cards";
+import { StatusCard } from "../../Components/Cards";
 import { LampStatusRow } from "../../Components/LampRow";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StreetDrawing } from "../../Components/StreetDrawing";
+import { Hint } from "../../Components/ThemedText";
 import { byNeedForAttention, tallyLamps, type LampSummary } from "../../Lamps/LampSummary";
 import { groupTarget } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useNameOf, useSite } from "../../Providers/EngineState";
@@ -46,10 +46,6 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
   const walks = useWalkButtons(target, run && WRITES.includes(run.operation) ? run.targets : [target]);
   const back = useNameOf(target);
   const openLamp = useOpenLamp(back);
-  const openMesh = useCallback(
-    () => navigation.navigate("MeshSetting", { groupId, back }),
-    [navigation, groupId, back],
-  );
   const hasRoomToDraw = useWindowDimensions().height >= DRAWING_WINDOW_HEIGHT;
   const group = site.groups.get(groupId);
   if (!group) return null;
@@ -71,19 +67,18 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
 
   return (
     <Page
+      back="Home"
+      title={group.name}
       header={
-        <>
-          <PageHeader back="Home" title={group.name} />
-          <HorizontalStack centred style={styles.status}>
-            <StatusCard testID="group-status" {...tallyLabel(tally)} />
-            <IconButton
-              icon="share-variant-outline"
-              label="Share report"
-              disabled={isEmpty}
-              onPress={() => shareReport(target)}
-            />
-          </HorizontalStack>
-        </>
+        <HorizontalStack centred style={styles.status}>
+          <StatusCard testID="group-status" {...tallyLabel(tally)} />
+          <IconButton
+            icon="share-variant-outline"
+            label="Share report"
+            disabled={isEmpty}
+            onPress={() => shareReport(target)}
+          />
+        </HorizontalStack>
       }
       shownRunId={run?.id}
       footer={
@@ -125,7 +120,7 @@ export function GroupDetail({ navigation, route }: PageProps<"GroupDetail">): Re
           </Card>
         )}
         <FinishedRound target={target} />
-        <ActionGrid target={target} navigation={navigation} onMesh={openMesh} isEmpty={isEmpty} />
+        <ActionGrid target={target} groupId={groupId} isEmpty={isEmpty} />
         {run && <RunCard run={run} page={target} />}
         <LampAlerts target={target} lamps={lamps} back={back} />
         {isEmpty && <Hint centred>Add bound lamps under Mesh Setting, or scan for new ones.</Hint>}

@@ -2,13 +2,12 @@ import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
 import { HorizontalStack, layout } from "../../Components/Layout";
 import { PageList } from "../../Components/Page";
 import { ChoiceRow } from "../../Components/Rows";
 import { SearchField } from "../../Components/SearchField";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { RANGE_ENDS, type RangeEnd } from "../../Forms/LampRange";
 import type { Device } from "../../Lamps/Records";
 import { useLampLabel } from "../../Providers/EngineState";

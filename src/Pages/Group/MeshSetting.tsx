@@ -2,14 +2,12 @@ import { useState, type ReactElement } from "react";
 
 import { isRunFor } from "../../Commands/Run";
 import { Button, ButtonPair, IconButton } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { askYesOrNo } from "../../Components/ConfirmHost";
 import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
 import { LampProgressRow } from "../../Components/Runs/LampProgressRow";
 import { PausedRunNotice, RunOutcome, RunCard } from "../../Components/Runs/RunCard";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { summarizeLamp } from "../../Lamps/LampSummary";
 import { sortByName } from "../../Lamps/Names";
@@ -73,7 +71,9 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
   };
   return (
     <Page
-      header={<TargetPageHeader target={target} back={back} title="Mesh Setting" />}
+      target={target}
+      back={back}
+      title="Mesh Setting"
       shownRunId={latest?.id}
       footer={isJoinOwed && update ? <Button {...update} /> : undefined}
     >

@@ -3,11 +3,10 @@ import { Keyboard, ScrollView, StyleSheet } from "react-native";
 
 import type { Destination } from "../../Commands/Actions/SiteActions";
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
 import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page } from "../../Components/Page";
-import { TargetPageHeader } from "../../Components/PageHeader";
+import { Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { groupNameProblem, sortByName } from "../../Lamps/Names";
 import { membersOf, orderedGroups } from "../../Lamps/Site";
@@ -62,7 +61,9 @@ export function MoveLamps({ navigation, route }: PageProps<"MoveLamps">): ReactE
         : "Choose where the lamps go.";
   return (
     <Page
-      header={<TargetPageHeader target={groupTarget(groupId)} back="Mesh Setting" title="Move lamps" />}
+      target={groupTarget(groupId)}
+      back="Mesh Setting"
+      title="Move lamps"
       footer={
         <>
           <ScrollView

@@ -2,12 +2,11 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { LampStatusRow } from "../../Components/LampRow";
 import { HorizontalStack, layout } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
 import { SearchField } from "../../Components/SearchField";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";
 import { createLampSearch, findGroups } from "../../Lamps/Search";

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Hint } from "../../Components/Cards";
 import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { NightChart } from "../../Components/NightChart";
 import { Row } from "../../Components/Rows";
 import { StatusLabel } from "../../Components/StatusLabels";
-import { Icon, ThemedText } from "../../Components/ThemedText";
+import { Icon, ThemedText, Hint } from "../../Components/ThemedText";
 import { lightingOf } from "../../Lamps/Choices";
 import { type LampSummary, tallyLamps, isAllReportedDone } from "../../Lamps/LampSummary";
 import type { Group } from "../../Lamps/Records";

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 
 import type { Run } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack } from "../../Components/Layout";
 import { RunCard } from "../../Components/Runs/RunCard";
-import { Icon, ThemedText } from "../../Components/ThemedText";
+import { Icon, ThemedText, Hint } from "../../Components/ThemedText";
 import { needsUpdate } from "../../Lamps/LampStatus";
 import { isAllReportedDone, type LampSummary, tallyLamps } from "../../Lamps/LampSummary";
 import { WHOLE_SITE } from "../../Lamps/Target";

@@ -9,6 +9,7 @@ import { useAction } from "../../Components/useAction";
 export interface StartupFailure {
   cause: string;
   tryAgain: () => Promise<void>;
+  saveCopy: () => Promise<void>;
 }
 
 export function SaveCopy({ look, saveCopy }: { look?: "link"; saveCopy: () => Promise<void> }): ReactElement {
@@ -23,11 +24,7 @@ export function SaveCopy({ look, saveCopy }: { look?: "link"; saveCopy: () => Pr
 }
 
 /** For data from a newer app, or storage that gives an error. It stands in for the whole app, so nothing is written. */
-export function UnreadableData({
-  cause,
-  tryAgain,
-  saveCopy,
-}: StartupFailure & { saveCopy: () => Promise<void> }): ReactElement {
+export function UnreadableData({ cause, tryAgain, saveCopy }: StartupFailure): ReactElement {
   return (
     <PageScroll>
       <ThemedText kind="title">Lamps</ThemedText>

@@ -3,15 +3,13 @@ import { useMemo, useState, type ReactElement } from "react";
 import type { Found } from "../../Commands/LampResult";
 import { isRunning, resultOf } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Field, FieldError } from "../../Components/Field";
 import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { RunCard } from "../../Components/Runs/RunCard";
 import { StatusLabel } from "../../Components/StatusLabels";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { useLeaveGuard } from "../../Components/useLeaveGuard";
 import { lightingOf } from "../../Lamps/Choices";
@@ -74,7 +72,8 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
 
   return (
     <Page
-      header={<PageHeader back="Scan" title="Add lamp" />}
+      back="Scan"
+      title="Add lamp"
       shownRunId={run?.id}
       footer={
         <>

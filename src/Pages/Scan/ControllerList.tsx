@@ -11,13 +11,14 @@ import {
 import { NOT_HEARD } from "../../Commands/LampResult";
 import { failureOf, type LampProgress } from "../../Commands/Run";
 import { ButtonPair, IconButton } from "../../Components/Buttons";
-import { Hint, StatusCard } from "../../Components/Cards";
+import { StatusCard } from "../../Components/Cards";
 import { Card, HorizontalStack, layout, VerticalStack } from "../../Components/Layout";
 import { ObstacleNotice } from "../../Components/ObstacleNotice";
 import { Page, PageList } from "../../Components/Page";
+import type { PageHeaderProps } from "../../Components/PageHeader";
 import { Row } from "../../Components/Rows";
 import { StatusLabel } from "../../Components/StatusLabels";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAnnouncement } from "../../Components/useAnnouncement";
 import type { Device } from "../../Lamps/Records";
 import { devicesByHwId } from "../../Lamps/Site";
@@ -135,13 +136,13 @@ function useSearch(): [SearchState, () => void] {
   return [search, start];
 }
 
+interface ListProps extends Choices, PageHeaderProps {
+  hint: string;
+  footnote?: ReactNode;
+}
+
 /** A page that listens for controllers and lists them. */
-export function ControllerList({
-  header,
-  hint,
-  footnote,
-  ...choices
-}: Choices & { header: ReactNode; hint: string; footnote?: ReactNode }): ReactElement {
+export function ControllerList({ back, title, hint, footnote, ...choices }: ListProps): ReactElement {
   const site = useSite();
   const endedBeforeOpening = useEndedBeforeOpening();
   const runs = useRuns().filter((run) => !endedBeforeOpening(run));
@@ -156,7 +157,8 @@ export function ControllerList({
 
   return (
     <Page
-      header={header}
+      back={back}
+      title={title}
       shownRunId={runs.find(({ operation }) => operation === "identify")?.id}
       footer={
         <>

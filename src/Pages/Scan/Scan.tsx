@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactElement } from "react";
 
-import { PageHeader } from "../../Components/PageHeader";
 import { useSite } from "../../Providers/EngineState";
 import type { PageProps } from "../Routes";
 import { AddedLampStatus } from "./AddedLampStatus";
@@ -12,7 +11,8 @@ export function Scan({ navigation }: PageProps<"Scan">): ReactElement {
   const lastAdded = [...devices.values()].filter(({ id }) => !devicesAtFirst.has(id)).at(-1);
   return (
     <ControllerList
-      header={<PageHeader back="Home" title="Scan & Add" />}
+      back="Home"
+      title="Scan & Add"
       hint="Tap a controller to light it and add it."
       footnote={lastAdded && <AddedLampStatus device={lastAdded} />}
       onChooseNew={useCallback((hwId: string) => navigation.navigate("AddLamp", { hwId }), [navigation])}

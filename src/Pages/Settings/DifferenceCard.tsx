@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Hint } from "../../Components/Cards";
 import { Card, HorizontalStack, layout } from "../../Components/Layout";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { usePalette } from "../../Providers/Theme";
 import type { Comparison, ImportPlan, Match } from "../../Transfer/ImportPlan";
 import { CHOICE_TITLES, describeChoice } from "../../Wording/ImportText";

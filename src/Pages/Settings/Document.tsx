@@ -5,7 +5,6 @@ import privacyPolicy from "../../../docs/privacy-policy.md";
 import userAgreement from "../../../docs/user-agreement.md";
 import userGuide from "../../../docs/user-guide.md";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { FONT, TYPE, usePalette } from "../../Providers/Theme";
 import type { DocumentName, PageProps } from "../Routes";
 
@@ -26,7 +25,7 @@ export function Document({ route }: PageProps<"Document">): ReactElement {
   // The header shows the title, which is the text's first line.
   const text = TEXTS[name].replace(/^# .*/, "");
   return (
-    <Page header={<PageHeader back="Settings" title={name} />}>
+    <Page back="Settings" title={name}>
       <PageScroll>
         <Markdown style={style}>{text}</Markdown>
       </PageScroll>

@@ -7,7 +7,6 @@ import { askYesOrNo } from "../../Components/ConfirmHost";
 import { Card, layout, HorizontalStack } from "../../Components/Layout";
 import { NameDialog } from "../../Components/NameDialog";
 import { Page, PAGE_BODY } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { AddRow } from "../../Components/Rows";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
@@ -82,7 +81,7 @@ export function GroupSettings(): ReactElement {
   );
 
   return (
-    <Page header={<PageHeader back="Settings" title="Group settings" />}>
+    <Page back="Settings" title="Group settings">
       <DragList
         data={groups}
         keyExtractor={({ id }) => id}

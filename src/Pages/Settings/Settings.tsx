@@ -4,7 +4,6 @@ import { version } from "../../../package.json";
 import { FactCard, Notice, type NoticeProps } from "../../Components/Cards";
 import { askYesOrNo } from "../../Components/ConfirmHost";
 import { Page, PageScroll } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { ActionRow } from "../../Components/Rows";
 import type { IconName } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
@@ -60,7 +59,7 @@ export function Settings({ navigation }: PageProps<"Settings">): ReactElement {
   });
 
   return (
-    <Page header={<PageHeader back="Home" title="Settings" />}>
+    <Page back="Home" title="Settings">
       <PageScroll>
         <ActionRow
           icon="folder-cog-outline"

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button, IconButton } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Dialog } from "../../Components/Dialog";
-import { ThemedText } from "../../Components/ThemedText";
 import { HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { ActionRow, ChoiceRow } from "../../Components/Rows";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { FAULTS, FLAT_BATTERY_V, type Fault, type LampMemory } from "../../Simulator/SimulatedLamp";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
 

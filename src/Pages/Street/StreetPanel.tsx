@@ -4,11 +4,10 @@ import { useStore } from "zustand";
 
 import type { Engine } from "../../Commands/Engine";
 import { Button, IconButton } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
-import { Icon, ThemedText } from "../../Components/ThemedText";
 import { layout, HorizontalStack } from "../../Components/Layout";
 import { LevelSlider } from "../../Components/LevelSlider";
 import { PressableSurface } from "../../Components/PressableSurface";
+import { Icon, ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { SIZE, usePalette } from "../../Providers/Theme";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";

@@ -2,11 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Page, PageList } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { ChoiceRow } from "../../Components/Rows";
-import { ThemedText } from "../../Components/ThemedText";
+import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import type { Device } from "../../Lamps/Records";
 import { groupOf } from "../../Lamps/Site";
@@ -67,9 +65,8 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
 
   return (
     <Page
-      header={
-        <PageHeader back={target.kind === "site" ? "Home" : nameOfTarget(site, target)} title="Unchecked" />
-      }
+      back={target.kind === "site" ? "Home" : nameOfTarget(site, target)}
+      title="Unchecked"
       shownRunId={walk?.id}
       footer={
         <>

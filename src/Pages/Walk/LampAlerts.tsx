@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { AlertRow } from "../../Components/Rows";
+import { ActionRow } from "../../Components/Rows";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { GroupOrSite } from "../../Lamps/Target";
 import { needVisitText } from "../../Wording/Phrases";
@@ -22,7 +22,9 @@ export function LampAlerts({ target, lamps, back }: LampAlertsProps): ReactEleme
   return (
     <>
       {toVisit > 0 && (
-        <AlertRow
+        <ActionRow
+          icon="wrench-outline"
+          tone="bad"
           testID={target.kind === "site" ? "site-needs-visit" : "needs-visit"}
           label={needVisitText(toVisit)}
           onPress={() => navigation.navigate("NeedsVisit", { target, back })}

@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 
 import { isRunning } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
-import { Hint } from "../../Components/Cards";
 import { Findings } from "../../Components/Findings";
 import { LampRow } from "../../Components/LampRow";
 import { Card, layout } from "../../Components/Layout";
 import { Page, PageList } from "../../Components/Page";
-import { PageHeader } from "../../Components/PageHeader";
 import { PausedRunNotice } from "../../Components/Runs/RunCard";
+import { Hint } from "../../Components/ThemedText";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import { lampTarget } from "../../Lamps/Target";
 import { useLampLabel, useLampSummaries, useSite } from "../../Providers/EngineState";
@@ -62,7 +61,8 @@ export function NeedsVisit({ route }: PageProps<"NeedsVisit">): ReactElement {
   );
   return (
     <Page
-      header={<PageHeader back={back} title={TITLE} />}
+      back={back}
+      title={TITLE}
       footer={
         <Button
           look="main"
