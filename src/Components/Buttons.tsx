@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { usePalette, type Tone } from "../Providers/Theme";
 import { HorizontalStack, layout } from "./Layout";
@@ -56,24 +56,12 @@ export function Button({
   );
 }
 
-/** Below this window width, two labels leave no room for their icons. */
-const PAIR_WITH_ICONS_WIDTH = 360;
-
 /** Two buttons that share a line, or one that has it alone. */
 export function ButtonPair({ first, second }: { first: ButtonProps; second?: ButtonProps }): ReactElement {
-  const hasIcons = useWindowDimensions().width >= PAIR_WITH_ICONS_WIDTH;
-  if (!second) return <Button {...first} />;
   return (
     <HorizontalStack wrap>
-      {[first, second].map((button) => (
-        <Button
-          key={button.label}
-          {...button}
-          isCompact
-          icon={hasIcons ? button.icon : undefined}
-          style={layout.grow}
-        />
-      ))}
+      <Button {...first} isCompact={second !== undefined} style={layout.grow} />
+      {second && <Button {...second} isCompact style={layout.grow} />}
     </HorizontalStack>
   );
 }

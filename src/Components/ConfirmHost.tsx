@@ -34,30 +34,18 @@ export async function askYesOrNo(question: Omit<Question, "careful">): Promise<b
   return (await ask(question)) === "yes";
 }
 
-/** The filled one loses nothing. */
-export function Answers({
-  yes,
-  careful,
-  no = "Cancel",
-  onAnswer,
-}: Omit<OpenQuestion, "title" | "text">): ReactElement {
+/** The filled answer loses nothing. */
+export function ConfirmHost(): ReactElement | null {
+  const open = useStore(openQuestion);
+  useEffect(() => () => openQuestion.setState(undefined, true), []);
+  if (!open) return null;
+
+  const { title, text, yes, careful, no = "Cancel", onAnswer } = open;
   return (
-    <>
+    <Dialog title={title} text={text} onClose={() => onAnswer("no")}>
       <Button look="main" label={careful ?? no} onPress={() => onAnswer(careful ? "careful" : "no")} />
       <Button look={careful ? "plain" : "link"} label={yes} onPress={() => onAnswer("yes")} />
       {careful !== undefined && <Button look="link" label={no} onPress={() => onAnswer("no")} />}
-    </>
-  );
-}
-
-export function ConfirmHost(): ReactElement | undefined {
-  const open = useStore(openQuestion);
-  useEffect(() => () => openQuestion.setState(undefined, true), []);
-  return (
-    open && (
-      <Dialog title={open.title} text={open.text} onClose={() => open.onAnswer("no")}>
-        <Answers {...open} />
-      </Dialog>
-    )
+    </Dialog>
   );
 }

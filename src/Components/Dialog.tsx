@@ -4,14 +4,9 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE, usePalette } from "../Providers/Theme";
-import { ThemedText } from "./ThemedText";
 import { Card, layout } from "./Layout";
 import { Overlay, type OverlayProps } from "./Overlay";
-
-/** Lists and paragraphs are hard to read when centred. */
-export function DialogText({ text }: { text: string }): ReactElement {
-  return <ThemedText centred={!text.includes("\n")}>{text}</ThemedText>;
-}
+import { ThemedText } from "./ThemedText";
 
 /** Android dims the page instead of blurring it. */
 export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: string }): ReactElement {
@@ -33,7 +28,7 @@ export function Dialog({ text, children, ...overlay }: OverlayProps & { text?: s
             <ThemedText kind="heading" centred>
               {overlay.title}
             </ThemedText>
-            {text !== undefined && <DialogText text={text} />}
+            {text !== undefined && <ThemedText centred={!text.includes("\n")}>{text}</ThemedText>}
             {children}
           </Card>
         </ScrollView>

@@ -34,26 +34,16 @@ export function ActionRow({ label, detail, icon, endIcon, tone, ...props }: Labe
   );
 }
 
-const CHOICE_ICONS = {
-  radio: ["circle-outline", "check-circle"],
-  checkbox: ["checkbox-blank-outline", "checkbox-marked"],
-} as const;
+type ChoiceRowProps = LabelledRowProps & { chosen: boolean };
 
-interface ChoiceRowProps extends LabelledRowProps {
-  chosen: boolean;
-  role?: keyof typeof CHOICE_ICONS;
+export function RadioRow({ chosen, ...props }: ChoiceRowProps): ReactElement {
+  const icon = chosen ? "check-circle" : "circle-outline";
+  return <ActionRow role="radio" aria-checked={chosen} filled={chosen} endIcon={icon} {...props} />;
 }
 
-export function ChoiceRow({ chosen, role = "radio", ...props }: ChoiceRowProps): ReactElement {
-  return (
-    <ActionRow
-      role={role}
-      aria-checked={chosen}
-      filled={chosen}
-      endIcon={CHOICE_ICONS[role][chosen ? 1 : 0]}
-      {...props}
-    />
-  );
+export function CheckRow({ chosen, ...props }: ChoiceRowProps): ReactElement {
+  const icon = chosen ? "checkbox-marked" : "checkbox-blank-outline";
+  return <ActionRow role="checkbox" aria-checked={chosen} endIcon={icon} {...props} />;
 }
 
 /** The dashed row of an editable list. */

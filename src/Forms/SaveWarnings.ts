@@ -57,35 +57,27 @@ export function overridesInGroups(known: Knowledge, groupIds: string[], value: L
 }
 
 export function overrideTexts(site: Site, overrides: Override[]): string[] {
-  const namesOf = (some: Override[]): string =>
-    lampNames(
-      site,
-      some.map(({ device }) => device),
-    );
   const moved = overrides.filter(({ isMovedElsewhere }) => isMovedElsewhere);
   const custom = overrides.filter(({ isMovedElsewhere }) => !isMovedElsewhere);
   const settings = new Set(
     custom.flatMap(({ ownValues }) => ownValues.map((value) => SETTING_NAMES[settingOf(value)])),
   );
   return [
-    custom.length > 0 && `This replaces the custom ${[...settings].join(" and ")} of ${namesOf(custom)}.`,
-    moved.length > 0 && `It also goes to ${namesOf(moved)}, moved elsewhere.`,
+    custom.length > 0 &&
+      `This replaces the custom ${[...settings].join(" and ")} of ${lampNames(site, custom)}.`,
+    moved.length > 0 && `It also goes to ${lampNames(site, moved)}, moved elsewhere.`,
     overrides.length > 0 && "Keep their own still saves it for all the others.",
   ].flatMap((text) => text || []);
 }
 
 export function undoTexts({ site, context }: Knowledge, { groups, own, lamps, left }: Undo): string[] {
-  const changed = lamps.filter((device) => {
+  const changed = lamps.flatMap((device) => {
     const { schedule, mesh } = lampNeeds({ site, context }, device);
-    return schedule.state === "elsewhere" || mesh.state === "elsewhere";
+    return schedule.state === "elsewhere" || mesh.state === "elsewhere" ? { device } : [];
   });
   return [
     groups.length > 0 && `This brings back:\n${listByValue(groups)}`,
-    own.length > 0 &&
-      `It gives back the custom schedule of ${lampNames(
-        site,
-        own.map(({ device }) => device),
-      )}.`,
+    own.length > 0 && `It gives back the custom schedule of ${lampNames(site, own)}.`,
     changed.length > 0 && `It overwrites ${lampNames(site, changed)}, changed elsewhere.`,
     left.length > 0 &&
       `It leaves ${someNames(left, NAMES_IN_A_WARNING)}: changed since, or with no schedule before.`,

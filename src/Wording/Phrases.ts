@@ -99,7 +99,8 @@ export function someNames(named: { name: string }[], atMost = 3): string {
 }
 
 /** Each with its group's name, if they are of several groups. */
-export function lampNames(site: Site, lamps: Device[]): string {
+export function lampNames(site: Site, entries: { device: Device }[]): string {
+  const lamps = entries.map(({ device }) => device);
   const isMixed = lamps.some(({ groupId }) => groupId !== lamps[0]?.groupId);
   const named = lamps.map((lamp) => ({ name: `${lamp.name} (${groupOf(site, lamp)?.name ?? "no group"})` }));
   return someNames(isMixed ? named : lamps, NAMES_IN_A_WARNING);

@@ -1,5 +1,4 @@
-import { openDemoStreet } from "../../src/Simulator/DemoStreet";
-import { streetAsFile } from "../../src/Simulator/StreetAsFile";
+import { openDemoStreet, addAllLamps } from "../../src/Simulator/DemoStreet";
 import { MemoryStorage } from "../support/MemoryStorage";
 import { mac, range } from "../support/samples";
 import { VirtualClock } from "../support/VirtualClock";
@@ -64,13 +63,15 @@ test("advertising looks at no more lamps on a road of 1,000 poles than on one of
   expect(await looksAmong(1000)).toBe(await looksAmong(100));
 });
 
-test("the demo's spare is heard all along the road, below the pole overhead, and is in no file", async () => {
+test("the demo's spare is heard all along the road, below the pole overhead, and is not added with the poles", async () => {
   const street = await openDemoStreet(new MemoryStorage(), new VirtualClock());
   const spare = [...street.lamps.values()].find(({ isSpare }) => isSpare)!;
   for (const pole of street.poles.filter(({ reachable }) => reachable)) {
     street.setPhone({ positionM: pole.positionM! });
     expect(street.rssiOf(spare)).toBeLessThan(street.rssiOf(pole)!);
   }
-  const { devices } = JSON.parse(Buffer.from(streetAsFile(street)).toString());
+  const world = await World.open(0);
+  await world.engine.store.change((draft) => addAllLamps(draft, street));
+  const devices = [...world.site.devices.values()];
   expect([devices.length, JSON.stringify(devices).includes(spare.hwId)]).toEqual([12, false]);
 });

@@ -199,7 +199,7 @@ test("Mesh Setting removes a dead lamp anyway, and adds several at once", async 
   await phone.tap("Remove anyway");
   expect(screen.queryByLabelText(/^Remove/)).toBeNull();
   await phone.set(2, { reachable: true });
-  await phone.tap("Add lamps", "All ungrouped", "Add 2 lamps");
+  await phone.tap("Add lamps", "All listed", "Add 2 lamps");
   await phone.wait(3000);
   expect(screen.getByTestId("run-summary")).toHaveTextContent("2 ok");
   for (const n of [1, 2])
@@ -213,7 +213,7 @@ test("Mesh Setting shows no timeout for a join that catching up has made since",
   await phone.tap("Mesh Setting", "Remove Pole 1", "Remove");
   await phone.wait(2500);
   await phone.set(1, { reachable: false });
-  await phone.tap("Add lamps", "All ungrouped", "Add 1 lamp");
+  await phone.tap("Add lamps", "All listed", "Add 1 lamp");
   await phone.wait(10_000);
   await phone.set(1, { reachable: true });
   await phone.tap("Back", "Update as I walk");

@@ -269,7 +269,7 @@ describe("an ok is gone once its lamp has said otherwise", () => {
     await phone.installGroup(1);
     await phone.tap("Mesh Setting", "Remove Pole 1", "Remove");
     await phone.wait(2500);
-    await phone.tap("Add lamps", "All ungrouped", "Add 1 lamp");
+    await phone.tap("Add lamps", "All listed", "Add 1 lamp");
     await phone.wait(2500);
     expect(screen.getByTestId(`result-${mac(1)}`)).toHaveTextContent(/ok/);
     await phone.tap("Back");

@@ -62,10 +62,10 @@ export class LampActions {
     return this.queue.start(WRITES.schedule, groupIds.map(groupTarget), lamps);
   }
 
-  /** Sends all that is chosen to the target's lamps that were changed or moved elsewhere. */
-  async restore(target: Target): Promise<number> {
+  /** Sends all that is chosen to those of the lamps that were changed or moved elsewhere. */
+  async restore(target: Target, among = [target]): Promise<number> {
     const lamps = await this.store.change((draft) => {
-      const changed = lampsOf(draft.site, [target]).filter(
+      const changed = lampsOf(draft.site, among).filter(
         (device) => lampStatus(draft, device).elsewhere.length > 0,
       );
       for (const device of changed) orderEverything(draft, device);

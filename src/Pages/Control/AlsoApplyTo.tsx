@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { ActionRow, ChoiceRow } from "../../Components/Rows";
+import { ActionRow, CheckRow } from "../../Components/Rows";
 import { lightingOf } from "../../Lamps/Choices";
 import type { LightingSetting } from "../../Lamps/Records";
 import { orderedGroups, type Site } from "../../Lamps/Site";
@@ -35,9 +35,7 @@ export function AlsoApplyTo(props: AlsoApplyToProps): ReactElement | null {
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen && others.length > 1 && (
-        <ChoiceRow
-          role="checkbox"
-          filled={false}
+        <CheckRow
           label="All other groups"
           chosen={hasAll}
           onPress={() => onChange(hasAll ? [] : others.map(({ id }) => id))}
@@ -48,10 +46,8 @@ export function AlsoApplyTo(props: AlsoApplyToProps): ReactElement | null {
           const { value } = lightingOf(site, group, setting);
           const isChosen = chosenIds.includes(group.id);
           return (
-            <ChoiceRow
+            <CheckRow
               key={group.id}
-              role="checkbox"
-              filled={false}
               label={group.name}
               detail={value ? `Now ${briefValue(value)}` : `No ${SETTING_NAMES[setting]} yet`}
               chosen={isChosen}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Notice } from "../../Components/Cards";
 import { layout } from "../../Components/Layout";
-import { ChoiceRow } from "../../Components/Rows";
+import { RadioRow } from "../../Components/Rows";
 import { Sheet } from "../../Components/Sheet";
 import { useAction } from "../../Components/useAction";
 import { overridesInGroups, replacedText } from "../../Forms/SaveWarnings";
@@ -75,7 +75,7 @@ export function PowerModeSheet({
       )}
       <View role="radiogroup" aria-label="Output" style={layout.stack}>
         {POWER_MODES.map((mode) => (
-          <ChoiceRow
+          <RadioRow
             key={mode}
             label={POWER_MODE_NAMES[mode]}
             detail={EFFECTS[mode]}

@@ -86,13 +86,8 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
         <>
           {identify && <IdentifyStatus progress={identify.lamps.get(hwId)} />}
           <ButtonPair
-            first={{
-              icon: "lightbulb-on-outline",
-              label: "Identify",
-              onPress: () => lampActions.identify(hwId),
-            }}
+            first={{ label: "Identify", onPress: () => lampActions.identify(hwId) }}
             second={{
-              icon: "clipboard-check-outline",
               label: "Check this pole",
               disabled: run?.operation === "check" && isRunning(run),
               onPress: () => checkThisPole(deviceId),

@@ -96,8 +96,8 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
       shownRunId={run?.id}
       footer={
         <ButtonPair
-          first={{ icon: "refresh", label: "Refresh", onPress: read }}
-          second={{ look: "main", icon: "sync", label: "Sync", onPress: sync }}
+          first={{ label: "Refresh", onPress: read }}
+          second={{ look: "main", label: "Sync", onPress: sync }}
         />
       }
     >

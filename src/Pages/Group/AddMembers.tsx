@@ -1,7 +1,6 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
-import { HorizontalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
 import { Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
@@ -32,7 +31,6 @@ export function AddMembers({ navigation, route }: PageProps<"AddMembers">): Reac
   );
   const picking = useLampPicking(outsiders, groupNameOf);
   const { chosen, rangeProblem } = picking;
-  const ungrouped = outsiders.filter((device) => device.groupId === null);
   const add = useAction(async () => (await move([...chosen], { id: groupId })) && navigation.goBack());
 
   return (
@@ -41,20 +39,12 @@ export function AddMembers({ navigation, route }: PageProps<"AddMembers">): Reac
       back="Mesh Setting"
       title="Add lamps"
       footer={
-        <HorizontalStack wrap spread>
-          <Button
-            look="link"
-            label="All ungrouped"
-            disabled={ungrouped.length === 0}
-            onPress={() => picking.tick(ungrouped, true)}
-          />
-          <Button
-            look="main"
-            label={`Add ${counted(chosen.size, "lamp")}`}
-            disabled={chosen.size === 0 || rangeProblem !== undefined}
-            onPress={add}
-          />
-        </HorizontalStack>
+        <Button
+          look="main"
+          label={`Add ${counted(chosen.size, "lamp")}`}
+          disabled={chosen.size === 0 || rangeProblem !== undefined}
+          onPress={add}
+        />
       }
     >
       {outsiders.length > 0 ? (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { layout } from "../../Components/Layout";
-import { ChoiceRow } from "../../Components/Rows";
+import { RadioRow } from "../../Components/Rows";
 import { orderedGroups } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
 
@@ -17,7 +17,7 @@ export function GroupChoices({ chosenId, onChoose }: GroupChoicesProps): ReactEl
   return (
     <View role="radiogroup" aria-label="Group" style={layout.stack}>
       {choices.map(({ id, name }) => (
-        <ChoiceRow key={id ?? ""} label={name} chosen={id === chosenId} onPress={() => onChoose(id)} />
+        <RadioRow key={id ?? ""} label={name} chosen={id === chosenId} onPress={() => onChoose(id)} />
       ))}
     </View>
   );

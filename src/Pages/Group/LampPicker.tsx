@@ -5,7 +5,7 @@ import { Button } from "../../Components/Buttons";
 import { Field, FieldError } from "../../Components/Field";
 import { HorizontalStack, layout } from "../../Components/Layout";
 import { PageList } from "../../Components/Page";
-import { ChoiceRow } from "../../Components/Rows";
+import { CheckRow } from "../../Components/Rows";
 import { SearchField } from "../../Components/SearchField";
 import { ThemedText, Hint } from "../../Components/ThemedText";
 import { RANGE_ENDS, type RangeEnd } from "../../Forms/LampRange";
@@ -26,15 +26,7 @@ interface PickerRowProps {
 }
 
 const PickerRow = memo(function PickerRow({ device, isChosen, tick, ...row }: PickerRowProps): ReactElement {
-  return (
-    <ChoiceRow
-      {...row}
-      role="checkbox"
-      filled={false}
-      chosen={isChosen}
-      onPress={() => tick([device], !isChosen)}
-    />
-  );
+  return <CheckRow {...row} chosen={isChosen} onPress={() => tick([device], !isChosen)} />;
 });
 
 interface LampPickerProps {

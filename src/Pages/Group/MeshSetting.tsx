@@ -79,14 +79,9 @@ export function MeshSetting({ navigation, route }: PageProps<"MeshSetting">): Re
     >
       <PageList data={lamps} renderItem={renderLamp}>
         <ButtonPair
-          first={{
-            label: "Add lamps",
-            icon: "plus",
-            onPress: () => navigation.navigate("AddMembers", { groupId }),
-          }}
+          first={{ label: "Add lamps", onPress: () => navigation.navigate("AddMembers", { groupId }) }}
           second={{
             label: "Move lamps",
-            icon: "arrow-right",
             disabled: members.length === 0,
             onPress: () => navigation.navigate("MoveLamps", { groupId }),
           }}

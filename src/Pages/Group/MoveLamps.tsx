@@ -34,15 +34,15 @@ export function MoveLamps({ navigation, route }: PageProps<"MoveLamps">): ReactE
   const picking = useLampPicking(members);
   const [place, setPlace] = useState<{ id: string; name: string }>();
   const [newName, setNewName] = useState("");
-  const [nameError, setNameError] = useState<string>();
+  const [submitted, setSubmitted] = useState(false);
+  const problem = place === NEW_GROUP ? groupNameProblem(site, newName) : undefined;
+  const nameError = submitted ? problem : undefined;
   const places = [NEW_GROUP, ...orderedGroups(site).filter(({ id }) => id !== groupId), NO_GROUP];
   const lamps = [...picking.chosen];
 
   const moveLamps = useAction(async () => {
-    if (!place) return;
-    const problem = place === NEW_GROUP ? groupNameProblem(store.site, newName) : undefined;
-    setNameError(problem);
-    if (problem) return;
+    setSubmitted(problem !== undefined);
+    if (!place || problem) return;
     Keyboard.dismiss();
     const destination: Destination =
       place === NEW_GROUP ? { newName, modelId: groupId } : place === NO_GROUP ? null : { id: place.id };
@@ -96,10 +96,7 @@ export function MoveLamps({ navigation, route }: PageProps<"MoveLamps">): ReactE
                   returnKeyType="done"
                   value={newName}
                   invalid={nameError !== undefined}
-                  onChangeText={(text) => {
-                    setNewName(text);
-                    setNameError(undefined);
-                  }}
+                  onChangeText={setNewName}
                 />
               ) : (
                 <Hint>{outcome}</Hint>

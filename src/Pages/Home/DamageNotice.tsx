@@ -7,7 +7,6 @@ import { phoneNotesOf } from "../../Lamps/Site";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useSite } from "../../Providers/EngineState";
 import type { StoredPart } from "../../Storage/StoredTables";
-import type { Navigator } from "../Routes";
 import { SaveCopy } from "./UnreadableData";
 
 const HISTORY_NAMES: Partial<Record<StoredPart, string>> = {
@@ -31,7 +30,7 @@ const CONFIGURATION_NAMES: Partial<Record<StoredPart, string>> = {
 };
 
 /** Stays on Home, across restarts, until the user has taken note. */
-export function DamageNotice({ navigation }: { navigation: Navigator }): ReactElement | undefined {
+export function DamageNotice(): ReactElement | undefined {
   const { siteActions, shareStoredData } = useEngine();
   const parts = phoneNotesOf(useSite()).damagedParts;
   const dismiss = useAction(() => siteActions.dismissDamage());
@@ -51,9 +50,6 @@ export function DamageNotice({ navigation }: { navigation: Navigator }): ReactEl
       text={`Lost in part or whole: ${lost}. ${advice}`}
     >
       <Button label="Continue" onPress={dismiss} />
-      {costsConfiguration && (
-        <Button look="link" label="Go to import" onPress={() => navigation.navigate("Settings")} />
-      )}
       <SaveCopy look="link" saveCopy={shareStoredData} />
     </Notice>
   );

@@ -36,13 +36,6 @@ function section(title: string, items: Item[]): Item[] {
   return items.length > 0 ? [title, ...items] : [];
 }
 
-function byGroupId(lamps: LampSummary[]): Map<string | null, LampSummary[]> {
-  const grouped = new Map<string | null, LampSummary[]>();
-  for (const lamp of lamps)
-    if (!grouped.get(lamp.device.groupId)?.push(lamp)) grouped.set(lamp.device.groupId, [lamp]);
-  return grouped;
-}
-
 export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const palette = usePalette();
   const site = useSite();
@@ -53,7 +46,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   const run = useRunFor(WHOLE_SITE, ["update", "check"]);
   const [typed, setTyped] = useState("");
   const isSearching = typed.trim() !== "";
-  const members = useMemo(() => byGroupId(lamps), [lamps]);
+  const lampsIn = (id: string | null): LampSummary[] => lamps.filter(({ device }) => device.groupId === id);
   const findLamps = useMemo(() => {
     const summaries = new Map(lamps.map((lamp) => [lamp.device, lamp]));
     const search = createLampSearch([...summaries.keys()]);
@@ -61,7 +54,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
   }, [lamps]);
   const items = isSearching
     ? [...section("Groups", findGroups(orderedGroups(site), typed)), ...section("Lamps", findLamps(typed))]
-    : [...section("Groups", orderedGroups(site)), ...section("Ungrouped lamps", members.get(null) ?? [])];
+    : [...section("Groups", orderedGroups(site)), ...section("Ungrouped lamps", lampsIn(null))];
 
   const openLamp = useOpenLamp("Home");
   const openScan = (): void => {
@@ -90,7 +83,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       <GroupRow
         site={site}
         group={item}
-        lamps={members.get(item.id) ?? []}
+        lamps={lampsIn(item.id)}
         isInRound={walks.round !== undefined}
         onPress={() => navigation.navigate("GroupDetail", { groupId: item.id })}
       />
@@ -138,7 +131,7 @@ export function Home({ navigation }: PageProps<"Home">): ReactElement {
       }
     >
       <PageList data={items} keyExtractor={keyOf} renderItem={renderItem}>
-        <DamageNotice navigation={navigation} />
+        <DamageNotice />
         {isSearching && items.length === 0 && (
           <Hint centred>No group or lamp has that in its name or id.</Hint>
         )}

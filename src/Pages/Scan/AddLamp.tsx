@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import type { Found } from "../../Commands/LampResult";
 import { isRunning, resultOf } from "../../Commands/Run";
 import { Button, ButtonPair } from "../../Components/Buttons";
-import { Field, FieldError } from "../../Components/Field";
+import { Field } from "../../Components/Field";
 import { Card, HorizontalStack, VerticalStack } from "../../Components/Layout";
 import { Page, PageScroll } from "../../Components/Page";
 import { AddRow } from "../../Components/Rows";
@@ -35,7 +35,9 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
   const [typedName, setName] = useState<string>();
   const name = typedName ?? suggested;
   const [newName, setNewName] = useState<string>();
-  const [errors, setErrors] = useState<{ name?: string; group?: string; save?: string }>({});
+  const [submitted, setSubmitted] = useState(false);
+  const nameError = name.trim() ? lampNameProblem(name) : undefined;
+  const groupError = newName === undefined ? undefined : groupNameProblem(siteAtFirst, newName);
   const leave = useLeaveGuard(name !== suggested || Boolean(newName));
 
   const inspect = (): number => lampActions.inspect(hwId);
@@ -55,20 +57,13 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
       navigation.replace("LampControl", { target: groupTarget(group.id), back: "Scan" });
     else navigation.goBack();
   };
-  const save = useAction(
-    async (goOn: (device: Device) => void) => {
-      const problems = {
-        name: name.trim() ? lampNameProblem(name) : undefined,
-        group: newName === undefined ? undefined : groupNameProblem(store.site, newName),
-      };
-      setErrors(problems);
-      if (!inspected || problems.name || problems.group) return;
-      const group = newName !== undefined ? { newName } : groupId === null ? null : { id: groupId };
-      const device = await siteActions.bind({ ...inspected, hwId, name: name.trim() || suggested, group });
-      leave(() => goOn(device));
-    },
-    (message) => setErrors({ save: message }),
-  );
+  const save = useAction(async (goOn: (device: Device) => void) => {
+    setSubmitted(true);
+    if (!inspected || nameError || groupError) return;
+    const group = newName !== undefined ? { newName } : groupId === null ? null : { id: groupId };
+    const device = await siteActions.bind({ ...inspected, hwId, name: name.trim() || suggested, group });
+    leave(() => goOn(device));
+  });
 
   return (
     <Page
@@ -76,24 +71,15 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
       title="Add lamp"
       shownRunId={run?.id}
       footer={
-        <>
-          {errors.save !== undefined && <FieldError>{errors.save}</FieldError>}
-          <ButtonPair
-            first={{
-              icon: "check",
-              label: "Save",
-              disabled: !inspected,
-              onPress: () => save(() => navigation.popToTop()),
-            }}
-            second={{
-              look: "main",
-              icon: "arrow-right",
-              label: "Save and next",
-              disabled: !inspected,
-              onPress: () => save(goOnToNextPole),
-            }}
-          />
-        </>
+        <ButtonPair
+          first={{ label: "Save", disabled: !inspected, onPress: () => save(() => navigation.popToTop()) }}
+          second={{
+            look: "main",
+            label: "Save and next",
+            disabled: !inspected,
+            onPress: () => save(goOnToNextPole),
+          }}
+        />
       }
     >
       <PageScroll>
@@ -123,12 +109,9 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
           label="Name"
           value={name}
           placeholder={suggested}
-          error={errors.name}
+          error={nameError}
           warning={newName === undefined ? lampNameWarning(store.site, name, groupId) : undefined}
-          onChangeText={(typed) => {
-            setName(typed);
-            setErrors({ group: errors.group });
-          }}
+          onChangeText={setName}
         />
         <ThemedText kind="section">Group</ThemedText>
         {newName === undefined ? (
@@ -138,11 +121,8 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
             label="Group name"
             autoFocus
             value={newName}
-            error={errors.group}
-            onChangeText={(typed) => {
-              setNewName(typed);
-              setErrors({ name: errors.name });
-            }}
+            error={submitted ? groupError : undefined}
+            onChangeText={setNewName}
           />
         )}
         <GroupChoices
@@ -150,7 +130,6 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
           onChoose={(id) => {
             setGroupId(id);
             setNewName(undefined);
-            setErrors({ name: errors.name });
           }}
         />
       </PageScroll>

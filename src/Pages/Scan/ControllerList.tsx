@@ -165,15 +165,9 @@ export function ControllerList({ back, title, hint, footnote, ...choices }: List
           {footnote}
           {nearest && <Hint centred>{`Nearest: ${nearest.name}, which is added already`}</Hint>}
           <ButtonPair
-            first={{
-              look: searching ? "plain" : "main",
-              icon: "refresh",
-              label: "Scan again",
-              onPress: scanAgain,
-            }}
+            first={{ look: searching ? "plain" : "main", label: "Scan again", onPress: scanAgain }}
             second={{
               look: searching ? "main" : "plain",
-              icon: "star",
               label: "Use strongest",
               disabled: strongestHwId === undefined,
               onPress: () => strongestHwId && choices.onChooseNew(strongestHwId),

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { Button, ButtonPair } from "../../Components/Buttons";
 import { Dialog } from "../../Components/Dialog";
-import { ChoiceRow } from "../../Components/Rows";
+import { CheckRow } from "../../Components/Rows";
 import type { ImportAnswers } from "../../Transfer/ImportFile";
 import { hasRemovals, type ImportPlan, type Match } from "../../Transfer/ImportPlan";
 import type { ConflictAnswer } from "../../Transfer/MergeChoices";
@@ -80,13 +80,7 @@ export function ConflictDialog({ plan, onDecided, onCancel }: ConflictDialogProp
         ))}
       {offersNewer && <Button look="main" label="Take the newer of all" onPress={takeNewer} />}
       {open.length > 1 && (
-        <ChoiceRow
-          role="checkbox"
-          filled={false}
-          label="Apply to all"
-          chosen={forAll}
-          onPress={() => setForAll(!forAll)}
-        />
+        <CheckRow label="Apply to all" chosen={forAll} onPress={() => setForAll(!forAll)} />
       )}
       <ButtonPair
         first={{

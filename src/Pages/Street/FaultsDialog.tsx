@@ -1,12 +1,16 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { Button, IconButton } from "../../Components/Buttons";
+import { Button } from "../../Components/Buttons";
 import { Dialog } from "../../Components/Dialog";
-import { HorizontalStack, VerticalStack } from "../../Components/Layout";
-import { ActionRow, ChoiceRow } from "../../Components/Rows";
-import { ThemedText, Hint } from "../../Components/ThemedText";
-import { FAULTS, FLAT_BATTERY_V, type Fault, type LampMemory } from "../../Simulator/SimulatedLamp";
+import { ActionRow, CheckRow } from "../../Components/Rows";
+import {
+  FAULTS,
+  FLAT_BATTERY_V,
+  type Fault,
+  type LampMemory,
+  type SimulatedLamp,
+} from "../../Simulator/SimulatedLamp";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
 
 const FAULT_NAMES: Record<Fault, string> = {
@@ -19,8 +23,6 @@ const FAULT_NAMES: Record<Fault, string> = {
   forget: "Acknowledges and keeps nothing",
 };
 
-const CHARGED_BATTERY_V = 12.6;
-
 function describeMemory({ mode, powerMode, meshAddress }: LampMemory): string {
   const held = [
     mode && `${mode} schedule`,
@@ -30,113 +32,78 @@ function describeMemory({ mode, powerMode, meshAddress }: LampMemory): string {
   return `Holds ${held.filter(Boolean).join(", ") || "nothing"}`;
 }
 
-function Switch({ label, on, onFlip }: { label: string; on: boolean; onFlip: () => void }): ReactElement {
-  return <ChoiceRow role="checkbox" label={label} chosen={on} filled={false} onPress={onFlip} />;
+/** Each with the setup of a sound lamp, and of a faulty one. */
+const LAMP_SWITCHES = [
+  ["Switched on", "reachable", true, false],
+  ["Draws current", "zeroCurrent", false, true],
+  ["Battery charged", "batteryV", 12.6, FLAT_BATTERY_V],
+  ["Battery holds when lit", "loadedBatteryV", null, FLAT_BATTERY_V],
+] as const;
+
+const PHONE_SWITCHES = [
+  ["Bluetooth on", "bluetooth", "on", "off"],
+  ["Bluetooth allowed", "permission", "granted", "denied"],
+] as const;
+
+const STRANGERS_TIME = [{ startMinute: 20 * 60, durationMin: 240, brightness: 40 }];
+
+function LampFaults({ street, lamp }: { street: Street; lamp: SimulatedLamp }): ReactElement {
+  const { hwId, fault } = lamp;
+  return (
+    <>
+      {LAMP_SWITCHES.map(([label, field, on, off]) => (
+        <CheckRow
+          key={field}
+          label={label}
+          chosen={lamp[field] !== off}
+          onPress={() => street.set(hwId, { [field]: lamp[field] === off ? on : off })}
+        />
+      ))}
+      <ActionRow
+        label="Factory reset"
+        detail={describeMemory(lamp.memory)}
+        onPress={() => street.reset(hwId)}
+      />
+      <ActionRow
+        label="Change from another phone"
+        onPress={() => street.alter(hwId, { mode: "time", time: STRANGERS_TIME, powerMode: "low" })}
+      />
+      <ActionRow
+        isRepeatable
+        label="Radio fault"
+        detail={fault ? FAULT_NAMES[fault] : "None"}
+        onPress={() => street.set(hwId, { fault: FAULTS[fault ? FAULTS.indexOf(fault) + 1 : 0] ?? null })}
+      />
+    </>
+  );
 }
 
+/** For the phone, and for the lamp at which it stands. */
 export function FaultsDialog({ street, onClose }: { street: Street; onClose: () => void }): ReactElement {
-  const lamps = [...street.lamps.values()];
-  const { bluetooth, permission, positionM } = street.phone;
-  const [place, setPlace] = useState(Math.min(lamps.length - 1, Math.round(positionM / POLE_GAP_M)));
-  const lamp = lamps[place];
+  const { phone, poles } = street;
+  const [place, setPlace] = useState(Math.min(poles.length - 1, Math.round(phone.positionM / POLE_GAP_M)));
+  const lamp = poles[place];
   return (
     <Dialog title="Faults" onClose={onClose}>
       <View>
         {lamp && (
-          <>
-            <HorizontalStack>
-              <IconButton
-                icon="chevron-left"
-                isRepeatable
-                label="Previous lamp"
-                disabled={place === 0}
-                onPress={() => setPlace(place - 1)}
-              />
-              <VerticalStack>
-                <ThemedText kind="row" centred>
-                  {lamp.isSpare ? "Spare controller" : `Lamp at pole ${place + 1}`}
-                </ThemedText>
-                <Hint centred>{lamp.hwId + (street.lamp(lamp.hwId).lit ? ", lit" : "")}</Hint>
-              </VerticalStack>
-              <IconButton
-                icon="chevron-right"
-                isRepeatable
-                label="Next lamp"
-                disabled={place === lamps.length - 1}
-                onPress={() => setPlace(place + 1)}
-              />
-            </HorizontalStack>
-            <Switch
-              label="Switched on"
-              on={lamp.reachable}
-              onFlip={() => street.set(lamp.hwId, { reachable: !lamp.reachable })}
-            />
-            <Switch
-              label="Draws current"
-              on={!lamp.zeroCurrent}
-              onFlip={() => street.set(lamp.hwId, { zeroCurrent: !lamp.zeroCurrent })}
-            />
-            <Switch
-              label="Battery charged"
-              on={lamp.batteryV > FLAT_BATTERY_V}
-              onFlip={() =>
-                street.set(lamp.hwId, {
-                  batteryV: lamp.batteryV > FLAT_BATTERY_V ? FLAT_BATTERY_V : CHARGED_BATTERY_V,
-                })
-              }
-            />
-            <Switch
-              label="Battery sags when lit"
-              on={lamp.loadedBatteryV !== null}
-              onFlip={() =>
-                street.set(lamp.hwId, {
-                  loadedBatteryV: lamp.loadedBatteryV === null ? FLAT_BATTERY_V : null,
-                })
-              }
-            />
-            <ActionRow
-              label="Factory reset"
-              detail={describeMemory(lamp.memory)}
-              endIcon="backup-restore"
-              onPress={() => street.reset(lamp.hwId)}
-            />
-            <ActionRow
-              label="Change from another phone"
-              endIcon="cellphone-wireless"
-              onPress={() =>
-                street.alter(lamp.hwId, {
-                  mode: "time",
-                  time: [{ startMinute: 20 * 60, durationMin: 240, brightness: 40 }],
-                  powerMode: "low",
-                })
-              }
-            />
-            <ActionRow
-              isRepeatable
-              label="Radio fault"
-              detail={lamp.fault ? FAULT_NAMES[lamp.fault] : "None"}
-              endIcon="sync"
-              onPress={() =>
-                street.set(lamp.hwId, {
-                  fault: FAULTS[lamp.fault ? FAULTS.indexOf(lamp.fault) + 1 : 0] ?? null,
-                })
-              }
-            />
-          </>
+          <ActionRow
+            isRepeatable
+            label={`Lamp at pole ${place + 1}`}
+            detail={lamp.hwId + (street.lamp(lamp.hwId).lit ? ", lit" : "")}
+            endIcon="skip-next"
+            onPress={() => setPlace((place + 1) % poles.length)}
+          />
         )}
-        <ThemedText kind="row" centred>
-          This phone
-        </ThemedText>
-        <Switch
-          label="Bluetooth on"
-          on={bluetooth === "on"}
-          onFlip={() => street.setPhone({ bluetooth: bluetooth === "on" ? "off" : "on" })}
-        />
-        <Switch
-          label="Bluetooth allowed"
-          on={permission === "granted"}
-          onFlip={() => street.setPhone({ permission: permission === "granted" ? "denied" : "granted" })}
-        />
+        {lamp && <LampFaults street={street} lamp={lamp} />}
+        {PHONE_SWITCHES.map(([label, field, on, off]) => (
+          <CheckRow
+            key={field}
+            label={label}
+            chosen={phone[field] === on}
+            onPress={() => street.setPhone({ [field]: phone[field] === on ? off : on })}
+          />
+        ))}
       </View>
       <Button look="main" label="Done" onPress={onClose} />
     </Dialog>

@@ -10,8 +10,9 @@ import { PressableSurface } from "../../Components/PressableSurface";
 import { Icon, ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import { SIZE, usePalette } from "../../Providers/Theme";
+import { addAllLamps } from "../../Simulator/DemoStreet";
 import { POLE_GAP_M, type Street } from "../../Simulator/Street";
-import { streetAsFile } from "../../Simulator/StreetAsFile";
+import { SiteStore } from "../../Storage/SiteStore";
 import { FaultsDialog } from "./FaultsDialog";
 
 interface StreetPanelProps {
@@ -19,18 +20,9 @@ interface StreetPanelProps {
   engine: Engine | undefined;
 }
 
-/** Spares a newcomer a dozen bindings: it imports the street, dead lamp and all, into an empty app. */
-function AddAllLamps({
-  street,
-  engine: { store, fileActions },
-}: {
-  street: Street;
-  engine: Engine;
-}): ReactElement | null {
+function AddAllLamps({ street, store }: { street: Street; store: SiteStore }): ReactElement | null {
   const isEmpty = useStore(store.state, ({ devices }) => devices.size === 0);
-  const addAll = useAction(() =>
-    fileActions.applyImport(fileActions.planImport(streetAsFile(street)), { conflicts: new Map() }),
-  );
+  const addAll = useAction(() => store.change((draft) => addAllLamps(draft, street)));
   return isEmpty ? <Button look="link" icon="playlist-plus" label="Add all lamps" onPress={addAll} /> : null;
 }
 
@@ -72,7 +64,7 @@ function Road({ street, engine }: StreetPanelProps): ReactElement {
         <Hint>{`At pole ${Math.round(positionM / POLE_GAP_M) + 1}, ${heard} of ${lamps.length} in range`}</Hint>
         <Button look="link" label="Faults" onPress={() => setShowFaults(true)} />
       </HorizontalStack>
-      {engine && <AddAllLamps street={street} engine={engine} />}
+      {engine && <AddAllLamps street={street} store={engine.store} />}
       {showFaults && <FaultsDialog street={street} onClose={() => setShowFaults(false)} />}
     </View>
   );

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
 import { Page, PageList } from "../../Components/Page";
-import { ChoiceRow } from "../../Components/Rows";
+import { CheckRow } from "../../Components/Rows";
 import { ThemedText, Hint } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import type { Device } from "../../Lamps/Records";
@@ -51,9 +51,7 @@ export function FinishRound({ navigation, route }: PageProps<"FinishRound">): Re
   const renderLamp = ({ item: device }: { item: Device }): ReactElement => {
     const isChecked = !uncheckedIds.has(device.id);
     return (
-      <ChoiceRow
-        role="checkbox"
-        filled={false}
+      <CheckRow
         label={labelOf(device) + (isChecked ? ": checked now" : "")}
         detail={target.kind === "site" ? groupOf(site, device)?.name : undefined}
         chosen={tickedIds.has(device.id) && !isChecked}

@@ -18,31 +18,20 @@ interface WalkHandlers {
 /** An update or a check asks first if it would have to overwrite lamps that cannot say what they hold. */
 export function useWalkActions(): WalkHandlers {
   const { walkActions, lampActions, fileActions } = useEngine();
-  const mayGoAhead = async (targets: Target[], purpose: "update" | "check"): Promise<boolean> => {
+  const goAhead = useAction(async (targets: Target[], purpose: "update" | "check", start: () => unknown) => {
     const lamps = walkActions.lampsThatCannotBeRead(targets, purpose);
-    if (lamps.length === 0) return true;
-    const text = `${someNames(sortByName(lamps))} cannot report ${lamps.length === 1 ? "its" : "their"} settings, so the app can only send them again. Changes made elsewhere will be replaced.`;
-    if (!(await askYesOrNo({ title: "Send the settings again?", text, yes: "Send again" }))) return false;
-    await walkActions.allowSendingAgain(lamps);
-    return true;
-  };
+    if (lamps.length > 0) {
+      const text = `${someNames(sortByName(lamps))} cannot report ${lamps.length === 1 ? "its" : "their"} settings, so the app can only send them again. Changes made elsewhere will be replaced.`;
+      if (!(await askYesOrNo({ title: "Send the settings again?", text, yes: "Send again" }))) return;
+      await walkActions.allowSendingAgain(lamps);
+    }
+    await start();
+  });
   return {
-    updateAsIWalk: useAction(
-      async (targets: Target[]) =>
-        (await mayGoAhead(targets, "update")) && walkActions.updateAsIWalk(targets),
-    ),
-    checkAsIWalk: useAction(
-      async (target: GroupOrSite) =>
-        (await mayGoAhead([target], "check")) && walkActions.checkAsIWalk(target),
-    ),
-    updateThisLamp: useAction(
-      async (deviceId: string) =>
-        (await mayGoAhead([lampTarget(deviceId)], "update")) && lampActions.update(deviceId),
-    ),
-    checkThisPole: useAction(
-      async (deviceId: string) =>
-        (await mayGoAhead([lampTarget(deviceId)], "check")) && lampActions.check(deviceId),
-    ),
+    updateAsIWalk: (targets) => goAhead(targets, "update", () => walkActions.updateAsIWalk(targets)),
+    checkAsIWalk: (target) => goAhead([target], "check", () => walkActions.checkAsIWalk(target)),
+    updateThisLamp: (id) => goAhead([lampTarget(id)], "update", () => lampActions.update(id)),
+    checkThisPole: (id) => goAhead([lampTarget(id)], "check", () => lampActions.check(id)),
     shareReport: useAction(async (target: GroupOrSite) => {
       // A phone compresses the workbook in JavaScript, which holds the screen still for seconds.
       showToast({ icon: "file-table-outline", tone: "accent", title: "Making the report…" });
