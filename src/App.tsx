@@ -6,7 +6,7 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
@@ -18,14 +18,14 @@ import { Toasts } from "./Components/Toasts";
 import { Navigation } from "./Navigation";
 import { UnreadableData } from "./Pages/Home/UnreadableData";
 import { EngineProvider } from "./Providers/EngineProvider";
-import { PaletteProvider, usePalette } from "./Providers/Theme";
+import { NIGHT_PALETTE, DAY_PALETTE, PaletteContext } from "./Providers/Theme";
 
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { IBMPlexSans_400Regular, IBMPlexSans_500Medium, IBMPlexSans_700Bold, MaterialDesignIcons };
 
-function Shell(): ReactElement | null {
-  const palette = usePalette();
+export function App(): ReactElement | null {
+  const palette = useColorScheme() === "dark" ? NIGHT_PALETTE : DAY_PALETTE;
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const startup = useStartup();
   const ready = startup !== undefined && (fontsLoaded || fontError !== null);
@@ -36,38 +36,32 @@ function Shell(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={[styles.fill, { backgroundColor: palette.page }]}>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <SafeAreaView style={styles.fill}>
-            {startup.Banner && <startup.Banner engine={"engine" in startup ? startup.engine : undefined} />}
-            {"engine" in startup ? (
-              <EngineProvider engine={startup.engine}>
-                <Navigation />
-                <ConfirmHost />
-                <OverlayHost />
-              </EngineProvider>
-            ) : (
-              <>
-                <UnreadableData {...startup.failure} />
-                <OverlayHost />
-              </>
-            )}
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-        <Toasts />
-        <DoubleTapGuard />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
-}
-
-export function App(): ReactElement {
-  return (
-    <PaletteProvider>
-      <Shell />
-    </PaletteProvider>
+    <PaletteContext value={palette}>
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: palette.page }]}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <SafeAreaView style={styles.fill}>
+              {startup.Banner && <startup.Banner engine={"engine" in startup ? startup.engine : undefined} />}
+              {"engine" in startup ? (
+                <EngineProvider engine={startup.engine}>
+                  <Navigation />
+                  <ConfirmHost />
+                  <OverlayHost />
+                </EngineProvider>
+              ) : (
+                <>
+                  <UnreadableData {...startup.failure} />
+                  <OverlayHost />
+                </>
+              )}
+            </SafeAreaView>
+          </KeyboardAvoidingView>
+          <Toasts />
+          <DoubleTapGuard />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </PaletteContext>
   );
 }
 

@@ -111,10 +111,6 @@ export function failureOf(progress: LampProgress | undefined): Failure | undefin
   return result?.status === "ok" ? undefined : result;
 }
 
-export function hasFailures(run: Run): boolean {
-  return [...run.lamps.values()].some(failureOf);
-}
-
 export function isForOneLamp({ targets }: Run): boolean {
   return targets.every(({ kind }) => kind === "lamp" || kind === "controller");
 }

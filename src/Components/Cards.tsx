@@ -9,20 +9,15 @@ import { useAnnouncement } from "./useAnnouncement";
 
 export type Fact = [label: string, value: string, tone?: Tone];
 
-export function FactCard({
-  title,
-  facts,
-  greyed,
-}: {
-  title?: string;
-  facts: Fact[];
-  greyed?: boolean;
-}): ReactElement {
+type FactCardProps = { title?: string; facts: (Fact | false)[]; greyed?: boolean };
+
+export function FactCard({ title, facts, greyed }: FactCardProps): ReactElement {
+  const shown = facts.filter((fact) => fact !== false);
   return (
     <View style={styles.titled}>
       {title !== undefined && <ThemedText kind="section">{title}</ThemedText>}
       <Card>
-        {facts.map(([label, value, tone]) => (
+        {shown.map(([label, value, tone]) => (
           <HorizontalStack key={label} wrap spread accessible>
             <ThemedText kind="row" tone="faint">
               {label}
@@ -84,19 +79,8 @@ export function Notice({
   );
 }
 
-export function ProgressBar({ done, total }: { done: number; total: number }): ReactElement {
-  const palette = usePalette();
-  return (
-    <View style={[styles.track, { backgroundColor: palette.inset }]}>
-      <View style={{ flex: done, backgroundColor: palette.lamplight }} />
-      <View style={{ flex: total - done }} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   titled: { gap: 6 },
   status: { alignSelf: "center", paddingHorizontal: 22, maxWidth: "100%" },
   notice: { borderLeftWidth: 5 },
-  track: { flexDirection: "row", height: 6, borderRadius: 3, overflow: "hidden" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
-import { SIZE, TYPE, usePalette } from "../Providers/Theme";
+import { SIZE, TYPE, usePalette, type Tone } from "../Providers/Theme";
 import { ThemedText, Hint } from "./ThemedText";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -15,13 +15,7 @@ interface FieldProps extends Omit<TextInputProps, "style"> {
   invalid?: boolean;
 }
 
-export function FieldError({
-  children,
-  tone = "bad",
-}: {
-  children: string;
-  tone?: "bad" | "amber";
-}): ReactElement {
+export function FieldError({ children, tone = "bad" }: { children: string; tone?: Tone }): ReactElement {
   useAnnouncement(children);
   return (
     <ThemedText kind="label" tone={tone} role="alert">

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { Finding } from "../Lamps/LampHealth";
 import type { LampSummary } from "../Lamps/LampSummary";
 import { useEngine } from "../Providers/EngineProvider";
-import { dateTime } from "../Wording/Phrases";
+import { dayWithYear } from "../Wording/Phrases";
 import { describeFinding } from "../Wording/StatusText";
 import { Notice } from "./Cards";
 import { FINDING_ICONS, StatusLabel } from "./StatusLabels";
@@ -17,7 +17,7 @@ export function Findings({ lamp: { device, findings } }: { lamp: LampSummary }):
       tone={finding.kind === "notCheckedYet" ? "amber" : "bad"}
       icon={FINDING_ICONS[finding.kind]}
       word={describeFinding(site, device, finding)}
-      detail={dateTime(finding.foundAt)}
+      detail={dayWithYear(finding.foundAt)}
     />
   ));
 }

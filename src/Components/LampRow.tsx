@@ -19,12 +19,15 @@ interface LampRowProps {
   headline: ReactNode;
   /** Its part in the run that the page shows. */
   progress?: LampProgress;
+  /** Stands beside that. */
+  lastLabel?: ReactNode;
   onPress: () => void;
   children?: ReactNode;
 }
 
 /** A row that opens a lamp. */
-export function LampRow({ testID, name, headline, progress, onPress, children }: LampRowProps): ReactElement {
+export function LampRow(props: LampRowProps): ReactElement {
+  const { testID, name, headline, progress, lastLabel, onPress, children } = props;
   return (
     <View testID={testID}>
       <Row onPress={onPress}>
@@ -34,7 +37,12 @@ export function LampRow({ testID, name, headline, progress, onPress, children }:
             {headline}
           </HorizontalStack>
           {children}
-          {progress && <LampProgressRow progress={progress} />}
+          {(progress ?? lastLabel) && (
+            <HorizontalStack wrap spread>
+              {lastLabel}
+              {progress && <LampProgressRow progress={progress} />}
+            </HorizontalStack>
+          )}
         </VerticalStack>
       </Row>
     </View>
@@ -61,9 +69,9 @@ export const LampStatusRow = memo(function LampStatusRow({
     <LampRow
       {...row}
       headline={isFaulty ? <Findings lamp={lamp} /> : status}
+      lastLabel={isFaulty && status}
       onPress={() => onOpen(lamp.device.id)}
     >
-      {isFaulty && status}
       <Hint>{explainStatus(store, lamp, failureOf(row.progress)?.reason)}</Hint>
       <Hint>{detail}</Hint>
     </LampRow>

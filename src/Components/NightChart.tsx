@@ -11,9 +11,8 @@ import { describeValue } from "../Wording/ScheduleText";
 import { useTextColour } from "./ThemedText";
 
 const TOP = 17;
-const SIZES = { full: { floor: 72, height: 92 }, small: { floor: 39, height: 40 } };
-/** Pale under a line, so that a row's bar is not taken for a button. */
-const SMALL_BAR_OPACITY = 0.3;
+/** A row's bar is pale, so that it is not taken for a button. */
+const SIZES = { full: { floor: 72, height: 92, opacity: 1 }, small: { floor: 31, height: 32, opacity: 0.5 } };
 /** Nobody knows how long the night is, so a Photo schedule gets a token gap before the morning. */
 const UNLIT_SHARE = 0.18;
 const LABEL_WIDTH_PERCENT = 14;
@@ -66,9 +65,8 @@ export const NightChart = memo(function NightChart({
   schedule,
   size = "full",
 }: NightChartProps): ReactElement {
-  const { floor, height: chartHeight } = SIZES[size];
+  const { floor, height: chartHeight, opacity } = SIZES[size];
   const [textColour, faintColour] = [useTextColour("text"), useTextColour("faint")];
-  const accentColour = useTextColour("accent");
   const palette = usePalette();
   const bars = barsOf(schedule);
   return (
@@ -84,13 +82,10 @@ export const NightChart = memo(function NightChart({
                 y={floor - height}
                 width={barWidth}
                 height={height}
-                rx={size === "full" ? 3 : 0}
+                rx={3}
                 fill={palette.lamplight}
-                opacity={size === "full" ? 0.5 + brightness / 200 : SMALL_BAR_OPACITY}
+                opacity={opacity}
               />
-              {size === "small" && (
-                <Rect x={`${left}%`} y={floor - height - 1} width={barWidth} height={2} fill={accentColour} />
-              )}
               {width >= LABEL_WIDTH_PERCENT / 2 && (
                 <Text
                   x={`${Math.min(95, Math.max(6, left + width / 2))}%`}

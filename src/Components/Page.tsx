@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   gap: { height: SIZE.gap },
-  top: { gap: SIZE.gap, paddingBottom: SIZE.gap },
+  top: { gap: 9, paddingBottom: 9 },
   footer: { paddingHorizontal: SIZE.margin, paddingVertical: 8, gap: 6 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { type Target, WHOLE_SITE } from "../Lamps/Target";
@@ -12,8 +12,8 @@ import { PressableSurface } from "./PressableSurface";
 import { Icon, ThemedText, Hint } from "./ThemedText";
 
 const LONG_TITLE = 14;
-/** The Back button may have to cut a longer name short. */
-const LONG_NAME = 9;
+/** The Back button cuts short a name with more than one letter for so much of the window. */
+const WIDTH_PER_LETTER = 32;
 
 function RadioIndicator(): ReactElement | null {
   const status = useStore(useEngine().scan.status);
@@ -41,6 +41,8 @@ export interface PageHeaderProps {
 export function PageHeader({ title, target, back }: PageHeaderProps): ReactElement {
   const navigation = useNavigation();
   const name = useNameOf(target ?? WHOLE_SITE);
+  const { width, fontScale } = useWindowDimensions();
+  const isNamedByBack = (back ?? name) === name && name.length * fontScale * WIDTH_PER_LETTER <= width;
   return (
     <HorizontalStack style={styles.header}>
       <PressableSurface
@@ -62,7 +64,7 @@ export function PageHeader({ title, target, back }: PageHeaderProps): ReactEleme
         >
           {title}
         </ThemedText>
-        {target && ((back ?? name) !== name || name.length > LONG_NAME) && (
+        {target && !isNamedByBack && (
           <Hint numberOfLines={2} style={styles.title}>
             {name}
           </Hint>

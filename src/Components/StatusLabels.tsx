@@ -7,7 +7,7 @@ import type { LampSummary } from "../Lamps/LampSummary";
 import type { Mode, PowerMode, Schedule, TestResult } from "../Lamps/Records";
 import { usePalette, type Tone } from "../Providers/Theme";
 import { MODE_NAMES, POWER_MODE_NAMES, VERDICT_NAMES, dayWithYear } from "../Wording/Phrases";
-import { scheduleHours } from "../Wording/ScheduleText";
+import { eveningHours } from "../Wording/ScheduleText";
 import { HorizontalStack } from "./Layout";
 import { Icon, OnAccentContext, ThemedText, type IconName, Hint } from "./ThemedText";
 
@@ -106,7 +106,7 @@ export function ModeBadges({ schedule, powerMode, noSchedule, unsure }: ModeBadg
         <Badge
           icon={MODE_ICONS[schedule.mode]}
           word={MODE_NAMES[schedule.mode]}
-          detail={scheduleHours(schedule)}
+          detail={eveningHours(schedule)}
           unsure={Boolean(unsure?.schedule)}
         />
       ) : (

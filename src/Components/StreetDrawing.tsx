@@ -36,8 +36,8 @@ export function StreetDrawing({ lamps, unchecked }: StreetDrawingProps): ReactEl
       : isAllDone
         ? "done"
         : "open";
-    const x = WIDTH / 2 + (place + 0.6 - poles / 2) * gap;
-    paths.street += `M${x - 8} ${HEIGHT}V8a4 4 0 0 1 8 0v3`;
+    const x = WIDTH / 2 + (place + 0.7 - poles / 2) * gap;
+    paths.street += `M${x - gap * 0.4} ${HEIGHT}V16q0 -10 ${gap * 0.2} -10t${gap * 0.2} 5`;
     paths[state] += `M${x} 17${state === "toVisit" ? CROSS : CIRCLE}`;
   }
   return (

@@ -126,14 +126,9 @@ export function orderedGroups(site: Pick<Site, "groups">): Group[] {
   return [...site.groups.values()].sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1));
 }
 
-/** Newest first. */
-export function logOfLamp(site: Site, deviceId: string): LogEntry[] {
-  return [...site.commandLog.values()].filter((entry) => entry.deviceId === deviceId).reverse();
-}
-
-/** Newest first: all that its members got, and what other lamps got while they were members. */
-export function logOfGroup(site: Site, groupId: string): LogEntry[] {
-  return [...site.commandLog.values()]
-    .filter((entry) => entry.groupId === groupId || site.devices.get(entry.deviceId)?.groupId === groupId)
-    .reverse();
+/** Newest first. A group's has all that its members got, and what other lamps got while they were members. */
+export function logOf(site: Site, { kind, id }: Owner): LogEntry[] {
+  const isAbout = ({ deviceId, groupId }: LogEntry): boolean =>
+    kind === "lamp" ? deviceId === id : groupId === id || site.devices.get(deviceId)?.groupId === id;
+  return [...site.commandLog.values()].filter(isAbout).reverse();
 }

@@ -1,7 +1,7 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from "react";
-import { useColorScheme, type TextStyle } from "react-native";
+import { createContext, useContext } from "react";
+import type { TextStyle } from "react-native";
 
-const NIGHT = {
+export const NIGHT_PALETTE = {
   page: "#141414",
   card: "#262629",
   inset: "#2F2F32",
@@ -18,10 +18,10 @@ const NIGHT = {
   custom: "#93bdff",
 };
 
-type Palette = typeof NIGHT;
+type Palette = typeof NIGHT_PALETTE;
 
-const DAY: Palette = {
-  ...NIGHT,
+export const DAY_PALETTE: Palette = {
+  ...NIGHT_PALETTE,
   page: "#f1f1f1",
   card: "#ffffff",
   inset: "#e7e7e9",
@@ -39,12 +39,7 @@ const DAY: Palette = {
 /** The colours that text may have. Each passes WCAG AA on page, card and inset. */
 export type Tone = "text" | "faint" | "accent" | "good" | "amber" | "bad" | "custom";
 
-const PaletteContext = createContext(NIGHT);
-
-/** Follows the system's light or dark setting. */
-export function PaletteProvider({ children }: { children: ReactNode }): ReactElement {
-  return <PaletteContext value={useColorScheme() === "dark" ? NIGHT : DAY}>{children}</PaletteContext>;
-}
+export const PaletteContext = createContext(NIGHT_PALETTE);
 
 export function usePalette(): Palette {
   return useContext(PaletteContext);

@@ -9,13 +9,16 @@ export function segmentTitle(mode: Mode, index: number): string {
   return index < PHOTO_RUN_TIMES ? `Run time ${index + 1}` : "Morning lighting";
 }
 
-/** "18:00–06:00", or "8 h from dusk, 1 h before dawn" */
-export function scheduleHours(schedule: Schedule): string {
+/** "18:00–06:00", or "8 h from dusk" */
+export function eveningHours(schedule: Schedule): string {
   const total = totalMinutesOf(schedule);
-  if (schedule.mode === "time")
-    return `${timeOfDay(schedule.startMinute)}–${timeOfDay(schedule.startMinute + total)}`;
-  const morning = minutesOf(schedule.segments) - total;
-  return `${duration(total)} from dusk${morning > 0 ? `, ${duration(morning)} before dawn` : ""}`;
+  if (schedule.mode === "photo") return `${duration(total)} from dusk`;
+  return `${timeOfDay(schedule.startMinute)}–${timeOfDay(schedule.startMinute + total)}`;
+}
+
+export function scheduleHours(schedule: Schedule): string {
+  const morning = minutesOf(schedule.segments) - totalMinutesOf(schedule);
+  return eveningHours(schedule) + (morning > 0 ? `, ${duration(morning)} before dawn` : "");
 }
 
 /** "Low", or "Time 18:00–06:00 at 100%, 50%" */

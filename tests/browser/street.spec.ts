@@ -39,6 +39,30 @@ test("save once, see the lamps without scrolling, walk forty poles, and end at 4
   expect(user.complaints).toEqual([]);
 });
 
+test("after a partial write and with a pole to repair, a small phone has two whole lamps in view", async ({
+  page,
+}, info) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  const user = await Installer.arrive(page);
+  await openStreet(user, 12, true);
+  await user.setLamp(2, { zeroCurrent: true });
+  await user.tap("Check as I walk");
+  await expect(user.text("5 of 12 checked")).toBeVisible();
+  await user.tap("Finish", "Finish", "Lamp Control", "Photo", "Save");
+  await expect(user.byId("run-summary")).toHaveText("5 ok · 7 timeout");
+  await page.screenshot({ path: info.outputPath("group.png") });
+  await expect(user.byId("needs-visit")).toBeInViewport({ ratio: 1 });
+  for (const n of [2, 6]) await expect(user.byId(`member-${pole(n)}`)).toBeInViewport({ ratio: 1 });
+});
+
+test("the Power Mode sheet is still there after Cancel on its question", async ({ page }) => {
+  const user = await Installer.arrive(page);
+  await openStreet(user, 1, false);
+  await user.openMember(1);
+  await user.tap("Power Mode", "Low", "Back", "Power Mode", "High", "Cancel", "Intelligent", "Save anyway");
+  await expect.poll(async () => (await user.lamp(1)).powerMode).toBe("intelligent");
+});
+
 test("the list stays put when a write ends during a walk", async ({ page }) => {
   const user = await Installer.arrive(page);
   await openStreet(user, 20, true);

@@ -1,5 +1,5 @@
 import { MAX_GROUPS } from "../../src/Lamps/Limits";
-import { logOfGroup, orderedGroups } from "../../src/Lamps/Site";
+import { orderedGroups, logOf } from "../../src/Lamps/Site";
 import { meshIdOf } from "../../src/Protocol/StandIn/Requests";
 import { DEFAULTS, DUSK, EVENING, mac, range } from "../support/samples";
 import { World } from "../support/World";
@@ -38,7 +38,7 @@ describe("the mesh", () => {
         world.lamp(1).meshAddress,
         world.writesTo(1).includes("meshAdd"),
       ]).toEqual([null, null, false]);
-      expect(logOfGroup(world.site, world.group.id).map(({ command }) => command)).toContain("meshLeave");
+      expect(logOf(world.site, world.group).map(({ command }) => command)).toContain("meshLeave");
     },
   );
 

@@ -10,7 +10,7 @@ import { summarizeLamp } from "../../src/Lamps/LampSummary";
 import { meshAddressOf } from "../../src/Lamps/MeshAddress";
 import type { Schedule } from "../../src/Lamps/Records";
 import { roundOf } from "../../src/Lamps/Round";
-import { devicesByHwId, logOfLamp, notesOf, observationsOf } from "../../src/Lamps/Site";
+import { devicesByHwId, notesOf, observationsOf, logOf } from "../../src/Lamps/Site";
 import {
   groupTarget,
   lampTarget,
@@ -350,7 +350,7 @@ export class World {
   }
 
   log(n: number) {
-    return logOfLamp(this.site, this.device(n).id);
+    return logOf(this.site, this.alone(n));
   }
 
   forgetFrames() {

@@ -2,14 +2,7 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { OPERATIONS } from "../../Commands/Operations/OperationTable";
-import {
-  failureOf,
-  isForOneLamp,
-  isRunning,
-  unfinishedLamps,
-  type Run,
-  hasFailures,
-} from "../../Commands/Run";
+import { failureOf, isForOneLamp, isRunning, type Run } from "../../Commands/Run";
 import { summarizeRun } from "../../Commands/RunSummary";
 import type { Knowledge } from "../../Lamps/Choices";
 import { announce } from "../../Platform/ScreenReader";
@@ -20,7 +13,7 @@ import { useRuns } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import { nameOfTargets } from "../../Wording/Phrases";
 import { Button } from "../Buttons";
-import { ProgressBar, spokenNotice, type NoticeProps } from "../Cards";
+import { spokenNotice, type NoticeProps } from "../Cards";
 import { Card, HorizontalStack, VerticalStack } from "../Layout";
 import { OBSTACLE_TEXTS } from "../ObstacleNotice";
 import { ThemedText } from "../ThemedText";
@@ -31,7 +24,6 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
   const { queue } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
-  const progress = { done: run.lamps.size - unfinishedLamps(run).length, total: run.lamps.size };
   return (
     <Card style={[styles.bar, { borderColor: usePalette().lamplight }]}>
       <HorizontalStack>
@@ -43,7 +35,6 @@ function RunningBar({ run, others }: { run: Run; others: number }): ReactElement
           <ThemedText kind="detail" tone={obstacle ? "amber" : "faint"} numberOfLines={2}>
             {obstacle ? `Paused: ${OBSTACLE_TEXTS[obstacle].title}` : nameOfTargets(site, run.targets)}
           </ThemedText>
-          <ProgressBar {...progress} />
         </VerticalStack>
       </HorizontalStack>
     </Card>
@@ -61,7 +52,7 @@ function tellEnd(run: Run, known: Knowledge, isShown: boolean): void {
     title: `${nameOfTargets(known.site, run.targets)}: ${failure?.reason ?? outcome}`,
     text: failure && run.operation === "unbind" ? "It is still bound" : OPERATIONS[run.operation].title,
     ...(summary.counts.failed > 0 && { tone: "bad" }),
-    ...(!hasFailures(run) && { icon: "check", tone: "good" }),
+    ...(summary.counts.ok === run.lamps.size && { icon: "check", tone: "good" }),
   };
   const isNews = run.lamps.size > 1 || summary.retryHwIds.length > 0;
   if (isNews && !isShown) showToast(notice);

@@ -5,14 +5,10 @@ import { HorizontalStack } from "../Layout";
 import { RESULT_LABELS, StatusLabel } from "../StatusLabels";
 import { Hint } from "../ThemedText";
 
+type LampProgressRowProps = { progress: LampProgress; isWholeRun?: boolean };
+
 /** One lamp's part of a run, the same for every action. With `isWholeRun` it is the run's summary too. */
-export function LampProgressRow({
-  progress,
-  isWholeRun,
-}: {
-  progress: LampProgress;
-  isWholeRun?: boolean;
-}): ReactElement {
+export function LampProgressRow({ progress, isWholeRun }: LampProgressRowProps): ReactElement {
   const result = resultOf(progress);
   const label = RESULT_LABELS[result?.status ?? (progress.stage === "sending" ? "sending" : "pending")];
   // What a check has found stands beside it as a finding.

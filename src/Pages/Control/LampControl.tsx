@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
-import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
+import { Keyboard, type ScrollView } from "react-native";
 
 import { Button } from "../../Components/Buttons";
 import { FieldError } from "../../Components/Field";
@@ -15,9 +15,7 @@ import { MAX_NIGHT_MIN } from "../../Lamps/Limits";
 import { MODES, type Schedule } from "../../Lamps/Records";
 import { neverLights, totalMinutesOf } from "../../Lamps/Schedule";
 import { sameJson } from "../../Lamps/Values";
-import { useKeyboardShown } from "../../Platform/useKeyboardShown";
 import { useEngine } from "../../Providers/EngineProvider";
-import { SIZE } from "../../Providers/Theme";
 import { duration, MODE_NAMES } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
 import { AlsoApplyTo } from "./AlsoApplyTo";
@@ -25,9 +23,6 @@ import { askBeforeChoice } from "./askBeforeChoice";
 import { EarlierSchedules } from "./EarlierSchedules";
 import { ModeTabs } from "./ModeTabs";
 import { ScheduleEditor } from "./ScheduleEditor";
-
-/** From this window height the chart stays in view, unless the keyboard needs its room. */
-const PINNED_CHART_HEIGHT = 780;
 
 const BECOMES_CUSTOM = "Saving makes this lamp Custom: it stops following its group's schedule.";
 
@@ -40,8 +35,6 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
   const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);
   const [submitted, setSubmitted] = useState(false);
   const scroll = useRef<ScrollView>(null);
-  const { height, fontScale } = useWindowDimensions();
-  const isTyping = useKeyboardShown();
   const edited = MODES.filter((each) => !sameJson(forms[each], opening.forms[each]));
   const reading = readForm(forms[mode], store.context);
   const { schedule } = reading;
@@ -83,15 +76,6 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
   };
 
   const group = store.site.groups.get(target.id);
-  const pinned = !isTyping && height / fontScale >= PINNED_CHART_HEIGHT;
-  const overview = (
-    <View style={[styles.overview, pinned && styles.pinned]}>
-      <ModeTabs mode={mode} onChange={setMode} />
-      <Card style={styles.chart}>
-        <NightChart schedule={schedule} />
-      </Card>
-    </View>
-  );
   const problem = submitted ? reading.problem && `Not saved. ${reading.problem}` : reading.totalError;
   const total = `Total ${duration(totalMinutesOf(schedule))} of ${duration(MAX_NIGHT_MIN)}`;
 
@@ -100,7 +84,6 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
       target={target}
       back={back}
       title="Lamp Control"
-      header={pinned && overview}
       footer={
         <>
           {becomesCustom && (
@@ -120,7 +103,7 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
           )}
           <HorizontalStack wrap spread>
             <Button look="link" label="Discard" disabled={!isUnsaved} onPress={() => navigation.goBack()} />
-            <Button look="main" icon="check" label="Save" style={styles.save} onPress={save} />
+            <Button look="main" icon="check" label="Save" style={{ minWidth: 140 }} onPress={save} />
           </HorizontalStack>
         </>
       }
@@ -129,7 +112,10 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
         {group?.mode === null && (
           <Hint>{`${group.name} has no schedule yet. Its lamps, and each one that you add, get the one that you save here.`}</Hint>
         )}
-        {!pinned && overview}
+        <ModeTabs mode={mode} onChange={setMode} />
+        <Card>
+          <NightChart schedule={schedule} />
+        </Card>
         {target.kind === "group" && (
           <EarlierSchedules
             groupId={target.id}
@@ -157,10 +143,3 @@ export function LampControl({ navigation, route }: PageProps<"LampControl">): Re
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  overview: { gap: 8 },
-  pinned: { paddingHorizontal: SIZE.margin, paddingBottom: 8 },
-  chart: { paddingVertical: 6 },
-  save: { minWidth: 140 },
-});

@@ -33,13 +33,9 @@ function customWarning(site: Site, device: Device): string | undefined {
   return group && `${choice} makes this lamp Custom.`;
 }
 
-export function PowerModeSheet({
-  target,
-  onClose,
-}: {
-  target: GroupOrLamp;
-  onClose: () => void;
-}): ReactElement {
+type PowerModeSheetProps = { target: GroupOrLamp; onClose: () => void };
+
+export function PowerModeSheet({ target, onClose }: PowerModeSheetProps): ReactElement {
   const { store, lampActions } = useEngine();
   const site = useSite();
   const [alsoGroupIds, setAlsoGroupIds] = useState<string[]>([]);

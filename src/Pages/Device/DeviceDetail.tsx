@@ -17,7 +17,7 @@ import type { Device } from "../../Lamps/Records";
 import { lampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useLampSummaries, useSite } from "../../Providers/EngineState";
-import { useCurrentRun, useRunFor, useEndedBeforeOpening } from "../../Providers/RunState";
+import { useCurrentRun, useEndedBeforeOpening, usePageRun } from "../../Providers/RunState";
 import { describeGroupsValues } from "../../Wording/StatusText";
 import { ActionGrid } from "../Control/ActionGrid";
 import type { PageProps } from "../Routes";
@@ -62,8 +62,7 @@ export function DeviceDetail({ navigation, route }: PageProps<"DeviceDetail">): 
   const run = useCurrentRun(
     (each) => isAboutSettingsOf(each, deviceId) && (!endedBeforeOpening(each) || isStillToBeDone(each)),
   );
-  const lastIdentify = useRunFor(target, ["identify"]);
-  const identify = lastIdentify && !endedBeforeOpening(lastIdentify) ? lastIdentify : undefined;
+  const identify = usePageRun(target, ["identify"]);
   const scroll = useRef<ScrollView>(null);
   const runId = run?.id;
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [runId]);

@@ -11,13 +11,7 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useSite, useObstacle } from "../../Providers/EngineState";
 
 /** What can be done without the answer of a lamp that `run`, its latest, did not get. */
-export function NoAnswerOffer({
-  device,
-  run,
-}: {
-  device: Device;
-  run: Run | undefined;
-}): ReactElement | undefined {
+export function NoAnswerOffer({ device, run }: { device: Device; run?: Run }): ReactElement | undefined {
   const { siteActions, walkActions } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();

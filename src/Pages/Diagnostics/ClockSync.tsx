@@ -8,7 +8,6 @@ import { RunCard } from "../../Components/Runs/RunCard";
 import { useAction } from "../../Components/useAction";
 import { isClockWrong } from "../../Lamps/LampNeeds";
 import type { Drift, Observations } from "../../Lamps/Observations";
-import type { Device } from "../../Lamps/Records";
 import { observationsOf } from "../../Lamps/Site";
 import { lampsOf } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
@@ -44,34 +43,17 @@ function lastResultOf({ drift, correctedDrift }: Observations): LastResult | und
 }
 
 /** Only a drift that is fresh may be carried on to the present. */
-function lampClockFacts(phoneTime: number, drift: Drift | undefined, isFresh: boolean): Fact[] {
-  if (!drift) return [["Controller time", "Not read"]];
-  const { seconds, at } = drift;
-  const readAtFact: Fact = ["Read at", dateTimeToSecond(at), "faint"];
-  if (seconds === null) return [["Controller time", CLOCK_NOT_SET, "amber"], readAtFact];
-  return [
-    ["Controller time", isFresh ? localTimeText(phoneTime + seconds * SECOND) : "Not read"],
-    [
-      isFresh ? "Drift" : "Last drift",
-      driftText(seconds),
-      isClockWrong(seconds) ? "amber" : isFresh ? "text" : "faint",
-    ],
-    readAtFact,
-  ];
-}
-
-/** Without `lamp`, the phone's time alone. */
-function Clocks({ lamp }: { lamp?: { drift: Drift | undefined; isFresh: boolean } }): ReactElement {
+function Clocks({ drift, isFresh }: { drift?: Drift; isFresh?: boolean }): ReactElement {
   const { clock } = useEngine();
   const phoneTime = useTicking(() => localTimeOf(clock));
-  return (
-    <FactCard
-      facts={[
-        ["Phone time", localTimeText(phoneTime)],
-        ...(lamp ? lampClockFacts(phoneTime, lamp.drift, lamp.isFresh) : []),
-      ]}
-    />
-  );
+  const facts: Fact[] = [["Phone time", localTimeText(phoneTime)]];
+  if (drift?.seconds === null) facts.push(["Controller time", CLOCK_NOT_SET, "amber"]);
+  else if (drift)
+    facts.push(
+      ["Controller time", isFresh ? localTimeText(phoneTime + drift.seconds * SECOND) : "Not read"],
+      ["Drift", driftText(drift.seconds), isClockWrong(drift.seconds) ? "amber" : isFresh ? "text" : "faint"],
+    );
+  return <FactCard facts={[...facts, !!drift && ["Read at", dateTimeToSecond(drift.at), "faint"]]} />;
 }
 
 export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
@@ -79,15 +61,12 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
   const { lampActions } = useEngine();
   const site = useSite();
   const read = (): number => lampActions.readClock(target);
-  const lamps = lampsOf(site, [target]);
-  const driftOf = (device: Device | undefined): Drift | undefined =>
-    device && observationsOf(site, device.hwId).drift;
+  const drifts = lampsOf(site, [target]).flatMap(({ hwId }) => observationsOf(site, hwId).drift ?? []);
   // A group opens with what is on record: most of its lamps are out of range from any one place.
-  const opensWithRecord = target.kind === "group" && lamps.some(driftOf);
+  const opensWithRecord = target.kind === "group" && drifts.length > 0;
   const run = usePageRun(target, ["syncClock", "readClock"], opensWithRecord ? undefined : read);
   const sync = useAction(() => lampActions.syncClock(target));
 
-  const drift = driftOf(lamps[0]);
   const [progress] = run?.lamps.values() ?? [];
   return (
     <Page
@@ -112,7 +91,7 @@ export function ClockSync({ route }: PageProps<"ClockSync">): ReactElement {
         </GroupResults>
       ) : (
         <PageScroll>
-          <Clocks lamp={{ drift, isFresh: resultOf(progress)?.found?.driftS !== undefined }} />
+          <Clocks drift={drifts[0]} isFresh={resultOf(progress)?.found?.driftS !== undefined} />
           {run && <RunCard run={run} />}
         </PageScroll>
       )}

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { watchPresence, type Presence } from "../../Commands/Discovery";
 import { NOT_HEARD } from "../../Commands/LampResult";
-import { failureOf } from "../../Commands/Run";
+import { resultOf } from "../../Commands/Run";
 import { Button } from "../../Components/Buttons";
 import { FactCard, Notice, type Fact } from "../../Components/Cards";
 import { FindingsNotice } from "../../Components/Findings";
@@ -44,14 +44,14 @@ function lastResultOf(site: Site, { device, findings }: LampSummary): LastResult
   );
 }
 
-function factsOf({ batteryV, loadW, energyKWh, co2Kg, co2Estimated, panelV, takenAt }: Reading): Fact[] {
-  const panel: Fact[] = panelV === null ? [] : [["Panel", volts(panelV)]];
+function factsOf(reading: Reading): (Fact | false)[] {
+  const { batteryV, loadW, energyKWh, co2Kg, co2Estimated, panelV, takenAt } = reading;
   return [
     ["Battery", volts(batteryV)],
     ["Load", figure(loadW, 1, "W")],
     ["Energy used", figure(energyKWh, 2, "kWh")],
     ["CO₂ reduced", figure(co2Kg, 2, "kg") + (co2Estimated ? ", estimated" : "")],
-    ...panel,
+    panelV !== null && ["Panel", volts(panelV)],
     ["Read at", dateTimeToSecond(takenAt)],
   ];
 }
@@ -101,13 +101,8 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
 
   const reading = site.readings.get(id)?.[0];
   const defaults = site.defaults.get(id);
-  // Whatever was there at opening, while the lamp was offline or when a Refresh failed, stays grey until it is read again.
-  const [stale, setStale] = useState({ reading, defaults });
   const progress = run?.lamps.get(hwId);
-  const isOutOfTouch = !online || failureOf(progress);
-  if (isOutOfTouch && (stale.reading !== reading || stale.defaults !== defaults))
-    setStale({ reading, defaults });
-  const greyed = reading === stale.reading;
+  const fresh = online ? resultOf(progress)?.found : undefined;
   return (
     <Page
       target={target}
@@ -127,7 +122,11 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
         )}
         <FindingsNotice lamp={lamp} only={isAboutBattery} />
         {reading ? (
-          <FactCard title={greyed ? "Last reading" : "Reading"} facts={factsOf(reading)} greyed={greyed} />
+          <FactCard
+            title={fresh?.reading ? "Reading" : "Last reading"}
+            facts={factsOf(reading)}
+            greyed={!fresh?.reading}
+          />
         ) : (
           <Hint centred>
             {presence === "unknown" && !obstacle ? "Listening for the lamp…" : "No reading yet."}
@@ -135,7 +134,7 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
         )}
         <FactCard
           title="Default parameters"
-          greyed={defaults === stale.defaults}
+          greyed={!fresh?.defaults}
           facts={[
             ["Firmware", observationsOf(site, hwId).firmware ?? "Unknown"],
             ...(defaults ? parametersOf(defaults.json) : []),

@@ -5,7 +5,7 @@ import { Page, PageList } from "../../Components/Page";
 import { StatusLabel, RESULT_LABELS } from "../../Components/StatusLabels";
 import { ThemedText, Hint } from "../../Components/ThemedText";
 import type { LogEntry } from "../../Lamps/Records";
-import { logOfGroup, logOfLamp } from "../../Lamps/Site";
+import { logOf } from "../../Lamps/Site";
 import { useSite } from "../../Providers/EngineState";
 import { COMMAND_NAMES, dateTimeToSecond } from "../../Wording/Phrases";
 import type { PageProps } from "../Routes";
@@ -13,7 +13,7 @@ import type { PageProps } from "../Routes";
 export function CommandLog({ route }: PageProps<"CommandLog">): ReactElement {
   const { target } = route.params;
   const site = useSite();
-  const entries = (target.kind === "group" ? logOfGroup : logOfLamp)(site, target.id);
+  const entries = logOf(site, target);
   const renderEntry = ({
     item: { command, status, deviceId, sentAt, error },
   }: {

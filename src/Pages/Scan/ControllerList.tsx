@@ -28,7 +28,7 @@ import { useRuns, useEndedBeforeOpening } from "../../Providers/RunState";
 import { usePalette } from "../../Providers/Theme";
 import type { Cancel } from "../../Time/Clock";
 import { counted } from "../../Wording/Phrases";
-import { identifyRunOf, IdentifyStatus } from "./IdentifyStatus";
+import { IdentifyStatus } from "./IdentifyStatus";
 import { SignalBars } from "./SignalBars";
 
 /** In screens' heights. Every row that is mounted changes when the search ends. */
@@ -72,7 +72,7 @@ const FoundRow = memo(function FoundRow({
           disabled={device && !onChooseBound}
           onPress={() => (device ? onChooseBound?.(device.id) : onChooseNew(hwId))}
         >
-          <SignalBars rssi={isSilent ? undefined : rssi} isLive={isLive} />
+          <SignalBars rssi={isSilent ? -Infinity : rssi} isLive={isLive} />
           <VerticalStack>
             {/* An unbound controller's name keeps to one line, so that the mark moves no row. */}
             <HorizontalStack wrap={device !== undefined} spread>
@@ -145,7 +145,7 @@ interface ListProps extends Choices, PageHeaderProps {
 export function ControllerList({ back, title, hint, footnote, ...choices }: ListProps): ReactElement {
   const site = useSite();
   const endedBeforeOpening = useEndedBeforeOpening();
-  const runs = useRuns().filter((run) => !endedBeforeOpening(run));
+  const runs = useRuns().filter((run) => run.operation === "identify" && !endedBeforeOpening(run));
   const obstacle = useObstacle();
   const bound = devicesByHwId(site);
   const [{ found, strongestHwId, nearestHwId, secondsLeft }, scanAgain] = useSearch();
@@ -159,7 +159,7 @@ export function ControllerList({ back, title, hint, footnote, ...choices }: List
     <Page
       back={back}
       title={title}
-      shownRunId={runs.find(({ operation }) => operation === "identify")?.id}
+      shownRunId={runs[0]?.id}
       footer={
         <>
           {footnote}
@@ -187,7 +187,7 @@ export function ControllerList({ back, title, hint, footnote, ...choices }: List
             isStrongest={item.hwId === strongestHwId}
             isLive={searching}
             device={bound.get(item.hwId)}
-            identifying={identifyRunOf(runs, item.hwId)?.lamps.get(item.hwId)}
+            identifying={runs.find(({ lamps }) => lamps.has(item.hwId))?.lamps.get(item.hwId)}
           />
         )}
       >

@@ -1,15 +1,11 @@
 import type { ReactNode } from "react";
 
 import { LIT_SECONDS } from "../../Commands/Operations/TestLamp";
-import { failureOf, resultOf, type LampProgress, type Run } from "../../Commands/Run";
+import { failureOf, resultOf, type LampProgress } from "../../Commands/Run";
 import { RESULT_LABELS, StatusLabel } from "../../Components/StatusLabels";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useTicking } from "../../Providers/EngineState";
 import { SECOND } from "../../Time/Clock";
-
-export function identifyRunOf(runs: Run[], hwId: string): Run | undefined {
-  return runs.find((run) => run.operation === "identify" && run.lamps.has(hwId));
-}
 
 interface IdentifyStatusProps {
   progress: LampProgress | undefined;

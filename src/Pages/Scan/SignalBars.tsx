@@ -7,14 +7,7 @@ import { useTextColour } from "../../Components/ThemedText";
 /** The signal, in dBm, from which each bar is filled. */
 const STEPS = [-95, -85, -75, -63];
 
-/** Without a signal, no bar is filled. */
-export function SignalBars({
-  rssi = -Infinity,
-  isLive,
-}: {
-  rssi: number | undefined;
-  isLive: boolean;
-}): ReactElement {
+export function SignalBars({ rssi, isLive }: { rssi: number; isLive: boolean }): ReactElement {
   const text = useTextColour("text");
   return (
     <View role="img" aria-label={`Signal ${STEPS.filter((step) => rssi >= step).length} of ${STEPS.length}`}>

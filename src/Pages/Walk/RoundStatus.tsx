@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "../../Components/Buttons";
-import { ProgressBar, StatusCard } from "../../Components/Cards";
-import { HorizontalStack, VerticalStack } from "../../Components/Layout";
+import { StatusCard } from "../../Components/Cards";
+import { HorizontalStack, layout } from "../../Components/Layout";
 import { ThemedText } from "../../Components/ThemedText";
 import { useAction } from "../../Components/useAction";
 import type { RoundProgress } from "../../Lamps/Round";
@@ -12,6 +12,10 @@ import { useEngine } from "../../Providers/EngineProvider";
 import { useWhileShown } from "../../Providers/useWhileShown";
 import { dayAndMonth } from "../../Wording/Phrases";
 import type { Navigator } from "../Routes";
+
+function checkedText({ total, unchecked }: RoundProgress): string {
+  return `${total - unchecked.length} of ${total} checked`;
+}
 
 /** How far the round of a page's lamps has come, and its Finish. */
 export function RoundStatus({ target, round }: { target: GroupOrSite; round: RoundProgress }): ReactElement {
@@ -22,16 +26,11 @@ export function RoundStatus({ target, round }: { target: GroupOrSite; round: Rou
     if (question.unchecked.length > 0) navigation.navigate("FinishRound", { target });
     else await walkActions.finishRound(question, []);
   });
-  const { total, unchecked, since } = round;
-  const done = total - unchecked.length;
   return (
     <HorizontalStack testID="round-status">
-      <VerticalStack role="status" style={{ gap: 6 }}>
-        <ThemedText kind="label">
-          {`${done} of ${total} checked${since ? ` since ${dayAndMonth(since)}` : ""}`}
-        </ThemedText>
-        <ProgressBar done={done} total={total} />
-      </VerticalStack>
+      <ThemedText kind="label" role="status" style={layout.fill}>
+        {checkedText(round) + (round.since ? ` since ${dayAndMonth(round.since)}` : "")}
+      </ThemedText>
       <Button isCompact label="Finish" onPress={finish} />
     </HorizontalStack>
   );
@@ -39,6 +38,5 @@ export function RoundStatus({ target, round }: { target: GroupOrSite; round: Rou
 
 export function FinishedRound({ target }: { target: GroupOrSite }): ReactElement | undefined {
   const round = useWhileShown(useEngine().walkActions.endedRounds, (rounds) => rounds[target.id]);
-  const count = round && `${round.total - round.unchecked.length} of ${round.total} checked`;
-  return round && <StatusCard testID="round-finished" icon="flag-checkered" word={`Finished: ${count}`} />;
+  return round && <StatusCard testID="round-finished" icon="flag" word={`Finished: ${checkedText(round)}`} />;
 }
