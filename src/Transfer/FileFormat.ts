@@ -86,7 +86,7 @@ function anyOf<Key extends string, T>(
   return fields as z.ZodType<Partial<Record<Key, T>>>;
 }
 
-const schedule = scheduleSchema.refine(fitsTheNight).transform(withoutSegmentIds);
+const schedule = scheduleSchema.refine(fitsTheNight, "it lasts too long").transform(withoutSegmentIds);
 const powerMode = oneOf(POWER_MODES);
 const origin = z.enum(["alone", "elsewhere"]);
 

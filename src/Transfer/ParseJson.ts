@@ -41,7 +41,7 @@ export function parseJsonFile(bytes: Uint8Array): unknown {
     // As a stream, so that a file cut inside a character counts as cut and not as another encoding.
     text = new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
   } catch {
-    throw new Problem("The file is not UTF-8 text. Pick an exported file, or save this one as UTF-8.");
+    throw new Problem("The file is not UTF-8 text. Pick a file from Export config, and not a report.");
   }
   if (!text.trim()) throw new Problem("The file is empty.");
   checkComplexity(bytes);

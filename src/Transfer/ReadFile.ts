@@ -103,7 +103,7 @@ function readList<T>(records: unknown, list: List, schema: z.ZodType<T>, ownerNa
     if (!error) return data;
     const { path = [], message } = error.issues[0] ?? {};
     const field = String(path[0]);
-    const rule = path.length > 1 || isFields(record[field]) ? "is not valid" : message;
+    const rule = path.length > 1 || isFields(record[field]) ? `is not valid (${message})` : message;
     const cause = field in record ? `${rule}; it is ${quote(record[field])}` : "is missing";
     throw new Problem(`${nameRecord(list, place, record, ownerNames)}: ${field} ${cause}.`);
   });

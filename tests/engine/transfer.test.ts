@@ -226,13 +226,16 @@ test.each<[string | Uint8Array, string]>([
   [`[${"[],".repeat(3_000_000)}0]`, "more than 400000 values"],
   [
     edited((file) => (file.devices[0]!.ownSchedule = { value: { ...DUSK, segments: [] }, origin: "alone" })),
-    "ownSchedule is not valid",
+    "ownSchedule is not valid (Too small",
   ],
   [
     edited((file) => (file.owedLeaves = [{ hwId: "x", groupId: null, meshAddress: 1 }])),
     "Owed leave 1: hwId must be a MAC",
   ],
-  [Buffer.from(`\uFEFF${CLEAN}`, "utf16le"), "not UTF-8"],
+  [
+    Buffer.from(`\uFEFF${CLEAN}`, "utf16le"),
+    "not UTF-8 text. Pick a file from Export config, and not a report",
+  ],
   ["[1, 2]", "not a Street Lamp Control export"],
   [edited((file) => (file.version = 2)), "version 2, from a newer app"],
   [edited((file) => (file.version = "one")), "version must be the number 1; it is “one”"],
