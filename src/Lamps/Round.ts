@@ -47,9 +47,10 @@ export function notesInRound(
   now: number,
 ): (lamp: { hwId: string }) => LampNotes["walk"] {
   const from = latest(start, new Date(now - COUNTS_FOR_MS).toISOString());
+  const until = new Date(now + DAY).toISOString();
   return ({ hwId }) => {
     const { walk } = notesOf(site, hwId);
-    return start !== undefined && walk && walk.at > from ? walk : undefined;
+    return start !== undefined && walk && walk.at > from && walk.at <= until ? walk : undefined;
   };
 }
 

@@ -343,3 +343,16 @@ describe("a check whose link breaks", () => {
     expect(world.got(1).filter((command) => command === "readData")).toHaveLength(1);
   });
 });
+
+test.each([
+  ["three hours", DAY / 8],
+  ["a year", 365 * DAY],
+])("a round counts no check of the last one, made while the phone was %s ahead", async (_, errorMs) => {
+  const world = await World.holding(EVENING, 3);
+  world.clockErrorMs = errorMs;
+  await walkPast(world, range(3));
+  world.clockErrorMs = 0;
+  world.set(2, { zeroCurrent: true });
+  await walkPast(world, [1, 2]);
+  expect([tests(world), checked(world), listed(world)]).toEqual([[2, 2, 1], [1, 2], [2]]);
+});
