@@ -99,6 +99,7 @@ export class LampLedger {
       isFlat && "flat",
       batteryV > 16 && "overcharged",
       applyDelayMs > 1000 && "slow",
+      this.real.aheadOfUtcMs === null && "clockUnset",
       refuses.length > 0 && "refuse",
       (!this.real.readsBack || [...refuses, ...ignores].includes("readSettings")) && "unreadable",
     ];

@@ -34,6 +34,15 @@ function wasSent(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
   return chosenUntil !== undefined && !lamp.spans[setting].some(isSeenOtherwise);
 }
 
+/**
+ * A lamp that cannot report its settings hides a stranger's change. A phone goes by the last thing that it can know: a
+ * leave that it owes, or a reset that the lamp's clock shows.
+ */
+function isHiddenFromPhone(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
+  const isLeave = setting === "mesh" && !phone.wanted(lamp, "mesh").value;
+  return lamp.hasBeen("unreadable") && (isLeave || lamp.hasBeen("clockUnset"));
+}
+
 /** The four cases in which a value on a lamp may be replaced. A phone may also finish a write that was cut short. */
 export function mayBeWritten(phone: PhoneLedger, lamp: LampLedger, setting: JudgedSetting) {
   return (
@@ -41,6 +50,7 @@ export function mayBeWritten(phone: PhoneLedger, lamp: LampLedger, setting: Judg
     isNewOrReset(phone, lamp, setting) ||
     wasSent(phone, lamp, setting) ||
     isOutdated(phone, lamp, setting) ||
+    isHiddenFromPhone(phone, lamp, setting) ||
     isLeftHalfWritten(phone, lamp, setting)
   );
 }
