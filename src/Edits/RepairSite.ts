@@ -1,4 +1,5 @@
 import { choicesOf, chosenLighting, lightingOf, ownerOf } from "../Lamps/Choices";
+import { lampNeeds } from "../Lamps/LampNeeds";
 import { MODES, SETTINGS, type Device, type Group } from "../Lamps/Records";
 import {
   COLLECTIONS_BY_HW_ID,
@@ -66,15 +67,18 @@ function doubtLamp(draft: SiteDraft, device: Device, parts: Set<string>, lostGro
   // An order or a write was for a choice that may be lost, and an older one must not go out in its place.
   if (lostChoices || lostSchedule) {
     draft.editNotes(hwId, { orderedAt: undefined });
-    for (const setting of SETTINGS) editObservation(draft, hwId, setting, { sent: undefined });
+    for (const setting of SETTINGS) {
+      const { chosen, observed } = lampNeeds(draft, device)[setting];
+      const otherSeenAt = chosen.value === undefined ? undefined : observed.otherSeenAt;
+      editObservation(draft, hwId, setting, { sent: undefined, otherSeenAt });
+    }
   }
   // Nor must its group's schedule, in place of its own.
   if (hasLostSchedule(site, device))
     editObservation(draft, hwId, "schedule", { otherSeenAt: chosenLighting(site, device, "schedule").at });
-  for (const setting of SETTINGS) {
+  for (const setting of SETTINGS)
     if (lostChoices || lostRecord || (lostSchedule && setting === "schedule"))
       editObservation(draft, hwId, setting, { doubt: "damage" });
-  }
 }
 
 /** Makes what was intact whole again, and puts in doubt all that can no longer be proved. It chooses nothing. */

@@ -175,6 +175,17 @@ async function fold(world: World) {
   await world.clock.advance(QUIET_MS);
 }
 
+test("a group's lost schedule is not taken for a change made elsewhere", async () => {
+  const world = await World.withGroup(2);
+  await world.save(EVENING);
+  await fold(world);
+  world.storage.values.delete("site:v3:segments");
+  await world.restart();
+  expect(world.status(1).elsewhere).toEqual([]);
+  await world.catchUp();
+  expect([world.holds(1), world.words()]).toEqual([EVENING, ["No schedule", "No schedule"]]);
+});
+
 test("a lost own schedule is not replaced by the one that its group chose later", async () => {
   const world = await World.withGroup(1);
   await world.save(SHORT, world.alone(1));
