@@ -173,12 +173,8 @@ export function importFile(draft: SiteDraft, asked: ImportPlan, answers: ImportA
   for (const record of removed) if (!isLamp(record)) deleteGroup(draft, record.id);
 
   const added = [...plan.added, ...(answers.restores ? plan.removedOnPhone : [])];
-  importGroups(
-    draft,
-    plan,
-    added.filter((record): record is Group => !isLamp(record)),
-    answers,
-  );
+  const groups = added.filter((record): record is Group => !isLamp(record));
+  importGroups(draft, plan, groups, answers);
   const refused = importPoles(draft, plan, added.filter(isLamp), answers);
   const present = recordsOf(draft.site);
   checkRoom(present);
