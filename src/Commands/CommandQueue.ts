@@ -325,7 +325,9 @@ export class CommandQueue {
     const run = this.runServing(runId, progress);
     if (!run) return;
     const basis = basisOf(this.setup.store, run, lamp);
-    if (isOvertaken(run, progress.basis, basis)) return this.setup.runs.update(runId, { drop: [lamp.hwId] });
+    const isNeedless = result?.status === "timeout" && !isDue(this.setup.store, run, lamp);
+    if (isNeedless || isOvertaken(run, progress.basis, basis))
+      return this.setup.runs.update(runId, { drop: [lamp.hwId] });
     const ending = { walks: run.walks, isCancelled: connection.isCancelled, hasAnswered };
     const next = afterContact({ ...progress, basis }, result, ending, this.now);
     const isFinal = result?.status !== "ok" && result?.isFinal;

@@ -102,3 +102,15 @@ test("a round asks once, sends the settings again, and finds the faults", async 
     [[], ["dark"], ["lowBattery"]],
   ]);
 });
+
+test("an update that times out at its login leaves no result once the lamp is owed nothing", async () => {
+  const world = await World.withGroup(1, { controllers: MODBUS });
+  await world.save(EVENING);
+  world.set(1, { fault: "silent" });
+  await world.save(DUSK);
+  const runId = world.lamps.update(world.device(1).id);
+  await world.clock.advance(3000);
+  world.engine.queue.stop(await world.lamps.saveSchedule(world.group, EVENING));
+  await world.ended(runId);
+  expect([world.results(runId), world.words(), world.holds(1)]).toEqual([[], ["Confirmed"], EVENING]);
+});
