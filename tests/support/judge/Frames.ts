@@ -28,11 +28,13 @@ export function judgeFrame(judge: StreetJudge, lamp: LampLedger, packet: Uint8Ar
   dealings.framesOnLastLink++;
   judge.clocks.noteEvent(sender, lamp.hwId, now);
 
+  const isProbe = link.wasLastIgnored;
+  link.wasLastIgnored = lamp.real.ignores.some((each) => each === command);
   if ([...lamp.real.ignores, ...lamp.real.refuses].some((each) => each === command)) return;
   if (command === "readSettings" || command === "readClock") {
     // A slow lamp tells what is about to be untrue.
     if (now <= lamp.appliesLastWriteAt) judge.noteChangeUnseen(lamp, [sender]);
-    if (command === "readSettings") link.readAt = now;
+    if (command === "readSettings" && !isProbe) link.readAt = now;
     lamp.noteRead(now);
   }
   if (/^read|Test$|logIn/.test(command) || fault === "silent" || fault === "drop") return;

@@ -9,6 +9,8 @@ export interface Link {
   wasAnnounced: boolean;
   lastReadBackId?: string;
   readAt?: number;
+  /** The read that follows an ignored command only asks whether the lamp still answers. */
+  wasLastIgnored?: boolean;
   /** The settings that this link was found entitled to write. */
   writes: Set<JudgedSetting>;
 }
@@ -26,6 +28,8 @@ export class Dealings {
   /** By setting and value: until when this phone, or one that it has heard from, may have sent it. */
   readonly chosenUntil = new Map<string, number>();
   lastRow?: LampRow;
+  /** One file can take a controller off one pole and put it on another. */
+  poleId?: string;
   lastReadAt = -Infinity;
 }
 

@@ -125,10 +125,12 @@ export class StreetJudge {
     const rowsBefore = phone.screens.rows;
     phone.screens = screensOf(phone.world);
     for (const lamp of this.lamps) {
-      if (rowsBefore.has(lamp.hwId) && !phone.row(lamp)) lamp.forgottenAt = this.now;
+      const dealings = phone.with(lamp);
+      const poleId = [...phone.choices.entries].find(([, { values }]) => values.hwId === lamp.hwId)?.[0];
+      if (dealings.poleId && dealings.poleId !== poleId) lamp.forgottenAt = this.now;
+      dealings.poleId = poleId;
       if (rowsBefore.has(lamp.hwId) !== (phone.row(lamp) !== undefined) && mayChange.length > 0)
         this.clocks.noteEvent(phone, lamp.hwId, this.now);
-      const dealings = phone.with(lamp);
       lamp.boundAt = this.addedAt.get(lamp.hwId) ?? 0;
       if (dealings.link && isUsersDoing) dealings.link.wasAnnounced = true;
       if (!phone.row(lamp)) dealings.heldChoiceAt = {};
