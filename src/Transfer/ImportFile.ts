@@ -55,7 +55,7 @@ function addRecord(
   const id = isLamp(inFile) && draft.site.devices.has(inFile.id) ? draft.newId() : inFile.id;
   const removals = removalKeysOf(inFile).flatMap((key) => draft.site.removals.get(key)?.at ?? []);
   const presence = removedOnPhone.includes(inFile)
-    ? dateAfter(draft.context.now, removals)
+    ? dateAfter(draft.context.now, [...removals, inFile.chosenAt.presence])
     : inFile.chosenAt.presence;
   const dates = Object.entries({ ...inFile.chosenAt, presence }).filter(([, date]) => date);
   const record = { id, chosenAt: Object.fromEntries(dates) };

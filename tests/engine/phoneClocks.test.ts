@@ -88,3 +88,17 @@ test("of a Photo Save and a later Time Save, the later wins whole", async () => 
   await office.catchUp();
   expect([office.holds(1), office.words()]).toEqual([SHORT, ["Confirmed"]]);
 });
+
+test("a group that is brought back is dated after a fast phone's file, so a second import changes nothing", async () => {
+  const [fast, slow] = await twoPhones(1);
+  const id = await fast.edits.createGroup("Harbour");
+  const first = fast.export();
+  await slow.import(first, "newer");
+  for (const phone of [fast, slow]) await phone.edits.deleteGroup(id);
+  fast.clockErrorMs = 3_600_000;
+  await fast.import(first, "newer", { restores: true });
+  await slow.import(fast.export(), "newer", { restores: true });
+  const once = slow.site.groups.get(id);
+  await slow.import(fast.export(), "newer", { restores: true });
+  expect([once?.name, slow.site.groups.get(id)]).toEqual(["Harbour", once]);
+});
