@@ -59,7 +59,7 @@ export function wasChangedUnchosen(observed: Observation<SettingValue>): boolean
 /** An order, the time and a frame that got no answer may go out to a lamp that has not told what it holds. */
 export function mayBeSentUnread(needs: LampNeeds, setting: Setting): boolean {
   const { state, isOrdered, observed, chosen } = needs[setting];
-  if (state === "free" || state === "elsewhere") return false;
+  if (state === "free" || state === "elsewhere" || chosen.value === undefined) return false;
   if (observed.doubt === "unanswered") return true;
   return state === "owed" && (isOrdered || setting === "clock" || chosen.value === null);
 }

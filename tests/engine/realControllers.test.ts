@@ -173,3 +173,16 @@ describe("a value that cannot be encoded", () => {
     expect([await world.save(SHORT), world.words(), world.holds(1)]).toEqual([["ok"], ["Confirmed"], SHORT]);
   });
 });
+
+test("a lamp that cannot be read is not Unsure for good when its group goes after an unanswered Save", async () => {
+  const world = await World.holding(EVENING, 1);
+  world.set(1, { readsBack: false, fault: "lostAck" });
+  await world.save(DUSK);
+  world.set(1, { fault: null });
+  await world.edits.deleteGroup(world.group.id);
+  await world.catchUp();
+  const unreadable = world.walks.lampsThatCannotBeRead([WHOLE_SITE], "update");
+  expect(unreadable).toEqual([world.device(1)]);
+  await world.walks.allowSendingAgain(unreadable);
+  expect([world.words(), world.holds(1)]).toEqual([["No schedule"], DUSK]);
+});
