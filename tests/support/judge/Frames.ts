@@ -51,5 +51,6 @@ export function judgeFrame(judge: StreetJudge, lamp: LampLedger, packet: Uint8Ar
   judge.noteChangeUnseen(lamp, others);
   for (const setting of link.writes) delete dealings.heldChoiceAt[setting];
   lamp.noteState(obeyed, now, sender.world);
+  for (const setting of link.writes) dealings.chosenUntil.set(`${setting} ${lamp.held(setting).value}`, now);
   if (applyDelayMs > 0) lamp.appliesLastWriteAt = now + applyDelayMs;
 }
