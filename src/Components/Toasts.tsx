@@ -9,12 +9,14 @@ import { Notice, type NoticeProps } from "./Cards";
 const SHOWN_MS = 5000;
 /** Below the page's header, so that Back and the title stay in view. */
 const TOP_GAP = 110;
+/** On Android a toast slides in on the JavaScript thread, which the work that it announces would hold up. */
+const AT_ONCE = { animationConfig: { type: "timing", duration: 0 } } as const;
 
 let lastShown: NoticeProps | undefined;
 
 export function showToast(notice: NoticeProps): void {
   lastShown = notice;
-  Toast.show({ type: "notice", props: notice, visibilityTime: SHOWN_MS, swipeable: false });
+  Toast.show({ type: "notice", props: notice, visibilityTime: SHOWN_MS, swipeable: false, ...AT_ONCE });
 }
 
 /** For a change of page. News of a fault stays its full time, since the user may have been tapping on as it came. */

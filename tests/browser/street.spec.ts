@@ -131,6 +131,20 @@ test("the README's round finds the demo's three faults, across a reload, and giv
   ]);
 });
 
+test("the report's notice is in full view before the work begins", async ({ page }) => {
+  const user = await Installer.arrive(page);
+  await user.tap("Simulated street", "Add all lamps");
+  await page.evaluate(`window.CompressionStream = class extends CompressionStream {
+    constructor(format) {
+      super(format);
+      const toast = document.querySelector('[data-testid="toastAnimatedContainer"]');
+      window.atFirstWork ??= [toast.textContent, getComputedStyle(toast).opacity];
+    }
+  }; 0`);
+  await user.shareReport();
+  expect(await page.evaluate("atFirstWork")).toEqual([expect.stringContaining("Making the report"), "1"]);
+});
+
 test("a round survives Stop and a restart, and an early Finish lists only the pole that was walked past", async ({
   page,
 }) => {
