@@ -65,14 +65,14 @@ export class Journal {
     private readonly state: JournalState,
   ) {}
 
-  /** Folding waits for the journal to reach a quarter of what it would rewrite, which keeps its cost per change flat. */
+  /** Folding waits for the journal to reach a third of what it would rewrite, which keeps its cost per change flat. */
   get isFoldDue(): boolean {
     const { behind, collectionLengths, journalLength, erasedIds, isFoldOverdue } = this.state;
     const toRewrite = [...behind].reduce((sum, name) => sum + (collectionLengths.get(name) ?? 0), 0);
     return (
       isFoldOverdue ||
       erasedIds.size > 0 ||
-      journalLength >= Math.max(SHORTEST_JOURNAL_TO_FOLD, toRewrite / 4)
+      journalLength >= Math.max(SHORTEST_JOURNAL_TO_FOLD, toRewrite / 3)
     );
   }
 
