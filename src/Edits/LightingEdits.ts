@@ -62,9 +62,9 @@ export function chooseForGroup(
     device,
     kept: keepsOwn ? overrideOf(draft, device, [value]) : undefined,
   }));
+  for (const { device, kept } of members) keepOrEndOwn(draft, device, value, kept);
   choose(draft, draft.group(groupId), choicesFor(value));
   return members.flatMap(({ device, kept }) => {
-    keepOrEndOwn(draft, device, value, kept);
     if (kept) return [];
     orderUnlessHeld(draft, device.id, settingOf(value));
     return device;

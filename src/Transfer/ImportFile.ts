@@ -1,4 +1,4 @@
-import { putChoices } from "../Edits/ChoiceEdits";
+import { addOlderChoices, putChoices } from "../Edits/ChoiceEdits";
 import {
   controllersOf,
   forgetController,
@@ -184,6 +184,10 @@ export function importFile(draft: SiteDraft, asked: ImportPlan, answers: ImportA
     if (!presentKeys.has(key) && at > latest(before.removals.get(key)?.at)) noteRemoval(draft, key, at);
   const [bound, boundInFile] = [devicesByHwId(draft.site), devicesByHwId(file)];
   const skippedSettingsOf = findSkippedSettings(plan, answers.conflicts);
+  // After a Skip, the file's older choices may be newer than the one that is kept.
+  for (const { onPhone, inFile } of plan.matches)
+    if (skippedSettingsOf(inFile).length === 0)
+      addOlderChoices(draft, ownerOf(onPhone), inFile.olderChoices ?? []);
   for (const hwId of file.observations.keys()) {
     const isNewOwedLeave = !boundInFile.has(hwId) && !draft.site.observations.has(hwId);
     if (bound.has(hwId) || isNewOwedLeave)

@@ -1,4 +1,4 @@
-import { addOlderChoices, putChoices } from "../Edits/ChoiceEdits";
+import { putChoices } from "../Edits/ChoiceEdits";
 import { ownerOf, type Choices } from "../Lamps/Choices";
 import type { ChoiceDates, ChoiceField, Device, Setting } from "../Lamps/Records";
 import type { SiteDraft } from "../Storage/SiteDraft";
@@ -26,11 +26,7 @@ export function choicesToTake(
 }
 
 /** A newer choice keeps its date. Any other is a new choice on this phone. */
-export function mergeChoices(
-  draft: SiteDraft,
-  { onPhone, inFile, differences }: Match,
-  taken: Comparison[],
-): void {
+export function mergeChoices(draft: SiteDraft, { onPhone, inFile }: Match, taken: Comparison[]): void {
   const owner = ownerOf(onPhone);
   const change: Partial<Choices> = Object.fromEntries(taken.map((each) => [each.field, each.inFile]));
   const dates: ChoiceDates = Object.fromEntries(
@@ -42,9 +38,6 @@ export function mergeChoices(
   if (taken.length > 0) putChoices(draft, owner, change, dates);
   if (latest(inFile.chosenAt.presence) > latest(onPhone.chosenAt.presence))
     putChoices(draft, owner, {}, { presence: inFile.chosenAt.presence });
-  // After a Skip they may be newer than the choice that is kept.
-  if (differences.every((each) => each.newer !== "file" || taken.includes(each)))
-    addOlderChoices(draft, owner, inFile.olderChoices ?? []);
 }
 
 const FIELDS_BEHIND: [Setting, ChoiceField[]][] = [
@@ -53,11 +46,11 @@ const FIELDS_BEHIND: [Setting, ChoiceField[]][] = [
   ["mesh", ["groupId"]],
 ];
 
-/** Gives the function that tells, after the merge, for which of a lamp's settings the file still has a newer choice. */
+/** Gives the function that tells, after the merge, for which settings of a group or lamp the file still has a newer choice. */
 export function findSkippedSettings(
   { matches }: ImportPlan,
   answers: ConflictAnswers,
-): (inFile?: Device) => Setting[] {
+): (inFile?: Partial<Pick<Device, "id" | "groupId">>) => Setting[] {
   const skipped = new Map(
     matches
       .filter(({ key }) => (answers.get(key) ?? "skip") === "skip")

@@ -51,7 +51,7 @@ function meshUnlessUnnamed(observer: Site, other: Site, hwId: string): Observati
 
 /**
  * Takes from the file what is later than the phone's, kind by kind. `siteBefore` is the phone before the import.
- * What was sent for a `skipped` choice does not come in, so that such a value is left.
+ * The history of a `skipped` choice's value does not come in, so that such a value is left.
  */
 export function mergeObservations(
   draft: SiteDraft,
@@ -62,8 +62,8 @@ export function mergeObservations(
   const { now } = draft.context;
   const mine = observationsOf(draft.site, hwId);
   const theirs = { ...observationsOf(file, hwId), mesh: meshUnlessUnnamed(file, draft.site, hwId) };
-  for (const setting of skipped)
-    Object.assign(theirs, { [setting]: theirs[setting] && { ...theirs[setting], sent: undefined } });
+  for (const [setting, seen] of skipped.map((each) => [each, theirs[each]] as const))
+    Object.assign(theirs, { [setting]: seen && { ...seen, sent: undefined, since: seen.at } });
   const isLater = (field: "answeredAt" | "syncedAt"): boolean =>
     latest(theirs[field]) > usableDate(mine[field], now);
   const merged: Observations = {

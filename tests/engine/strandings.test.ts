@@ -84,6 +84,29 @@ test("a value whose choice is newer than the one kept with Skip is left, also af
   expect(first.holds(1)).toEqual(SHORT);
 });
 
+test("that value is left too if the other phone has since taken the lamp out of its group and put it back", async () => {
+  const [first, second] = await twoPhones(1);
+  await second.save(SHORT);
+  await second.edits.removeAnyway(second.device(1).id);
+  await second.clock.advance(1000);
+  await second.edits.move([second.device(1).id], first.group);
+  await second.catchUp();
+  await first.import(second.export(), "skip");
+  await first.catchUp();
+  expect([first.holds(1), first.words()]).toEqual([SHORT, ["Changed"]]);
+});
+
+test("Keep their own does not make the group's new value an older choice of the lamp", async () => {
+  const world = await World.holding(EVENING, 1);
+  world.alterSchedule(1, SHORT);
+  await world.check();
+  await world.ended(world.lamps.saveSchedule(world.group, DUSK, { keepsOwn: true }));
+  await world.clock.advance(1000);
+  world.alterSchedule(1, DUSK);
+  await world.check();
+  expect([world.holds(1), world.words()]).toEqual([DUSK, ["Changed"]]);
+});
+
 test("an old file does not make a stranger's value ours, though we once sent the same", async () => {
   const [first] = await twoPhones(1);
   const old = first.export();
