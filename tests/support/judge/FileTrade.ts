@@ -110,10 +110,14 @@ function* newDoubts(
 /** Law 1 for observations: what the file's phone has confirmed, and still holds, is done. */
 function* lostReports(judge: StreetJudge, phone: PhoneLedger, file: TradedFile) {
   const { traits } = judge;
+  const addressOf = (n: number) => phone.world.observed(n).mesh?.value?.address ?? undefined;
   for (const lamp of file.confirmed.filter((each) => judge.trustsDatesOf(each))) {
     const row = phone.row(lamp);
-    if (!row || row.text.includes("Shares its mesh address") || lamp.hasBeen("forget", "slow", "refuse"))
-      continue;
+    // Such a lamp is owed a new address, whatever the file says.
+    const sharesAddress = judge.lamps.some(
+      ({ n }) => n !== lamp.n && addressOf(n) !== undefined && addressOf(n) === addressOf(lamp.n),
+    );
+    if (!row || sharesAddress || lamp.hasBeen("forget", "slow", "refuse")) continue;
     for (const setting of JUDGED_SETTINGS) {
       const { value, from } = lamp.held(setting);
       const wanted = [file.choices, phone.choices].map(
