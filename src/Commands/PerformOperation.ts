@@ -19,14 +19,17 @@ export async function performOperation(
   { operation, walks }: Run,
 ): Promise<LampResult | undefined> {
   const { found } = lamp;
+  const { perform, settings } = OPERATIONS[operation];
   let failure: Failure | undefined;
   try {
     await lamp.connection.logIn();
-    await OPERATIONS[operation].perform(lamp);
+    await perform(lamp);
     // A walk asks once more for what timed out. If all was well without it, so it is if that is cut short.
     const wasWell = !lamp.failure;
     if (walks && lamp.forgetTimeouts())
-      await OPERATIONS[operation].perform(lamp).catch((error: unknown) => wasWell || Promise.reject(error));
+      await perform(lamp).catch(
+        (error: unknown) => (wasWell && lamp.isSettled(settings)) || Promise.reject(error),
+      );
     failure = lamp.failure;
     // Any contact brings out what a bound lamp holds, and delivers an owed leave. Neither is what the result is about.
     await lamp.settle([]).catch(() => undefined);

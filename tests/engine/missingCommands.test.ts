@@ -144,3 +144,18 @@ test("a lamp from a file that ignores the read-back gets its settings once the u
   await phone.ended(phone.walks.updateAsIWalk([WHOLE_SITE]));
   expect([phone.holds(1), phone.words(), phone.faults(1)]).toEqual([DUSK, ["Confirmed"], []]);
 });
+
+test("a walk's second asking that finds a setting missing, and is then stopped, is not ok", async () => {
+  const world = await World.holding(EVENING, 1);
+  await awayFromLamps(world, () => world.lamps.setPowerMode(world.group, "low"));
+  const count = (wanted: Command) => world.street.frames().filter(({ command }) => command === wanted).length;
+  world.set(1, { fault: "forget", ignores: ["readSettings"] });
+  const runId = world.walks.updateAsIWalk([WHOLE_SITE]);
+  await world.clock.until(() => count("readClock") > 0);
+  world.set(1, { ignores: [] });
+  await world.clock.until(() => count("powerMode") === 2);
+  await world.clock.advance(500);
+  world.engine.queue.stop(runId);
+  expect(await world.ended(runId)).not.toContain("ok");
+  expect(world.lamp(1).powerMode).toBeNull();
+});
