@@ -16,7 +16,7 @@ import { isAboutBattery } from "../../Lamps/LampHealth";
 import type { LampSummary } from "../../Lamps/LampSummary";
 import type { Reading } from "../../Lamps/Records";
 import { membersOf, observationsOf, type Site } from "../../Lamps/Site";
-import { type GroupTarget, lampTarget } from "../../Lamps/Target";
+import type { GroupTarget, LampTarget } from "../../Lamps/Target";
 import { useEngine } from "../../Providers/EngineProvider";
 import { useObstacle, useSite, useLampSummaries } from "../../Providers/EngineState";
 import { usePageRun } from "../../Providers/RunState";
@@ -78,9 +78,8 @@ function GroupData({ target }: { target: GroupTarget }): ReactElement {
   );
 }
 
-function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
-  const { id, hwId } = lamp.device;
-  const target = lampTarget(id);
+function LampData({ target, hwId }: { target: LampTarget; hwId: string }): ReactElement {
+  const [lamp] = useLampSummaries(target);
   const { scan, clock, isLinked, lampActions } = useEngine();
   const site = useSite();
   const obstacle = useObstacle();
@@ -96,11 +95,11 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
   useEffect(() => {
     if (!online || hasRead.current) return;
     hasRead.current = true;
-    lampActions.readData(lampTarget(id));
-  }, [online, lampActions, id]);
+    lampActions.readData(target);
+  }, [online, lampActions, target]);
 
-  const reading = site.readings.get(id)?.[0];
-  const defaults = site.defaults.get(id);
+  const reading = site.readings.get(target.id)?.[0];
+  const defaults = site.defaults.get(target.id);
   const progress = run?.lamps.get(hwId);
   const fresh = online ? resultOf(progress)?.found : undefined;
   return (
@@ -120,7 +119,7 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
         {!obstacle && presence === "absent" && (
           <Notice title="Offline" text={`${NOT_HEARD.reason}. Refresh comes back when the lamp is heard.`} />
         )}
-        <FindingsNotice lamp={lamp} only={isAboutBattery} />
+        {lamp && <FindingsNotice lamp={lamp} only={isAboutBattery} />}
         {reading ? (
           <FactCard
             title={fresh?.reading ? "Reading" : "Last reading"}
@@ -148,6 +147,7 @@ function LampData({ lamp }: { lamp: LampSummary }): ReactElement {
 
 export function ReadData({ route }: PageProps<"ReadData">): ReactElement | undefined {
   const { target } = route.params;
-  const [lamp] = useLampSummaries(target);
-  return target.kind === "group" ? <GroupData target={target} /> : lamp && <LampData lamp={lamp} />;
+  const device = useSite().devices.get(target.id);
+  if (target.kind === "group") return <GroupData target={target} />;
+  return device && <LampData target={target} hwId={device.hwId} />;
 }
