@@ -11,9 +11,9 @@ export function walkRound(draft: SiteDraft, target: GroupOrSite): void {
   const start = roundStart(site, target, context.now) ?? rounds[WHOLE_SITE.id]?.beganAt;
   const goesOn = start !== undefined && roundOf(site, target, context.now, start).unchecked.length > 0;
   const noted = [...site.lampNotes.values()].map(({ walk }) => walk?.at);
-  const beganAt = goesOn ? start : dateAfter(context.now, noted);
+  const newStart = dateAfter(context.now, noted);
   for (const id of [target.id, ...(target.kind === "site" ? site.groups.keys() : [])])
-    rounds[id] = { beganAt: (goesOn && rounds[id]?.beganAt) || beganAt, walkedAt: draft.now };
+    rounds[id] = { beganAt: goesOn ? (rounds[id]?.beganAt ?? start) : newStart, walkedAt: draft.now };
   draft.editPhoneNotes({ rounds });
 }
 

@@ -70,15 +70,15 @@ export function overrideTexts(site: Site, overrides: Override[]): string[] {
   ].flatMap((text) => text || []);
 }
 
-export function undoTexts({ site, context }: Knowledge, { groups, own, lamps, left }: Undo): string[] {
+export function undoTexts(known: Knowledge, { groups, own, lamps, left }: Undo): string[] {
   const changed = lamps.flatMap((device) => {
-    const { schedule, mesh } = lampNeeds({ site, context }, device);
+    const { schedule, mesh } = lampNeeds(known, device);
     return schedule.state === "elsewhere" || mesh.state === "elsewhere" ? { device } : [];
   });
   return [
     groups.length > 0 && `This brings back:\n${listByValue(groups)}`,
-    own.length > 0 && `It gives back the custom schedule of ${lampNames(site, own)}.`,
-    changed.length > 0 && `It overwrites ${lampNames(site, changed)}, changed elsewhere.`,
+    own.length > 0 && `It gives back the custom schedule of ${lampNames(known.site, own)}.`,
+    changed.length > 0 && `It overwrites ${lampNames(known.site, changed)}, changed elsewhere.`,
     left.length > 0 &&
       `It leaves ${someNames(left, NAMES_IN_A_WARNING)}: changed since, or with no schedule before.`,
   ].flatMap((text) => text || []);

@@ -43,7 +43,7 @@ export function AddLamp({ navigation, route }: PageProps<"AddLamp">): ReactEleme
   const inspect = (): number => lampActions.inspect(hwId);
   const run = usePageRun(controllerTarget(hwId), ["inspect", "identify"], inspect);
   const progress = run?.lamps.get(hwId);
-  // Kept here, since a run's result goes with the lamp's next contact.
+  // Kept here, since Identify starts a run that takes this one's place.
   const [inspected, setInspected] = useState<Found>();
   const found = resultOf(progress)?.found;
   if (!inspected && found?.hasAnswered) setInspected(found);
