@@ -67,6 +67,8 @@ export function* untruthsInRow(phone: PhoneLedger, lamp: LampLedger, row: LampRo
     yield `${row.word} with no reason`;
   if (row.word === "Confirmed" && /Still needs|Has not|elsewhere|No answer|Not in range|file/.test(row.text))
     yield `Confirmed beside "${row.text}"`;
+  if (/ elsewhere/.test(row.text) !== row.elsewhere.length > 0)
+    yield "miscounted as changed elsewhere, or as not";
   // A member to which a leave has gone out is on the list, but follows its group no longer.
   if (!phone.isUpToDateOn(lamp) || isToBeUpdated(row) || row.isLeaving) return;
 
